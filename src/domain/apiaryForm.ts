@@ -1,0 +1,27 @@
+import { z } from 'zod'
+import { apiarySchema, latitudeField, longitudeField, type Apiary } from './records/apiary'
+import { readCoordinate } from './typing/coordinates'
+import { optionalNumber, problem, typedNotes } from './typing/formFields'
+
+export const apiaryFormSchema = z
+  .object({
+    name: apiarySchema.shape.name,
+    lat: optionalNumber(latitudeField, text => readCoordinate(text, 'lat')),
+    lon: optionalNumber(longitudeField, text => readCoordinate(text, 'lon')),
+    notes: typedNotes,
+  })
+  .refine(({ lat, lon }) => lat !== null || lon === null, problem('halfCoordinates', 'lat'))
+  .refine(({ lat, lon }) => lon !== null || lat === null, problem('halfCoordinates', 'lon'))
+
+export type ApiaryTyped = z.input<typeof apiaryFormSchema>
+export type ApiaryValues = z.output<typeof apiaryFormSchema>
+
+/** What the form starts with. Coordinates keep every digit, so saving again changes nothing. */
+export function typedApiary(apiary?: Apiary): ApiaryTyped {
+  return {
+    name: apiary?.name ?? '',
+    lat: String(apiary?.lat ?? ''),
+    lon: String(apiary?.lon ?? ''),
+    notes: apiary?.notes ?? '',
+  }
+}

@@ -1,0 +1,17 @@
+import dayjs from 'dayjs'
+
+const DAY_MS = 86_400_000
+
+/** The calendar day, `YYYY-MM-DD`, on which an instant falls in the device's zone. */
+export function dayOf(instant: string | number | Date): string {
+  return dayjs(instant).format('YYYY-MM-DD')
+}
+
+// A bare date parses as UTC midnight, so no zone or clock change can shift these two.
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS
+}
+
+export function addDays(day: string, days: number): string {
+  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10)
+}

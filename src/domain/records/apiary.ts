@@ -1,0 +1,16 @@
+import { z } from 'zod'
+import { instantField, nameField, notesField } from './fields'
+
+export const latitudeField = z.number().min(-90).max(90)
+export const longitudeField = z.number().min(-180).max(180)
+
+export const apiarySchema = z.object({
+  name: nameField(60),
+  // Optional, so that a refused permission or a missing GPS fix never blocks a new apiary.
+  lat: latitudeField.nullish(),
+  lon: longitudeField.nullish(),
+  notes: notesField,
+  createdAt: instantField,
+})
+
+export type Apiary = z.infer<typeof apiarySchema>

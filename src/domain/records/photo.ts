@@ -1,0 +1,10 @@
+import { z } from 'zod'
+import { idField } from './fields'
+
+/** The picture itself is a file named after the record's id. */
+export const photoSchema = z.object({
+  hiveId: idField,
+  inspectionId: idField,
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
+})

@@ -1,0 +1,16 @@
+import { idField } from './fields'
+import type { AnyRecord } from './record'
+import { isKnownType, recordSchemas } from './registry'
+
+export const RECORD_BYTES_LIMIT = 32 * 1024
+
+const utf8 = new TextEncoder()
+
+/** Why the server would refuse this record, as `code` or `code:field`; null if it would not. */
+export function findFault(record: AnyRecord): string | null {
+  if (!isKnownType(record.type)) return 'unknown_type'
+  if (utf8.encode(JSON.stringify(record)).length > RECORD_BYTES_LIMIT) return 'too_large'
+  if (!idField.nullish().safeParse(record.data.hiveId).success) return 'invalid_field:hiveId'
+  const { error } = recordSchemas[record.type].safeParse(record.data)
+  return error ? `invalid_field:${error.issues[0]?.path.join('.')}` : null
+}

@@ -1,0 +1,22 @@
+import { PUSH_LIMIT } from './wire'
+
+// In characters: under 1 MB of UTF-8, which suits a stored value, a weak signal and a proxy.
+const BATCH_SIZE = 256_000
+
+/** Splits items into runs that each fit one push. */
+export function toBatches<T>(items: readonly T[]): T[][] {
+  const batches: T[][] = []
+  let size = 0
+  for (const item of items) {
+    const length = JSON.stringify(item).length
+    const last = batches.at(-1)
+    if (last && last.length < PUSH_LIMIT && size + length <= BATCH_SIZE) {
+      last.push(item)
+      size += length
+    } else {
+      batches.push([item])
+      size = length
+    }
+  }
+  return batches
+}

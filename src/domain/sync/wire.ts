@@ -1,0 +1,52 @@
+import { z } from 'zod'
+import { entitlementSchema, usageSchema } from '../account'
+import { idField, instantField } from '../records/fields'
+
+export const PUSH_LIMIT = 200
+
+const marker = z.string().min(1).max(400)
+
+export const envelopeSchema = z.object({
+  type: idField,
+  id: idField,
+  updatedAt: instantField,
+  writeId: idField,
+  deletedAt: instantField.nullable().default(null),
+  data: z.record(z.string(), z.unknown()),
+})
+
+/** Only `writeId` is checked up front, so that one bad record cannot fail the others. */
+export const pushRequestSchema = z.object({
+  records: z.array(z.looseObject({ writeId: z.string().max(100) })).max(PUSH_LIMIT),
+  seen: marker.nullish(),
+})
+
+export const pushReplySchema = z.object({
+  results: z.array(
+    z.object({
+      writeId: z.string(),
+      status: z.enum(['ok', 'rejected']),
+      reason: z.string().optional(),
+    }),
+  ),
+  head: marker,
+})
+
+export const pullQuerySchema = z.object({ since: marker.optional(), seen: marker.optional() })
+
+export const pullReplySchema = z.object({
+  records: z.array(envelopeSchema),
+  next: marker,
+  more: z.boolean(),
+  head: marker,
+  /** How many records the account holds; sent with the first page of a first download. */
+  total: z.number().optional(),
+  plan: entitlementSchema,
+  usage: usageSchema,
+})
+
+export type PushRequest = z.infer<typeof pushRequestSchema>
+export type PushReply = z.infer<typeof pushReplySchema>
+export type PushResult = PushReply['results'][number]
+export type PullQuery = z.infer<typeof pullQuerySchema>
+export type PullReply = z.infer<typeof pullReplySchema>
