@@ -1,0 +1,30 @@
+import path from 'node:path'
+import { z } from 'zod'
+
+const settingsSchema = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z
+    .string()
+    .default('data')
+    .transform(folder => path.resolve(folder)),
+})
+
+export type Environment = Record<string, string | undefined>
+export type Config = z.infer<typeof settingsSchema>
+
+export class SettingsError extends Error {}
+
+/** Reads the settings that a schema names. One that is set but blank counts as not set. */
+export function readSettings<T>(schema: z.ZodType<T>, environment: Environment): T {
+  const given = Object.entries(environment).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  )
+  const parsed = schema.safeParse(Object.fromEntries(given))
+  if (!parsed.success) throw new SettingsError(z.prettifyError(parsed.error))
+  return parsed.data
+}
+
+export function readConfig(environment: Environment): Config {
+  return readSettings(settingsSchema, environment)
+}

@@ -1,0 +1,52 @@
+import type { Kysely } from 'kysely'
+
+interface UserRow {
+  id: string
+  email: string
+  password_hash: string
+  /** The newest entry of `heads`. Updating this row is the lock that orders a user's pushes. */
+  head: string
+  created_at: string
+}
+
+interface TokenRow {
+  hash: string
+  user_id: string
+  created_at: string
+}
+
+interface RecordRow {
+  user_id: string
+  /** `<type>/<id>`. */
+  key: string
+  /** The order of a first download. */
+  place: string
+  /** When the server received it. Rises strictly for each user. */
+  stamp: number
+  /** The record as it travels, in JSON text: jsonb would refuse some of what people type. */
+  body: string
+}
+
+/** Versions that lost to a later write. */
+interface VersionRow {
+  user_id: string
+  key: string
+  write_id: string
+  body: string
+}
+
+/** Every head ever issued. A phone that names another has synced with data since lost. */
+interface HeadRow {
+  user_id: string
+  head: string
+}
+
+export interface Tables {
+  users: UserRow
+  tokens: TokenRow
+  records: RecordRow
+  versions: VersionRow
+  heads: HeadRow
+}
+
+export type Database = Kysely<Tables>

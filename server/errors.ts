@@ -1,0 +1,28 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+
+/** A refusal whose `code` the app translates. */
+export class Refusal extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message)
+  }
+}
+
+const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large', 429: 'rate_limited' }
+
+export function sendError(
+  error: FastifyError | Refusal,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const status = error.statusCode ?? 500
+  if (error instanceof Refusal || status < 500) {
+    const code = error instanceof Refusal ? error.code : (CODES[status] ?? 'invalid_request')
+    return reply.status(status).send({ code, message: error.message })
+  }
+  request.log.error({ err: error }, 'request failed')
+  return reply.status(500).send({ code: 'server_error', message: 'The server failed.' })
+}

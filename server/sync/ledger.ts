@@ -1,0 +1,133 @@
+import { hiveIdOf, isCoreType, isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
+import type { Database } from '../database/tables'
+import { Refusal } from '../errors'
+import { newHead, stampOfHead } from './heads'
+
+/** One user's records, inside a transaction that holds that user's lock. */
+export interface Ledger {
+  userId: string
+  /** The transaction. Use no other connection while the ledger is open. */
+  db: Database
+  /** By `<type>/<id>`, deleted records included. */
+  find(keys: readonly string[]): Promise<Map<string, AnyRecord>>
+  /** Applies last write wins, keeps each loser, and gives the records that won. */
+  write(records: readonly AnyRecord[]): Promise<AnyRecord[]>
+}
+
+/** Settings and apiaries, then hives, then each hive's history in one run, then the rest. */
+function placeOf(record: AnyRecord): string {
+  const key = recordKey(record)
+  if (isCoreType(record.type)) return `${record.type === 'hive' ? 1 : 0}/${key}`
+  const hiveId = hiveIdOf(record)
+  return hiveId ? `2/${hiveId}/${key}` : `3/${key}`
+}
+
+export async function findRecords(
+  db: Database,
+  userId: string,
+  keys: readonly string[],
+): Promise<Map<string, AnyRecord>> {
+  if (keys.length === 0) return new Map()
+  const rows = await db
+    .selectFrom('records')
+    .select(['key', 'body'])
+    .where('user_id', '=', userId)
+    .where('key', 'in', keys)
+    .execute()
+  return new Map(rows.map(({ key, body }) => [key, JSON.parse(body) as AnyRecord]))
+}
+
+function settle(
+  records: readonly AnyRecord[],
+  stored: ReadonlyMap<string, AnyRecord>,
+): { winners: AnyRecord[]; losers: AnyRecord[] } {
+  const winners = new Map<string, AnyRecord>()
+  const losers: AnyRecord[] = []
+  for (const record of records) {
+    const key = recordKey(record)
+    const current = winners.get(key) ?? stored.get(key)
+    if (!current || isNewer(record, current)) {
+      winners.set(key, record)
+      if (current) losers.push(current)
+    } else if (record.writeId !== current.writeId) losers.push(record)
+  }
+  return { winners: [...winners.values()], losers }
+}
+
+async function keepLosers(db: Database, userId: string, losers: AnyRecord[]): Promise<void> {
+  if (losers.length === 0) return
+  const rows = losers.map(record => ({
+    user_id: userId,
+    key: recordKey(record),
+    write_id: record.writeId,
+    body: JSON.stringify(record),
+  }))
+  await db
+    .insertInto('versions')
+    .values(rows)
+    .onConflict(conflict => conflict.doNothing())
+    .execute()
+}
+
+async function storeWinners(
+  db: Database,
+  userId: string,
+  winners: AnyRecord[],
+  firstStamp: number,
+): Promise<void> {
+  const rows = winners.map((record, index) => ({
+    user_id: userId,
+    key: recordKey(record),
+    place: placeOf(record),
+    stamp: firstStamp + index,
+    body: JSON.stringify(record),
+  }))
+  await db
+    .insertInto('records')
+    .values(rows)
+    .onConflict(conflict =>
+      conflict.columns(['user_id', 'key']).doUpdateSet(({ ref }) => ({
+        stamp: ref('excluded.stamp'),
+        body: ref('excluded.body'),
+      })),
+    )
+    .execute()
+}
+
+/** The only way to write records. The lock makes stamps visible in the order they were given. */
+export function withLedger<T>(
+  database: Database,
+  userId: string,
+  work: (ledger: Ledger) => Promise<T>,
+): Promise<{ result: T; head: string }> {
+  return database.transaction().execute(async db => {
+    const user = await db
+      .updateTable('users')
+      .set(({ ref }) => ({ head: ref('head') }))
+      .where('id', '=', userId)
+      .returning('head')
+      .executeTakeFirst()
+    if (!user) throw new Refusal(401, 'signed_out', 'Sign in again.')
+
+    let stamp = stampOfHead(user.head)
+    let changed = false
+    const find: Ledger['find'] = keys => findRecords(db, userId, keys)
+    const write: Ledger['write'] = async records => {
+      const { winners, losers } = settle(records, await find(records.map(recordKey)))
+      await keepLosers(db, userId, losers)
+      if (winners.length === 0) return winners
+      const firstStamp = Math.max(stamp + 1, Date.now() * 1000)
+      stamp = firstStamp + winners.length - 1
+      changed = true
+      await storeWinners(db, userId, winners, firstStamp)
+      return winners
+    }
+
+    const result = await work({ userId, db, find, write })
+    if (!changed) return { result, head: user.head }
+    const head = newHead(stamp)
+    await db.insertInto('heads').values({ user_id: userId, head }).execute()
+    await db.updateTable('users').set({ head }).where('id', '=', userId).execute()
+    return { result, head }
+  })
+}

@@ -1,0 +1,36 @@
+import { RECORD_BYTES_LIMIT } from '@/domain/records/validate'
+import { PUSH_LIMIT, pullQuerySchema, pushReplySchema, pushRequestSchema } from '@/domain/sync/wire'
+import { requireUser } from '../auth/tokens'
+import type { Routes } from '../context'
+import { usageOf } from '../photos/usage'
+import { entitlementOf } from '../plans/entitlement'
+import { pull } from './pull'
+import { push } from './push'
+
+export const syncRoutes: Routes = async (app, { db }) => {
+  app.addHook('onRequest', requireUser(db))
+
+  app.post(
+    '/sync',
+    {
+      bodyLimit: (PUSH_LIMIT + 1) * RECORD_BYTES_LIMIT,
+      schema: { body: pushRequestSchema, response: { 200: pushReplySchema } },
+    },
+    ({ userId, body }) => push(db, userId, body),
+  )
+
+  app.get('/sync', { schema: { querystring: pullQuerySchema } }, async (request, reply) => {
+    const { userId, query } = request
+    const { bodies, ...page } = await pull(db, userId, query)
+    const rest = {
+      ...page,
+      plan: await entitlementOf(db, userId),
+      usage: await usageOf(db, userId),
+    }
+    // Records are stored as JSON, so they are joined and not parsed again.
+    return reply
+      .type('application/json')
+      .header('cache-control', 'no-store')
+      .send(`{"records":[${bodies.join(',')}],${JSON.stringify(rest).slice(1)}`)
+  })
+}

@@ -1,0 +1,27 @@
+import path from 'node:path'
+import fastifyStatic from '@fastify/static'
+import type { FastifyInstance } from 'fastify'
+import { Refusal } from '../errors'
+
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/
+
+/** Serves the web build, if there is one, and its page for every screen's address. */
+export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
+  if (root) {
+    await app.register(fastifyStatic, {
+      root,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders: (response, file) =>
+        response.setHeader(
+          'cache-control',
+          HASHED_NAME.test(path.basename(file)) ? 'max-age=31536000, immutable' : 'no-cache',
+        ),
+    })
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html')
+    if (root && wantsPage) return reply.sendFile('index.html')
+    throw new Refusal(404, 'not_found', 'There is no such route.')
+  })
+}
