@@ -1,0 +1,27 @@
+import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+import { colors, fonts } from './theme'
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  fonts: configureFonts({
+    config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
+  }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.primary,
+    onPrimary: colors.white,
+    primaryContainer: colors.primaryTint,
+    secondaryContainer: colors.primaryTint,
+    onSecondaryContainer: colors.primaryDeep,
+    background: colors.white,
+    surface: colors.white,
+    surfaceVariant: colors.fill,
+    onSurface: colors.ink,
+    onSurfaceVariant: colors.muted,
+    outline: colors.outline,
+    outlineVariant: colors.border,
+    error: colors.error,
+    backdrop: colors.scrim,
+    elevation: { ...MD3LightTheme.colors.elevation, level3: colors.white },
+  },
+}

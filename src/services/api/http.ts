@@ -1,0 +1,47 @@
+import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios'
+import type { z } from 'zod'
+
+// Android has no default time-out.
+const DEADLINE_MS = 20_000
+
+export type Http = AxiosInstance
+
+/** `code` is the server's, or "unreachable" when no answer came from our server. */
+export class ApiFailure extends Error {
+  constructor(
+    readonly code: string,
+    readonly status: number | null = null,
+  ) {
+    super(code)
+  }
+}
+
+function toFailure(error: unknown): ApiFailure {
+  const response = isAxiosError<{ code?: unknown } | null>(error) ? error.response : undefined
+  const code = response?.data?.code
+  // A reply without our code came from a proxy or a captive portal, whatever its status.
+  return typeof code === 'string'
+    ? new ApiFailure(code, response?.status)
+    : new ApiFailure('unreachable')
+}
+
+/** The token is fixed for the instance, so one user's queue can never travel under another's. */
+export function createHttp(baseURL: string, token?: string | null): Http {
+  const http = create({
+    baseURL,
+    timeout: DEADLINE_MS,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  })
+  http.interceptors.response.use(undefined, (error: unknown) => Promise.reject(toFailure(error)))
+  return http
+}
+
+export async function request<T>(
+  http: Http,
+  reply: z.ZodType<T>,
+  config: AxiosRequestConfig,
+): Promise<T> {
+  const parsed = reply.safeParse((await http.request<unknown>(config)).data)
+  if (!parsed.success) throw new ApiFailure('unreachable')
+  return parsed.data
+}

@@ -1,0 +1,45 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import * as ImagePicker from 'expo-image-picker'
+import type { PhotoFiles } from '../storage/photoFiles'
+import { newId } from './random'
+
+const LONGEST_SIDE = 2048
+
+export interface KeptPhoto {
+  id: string
+  width: number
+  height: number
+}
+
+/** A picture in the purgeable cache, as the camera or the library gave it. */
+export type Shot = { uri: string } | 'cancelled' | 'denied'
+
+const firstShot = (result: ImagePicker.ImagePickerResult): Shot => result.assets?.[0] ?? 'cancelled'
+
+export async function takePicture(): Promise<Shot> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync()
+  return granted ? firstShot(await ImagePicker.launchCameraAsync()) : 'denied'
+}
+
+/** Android may kill the app while the camera is open, and hands over the picture at next start. */
+export async function recoverPicture(): Promise<Shot> {
+  const result = await ImagePicker.getPendingResultAsync()
+  return result && 'assets' in result ? firstShot(result) : 'cancelled'
+}
+
+/** Re-encoding turns the pixels upright and drops every tag, GPS included. */
+export async function keepPicture(files: PhotoFiles, uri: string): Promise<KeptPhoto> {
+  const context = ImageManipulator.manipulate(uri)
+  const upright = await context.renderAsync()
+  const { width, height } = upright
+  const fitted =
+    Math.max(width, height) > LONGEST_SIDE
+      ? await context
+          .resize(width > height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE })
+          .renderAsync()
+      : upright
+  const jpeg = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })
+  const id = newId()
+  await files.keep(id, jpeg.uri)
+  return { id, width: jpeg.width, height: jpeg.height }
+}

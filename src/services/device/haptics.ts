@@ -1,0 +1,12 @@
+import * as Haptics from 'expo-haptics'
+
+// A phone without a motor must not turn a good save into an error.
+const ignore = (): void => {}
+
+export const haptics = {
+  tap: (): void => void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(ignore),
+  success: (): void =>
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(ignore),
+  failure: (): void =>
+    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(ignore),
+}

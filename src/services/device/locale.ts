@@ -1,0 +1,19 @@
+import { getLocales } from 'expo-localization'
+import type { Settings } from '@/domain/records/settings'
+import { pickLanguage } from '@/locales/languages'
+
+const preferred = getLocales()
+const [{ measurementSystem, regionCode }] = preferred
+
+/** What a keeper gets before choosing. Browsers tell the region but not the measurement system. */
+export const deviceDefaults: Settings = {
+  locale: pickLanguage(preferred.map(({ languageTag }) => languageTag)),
+  units: (measurementSystem ? measurementSystem === 'us' : regionCode === 'US')
+    ? 'imperial'
+    : 'metric',
+}
+
+/** The device's own variant of a language ("en-GB"), so that dates read as the keeper expects. */
+export function regionalLocale(language: string): string {
+  return preferred.find(({ languageCode }) => languageCode === language)?.languageTag ?? language
+}

@@ -1,0 +1,4 @@
+export function keepAppOffline(): void {
+  // Browsers allow this over HTTPS and on localhost only. Offline it fails, and the old copy stays.
+  if (!__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => {})
+}

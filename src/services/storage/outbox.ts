@@ -1,0 +1,69 @@
+import type { AnyRecord } from '@/domain/records/record'
+import { toBatches } from '@/domain/sync/batches'
+import { PUSH_LIMIT } from '@/domain/sync/wire'
+import { readJson, writeJson, type KeyValue } from './keyValue'
+
+/** One save. Writing it is the commit, and it stays unchanged until the server has it. */
+export interface Op {
+  number: number
+  records: AnyRecord[]
+}
+
+/** The sync queue: `op/<number>-<record count>` values, so that counting it reads none. */
+export class Outbox {
+  readonly counts = new Map<number, number>()
+  private newest: number
+
+  /** `floor` is the highest number ever used, which the keys alone may no longer show. */
+  constructor(
+    private readonly storage: KeyValue,
+    keys: readonly string[],
+    floor: number,
+  ) {
+    const ops = keys
+      .flatMap(key => {
+        const [, number, count] = /^op\/(\d+)-(\d+)$/.exec(key) ?? []
+        return number ? [[Number(number), Number(count)] as const] : []
+      })
+      .sort(([a], [b]) => a - b)
+    for (const [number, count] of ops) this.counts.set(number, count)
+    this.newest = Math.max(floor, ops.at(-1)?.[0] ?? 0)
+  }
+
+  async add(records: AnyRecord[]): Promise<Op> {
+    const number = ++this.newest
+    await writeJson(this.storage, `op/${number}-${records.length}`, records)
+    this.counts.set(number, records.length)
+    return { number, records }
+  }
+
+  async read(number: number): Promise<Op> {
+    const records = await readJson<AnyRecord[]>(this.storage, this.keyOf(number))
+    if (!records) throw new Error(`Op ${number} is listed but cannot be read`)
+    return { number, records }
+  }
+
+  /** The oldest ops after `after` that fit one push. One that cannot be read holds up no other. */
+  async nextBatch(after: number): Promise<Op[]> {
+    const ops: Op[] = []
+    let count = 0
+    for (const [number, size] of this.counts) {
+      if (number <= after) continue
+      if (count + size > PUSH_LIMIT) break
+      const op = await this.read(number).catch(() => null)
+      if (!op) continue
+      ops.push(op)
+      count += size
+    }
+    return toBatches(ops)[0] ?? []
+  }
+
+  async remove(numbers: readonly number[]): Promise<void> {
+    await this.storage.remove(numbers.map(number => this.keyOf(number)))
+    numbers.forEach(number => this.counts.delete(number))
+  }
+
+  private keyOf(number: number): string {
+    return `op/${number}-${this.counts.get(number)}`
+  }
+}

@@ -1,0 +1,40 @@
+import type { StoreApi } from 'zustand/vanilla'
+import { isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
+import type { LogbookState, Rejection } from './logbookState'
+import type { PageFiles } from './pageFiles'
+import type { Pages } from './pages'
+
+const keyOf = ({ record }: Rejection): string => recordKey(record)
+
+/** The records that the server refused, each until a later version replaces it. */
+export class Rejections {
+  private constructor(
+    readonly pages: Pages<Rejection>,
+    private readonly state: StoreApi<LogbookState>,
+  ) {
+    this.publish()
+  }
+
+  static async open(files: PageFiles, state: StoreApi<LogbookState>): Promise<Rejections> {
+    return new Rejections(await files.load('rejected', keyOf), state)
+  }
+
+  add(rejection: Rejection): void {
+    this.pages.put(rejection)
+    this.publish()
+  }
+
+  /** `accepted` says that the server holds these versions, so an equal one also settles it. */
+  settle(records: readonly AnyRecord[], accepted: boolean): void {
+    const settled = records.filter(record => {
+      const refused = this.pages.get(recordKey(record))?.record
+      return refused && (accepted ? !isNewer(refused, record) : isNewer(record, refused))
+    })
+    settled.forEach(record => this.pages.delete(recordKey(record)))
+    if (settled.length > 0) this.publish()
+  }
+
+  private publish(): void {
+    this.state.setState({ rejections: new Map(this.pages.values().map(it => [keyOf(it), it])) })
+  }
+}
