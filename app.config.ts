@@ -1,0 +1,89 @@
+import type { ExpoConfig } from 'expo/config'
+import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins'
+import { version } from './package.json'
+
+const isRelease = process.env.APP_VARIANT === 'release'
+const appId = (process.env.APP_ID ?? 'org.beekeepinglog.app') + (isRelease ? '' : '.dev')
+const BLUE = '#2463EB'
+const CAMERA_USE = 'The camera takes inspection photos and reads hive tags.'
+
+if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error(
+    'A release build needs EXPO_PUBLIC_API_URL set to your server’s https:// address.',
+  )
+}
+
+/** Android's default of 6 MB holds about one season of 600 hives. */
+const withRoomForRecords: ConfigPlugin = config =>
+  withGradleProperties(config, mod => {
+    const key = 'AsyncStorage_db_size_in_MB'
+    const others = mod.modResults.filter(item => item.type !== 'property' || item.key !== key)
+    return { ...mod, modResults: [...others, { type: 'property', key, value: '1024' }] }
+  })
+
+const config: ExpoConfig = {
+  name: isRelease ? 'Beekeeping Log' : 'Beekeeping Log (dev)',
+  slug: 'beekeeping-log',
+  scheme: appId,
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  backgroundColor: '#F9FAFB',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BLUE },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', name: 'Beekeeping Log', favicon: './assets/icon.png' },
+  plugins: [
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 220, backgroundColor: BLUE },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_USE,
+        photosPermission: 'You can attach photos from your library to an inspection.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Your location places an apiary, for its seasons and weather.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'The end of each honey withdrawal period is put in your calendar.',
+        remindersPermission: false,
+      },
+    ],
+    'expo-notifications',
+    'expo-localization',
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+}
+
+export default withRoomForRecords(config)

@@ -1,0 +1,1 @@
+export { ApiariesPage as default } from '@/components/features/apiaries/ApiariesPage'

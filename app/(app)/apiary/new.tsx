@@ -1,0 +1,1 @@
+export { ApiaryFormPage as default } from '@/components/features/apiaries/ApiaryFormPage'

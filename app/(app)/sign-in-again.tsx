@@ -1,0 +1,1 @@
+export { SignInAgainPage as default } from '@/components/features/auth/SignInAgainPage'

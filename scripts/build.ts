@@ -1,0 +1,75 @@
+import { execFileSync } from 'node:child_process'
+import { createHash } from 'node:crypto'
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs'
+import { writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import { promisify } from 'node:util'
+import { brotliCompress, constants, gzip } from 'node:zlib'
+import { build as bundle } from 'esbuild'
+import { EXPO_CLI, EXPO_ENVIRONMENT } from './expo'
+
+const WEB = 'dist/web'
+const STAMP = 'dist/web-sources.sha256'
+const WEB_SOURCES = ['app', 'src', 'assets', 'public', 'app.config.ts', 'scripts', 'package.json']
+
+function filesUnder(place: string): string[] {
+  if (statSync(place).isFile()) return [place]
+  return readdirSync(place).flatMap(name => filesUnder(path.join(place, name)))
+}
+
+function fingerprint(): string {
+  const hash = createHash('sha256')
+  for (const file of [...WEB_SOURCES, 'package-lock.json'].flatMap(filesUnder).sort()) {
+    if (!file.includes('.test.')) hash.update(file).update(readFileSync(file))
+  }
+  return hash.digest('hex')
+}
+
+async function compress(file: string): Promise<void> {
+  const content = readFileSync(file)
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 }
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }))
+  await writeFile(`${file}.gz`, await promisify(gzip)(content))
+}
+
+async function buildWeb(): Promise<void> {
+  execFileSync(process.execPath, [EXPO_CLI, 'export', '--platform', 'web', '--output-dir', WEB], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: EXPO_ENVIRONMENT,
+  })
+  const { generateSW } = await import('workbox-build')
+  await generateSW({
+    globDirectory: WEB,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,wasm,webmanifest}'],
+    // The default would leave out the fonts, which Expo puts under assets/node_modules.
+    globIgnores: [],
+    swDest: `${WEB}/service-worker.js`,
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    // The server renders a jar's provenance page itself.
+    navigateFallbackDenylist: [/^\/honey\//],
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    skipWaiting: true,
+    sourcemap: false,
+  })
+  const compressible = filesUnder(WEB).filter(file => /\.(js|css|ttf|wasm)$/.test(file))
+  await Promise.all(compressible.map(compress))
+}
+
+async function build(): Promise<void> {
+  await bundle({
+    entryPoints: { server: 'server/main.ts' },
+    outdir: 'dist',
+    bundle: true,
+    platform: 'node',
+    packages: 'external',
+  })
+  const sources = fingerprint()
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return
+  console.log('Building the web app. This takes a minute or two, once.')
+  await buildWeb()
+  writeFileSync(STAMP, sources)
+}
+
+void build()

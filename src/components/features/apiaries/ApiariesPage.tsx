@@ -1,0 +1,34 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, EmptyState, Page, PageList, RoundButton } from '@/components/ui'
+import { useYards } from '@/hooks/useLogbook'
+import { SyncBanner } from '../sync/SyncBanner'
+import { ApiaryRow } from './ApiaryRow'
+
+export function ApiariesPage(): ReactElement {
+  const { t } = useTranslation()
+  const { apiaries } = useYards()
+  const add = (): void => router.push('/apiary/new')
+  return (
+    <Page
+      kind="tab"
+      title={t('tabs.apiaries')}
+      action={
+        apiaries.length > 0 && <RoundButton icon="plus" label={t('apiary.add')} onPress={add} />
+      }
+    >
+      <PageList
+        items={apiaries}
+        keyOf={({ id }) => id}
+        renderItem={apiary => <ApiaryRow apiary={apiary} />}
+        header={<SyncBanner />}
+        empty={
+          <EmptyState icon="beehive-outline" title={t('apiary.none')} text={t('apiary.noneText')}>
+            <Button icon="plus" label={t('apiary.add')} onPress={add} />
+          </EmptyState>
+        }
+      />
+    </Page>
+  )
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormPage, useSchemaForm } from '@/components/forms'
+import { apiaryFormSchema, typedApiary, type ApiaryValues } from '@/domain/apiaryForm'
+import type { ApiaryRecord } from '@/domain/yards'
+import { useSave } from '@/hooks/useSave'
+import { goBack } from '@/lib/navigation'
+import { editedRecord } from '@/services/storage/recordWrites'
+import { newApiary } from '@/services/storage/yardWrites'
+import { ApiaryFields } from './ApiaryFields'
+
+export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const form = useSchemaForm(apiaryFormSchema, typedApiary(apiary?.data))
+
+  async function submit(values: ApiaryValues): Promise<void> {
+    await save([apiary ? editedRecord(apiary, values) : newApiary(values)])
+    goBack()
+  }
+
+  return (
+    <FormPage title={t(apiary ? 'apiary.edit' : 'apiary.add')} form={form} onSubmit={submit}>
+      <ApiaryFields form={form} />
+    </FormPage>
+  )
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useShallow } from 'zustand/react/shallow'
+import { AppText, LinkRow, Row } from '@/components/ui'
+import { FLAGS } from '@/domain/inspection/flags'
+import { activeHives, worstVisit, type ApiaryRecord } from '@/domain/yards'
+import { useLogbook, useYards } from '@/hooks/useLogbook'
+import { useAge } from '@/hooks/useToday'
+import { FlagPills } from '../scores/FlagPills'
+import { ScoreChip } from '../scores/ScoreChip'
+
+export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
+  const { t } = useTranslation()
+  const age = useAge()
+  const hives = activeHives(useYards(), apiary.id)
+  const worst = useLogbook(({ summaries }) => worstVisit(hives, summaries))
+  const flags = useLogbook(
+    useShallow(({ summaries }) =>
+      FLAGS.filter(flag => hives.some(({ id }) => summaries.get(id)?.flags.includes(flag))),
+    ),
+  )
+  return (
+    <LinkRow
+      title={apiary.data.name}
+      detail={t('apiary.hiveCount', { count: hives.length })}
+      onPress={() => router.push(`/apiary/${apiary.id}`)}
+    >
+      {worst && (
+        <Row>
+          <AppText variant="caption">{t('score.worst')}</AppText>
+          <ScoreChip score={worst.score} />
+          <AppText variant="caption">{age(worst.at)}</AppText>
+          <FlagPills flags={flags} />
+        </Row>
+      )}
+    </LinkRow>
+  )
+}

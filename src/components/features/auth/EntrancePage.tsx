@@ -1,0 +1,26 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormScroll } from '@/components/forms'
+import { AppText, Button, Page } from '@/components/ui'
+import { colors } from '@/constants/theme'
+import type { Entrance } from '@/services/api/auth'
+import { CredentialsForm } from './CredentialsForm'
+
+export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement {
+  const { t } = useTranslation()
+  const isNew = entrance === 'sign-up'
+  return (
+    <Page kind="root" white title={t(isNew ? 'auth.signUpTitle' : 'appName')}>
+      <FormScroll>
+        <AppText color={colors.muted}>{t(isNew ? 'auth.signUpIntro' : 'auth.tagline')}</AppText>
+        <CredentialsForm entrance={entrance} />
+        <Button
+          look="secondary"
+          label={t(isNew ? 'auth.haveAccount' : 'auth.newHere')}
+          onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
+        />
+      </FormScroll>
+    </Page>
+  )
+}

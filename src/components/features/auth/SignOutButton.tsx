@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, ConfirmSheet } from '@/components/ui'
+import { useLogbook } from '@/hooks/useLogbook'
+import { countWaiting } from '@/services/storage/logbookState'
+import { signOut } from '@/stores/sessionStore'
+
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation()
+  const [asking, setAsking] = useState(false)
+  const count = useLogbook(state => countWaiting(state) + state.rejections.size)
+  return (
+    <>
+      <Button look="secondary" label={t('auth.signOut')} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmSheet
+          title={t('auth.signOutTitle')}
+          text={count > 0 ? t('auth.signOutWaiting', { count }) : t('auth.signOutSynced')}
+          confirmLabel={t('auth.signOut')}
+          onConfirm={signOut}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  )
+}

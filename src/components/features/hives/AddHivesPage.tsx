@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { newHivesSchema, type NewHives } from '@/domain/hiveForm'
+import { numberedNames } from '@/domain/hiveNames'
+import { activeHives } from '@/domain/yards'
+import { useYards } from '@/hooks/useLogbook'
+import { useSave } from '@/hooks/useSave'
+import { goBack } from '@/lib/navigation'
+import { newHives } from '@/services/storage/yardWrites'
+
+export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const taken = activeHives(useYards(), apiaryId).map(({ data }) => data.name)
+  const schema = newHivesSchema(taken)
+  const form = useSchemaForm(schema, {
+    name: numberedNames(t('hive.defaultName'), 1, taken)[0],
+    count: '1',
+    type: '',
+    queenYear: '',
+  })
+  const { control } = form
+  const names = schema.safeParse(useWatch({ control })).data?.names ?? []
+
+  async function submit(hives: NewHives): Promise<void> {
+    await save(newHives(apiaryId, hives))
+    goBack(`/apiary/${apiaryId}`)
+  }
+
+  return (
+    <FormPage title={t('hive.add')} parent={`/apiary/${apiaryId}`} form={form} onSubmit={submit}>
+      <TextEntry control={control} name="name" label={t('hive.name')} autoCapitalize="words" />
+      <TextEntry
+        control={control}
+        name="count"
+        label={t('hive.count')}
+        inputMode="numeric"
+        help={
+          names.length > 1
+            ? t('hive.countPreview', { first: names[0], last: names.at(-1) })
+            : t('hive.countHelp')
+        }
+      />
+      <TextEntry control={control} name="type" label={t('hive.type')} help={t('hive.typeHelp')} />
+      <TextEntry
+        control={control}
+        name="queenYear"
+        label={t('hive.queenYear')}
+        inputMode="numeric"
+      />
+    </FormPage>
+  )
+}

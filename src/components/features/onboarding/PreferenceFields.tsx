@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Choice } from '@/components/ui'
+import { settingsSchema, type Settings } from '@/domain/records/settings'
+import { LANGUAGES } from '@/locales/languages'
+
+interface PreferenceFieldsProps {
+  settings: Settings
+  onChange: (changes: Partial<Settings>) => void
+}
+
+export function PreferenceFields({ settings, onChange }: PreferenceFieldsProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      <Choice
+        label={t('preferences.language')}
+        options={Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }))}
+        value={settings.locale}
+        onChange={locale => onChange({ locale })}
+      />
+      <Choice
+        label={t('preferences.units')}
+        options={settingsSchema.shape.units.options.map(value => ({
+          value,
+          label: t(`preferences.${value}`),
+        }))}
+        value={settings.units}
+        onChange={units => onChange({ units })}
+      />
+    </>
+  )
+}

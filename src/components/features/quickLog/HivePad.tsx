@@ -1,0 +1,79 @@
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { GloveButton, GloveRow } from '@/components/glove'
+import type { HiveRecord } from '@/domain/yards'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
+import { useVoiceReader } from '@/hooks/useQuickLog'
+import { useSession } from '@/hooks/useSession'
+import { haptics } from '@/services/device/haptics'
+import type { QuickSave } from '@/stores/quickLog/quickLogState'
+import { saveDraft } from '@/stores/quickLog/saveActions'
+import { raiseShield } from '@/stores/shieldStore'
+import { AnswerRows } from './AnswerRows'
+import { ExceptionsPanel } from './ExceptionsPanel'
+import { HiveBrief } from './HiveBrief'
+import { MitesPanel } from './MitesPanel'
+import { NotesPanel } from './NotesPanel'
+import type { Panel } from './panels'
+import { PhotoPanel } from './PhotoPanel'
+import { ToolRow } from './ToolRow'
+
+const PANELS = {
+  notes: NotesPanel,
+  photo: PhotoPanel,
+  exceptions: ExceptionsPanel,
+  mites: MitesPanel,
+}
+
+interface HivePadProps {
+  hive: HiveRecord
+  onSaved?: (save: QuickSave) => void
+  /** Buttons to the left of Save. */
+  children?: ReactNode
+}
+
+/** One hive's questions. It stays mounted from hive to hive, which is what makes a round fast. */
+export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement {
+  const { t } = useTranslation()
+  const { quickLog } = useSession()
+  const readSpeech = useVoiceReader()
+  const [open, setOpen] = useState<{ hiveId: string; panel: Panel } | null>(null)
+  const panel = open?.hiveId === hive.id ? open.panel : 'answers'
+  if (open && open.hiveId !== hive.id) setOpen(null)
+
+  function show(next: Panel): void {
+    raiseShield()
+    setOpen({ hiveId: hive.id, panel: next })
+  }
+  useHardwareBack(panel === 'answers' ? undefined : () => show('answers'))
+
+  async function save(): Promise<void> {
+    if (quickLog.busy) return
+    const saved = await saveDraft(quickLog, hive.id, readSpeech)
+    if (saved) {
+      haptics.success()
+      setOpen(null)
+      return onSaved?.(saved)
+    }
+    haptics.failure()
+    const { problems, failure } = quickLog.state.getState()
+    const needed = problems.includes('notes') ? 'notes' : 'answers'
+    if (!failure && needed !== panel) show(needed)
+  }
+
+  if (panel !== 'answers') {
+    const OpenPanel = PANELS[panel]
+    return <OpenPanel hive={hive} show={show} save={save} />
+  }
+  return (
+    <>
+      <HiveBrief hive={hive} />
+      <AnswerRows hiveId={hive.id} />
+      <ToolRow hive={hive} show={show} />
+      <GloveRow>
+        {children}
+        <GloveButton filled share={2.4} size={26} label={t('common.save')} onPress={save} />
+      </GloveRow>
+    </>
+  )
+}

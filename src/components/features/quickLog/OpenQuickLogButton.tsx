@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { GloveButton, GloveRow } from '@/components/glove'
+import type { HiveRecord } from '@/domain/yards'
+import { goToQuickLog } from '@/hooks/useQuickLogPlace'
+
+interface OpenQuickLogButtonProps {
+  hive: HiveRecord
+  /** For a list row. */
+  compact?: boolean
+}
+
+export function OpenQuickLogButton({ hive, compact }: OpenQuickLogButtonProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <GloveRow style={compact && styles.compact}>
+      <GloveButton
+        filled={!compact}
+        icon={compact ? 'lightning-bolt' : undefined}
+        label={t('quickLog.title')}
+        name={t('quickLog.open', { hive: hive.data.name })}
+        onPress={() => goToQuickLog({ hiveId: hive.id })}
+      />
+    </GloveRow>
+  )
+}
+
+const styles = StyleSheet.create({ compact: { width: 84 } })

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { HiveRecord } from '@/domain/yards'
+import { goToQuickLog, useQuickLogPlace } from '@/hooks/useQuickLogPlace'
+import { useSession } from '@/hooks/useSession'
+import { goBack } from '@/lib/navigation'
+import { notify } from '@/stores/noticeStore'
+import type { QuickSave } from '@/stores/quickLog/quickLogState'
+import { undoSave } from '@/stores/quickLog/saveActions'
+import { raiseShield } from '@/stores/shieldStore'
+import { HivePad } from './HivePad'
+import { QuickLogFrame } from './QuickLogFrame'
+import { StatusRow } from './StatusRow'
+
+/** Quick Log for one hive. Saving goes back to where it was opened, with Undo on offer there. */
+export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
+  const { t } = useTranslation()
+  const { quickLog } = useSession()
+  useQuickLogPlace('hiveId', hive.id)
+
+  function close(): void {
+    raiseShield()
+    goBack(`/hive/${hive.id}`)
+  }
+
+  async function undoAndReopen(save: QuickSave): Promise<void> {
+    if (await undoSave(quickLog, save)) goToQuickLog({ hiveId: hive.id })
+    else notify({ failed: true, text: t('quickLog.failure.undo') })
+  }
+
+  function leave(save: QuickSave): void {
+    const undo = { label: t('common.undo'), run: () => void undoAndReopen(save) }
+    // The confirmation is painted here first, so that it does not wait for the screen behind.
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        notify({ receipt: save, text: hive.data.name, action: undo })
+        close()
+      }),
+    )
+  }
+
+  return (
+    <QuickLogFrame>
+      <StatusRow title={t('quickLog.title')} onClose={close} />
+      <HivePad hive={hive} onSaved={leave} />
+    </QuickLogFrame>
+  )
+}

@@ -1,0 +1,84 @@
+import { useEffect, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { GloveButton } from '@/components/glove'
+import type { ApiaryRecord } from '@/domain/yards'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
+import { useYards } from '@/hooks/useLogbook'
+import { useQuickLog } from '@/hooks/useQuickLog'
+import { useQuickLogPlace } from '@/hooks/useQuickLogPlace'
+import { useSession } from '@/hooks/useSession'
+import { goBack } from '@/lib/navigation'
+import type { QuickSave } from '@/stores/quickLog/quickLogState'
+import { finishRound, followHives, jumpToHive, skipHive } from '@/stores/quickLog/roundActions'
+import { undoSave } from '@/stores/quickLog/saveActions'
+import { raiseShield } from '@/stores/shieldStore'
+import { HivePad } from './HivePad'
+import { JumpPanel } from './JumpPanel'
+import { QuickLogFrame } from './QuickLogFrame'
+import { RoundSummary } from './RoundSummary'
+import { StartRoundButton } from './StartRoundButton'
+import { StatusRow } from './StatusRow'
+
+export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
+  const { t } = useTranslation()
+  const { quickLog } = useSession()
+  const yards = useYards()
+  const round = useQuickLog(state => (state.round?.apiaryId === apiary.id ? state.round : null))
+  const [jumping, setJumping] = useState(false)
+  const hive = yards.hiveById.get(round?.current ?? '')
+  useQuickLogPlace('apiaryId', apiary.id)
+  useEffect(() => followHives(quickLog), [quickLog, yards])
+
+  function showJump(shown: boolean): void {
+    raiseShield()
+    setJumping(shown)
+  }
+  useHardwareBack(jumping ? () => showJump(false) : undefined)
+
+  function jump(hiveId: string | null): void {
+    setJumping(false)
+    jumpToHive(quickLog, hiveId)
+  }
+
+  function undo(save: QuickSave): void {
+    setJumping(false)
+    void undoSave(quickLog, save)
+  }
+
+  function close(): void {
+    raiseShield()
+    goBack(`/apiary/${apiary.id}`)
+    // Closing in mid-round keeps the place; closing its summary ends it.
+    if (!hive) void finishRound(quickLog, apiary.id)
+  }
+
+  function body(): ReactElement {
+    if (!round) return <StartRoundButton apiaryId={apiary.id} inPlace />
+    if (!hive) return <RoundSummary round={round} onJump={jump} onFinish={close} />
+    if (jumping) return <JumpPanel round={round} onJump={jump} />
+    const place = t('round.place', {
+      position: round.hiveIds.indexOf(hive.id) + 1,
+      total: round.hiveIds.length,
+    })
+    return (
+      <HivePad hive={hive}>
+        <GloveButton icon="skip-next" label={t('common.skip')} onPress={() => skipHive(quickLog)} />
+        <GloveButton
+          share={1.4}
+          icon="view-grid"
+          size={15}
+          label={place}
+          name={`${place}, ${t('round.jump')}`}
+          onPress={() => showJump(true)}
+        />
+      </HivePad>
+    )
+  }
+
+  return (
+    <QuickLogFrame>
+      <StatusRow title={apiary.data.name} onClose={close} onUndo={undo} />
+      {body()}
+    </QuickLogFrame>
+  )
+}

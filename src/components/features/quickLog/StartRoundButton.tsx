@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { GloveButton, GloveRow } from '@/components/glove'
+import { isResumable } from '@/domain/quickLog/round'
+import { useAttempt } from '@/hooks/useAttempt'
+import { useQuickLog } from '@/hooks/useQuickLog'
+import { goToQuickLog } from '@/hooks/useQuickLogPlace'
+import { useSession } from '@/hooks/useSession'
+import { enterRound } from '@/stores/quickLog/roundActions'
+
+interface StartRoundButtonProps {
+  apiaryId: string
+  /** The round's own screen is showing already. */
+  inPlace?: boolean
+}
+
+export function StartRoundButton({ apiaryId, inPlace }: StartRoundButtonProps): ReactElement {
+  const { t } = useTranslation()
+  const { quickLog } = useSession()
+  const { attempt } = useAttempt()
+  const underWay = useQuickLog(
+    ({ round }) => isResumable(round, apiaryId, Date.now()) && !!round?.done.length,
+  )
+  async function start(): Promise<void> {
+    await enterRound(quickLog, apiaryId)
+    if (!inPlace) goToQuickLog({ apiaryId })
+  }
+  return (
+    <GloveRow>
+      <GloveButton
+        filled
+        label={t(underWay ? 'round.resume' : 'round.start')}
+        onPress={() => attempt(start)}
+      />
+    </GloveRow>
+  )
+}

@@ -1,0 +1,9 @@
+import type { HiveRecord } from '@/domain/yards'
+
+export type Panel = 'answers' | 'notes' | 'photo' | 'exceptions' | 'mites'
+
+export interface PanelProps {
+  hive: HiveRecord
+  show: (panel: Panel) => void
+  save: () => void
+}

@@ -1,0 +1,29 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactElement, ReactNode } from 'react'
+import { I18nextProvider } from 'react-i18next'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { ThemeProvider } from 'react-native-paper'
+import { paperTheme } from '@/constants/paperTheme'
+import { i18n } from '@/lib/i18n'
+import { queryClient } from '@/lib/queryClient'
+import { TapShield } from './TapShield'
+
+export function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <I18nextProvider i18n={i18n}>
+        <QueryClientProvider client={queryClient}>
+          <KeyboardProvider>
+            <ThemeProvider theme={paperTheme}>
+              <StatusBar style="dark" />
+              {children}
+              <TapShield />
+            </ThemeProvider>
+          </KeyboardProvider>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,0 +1,48 @@
+import { Tabs } from 'expo-router'
+import type { ComponentProps, ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon, type IconName } from '@/components/ui'
+import { colors, fonts } from '@/constants/theme'
+import { haptics } from '@/services/device/haptics'
+
+const BAR_HEIGHT = 60
+
+function tab(title: string, icon: IconName): ComponentProps<typeof Tabs.Screen>['options'] {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+  }
+}
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation()
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <Tabs
+      screenListeners={{ tabPress: haptics.tap }}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+      }}
+    >
+      <Tabs.Screen name="index" options={tab(t('tabs.apiaries'), 'beehive-outline')} />
+      <Tabs.Screen name="more" options={tab(t('tabs.more'), 'dots-horizontal')} />
+    </Tabs>
+  )
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 15 },
+  bar: {
+    backgroundColor: colors.white,
+    borderTopWidth: 0,
+    elevation: 0,
+    boxShadow: '0 -3px 8px rgba(0, 0, 0, 0.04)',
+  },
+})

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
+import { useNeedsOnboarding } from '@/hooks/useNeedsOnboarding'
+import { Onboarding } from '../onboarding/Onboarding'
+import { BackgroundWork } from './BackgroundWork'
+
+// A stray swipe of a glove must not close Quick Log, and no slide should delay it.
+const GLOVED = { animation: 'none', gestureEnabled: false } as const
+
+export function SignedInStack(): ReactElement {
+  const { t } = useTranslation()
+  const needsOnboarding = useNeedsOnboarding()
+  if (needsOnboarding === null) {
+    return <ActivityIndicator aria-label={t('common.loading')} style={styles.waiting} />
+  }
+  if (needsOnboarding) return <Onboarding />
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="quick-log/[hiveId]" options={GLOVED} />
+        <Stack.Screen name="round/[apiaryId]" options={GLOVED} />
+      </Stack>
+      <BackgroundWork />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ waiting: { flex: 1 } })

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+import { useController, type FieldValues } from 'react-hook-form'
+import { StyleSheet } from 'react-native'
+import { DictationInput, FieldFrame } from '@/components/ui'
+import { NOTES_LIMIT } from '@/domain/records/fields'
+import type { EntryProps } from './entryProps'
+
+const COUNTER_FROM = NOTES_LIMIT * 0.9
+
+export function NotesEntry<Typed extends FieldValues, Values>({
+  control,
+  name,
+  label,
+  help,
+}: EntryProps<Typed, Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name })
+  const text: string = field.value
+  const counter = text.length > COUNTER_FROM ? `${text.length} / ${NOTES_LIMIT}` : help
+  return (
+    <FieldFrame label={label} error={fieldState.error?.message} help={counter}>
+      <DictationInput
+        label={label}
+        initialText={text}
+        onChangeText={field.onChange}
+        style={styles.input}
+      />
+    </FieldFrame>
+  )
+}
+
+const styles = StyleSheet.create({ input: { minHeight: 88 } })

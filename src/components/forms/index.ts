@@ -1,0 +1,6 @@
+export { ChoiceEntry } from './ChoiceEntry'
+export { FormPage } from './FormPage'
+export { FormScroll } from './FormScroll'
+export { NotesEntry } from './NotesEntry'
+export { TextEntry } from './TextEntry'
+export { useSchemaForm } from './useSchemaForm'

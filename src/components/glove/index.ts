@@ -1,0 +1,7 @@
+export { GloveButton } from './GloveButton'
+export { GloveChoice } from './GloveChoice'
+export { GloveRow } from './GloveRow'
+export { GloveText } from './GloveText'
+export { PagedGrid } from './PagedGrid'
+export { RatingChoice } from './RatingChoice'
+export { YesNoChoice } from './YesNoChoice'

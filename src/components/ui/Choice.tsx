@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet } from 'react-native'
+import { colors } from '@/constants/theme'
+import { AppText } from './AppText'
+import { FieldFrame, type FieldNote } from './FieldFrame'
+import { Icon } from './Icon'
+import { Options, type OptionsProps } from './Options'
+import { Row } from './Row'
+import { Sheet } from './Sheet'
+
+export type ChoiceProps<T> = OptionsProps<T> & FieldNote
+
+/** A field whose options open in a sheet. */
+export function Choice<T>({ error, help, onChange, ...list }: ChoiceProps<T>): ReactElement {
+  const { t } = useTranslation()
+  const [open, setOpen] = useState(false)
+  const shown = list.options.find(({ value }) => value === list.value)?.label ?? t('common.choose')
+  function choose(value: T): void {
+    setOpen(false)
+    onChange(value)
+  }
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`${list.label}: ${shown}`}
+        onPress={() => setOpen(true)}
+        style={({ pressed }) => pressed && styles.pressed}
+      >
+        <FieldFrame label={list.label} error={error} help={help}>
+          <Row spread>
+            <AppText style={styles.value}>{shown}</AppText>
+            <Icon name="chevron-down" color={colors.outline} />
+          </Row>
+        </FieldFrame>
+      </Pressable>
+      {open && (
+        <Sheet title={list.label} onClose={() => setOpen(false)}>
+          <Options {...list} onChange={choose} />
+        </Sheet>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, value: { flex: 1 } })

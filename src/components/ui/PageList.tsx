@@ -1,0 +1,40 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space } from '@/constants/theme'
+
+interface PageListProps<T> {
+  items: readonly T[]
+  keyOf: (item: T) => string
+  /** Rows are recycled, so they hold no state of their own. */
+  renderItem: (item: T) => ReactElement
+  header?: ReactNode
+  empty?: ReactElement
+}
+
+const KEEP_AT_TOP = { disabled: true }
+
+export function PageList<T>(props: PageListProps<T>): ReactElement {
+  const { items, keyOf, renderItem, header, empty } = props
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      ListHeaderComponent={
+        header ? <View style={[styles.row, styles.header]}>{header}</View> : null
+      }
+      ListEmptyComponent={empty}
+      // Otherwise a new first row would appear above the top, out of sight.
+      maintainVisibleContentPosition={KEEP_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  body: { paddingVertical: space.sm },
+  row: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  header: { gap: space.sm },
+})

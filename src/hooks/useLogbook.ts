@@ -1,0 +1,19 @@
+import { useStore } from 'zustand'
+import type { HiveSummary } from '@/domain/summary'
+import type { Yards } from '@/domain/yards'
+import { yardsOf } from '@/services/storage/coreRecords'
+import type { LogbookState } from '@/services/storage/logbookState'
+import { useSession } from './useSession'
+
+/** `select` must give a primitive or something that the state already holds. */
+export function useLogbook<T>(select: (state: LogbookState) => T): T {
+  return useStore(useSession().logbook.state, select)
+}
+
+export function useYards(): Yards {
+  return useLogbook(yardsOf)
+}
+
+export function useHiveSummary(hiveId: string): HiveSummary | undefined {
+  return useLogbook(({ summaries }) => summaries.get(hiveId))
+}

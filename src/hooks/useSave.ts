@@ -1,0 +1,11 @@
+import type { AnyRecord } from '@/domain/records/record'
+import { notify } from '@/stores/noticeStore'
+import { useSession } from './useSession'
+
+/** Stores records as one save, then says "Saved locally". Rejects if nothing was stored. */
+export function useSave(): (records: readonly AnyRecord[], text?: string) => Promise<void> {
+  const { logbook } = useSession()
+  return async (records, text) => {
+    notify({ receipt: { op: await logbook.save(records), records }, text })
+  }
+}

@@ -1,0 +1,19 @@
+import type { RecordOf } from '@/domain/records/record'
+import { SETTINGS_ID, type Settings } from '@/domain/records/settings'
+import { deviceDefaults } from '@/services/device/locale'
+import { settingsRecordOf } from '@/services/storage/coreRecords'
+import { editedRecord, newRecord } from '@/services/storage/recordWrites'
+import { useLogbook } from './useLogbook'
+
+export function useSettings(): Settings {
+  return useLogbook(settingsRecordOf)?.data ?? deviceDefaults
+}
+
+/** Builds the settings record with these changes, ready to be saved. */
+export function useRevisedSettings(): (changes: Partial<Settings>) => RecordOf<'settings'> {
+  const current = useLogbook(settingsRecordOf)
+  return changes =>
+    current
+      ? editedRecord(current, changes)
+      : newRecord('settings', { ...deviceDefaults, ...changes }, { id: SETTINGS_ID })
+}

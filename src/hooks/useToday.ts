@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next'
+import { dayOf, daysBetween } from '@/domain/days'
+import { useTodayStore } from '@/stores/todayStore'
+
+/** `YYYY-MM-DD` in the device's zone. */
+export function useToday(): string {
+  return useTodayStore(({ today }) => today)
+}
+
+/** Words for how long ago an instant was, in calendar days. */
+export function useAge(): (instant: string) => string {
+  const { t } = useTranslation()
+  const today = useToday()
+  return instant => {
+    const days = daysBetween(dayOf(instant), today)
+    return days <= 0 ? t('age.today') : t('age.daysAgo', { count: days })
+  }
+}
