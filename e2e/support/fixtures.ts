@@ -1,0 +1,45 @@
+import { test as base, expect } from '@playwright/test'
+import { createAccount } from '@test/support/account'
+import { startBuiltServer } from '@test/support/builtServer'
+import { signIn } from './app'
+
+export { expect }
+
+export const test = base.extend({
+  /** The server's settings: `test.use({ settings: { NAME: 'value' } })`. */
+  settings: [{}, { option: true }],
+
+  server: async ({ settings }, provide) => {
+    const server = await startBuiltServer(settings)
+    await provide(server)
+    await server.stop()
+  },
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  page: async ({ page }, provide) => {
+    const crashes = []
+    page.on('pageerror', error => crashes.push(error.stack))
+    await provide(page)
+    expect(crashes).toEqual([])
+  },
+
+  /** Makes an account that holds these records, and signs the page in to it. */
+  keeper: ({ page, server }, provide) =>
+    provide(async records => {
+      const account = await createAccount(server.url, records)
+      await signIn(page, account)
+      return account
+    }),
+
+  /** Gives a page in a browser profile of its own, signed in to the account. */
+  secondDevice: async ({ browser, server }, provide) => {
+    const context = await browser.newContext({ baseURL: server.url })
+    await provide(async account => {
+      const page = await context.newPage()
+      await signIn(page, account)
+      return page
+    })
+    await context.close()
+  },
+})

@@ -1,0 +1,34 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' }
+const shared = { moduleNameMapper, modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'] }
+
+const UNTRANSPILED =
+  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation'
+
+const onPhone = platform => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED}))`],
+})
+
+// A .test.ts file runs in Node. A .test.tsx file runs as an iPhone and as an Android phone.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,server,test}/**/*.test.ts'],
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        '^expo-crypto$': '<rootDir>/test/support/crypto.ts',
+      },
+    },
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+}

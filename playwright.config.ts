@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test'
+import { chromiumOptions } from './test/support/chromium'
+
+export default defineConfig({
+  testDir: 'e2e',
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    launchOptions: chromiumOptions,
+    viewport: { width: 360, height: 640 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+})
