@@ -1,9 +1,14 @@
 import type { z } from 'zod'
 import { apiarySchema } from './apiary'
+import { attachmentSchemas } from './attachments'
+import { badgeSchema } from './badge'
+import { harvestSchemas } from './harvests'
 import { hiveSchema } from './hive'
 import { inspectionSchema } from './inspection'
 import { photoSchema } from './photo'
 import { settingsSchema } from './settings'
+import { supplySchemas } from './supplies'
+import { treatmentSchemas } from './treatments'
 
 /** A type listed here is stored, synced and validated with no further code. */
 export const recordSchemas = {
@@ -12,6 +17,11 @@ export const recordSchemas = {
   settings: settingsSchema,
   inspection: inspectionSchema,
   photo: photoSchema,
+  badge: badgeSchema,
+  ...attachmentSchemas,
+  ...treatmentSchemas,
+  ...harvestSchemas,
+  ...supplySchemas,
 }
 
 export type RecordType = keyof typeof recordSchemas

@@ -7,6 +7,9 @@ export const settingsSchema = z.object({
   locale: z.string().min(2).max(12),
   units: z.enum(['metric', 'imperial']),
   hemisphere: z.enum(['auto', 'N', 'S']).nullish(),
+  /** For the head of the treatment register, and for labels. */
+  keeperName: z.string().trim().max(120).nullish(),
+  keeperAddress: z.string().trim().max(300).nullish(),
 })
 
 export type Settings = z.infer<typeof settingsSchema>

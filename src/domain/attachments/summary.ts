@@ -1,0 +1,7 @@
+import type { AnyRecord } from '../records/record'
+
+export type AttachmentSummary = null
+
+export function summarizeAttachments(_history: readonly AnyRecord[]): AttachmentSummary {
+  return null
+}
