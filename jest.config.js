@@ -2,7 +2,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<roo
 const shared = { moduleNameMapper, modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'] }
 
 const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation'
+  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|uuid'
 
 const onPhone = platform => ({
   ...shared,

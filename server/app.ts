@@ -2,14 +2,25 @@ import helmet from '@fastify/helmet'
 import Fastify, { type FastifyInstance } from 'fastify'
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod'
 import { authRoutes } from './auth/routes'
+import { batchRoutes } from './batches/routes'
 import { readConfig, type Environment } from './config'
 import type { Context, Routes } from './context'
 import { openDatabase } from './database/open'
 import { sendError } from './errors'
+import { photoRoutes } from './photos/routes'
+import { planRoutes } from './plans/routes'
 import { syncRoutes } from './sync/routes'
+import { weatherRoutes } from './weather/routes'
 import { serveWebApp } from './web/serveWebApp'
 
-const resources: Routes[] = [authRoutes, syncRoutes]
+const resources: Routes[] = [
+  authRoutes,
+  syncRoutes,
+  photoRoutes,
+  weatherRoutes,
+  batchRoutes,
+  planRoutes,
+]
 
 export interface RunningServer extends Context {
   app: FastifyInstance

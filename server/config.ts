@@ -4,6 +4,11 @@ import { z } from 'zod'
 const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
+  /** Where buyers and phones reach this server, such as https://bees.example.org. */
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform(url => url.replace(/\/+$/, ''))
+    .optional(),
   DATA_DIR: z
     .string()
     .default('data')

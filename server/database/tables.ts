@@ -1,4 +1,7 @@
 import type { Kysely } from 'kysely'
+import type { BatchTables } from '../batches/tables'
+import type { PhotoTables } from '../photos/tables'
+import type { PlanTables } from '../plans/tables'
 
 interface UserRow {
   id: string
@@ -41,7 +44,7 @@ interface HeadRow {
   head: string
 }
 
-export interface Tables {
+export interface Tables extends PhotoTables, BatchTables, PlanTables {
   users: UserRow
   tokens: TokenRow
   records: RecordRow

@@ -6,6 +6,7 @@ import {
   type PushRequest,
   type PushResult,
 } from '@/domain/sync/wire'
+import { numberBatches } from '../batches/numberBatches'
 import type { Database } from '../database/tables'
 import { requireKnownHead } from './heads'
 import { withLedger } from './ledger'
@@ -37,7 +38,7 @@ export async function push(db: Database, userId: string, request: PushRequest): 
       accepted.push(...verdict.keep)
       return { writeId, status: 'ok' }
     })
-    await ledger.write(accepted)
+    await numberBatches(ledger, await ledger.write(accepted))
     return verdicts
   })
   return { results, head }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
+import type { RecordType } from '@/domain/records/registry'
 import type { StoredRecord } from '@/services/storage/logbookState'
-import { hiveShelf } from '@/services/storage/shelfNames'
+import { hiveShelf, typeShelf } from '@/services/storage/shelfNames'
 import { useLogbook } from './useLogbook'
 import { useSession } from './useSession'
 
@@ -26,4 +27,9 @@ function useShelf(name: string): ShelfView {
 /** Every record that has this `hiveId`. */
 export function useHiveHistory(hiveId: string): ShelfView {
   return useShelf(hiveShelf(hiveId))
+}
+
+/** Every record of a type that has no `hiveId`, such as sales. */
+export function useTypeShelf(type: RecordType): ShelfView {
+  return useShelf(typeShelf(type))
 }

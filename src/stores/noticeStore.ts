@@ -1,4 +1,5 @@
 import { create } from 'zustand'
+import { describeError } from '@/lib/errorText'
 import type { Receipt } from '@/services/storage/logbookState'
 
 const SHOWN_MS = 6000
@@ -25,4 +26,9 @@ export function notify(notice: Notice): void {
   clearTimeout(timer)
   timer = setTimeout(dismissNotice, notice.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS)
   useNoticeStore.setState({ notice })
+}
+
+/** For work that a tap starts outside a form: `save(records).catch(notifyFailure)`. */
+export function notifyFailure(error: unknown): void {
+  notify({ failed: true, text: describeError(error) })
 }

@@ -3,13 +3,19 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, EmptyState, Page, PageList, RoundButton } from '@/components/ui'
 import { useYards } from '@/hooks/useLogbook'
+import { usePlanGate } from '@/hooks/usePlanGate'
+import { DemoBanner } from '../demo/DemoBanner'
+import { DueReminders } from '../reminders/DueReminders'
 import { SyncBanner } from '../sync/SyncBanner'
 import { ApiaryRow } from './ApiaryRow'
 
 export function ApiariesPage(): ReactElement {
   const { t } = useTranslation()
   const { apiaries } = useYards()
-  const add = (): void => router.push('/apiary/new')
+  const { mayAddApiary } = usePlanGate()
+  function add(): void {
+    if (mayAddApiary()) router.push('/apiary/new')
+  }
   return (
     <Page
       kind="tab"
@@ -22,7 +28,13 @@ export function ApiariesPage(): ReactElement {
         items={apiaries}
         keyOf={({ id }) => id}
         renderItem={apiary => <ApiaryRow apiary={apiary} />}
-        header={<SyncBanner />}
+        header={
+          <>
+            <DemoBanner />
+            <SyncBanner />
+            <DueReminders />
+          </>
+        }
         empty={
           <EmptyState icon="beehive-outline" title={t('apiary.none')} text={t('apiary.noneText')}>
             <Button icon="plus" label={t('apiary.add')} onPress={add} />

@@ -5,6 +5,7 @@ import { FormScroll } from '@/components/forms'
 import { AppText, Button, Page } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import type { Entrance } from '@/services/api/auth'
+import { DemoButton } from '../demo/DemoButton'
 import { CredentialsForm } from './CredentialsForm'
 
 export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement {
@@ -20,6 +21,7 @@ export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement
           label={t(isNew ? 'auth.haveAccount' : 'auth.newHere')}
           onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
         />
+        <DemoButton />
       </FormScroll>
     </Page>
   )

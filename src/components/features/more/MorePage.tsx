@@ -1,17 +1,33 @@
+import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Card, Page, PageScroll } from '@/components/ui'
-import { useSessionStore } from '@/stores/sessionStore'
-import { SignOutButton } from '../auth/SignOutButton'
+import { LinkRow, Page, PageScroll } from '@/components/ui'
+
+const PLACES = [
+  { name: 'harvests', icon: 'water-outline' },
+  { name: 'sales', icon: 'cash-multiple' },
+  { name: 'medicines', icon: 'medical-bag' },
+  { name: 'reminders', icon: 'bell-outline' },
+  { name: 'winter', icon: 'snowflake' },
+  { name: 'inventory', icon: 'package-variant-closed' },
+  { name: 'reports', icon: 'file-export-outline' },
+  { name: 'sync-status', icon: 'cloud-sync-outline' },
+  { name: 'settings', icon: 'cog-outline' },
+] as const
 
 export function MorePage(): ReactElement {
   const { t } = useTranslation()
-  const email = useSessionStore(({ account }) => account?.user.email)
   return (
     <Page kind="tab" title={t('tabs.more')}>
       <PageScroll>
-        <Card title={email} />
-        <SignOutButton />
+        {PLACES.map(({ name, icon }) => (
+          <LinkRow
+            key={name}
+            icon={icon}
+            title={t(`more.${name}`)}
+            onPress={() => router.push(`/${name}`)}
+          />
+        ))}
       </PageScroll>
     </Page>
   )

@@ -9,6 +9,7 @@ import { useFormats } from '@/hooks/useFormats'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useAge, useToday } from '@/hooks/useToday'
+import { useTreatmentNote } from '@/hooks/useTreatmentNote'
 
 /** As large as fits 344 pt: one line for a short name, and three for the longest. */
 function nameSize({ length }: string): number {
@@ -27,9 +28,11 @@ export function HiveBrief({ hive }: { hive: HiveRecord }): ReactElement {
     const touchedAt = drafts[hive.id]?.touchedAt
     return touchedAt && dayOf(touchedAt) < today ? touchedAt : null
   })
+  const treatment = useTreatmentNote(hive.id)
   const warnings = [
     ...(oldDraftAt ? [t('quickLog.oldDraft', { day: formats.day(dayOf(oldDraftAt)) })] : []),
     ...(summary?.flags ?? []).map(flag => t(`flag.${flag}`)),
+    ...(treatment ? [treatment] : []),
   ]
   return (
     <View style={styles.brief}>

@@ -32,6 +32,9 @@ export function MainTabs(): ReactElement {
       }}
     >
       <Tabs.Screen name="index" options={tab(t('tabs.apiaries'), 'beehive-outline')} />
+      <Tabs.Screen name="scan" options={tab(t('tabs.scan'), 'qrcode-scan')} />
+      {/* Not "health", which is the server's own route. */}
+      <Tabs.Screen name="health-board" options={tab(t('tabs.health'), 'heart-pulse')} />
       <Tabs.Screen name="more" options={tab(t('tabs.more'), 'dots-horizontal')} />
     </Tabs>
   )

@@ -1,0 +1,1 @@
+export { HealthPage as default } from '@/components/features/health/HealthPage'

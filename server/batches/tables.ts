@@ -1,0 +1,5 @@
+import type { Migration } from 'kysely'
+
+export type BatchTables = object
+
+export const batchTables: Migration = { async up() {} }

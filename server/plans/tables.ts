@@ -1,0 +1,5 @@
+import type { Migration } from 'kysely'
+
+export type PlanTables = object
+
+export const planTables: Migration = { async up() {} }

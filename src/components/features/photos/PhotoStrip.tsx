@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react'
+import type { AnyRecord, RecordOf } from '@/domain/records/record'
+
+export function PhotoStrip(_props: {
+  inspection: RecordOf<'inspection'>
+  history: readonly AnyRecord[]
+}): ReactElement | null {
+  return null
+}
