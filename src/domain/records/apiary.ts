@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { instantField, nameField, notesField } from './fields'
+import { dayField, instantField, nameField, notesField } from './fields'
 
 export const latitudeField = z.number().min(-90).max(90)
 export const longitudeField = z.number().min(-180).max(180)
@@ -11,6 +11,8 @@ export const apiarySchema = z.object({
   lon: longitudeField.nullish(),
   notes: notesField,
   createdAt: instantField,
+  /** The keeper's own start of winter. Its month and day come round every year. */
+  winterDate: dayField.nullish(),
 })
 
 export type Apiary = z.infer<typeof apiarySchema>

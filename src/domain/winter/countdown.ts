@@ -1,0 +1,36 @@
+import dayjs from 'dayjs'
+import { daysBetween } from '../days'
+import type { Settings } from '../records/settings'
+import { hemisphereOf } from '../seasons'
+import type { ApiaryRecord } from '../yards'
+
+const USUAL_START = { N: '11-01', S: '05-01' }
+const WINTER_DAYS = 90
+const HALF_YEAR_DAYS = 183
+
+export interface WinterCountdown {
+  date: string
+  /** The year of the nearest usual start, so that moving the date keeps the same checklist. */
+  season: number
+  /** Negative for the 90 days after `date`. */
+  daysLeft: number
+}
+
+/** 29 February falls on the 28th in other years. */
+const inYear = (day: string, year: number): string => dayjs(day).year(year).format('YYYY-MM-DD')
+
+export function winterCountdown(
+  apiary: ApiaryRecord,
+  settings: Settings,
+  today: string,
+): WinterCountdown {
+  const usual = USUAL_START[hemisphereOf(apiary.data, settings)]
+  let year = Number(today.slice(0, 4)) - 1
+  const start = apiary.data.winterDate ?? `${year}-${usual}`
+  while (daysBetween(today, inYear(start, year)) < -WINTER_DAYS) year++
+
+  const date = inYear(start, year)
+  const drift = daysBetween(`${year}-${usual}`, date)
+  const season = Math.abs(drift) > HALF_YEAR_DAYS ? year + Math.sign(drift) : year
+  return { date, season, daysLeft: daysBetween(today, date) }
+}
