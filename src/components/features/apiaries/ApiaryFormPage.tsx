@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
 import { apiaryFormSchema, typedApiary, type ApiaryValues } from '@/domain/apiaryForm'
 import type { ApiaryRecord } from '@/domain/yards'
+import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { editedRecord } from '@/services/storage/recordWrites'
@@ -12,9 +13,11 @@ import { ApiaryFields } from './ApiaryFields'
 export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
+  const { mayAddApiary } = usePlanGate()
   const form = useSchemaForm(apiaryFormSchema, typedApiary(apiary?.data))
 
   async function submit(values: ApiaryValues): Promise<void> {
+    if (!apiary && !mayAddApiary()) return
     await save([apiary ? editedRecord(apiary, values) : newApiary(values)])
     goBack()
   }

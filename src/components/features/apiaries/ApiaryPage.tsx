@@ -4,25 +4,36 @@ import { useTranslation } from 'react-i18next'
 import { AppText, Button, Card, EmptyState, Page, PageList, RoundButton } from '@/components/ui'
 import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/yards'
 import { useYards } from '@/hooks/useLogbook'
+import { usePlanGate } from '@/hooks/usePlanGate'
+import { ActionRow } from '../hives/ActionRow'
 import { HiveRow } from '../hives/HiveRow'
 import { StartRoundButton } from '../quickLog/StartRoundButton'
+import { PrintTagsButton } from '../scan/PrintTagsButton'
+import { ApiaryWeather } from '../weather/ApiaryWeather'
 
 export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const { id, data } = apiary
   const hives = hivesForListing(useYards(), id)
-  const addHive = (): void => router.push(`/apiary/${id}/add-hives`)
+  const anyActive = hives.some(isActive)
+  const { mayAddHives } = usePlanGate()
+  function addHive(): void {
+    if (mayAddHives(1)) router.push(`/apiary/${id}/add-hives`)
+  }
   return (
     <Page
       title={data.name}
       action={
-        <RoundButton
-          icon="pencil-outline"
-          label={t('apiary.edit')}
-          onPress={() => router.push(`/apiary/${id}/edit`)}
-        />
+        <>
+          {hives.length > 0 && <RoundButton icon="plus" label={t('hive.add')} onPress={addHive} />}
+          <RoundButton
+            icon="pencil-outline"
+            label={t('apiary.edit')}
+            onPress={() => router.push(`/apiary/${id}/edit`)}
+          />
+        </>
       }
-      footer={hives.some(isActive) && <StartRoundButton apiaryId={id} />}
+      footer={anyActive && <StartRoundButton apiaryId={id} />}
     >
       <PageList
         items={hives}
@@ -30,13 +41,21 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
         renderItem={hive => <HiveRow hive={hive} />}
         header={
           <>
+            <ApiaryWeather apiary={apiary} />
             {data.notes ? (
               <Card>
                 <AppText numberOfLines={4}>{data.notes}</AppText>
               </Card>
             ) : null}
-            {hives.length > 0 && (
-              <Button look="secondary" icon="plus" label={t('hive.add')} onPress={addHive} />
+            {anyActive && (
+              <ActionRow>
+                <Button
+                  look="secondary"
+                  label={t('apiaryDetail.treat')}
+                  onPress={() => router.push(`/apiary/${id}/treat`)}
+                />
+                <PrintTagsButton apiary={apiary} />
+              </ActionRow>
             )}
           </>
         }

@@ -6,6 +6,7 @@ import { newHivesSchema, type NewHives } from '@/domain/hiveForm'
 import { numberedNames } from '@/domain/hiveNames'
 import { activeHives } from '@/domain/yards'
 import { useYards } from '@/hooks/useLogbook'
+import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { newHives } from '@/services/storage/yardWrites'
@@ -13,6 +14,7 @@ import { newHives } from '@/services/storage/yardWrites'
 export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
+  const { mayAddHives } = usePlanGate()
   const taken = activeHives(useYards(), apiaryId).map(({ data }) => data.name)
   const schema = newHivesSchema(taken)
   const form = useSchemaForm(schema, {
@@ -25,6 +27,7 @@ export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
   const names = schema.safeParse(useWatch({ control })).data?.names ?? []
 
   async function submit(hives: NewHives): Promise<void> {
+    if (!mayAddHives(hives.names.length)) return
     await save(newHives(apiaryId, hives))
     goBack(`/apiary/${apiaryId}`)
   }

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card, EmptyState, Page, PageList, SectionTitle, ShelfStatus } from '@/components/ui'
-import { inspectionsNewestFirst } from '@/domain/inspection/summary'
+import { timelineOf } from '@/domain/inspection/timeline'
 import type { HiveRecord } from '@/domain/yards'
 import { useHiveHistory } from '@/hooks/useShelf'
-import { InspectionRow } from '../inspections/InspectionRow'
+import { LifetimeYield } from '../harvests/LifetimeYield'
 import { OpenQuickLogButton } from '../quickLog/OpenQuickLogButton'
 import { HiveStanding } from '../scores/HiveStanding'
+import { TreatmentBanner } from '../treatments/TreatmentBanner'
+import { HiveActions } from './HiveActions'
+import { TimelineRow } from './TimelineRow'
 
 export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
@@ -18,14 +21,17 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
       footer={<OpenQuickLogButton hive={hive} />}
     >
       <PageList
-        items={inspectionsNewestFirst(history.records)}
+        items={timelineOf(history.records)}
         keyOf={({ id }) => id}
-        renderItem={record => <InspectionRow record={record} />}
+        renderItem={entry => <TimelineRow entry={entry} history={history.records} />}
         header={
           <>
+            <TreatmentBanner hiveId={hive.id} />
             <Card title={t('score.title')}>
               <HiveStanding hiveId={hive.id} />
             </Card>
+            <HiveActions hiveId={hive.id} />
+            <LifetimeYield hiveId={hive.id} />
             <SectionTitle>{t('hive.timeline')}</SectionTitle>
           </>
         }
