@@ -1,0 +1,39 @@
+import type { Entitlement } from './account'
+import { activeHives, type Yards } from './yards'
+
+export type Cap = 'apiaries' | 'hives' | 'analyses'
+
+/** What each plan allows. `hives` counts active ones, and `analyses` is for a calendar month. */
+export const PLANS = {
+  free: { apiaries: 1, hives: 5, analyses: 10, paidFeatures: false },
+  pro: { apiaries: Infinity, hives: Infinity, analyses: Infinity, paidFeatures: true },
+} as const
+
+export const PAID_FEATURES = ['harvests', 'sales', 'winter', 'trends'] as const
+
+export type PaidFeature = (typeof PAID_FEATURES)[number]
+export type Plan = Entitlement['plan']
+
+const NEAR_CAP = 0.8
+
+/** The plan in force, so that a subscription also ends on a phone that cannot ask the server. */
+export function planAt({ plan, proExpiresAt }: Entitlement, now: number): Plan {
+  return proExpiresAt && Date.parse(proExpiresAt) <= now ? 'free' : plan
+}
+
+export function analysesAllowed(entitlement: Entitlement, now: number): number {
+  return PLANS[planAt(entitlement, now)].analyses
+}
+
+export function countInUse(yards: Yards, cap: 'apiaries' | 'hives'): number {
+  return cap === 'apiaries' ? yards.apiaries.length : activeHives(yards).length
+}
+
+/** Adding nothing is always allowed, even to an account that is over its cap. */
+export function hasRoom(plan: Plan, cap: Cap, used: number, adding: number): boolean {
+  return adding <= 0 || used + adding <= PLANS[plan][cap]
+}
+
+export function isNearCap(plan: Plan, cap: Cap, used: number): boolean {
+  return used / PLANS[plan][cap] >= NEAR_CAP
+}
