@@ -1,6 +1,8 @@
 import path from 'node:path'
 import { z } from 'zod'
 
+export const IN_MEMORY = ':memory:'
+
 const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -13,6 +15,11 @@ const settingsSchema = z.object({
     .string()
     .default('data')
     .transform(folder => path.resolve(folder)),
+  /** Without it, the database is a SQLite file in `DATA_DIR`. */
+  DATABASE_URL: z
+    .string()
+    .regex(/^(postgres(ql)?:\/\/|:memory:$)/, 'Give a postgres:// address, or :memory:')
+    .optional(),
 })
 
 export type Environment = Record<string, string | undefined>

@@ -1,0 +1,29 @@
+import path from 'node:path'
+import Sqlite from 'better-sqlite3'
+import { SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter } from 'kysely'
+
+export const sqliteFile = (folder: string): string => path.join(folder, 'beekeeping-log.sqlite')
+
+// SQLite can roll back a table change, but Kysely assumes not: a kill would leave half a migration.
+class AtomicAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true
+  }
+}
+
+class AtomicDialect extends SqliteDialect {
+  override createAdapter(): DialectAdapter {
+    return new AtomicAdapter()
+  }
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const database = new Sqlite(file)
+  database.pragma('journal_mode = WAL')
+  // In WAL mode a commit is not flushed to disk without this.
+  database.pragma('synchronous = FULL')
+  database.pragma('foreign_keys = ON')
+  // A deleted account must not linger in the file's free pages.
+  database.pragma('secure_delete = ON')
+  return new AtomicDialect({ database })
+}
