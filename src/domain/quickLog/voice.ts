@@ -20,7 +20,7 @@ export type VoiceWords = Record<
   | 'correction'
   /** Voids a phrase later in its clause: "if queen seen", "last week strength 3". */
   | 'voidsNext'
-  /** Corrects a number ("three, no, four"), and voids a "yes" that follows at once. */
+  /** Corrects a number ("three, no, four"), and voids a "yes" in its clause: "no new queen seen". */
   | 'negation'
   /** Voids the phrase just before it: "queen seen yesterday", "strength 3 frames". */
   | 'voidsPrevious'
@@ -35,7 +35,7 @@ export interface SpokenAnswers {
   strength?: number
 }
 
-type Meaning = keyof VoiceWords | 'pause' | 'question' | 'otherNumber' | 'other'
+type Meaning = keyof VoiceWords | 'voidsBoth' | 'pause' | 'question' | 'otherNumber' | 'other'
 
 const QUEEN_ANSWERS: Partial<Record<Meaning, QueenAnswer>> = {
   queenYes: 'yes',
@@ -89,7 +89,7 @@ function skip(meanings: Meaning[], from: number, ...kinds: Meaning[]): number {
 }
 
 const isVoided = (next: Meaning | undefined): boolean =>
-  next === 'voidsPrevious' || next === 'question'
+  next === 'voidsPrevious' || next === 'voidsBoth' || next === 'question'
 
 /** The number said from `from` on, after its corrections. */
 function readRating(meanings: Meaning[], from: number): { rating?: number; end: number } {
@@ -115,18 +115,20 @@ function readRating(meanings: Meaning[], from: number): { rating?: number; end: 
 function readAnswers(meanings: Meaning[]): SpokenAnswers {
   const answers: SpokenAnswers = {}
   let doubted = false
+  let negated = false
   for (let index = 0; index < meanings.length; index++) {
     const meaning = meanings[index] ?? 'other'
     const queen = QUEEN_ANSWERS[meaning]
     if (queen) {
-      const negated = queen === 'yes' && meanings[index - 1] === 'negation'
-      if (!doubted && !negated && !isVoided(meanings[index + 1])) answers.queen = queen
+      if (!doubted && !(negated && queen === 'yes') && !isVoided(meanings[index + 1]))
+        answers.queen = queen
     } else if (meaning === 'temperament' || meaning === 'strength') {
       const { rating, end } = readRating(meanings, index + 1)
       if (rating && !doubted) answers[meaning] = rating
       index = end - 1
-    } else if (meaning === 'voidsNext') doubted = true
-    else if (CLAUSE_BREAKS.includes(meaning)) doubted = false
+    } else if (meaning === 'voidsNext' || meaning === 'voidsBoth') doubted = true
+    else if (meaning === 'negation') negated = true
+    else if (CLAUSE_BREAKS.includes(meaning)) doubted = negated = false
   }
   return answers
 }
@@ -138,7 +140,9 @@ export function createVoiceReader(words: VoiceWords): (text: string) => SpokenAn
   for (const meaning of Object.keys(words) as (keyof VoiceWords)[]) {
     for (const phrase of words[meaning].split('|')) {
       const tokens = tokenize(phrase)
-      phrases.set(tokens.join(' '), meaning)
+      const key = tokens.join(' ')
+      const voidsBoth = [phrases.get(key), meaning].every(one => one?.startsWith('voids'))
+      phrases.set(key, voidsBoth ? 'voidsBoth' : meaning)
       longest = Math.max(longest, tokens.length)
     }
   }

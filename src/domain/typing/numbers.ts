@@ -9,7 +9,8 @@ const GROUPED = /^(-?[1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$
  */
 export function readNumber(typed: string, largest = Infinity): NumberReading {
   const text = typed
-    .normalize('NFKC')
+    // Not all of NFKC, which would read "2²" as 22.
+    .replace(/[\s\uFF0C-\uFF19]/g, wide => wide.normalize('NFKC'))
     .trim()
     .replace(/^[−–-]\s*/, '-')
     .replace(/^\+/, '')

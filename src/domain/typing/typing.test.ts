@@ -1,0 +1,53 @@
+import { z } from 'zod'
+import { readCoordinate } from './coordinates'
+import { optionalWeight, typedWeight } from './measures'
+import { readNumber } from './numbers'
+
+test.each([
+  ['2,5', 2.5],
+  ['2.5', 2.5],
+  [' 2,5 ', 2.5],
+  [',5', 0.5],
+  ['0,250', 0.25],
+  ['−3', -3],
+  ['１２', 12],
+  ['1 250', 1250],
+  ['1\u202F250,5', 1250.5],
+  ['1,250.50', 1250.5],
+  ['1.250,50', 1250.5],
+  ["1'250", 1250],
+  ['1.250.000', 1250000],
+])('%j reads as %s', (typed, value) => {
+  expect(readNumber(typed)).toEqual({ value })
+})
+
+test.each(['1,250', '1.250'])('%j is a doubt, unless a thousand is out of range', typed => {
+  expect(readNumber(typed)).toEqual({ doubt: 'ambiguousNumber' })
+  expect(readNumber(typed, 300)).toEqual({ value: 1.25 })
+})
+
+test.each(['two', '2 5', '1,2,3', '1e3', '0x10', '-', '2²', '1½'])('%j is not a number', typed => {
+  expect(readNumber(typed)).toEqual({ doubt: 'notANumber' })
+})
+
+test.each([
+  ['52.520', 'lat', 52.52],
+  ['-33,9', 'lat', -33.9],
+  ['33.9° s', 'lat', -33.9],
+  ['W 1.5', 'lon', -1.5],
+  ['33°54\'36"S', 'lat', -33.91],
+  ['-0.5', 'lon', -0.5],
+])('%j as %s is %s', (typed, axis, value) => {
+  expect(readCoordinate(typed, axis).value).toBeCloseTo(value)
+})
+
+test.each(['51.5, -1.2', '-33 S', '12 E', "33°75'"])('%j is no latitude', typed => {
+  expect(readCoordinate(typed, 'lat')).toEqual({ doubt: 'notANumber' })
+})
+
+test('an unedited weight is not written back from its rounded display', () => {
+  const weight = optionalWeight(z.number().min(0).max(300), 'imperial', 10)
+  expect(weight.parse(typedWeight(10, 'imperial'))).toBe(10)
+  expect(weight.parse('22')).toBeCloseTo(9.979, 3)
+  expect(weight.parse(' ')).toBeNull()
+})

@@ -1,0 +1,91 @@
+import { aYard } from '@test/support/records'
+import { liveOfType } from '@/domain/records/record'
+import { Logbook } from '@/services/storage/logbook'
+import { createMemoryStorage } from '@/services/storage/memoryStorage'
+import { hiveShelf } from '@/services/storage/shelfNames'
+import { recoverPicture, takePicture } from '@/services/device/camera'
+import { addPhoto, answer, recoverPhoto } from './draftActions'
+import { openQuickLog } from './quickLogStore'
+import { enterRound } from './roundActions'
+import { saveDraft, undoSave } from './saveActions'
+
+jest.mock('@/services/device/camera', () => ({
+  takePicture: jest.fn(),
+  recoverPicture: jest.fn(),
+  keepPicture: async (_files, uri) => ({ id: uri, width: 4, height: 3 }),
+}))
+
+const { apiary, hives, records } = aYard(2)
+const [first, second] = hives.map(({ id }) => id)
+const ANSWERS = { queen: 'yes', temperament: 4, strength: 3 }
+const noSpeech = () => ({})
+const idle = () => new Promise(resolve => setImmediate(resolve))
+
+/** A phone that keeps a copy of its storage after each write: every state that a kill can leave. */
+async function startPhone(values = new Map()) {
+  const memory = createMemoryStorage(values)
+  const kills = []
+  async function set(entries) {
+    for (const entry of entries) {
+      await memory.set([entry])
+      kills.push(new Map(values))
+    }
+  }
+  const logbook = await Logbook.open({ ...memory, set })
+  const quickLog = await openQuickLog(logbook, { remove: async () => {} })
+  const saved = async () => liveOfType(await logbook.read([hiveShelf(first)]), 'inspection')
+  return { logbook, quickLog, kills, saved }
+}
+
+async function atFirstHive() {
+  const phone = await startPhone()
+  await phone.logbook.receive(records, '1')
+  await enterRound(phone.quickLog, apiary.id)
+  answer(phone.quickLog, first, ANSWERS)
+  await idle()
+  phone.kills.length = 0
+  return phone
+}
+
+test('a kill at any write of Save, Undo and Save again leaves the record or its answers, never both', async () => {
+  const { quickLog, kills } = await atFirstHive()
+  const save = await saveDraft(quickLog, first, noSpeech)
+  await idle()
+  await undoSave(quickLog, save)
+  await idle()
+  await saveDraft(quickLog, first, noSpeech)
+  await idle()
+
+  const outcomes = new Set()
+  for (const values of kills) {
+    const restarted = await startPhone(values)
+    const { drafts, round } = restarted.quickLog.state.getState()
+    const { length } = await restarted.saved()
+    expect([length, drafts[first]?.answers, round.current]).toEqual(
+      length ? [1, undefined, second] : [0, ANSWERS, first],
+    )
+    outcomes.add(length)
+  }
+  expect(outcomes).toEqual(new Set([0, 1]))
+})
+
+test('Save tapped three times makes one record', async () => {
+  const { quickLog, saved } = await atFirstHive()
+  await Promise.all([1, 2, 3].map(() => saveDraft(quickLog, first, noSpeech)))
+  expect(await saved()).toHaveLength(1)
+})
+
+test('answers and picture come back when Android kills the app behind the camera', async () => {
+  const { quickLog, kills } = await atFirstHive()
+  takePicture.mockReturnValue(new Promise(() => {}))
+  void addPhoto(quickLog, first)
+  await idle()
+
+  const restarted = await startPhone(kills.at(-1))
+  recoverPicture.mockResolvedValue({ uri: 'picture' })
+  await recoverPhoto(restarted.quickLog)
+  expect(restarted.quickLog.state.getState().drafts[first]).toMatchObject({
+    answers: ANSWERS,
+    photo: { id: 'picture' },
+  })
+})
