@@ -1,13 +1,13 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper'
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper'
 import { colors, fonts } from './theme'
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: configureFonts({
     config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 },
   }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.white,
     primaryContainer: colors.primaryTint,
@@ -22,6 +22,6 @@ export const paperTheme: MD3Theme = {
     outlineVariant: colors.border,
     error: colors.error,
     backdrop: colors.scrim,
-    elevation: { ...MD3LightTheme.colors.elevation, level3: colors.white },
+    elevation: { ...DefaultTheme.colors.elevation, level3: colors.white },
   },
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { KeyboardAwareScrollView } from '@/lib/keyboard'
 import { space } from '@/constants/theme'
 
 // Leaves room under the focused field for its error.

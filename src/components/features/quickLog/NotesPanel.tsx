@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { GloveButton, GloveRow, GloveText } from '@/components/glove'
 import { DictationInput } from '@/components/ui'
 import { colors, fonts, glove, radii, space, tones } from '@/constants/theme'

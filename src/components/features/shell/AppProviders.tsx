@@ -2,8 +2,8 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactElement, ReactNode } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { GestureRoot } from '@/lib/gestureRoot'
+import { KeyboardProvider } from '@/lib/keyboard'
 import { ThemeProvider } from 'react-native-paper'
 import { paperTheme } from '@/constants/paperTheme'
 import { i18n } from '@/lib/i18n'
@@ -12,7 +12,7 @@ import { TapShield } from './TapShield'
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={queryClient}>
           <KeyboardProvider>
@@ -24,6 +24,6 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
           </KeyboardProvider>
         </QueryClientProvider>
       </I18nextProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

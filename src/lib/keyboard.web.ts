@@ -1,0 +1,3 @@
+// A browser makes room for its keyboard itself, and the library would add Reanimated to first load.
+export { Fragment as KeyboardProvider } from 'react'
+export { ScrollView as KeyboardAwareScrollView, View as KeyboardAvoidingView } from 'react-native'
