@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { AppText, Button, Sheet } from '@/components/ui'
+import type { Gap } from '@/domain/reports/register'
+
+const EXAMPLES = 3
+
+interface GapsSheetProps {
+  gaps: Gap[]
+  onExport: () => void
+  onClose: () => void
+}
+
+export function GapsSheet({ gaps, onExport, onClose }: GapsSheetProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Sheet title={t('reports.gapsTitle')} onClose={onClose}>
+      <AppText>{t('reports.gapsText')}</AppText>
+      {gaps.map(({ column, records }) => (
+        <View key={column}>
+          <AppText variant="title">
+            {t(`reports.column.${column}` as 'reports.column.dose')}
+          </AppText>
+          <AppText variant="caption">
+            {records.slice(0, EXAMPLES).join('\n')}
+            {records.length > EXAMPLES && `\n+${records.length - EXAMPLES}`}
+          </AppText>
+        </View>
+      ))}
+      <Button label={t('reports.exportAnyway')} onPress={onExport} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ProgressBar } from 'react-native-paper'
+import { View } from 'react-native'
+import { ChoiceEntry, DayEntry, FormScroll, useSchemaForm } from '@/components/forms'
+import { AppText, Banner, Button, Page } from '@/components/ui'
+import { addDays } from '@/domain/days'
+import { reportRequestSchema } from '@/domain/reports/request'
+import { useReportExport } from '@/hooks/useReportExport'
+import { useToday } from '@/hooks/useToday'
+import { GapsSheet } from './GapsSheet'
+
+const { kind, format } = reportRequestSchema.shape
+
+export function ReportsPage(): ReactElement {
+  const { t } = useTranslation()
+  const today = useToday()
+  const { stage, start, share, cancel } = useReportExport()
+  const { control, handleSubmit } = useSchemaForm(reportRequestSchema, {
+    kind: 'inspections',
+    from: addDays(today, -365),
+    to: today,
+    format: 'pdf',
+  })
+  const footer = (
+    <>
+      {stage.name === 'stopped' && <Banner tone="bad" text={stage.reason} />}
+      {stage.name === 'working' && (
+        <View>
+          <ProgressBar aria-label={t('common.loading')} animatedValue={stage.progress} />
+        </View>
+      )}
+      <Button
+        label={t('reports.export')}
+        busy={stage.name === 'working'}
+        onPress={handleSubmit(start)}
+      />
+    </>
+  )
+  return (
+    <Page white title={t('more.reports')} parent="/more" footer={footer}>
+      <FormScroll>
+        <ChoiceEntry
+          control={control}
+          name="kind"
+          label={t('reports.report')}
+          options={kind.options.map(value => ({ value, label: t(`reports.kind.${value}`) }))}
+        />
+        <DayEntry control={control} name="from" label={t('reports.from')} />
+        <DayEntry control={control} name="to" label={t('reports.to')} />
+        <ChoiceEntry
+          control={control}
+          name="format"
+          label={t('reports.format')}
+          options={format.options.map(value => ({ value, label: value.toUpperCase() }))}
+        />
+        <AppText variant="caption">{t('reports.registerNote')}</AppText>
+      </FormScroll>
+      {stage.name === 'gaps' && (
+        <GapsSheet gaps={stage.report.gaps} onExport={() => share(stage.report)} onClose={cancel} />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,51 @@
+import dayjs from 'dayjs'
+import { healthScore, mitesPer100 } from '../inspection/score'
+import { liveOfType, type AnyRecord } from '../records/record'
+import { fromMetric } from '../units'
+import { findLiveHive } from '../yards'
+import { inRange, oldestFirst, placeOf, type ReportContext } from './request'
+import { rounded, tabulate, type Table } from './table'
+
+export function inspectionsTable(records: readonly AnyRecord[], context: ReportContext): Table {
+  const { words, units, yards } = context
+  const rows = liveOfType(records, 'inspection')
+    .map(({ data }) => ({
+      ...data,
+      ...placeOf(context, data),
+      local: dayjs(data.at).format('YYYY-MM-DDTHH:mm'),
+    }))
+    .filter(
+      ({ hiveId, local }) => findLiveHive(yards, hiveId) && inRange(context, local.slice(0, 10)),
+    )
+  const yesNo = (answer: boolean | null | undefined): string | null =>
+    answer == null ? null : words(answer ? 'common.yes' : 'common.no')
+  return tabulate(
+    [
+      { key: 'date', value: row => row.local.slice(0, 10) },
+      { key: 'time', value: row => row.local.slice(11), csvOnly: true },
+      { key: 'apiary', value: row => row.apiary },
+      { key: 'hive', value: row => row.hive },
+      { key: 'score', value: healthScore },
+      { key: 'queen', value: row => words(`queenStatus.${row.queenStatus}`) },
+      { key: 'broodPattern', value: row => row.broodPattern },
+      { key: 'temperament', value: row => row.temperament },
+      { key: 'strength', value: row => row.strength },
+      { key: 'framesBees', value: row => row.framesBees },
+      { key: 'broodFrames', value: row => row.broodFrames },
+      {
+        key: 'stores',
+        value: ({ storesKg }) => rounded(storesKg && fromMetric('weight', storesKg, units)),
+      },
+      { key: 'miteCount', value: row => row.miteCount, csvOnly: true },
+      { key: 'mitesPer100', value: row => rounded(mitesPer100(row)) },
+      { key: 'swarmCells', value: row => yesNo(row.swarmCells) },
+      {
+        key: 'disease',
+        value: ({ diseaseSigns: signs }) =>
+          signs && (signs.map(sign => words(`diseaseSign.${sign}`)).join(', ') || yesNo(false)),
+      },
+      { key: 'notes', value: row => row.notes },
+    ],
+    oldestFirst(rows, ({ at }) => at),
+  )
+}

@@ -1,0 +1,123 @@
+import { daysBetween } from '../days'
+import { allOfType, liveOfType, type AnyRecord } from '../records/record'
+import type { MedicinePurchase, Treatment } from '../records/treatments'
+import { withdrawalEndsAt } from '../treatments/withdrawal'
+import { inRange, oldestFirst, placeOf, type Place, type ReportContext } from './request'
+import { tabulate, type Table } from './table'
+
+type Use = Treatment & Place & { purchase?: MedicinePurchase }
+
+/** Every treatment that overlaps the range, whatever has become of its hive. */
+function usesIn(records: readonly AnyRecord[], context: ReportContext): Use[] {
+  const purchases = new Map(
+    allOfType(records, 'medicinePurchase').map(({ id, data }) => [id, data]),
+  )
+  const uses = liveOfType(records, 'treatment')
+    .filter(({ data }) => data.startAt <= context.to && data.endAt >= context.from)
+    .map(({ data }) => {
+      const purchase = purchases.get(data.purchaseId ?? '')
+      const batchOfProduct = data.batchOfProduct || (purchase?.batchOfProduct ?? '')
+      return { ...data, ...placeOf(context, data), purchase, batchOfProduct }
+    })
+  return oldestFirst(uses, ({ startAt }) => startAt)
+}
+
+function applicationsOf({ applications, startAt, dose }: Use): string {
+  const first = applications?.some(({ at }) => at === startAt)
+    ? []
+    : [{ at: startAt, quantity: dose }]
+  return oldestFirst([...first, ...(applications ?? [])], ({ at }) => at)
+    .map(({ at, quantity }) => [at, quantity || dose].filter(Boolean).join(': '))
+    .join('\n')
+}
+
+export function registerTable(records: readonly AnyRecord[], context: ReportContext): Table {
+  return tabulate<Use>(
+    [
+      { key: 'apiary', value: use => use.apiary },
+      { key: 'hive', value: use => use.hive },
+      { key: 'product', value: use => use.product },
+      { key: 'activeIngredient', value: use => use.activeIngredient },
+      { key: 'productBatch', value: use => use.batchOfProduct },
+      { key: 'dose', value: use => use.dose },
+      { key: 'method', value: use => use.method },
+      { key: 'start', value: use => use.startAt },
+      { key: 'end', value: use => use.endAt },
+      { key: 'duration', value: use => daysBetween(use.startAt, use.endAt) + 1 },
+      { key: 'applications', value: applicationsOf },
+      { key: 'withdrawalDays', value: use => use.withdrawalDays },
+      { key: 'withdrawalEnds', value: withdrawalEndsAt },
+      { key: 'vet', value: use => use.vet },
+      { key: 'prescription', value: use => use.prescription },
+      { key: 'purchased', value: use => use.purchase?.at, csvOnly: true },
+      { key: 'supplier', value: use => use.purchase?.supplierName, csvOnly: true },
+      { key: 'supplierAddress', value: use => use.purchase?.supplierAddress, csvOnly: true },
+      { key: 'receipt', value: use => use.purchase?.receipt, csvOnly: true },
+      { key: 'notes', value: use => use.notes, csvOnly: true },
+    ],
+    usesIn(records, context),
+  )
+}
+
+/** Packs bought or disposed of in the range, and those that its treatments came from. */
+function purchasesIn(records: readonly AnyRecord[], context: ReportContext): MedicinePurchase[] {
+  const used = new Set(usesIn(records, context).map(({ purchaseId }) => purchaseId))
+  const purchases = allOfType(records, 'medicinePurchase').filter(({ id, deletedAt, data }) => {
+    const dated = inRange(context, data.at) || inRange(context, data.disposal?.at ?? '')
+    return used.has(id) || (dated && !deletedAt)
+  })
+  return oldestFirst(
+    purchases.map(({ data }) => data),
+    ({ at }) => at,
+  )
+}
+
+export function medicinesTable(records: readonly AnyRecord[], context: ReportContext): Table {
+  return tabulate<MedicinePurchase>(
+    [
+      { key: 'purchased', value: pack => pack.at },
+      { key: 'product', value: pack => pack.product },
+      { key: 'productBatch', value: pack => pack.batchOfProduct },
+      { key: 'quantity', value: pack => pack.quantity },
+      { key: 'supplier', value: pack => pack.supplierName },
+      { key: 'supplierAddress', value: pack => pack.supplierAddress },
+      { key: 'receipt', value: pack => pack.receipt },
+      { key: 'disposed', value: pack => pack.disposal?.at },
+      { key: 'disposedQuantity', value: pack => pack.disposal?.quantity },
+      { key: 'disposedHow', value: pack => pack.disposal?.how },
+    ],
+    purchasesIn(records, context),
+  )
+}
+
+export interface Gap {
+  /** The key of the column that is blank. */
+  column: string
+  /** "2027-05-18 Apivar, Hive 3" for each record that lacks it. */
+  records: string[]
+}
+
+/** The fields that EU and UK medicine records ask for and that are blank. */
+export function registerGaps(records: readonly AnyRecord[], context: ReportContext): Gap[] {
+  const uses = usesIn(records, context)
+  const packs = purchasesIn(records, context)
+  const ofUses = (column: string, value: (use: Use) => unknown): Gap => ({
+    column,
+    records: uses
+      .filter(use => !value(use))
+      .map(use => `${use.startAt} ${use.product}, ${use.hive}`),
+  })
+  const ofPacks = (column: string, field: keyof MedicinePurchase): Gap => ({
+    column,
+    records: packs.filter(pack => !pack[field]).map(pack => `${pack.at} ${pack.product}`),
+  })
+  return [
+    ofUses('dose', use => use.dose),
+    ofUses('productBatch', use => use.batchOfProduct),
+    ofUses('purchased', use => use.purchase),
+    ofPacks('quantity', 'quantity'),
+    ofPacks('supplier', 'supplierName'),
+    ofPacks('supplierAddress', 'supplierAddress'),
+    ofPacks('receipt', 'receipt'),
+  ].filter(gap => gap.records.length > 0)
+}

@@ -1,0 +1,127 @@
+import Papa from 'papaparse'
+import { anInspection, aYard, record } from '@test/support/records'
+import { printableHtml } from '../documents/printable'
+import { indexYards } from '../yards'
+import { toCsv, toPrintable } from './files'
+import { REPORTS } from './kinds'
+import { registerGaps } from './register'
+
+const { hives, records: core } = aYard(1)
+const [hive] = hives
+const context = {
+  from: '2026-06-01',
+  to: '2026-06-30',
+  units: 'imperial',
+  words: key => key,
+  yards: indexYards(core),
+}
+const csvOf = (kind, records) => toCsv(REPORTS[kind].table(records, context), key => key)
+const rowsOf = (kind, records) =>
+  Papa.parse(csvOf(kind, records), { header: true, skipEmptyLines: true }).data
+
+const aTreatment = data =>
+  record('treatment', {
+    hiveId: hive.id,
+    product: 'Apivar',
+    activeIngredient: 'amitraz',
+    dose: '2 strips',
+    method: '',
+    batchOfProduct: '',
+    startAt: '2026-05-18',
+    endAt: '2026-06-01',
+    withdrawalDays: 14,
+    ...data,
+  })
+
+test('the register has each treatment that overlaps the range, also of a hive that is gone', () => {
+  const treatments = [
+    aTreatment({ endAt: '2026-05-31' }),
+    aTreatment({ startAt: '2026-07-01', endAt: '2026-07-01' }),
+    { ...aTreatment(), deletedAt: '2026-06-02T00:00:00Z' },
+    aTreatment({
+      hiveId: 'gone',
+      hiveName: 'Old Blue',
+      startAt: '2026-06-30',
+      endAt: '2026-07-05',
+      withdrawalDays: 0,
+    }),
+    aTreatment(),
+  ]
+  expect(rowsOf('register', treatments)).toMatchObject([
+    {
+      hive: 'Hive 1',
+      duration: '15',
+      applications: '2026-05-18: 2 strips',
+      withdrawalEnds: '2026-06-15',
+    },
+    { hive: 'Old Blue', withdrawalDays: '0', withdrawalEnds: '2026-07-05' },
+  ])
+})
+
+test('a pack bought before the range is listed with the treatments that used it, and its gaps named', () => {
+  const pack = record('medicinePurchase', {
+    product: 'Apivar',
+    batchOfProduct: 'L77',
+    at: '2025-09-01',
+    quantity: '10 strips',
+    supplierName: 'Farm shop',
+    supplierAddress: '',
+    receipt: 'R1',
+  })
+  const records = [pack, aTreatment({ purchaseId: pack.id })]
+  expect(rowsOf('register', records)).toMatchObject([
+    { productBatch: 'L77', supplier: 'Farm shop' },
+  ])
+  expect(rowsOf('medicines', records)).toMatchObject([{ purchased: '2025-09-01' }])
+  expect(registerGaps(records, context)).toEqual([
+    { column: 'supplierAddress', records: ['2025-09-01 Apivar'] },
+  ])
+})
+
+test('notes stay text in a CSV and in a PDF', () => {
+  const notes = ['Warré, "calm"\nsecond line', '=1+1\n<img src=x>', '- supers on']
+  const records = notes.map((text, n) =>
+    anInspection(hive, {
+      at: `2026-06-1${n}T12:00:00Z`,
+      notes: text,
+      miteCount: n ? undefined : 0,
+    }),
+  )
+  expect(csvOf('inspections', records)).toMatch(/^\uFEFFdate,/)
+  expect(rowsOf('inspections', records)).toMatchObject([
+    { notes: notes[0], miteCount: '0' },
+    { notes: `\u200B${notes[1]}`, miteCount: '' },
+    { notes: `\u200B${notes[2]}` },
+  ])
+  const sections = [{ title: '', table: REPORTS.inspections.table(records, context) }]
+  const html = printableHtml(
+    toPrintable({ title: '', language: 'en', intro: [], sections, header: String, number: String }),
+  )
+  expect(html).toContain('&lt;img src=x&gt;')
+})
+
+test('harvests are in the keeper’s units, and name any withdrawal period that they fall in', () => {
+  const harvests = ['2026-06-15', '2026-06-16'].map(at =>
+    record('harvest', { hiveId: hive.id, at, weightKg: 10, honeyType: '', batchId: 'b' }),
+  )
+  expect(rowsOf('harvests', [...harvests, aTreatment()])).toMatchObject([
+    { weight: '22.05', inWithdrawal: 'Apivar: 2026-05-18 – 2026-06-15' },
+    { inWithdrawal: '' },
+  ])
+})
+
+test('money is written in whole units of its currency, and a loss stays a number', () => {
+  const sale = data =>
+    record('sale', {
+      at: '2026-06-02',
+      qty: 3,
+      unitPrice: 650,
+      cost: 400,
+      currency: 'EUR',
+      ...data,
+    })
+  expect(rowsOf('sales', [sale(), sale({ currency: 'JPY', qty: 0 })])).toMatchObject([
+    { unitPrice: '6.5', revenue: '19.5', profit: '15.5' },
+    { cost: '400', profit: '-400' },
+  ])
+})

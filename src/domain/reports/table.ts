@@ -1,0 +1,22 @@
+export type Cell = string | number | null | undefined
+
+export interface Column<Row> {
+  /** Its header reads `reports.column.<key>`. */
+  key: string
+  value: (row: Row) => Cell
+  /** Left out of the PDF, where the page is too narrow or another section has it. */
+  csvOnly?: boolean
+}
+
+export interface Table {
+  columns: Omit<Column<unknown>, 'value'>[]
+  rows: Cell[][]
+}
+
+export function tabulate<Row>(columns: Column<Row>[], rows: readonly Row[]): Table {
+  return { columns, rows: rows.map(row => columns.map(({ value }) => value(row))) }
+}
+
+export function rounded(value: number | null | undefined): number | null {
+  return value == null ? null : Number(value.toFixed(2))
+}

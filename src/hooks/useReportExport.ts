@@ -1,0 +1,56 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { PDF_ROW_LIMIT, type ReportRequest } from '@/domain/reports/request'
+import type { PreparedReport } from '@/services/reports/prepareReport'
+import { useFormats } from './useFormats'
+import { useSession } from './useSession'
+import { useSettings } from './useSettings'
+
+type Stage =
+  | { name: 'idle' }
+  | { name: 'working'; progress: number }
+  | { name: 'gaps'; report: PreparedReport }
+  | { name: 'stopped'; reason: string }
+
+interface ReportExport {
+  stage: Stage
+  start: (request: ReportRequest) => Promise<void>
+  share: (report: PreparedReport) => Promise<void>
+  cancel: () => void
+}
+
+const loadReports = (): Promise<typeof import('@/services/reports/prepareReport')> =>
+  import('@/services/reports/prepareReport')
+
+export function useReportExport(): ReportExport {
+  const { t } = useTranslation()
+  const { logbook } = useSession()
+  const settings = useSettings()
+  const formats = useFormats()
+  const [stage, setStage] = useState<Stage>({ name: 'idle' })
+  const stop = (reason: string): void => setStage({ name: 'stopped', reason })
+  const onProgress = (progress: number): void => setStage({ name: 'working', progress })
+  const cancel = (): void => setStage({ name: 'idle' })
+
+  function share(report: PreparedReport): Promise<void> {
+    onProgress(1)
+    return report.share().then(cancel, () => stop(t('reports.failed')))
+  }
+
+  async function start(request: ReportRequest): Promise<void> {
+    onProgress(0)
+    const report = await loadReports()
+      .then(({ prepareReport }) =>
+        prepareReport(request, { logbook, settings, formats, onProgress }),
+      )
+      .catch(() => null)
+    if (!report) return stop(t('failure.unreadableTitle'))
+    if (report.rowCount === 0) return stop(t('reports.empty'))
+    if (request.format === 'pdf' && report.rowCount > PDF_ROW_LIMIT) {
+      return stop(t('reports.tooLong', { limit: PDF_ROW_LIMIT }))
+    }
+    return report.gaps.length > 0 ? setStage({ name: 'gaps', report }) : share(report)
+  }
+
+  return { stage, start, share, cancel }
+}

@@ -1,0 +1,25 @@
+import type { AnyRecord } from '@/domain/records/record'
+import { REPORTS } from '@/domain/reports/kinds'
+import type { ReportKind } from '@/domain/reports/request'
+import type { Logbook } from '../storage/logbook'
+import { hiveOfShelf, typeShelf } from '../storage/shelfNames'
+
+const HIVES_PER_READ = 50
+
+/** The records that a report needs. It rejects if any shelf cannot be read, so none is left out. */
+export async function collectRecords(
+  logbook: Logbook,
+  kind: ReportKind,
+  onProgress: (share: number) => void,
+): Promise<AnyRecord[]> {
+  const { ofHives, others } = REPORTS[kind]
+  const wanted = new Set<string>(ofHives)
+  const shelves = wanted.size > 0 ? logbook.shelfNames().filter(hiveOfShelf) : []
+  const parts: AnyRecord[][] = [await logbook.read(others.map(typeShelf))]
+  for (let done = 0; done < shelves.length; done += HIVES_PER_READ) {
+    onProgress(done / shelves.length)
+    const records = await logbook.read(shelves.slice(done, done + HIVES_PER_READ))
+    parts.push(records.filter(({ type }) => wanted.has(type)))
+  }
+  return parts.flat()
+}

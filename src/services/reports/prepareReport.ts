@@ -1,0 +1,96 @@
+import type { Formats } from '@/domain/formats'
+import type { Settings } from '@/domain/records/settings'
+import { toCsv, toPrintable } from '@/domain/reports/files'
+import { REPORTS } from '@/domain/reports/kinds'
+import { registerGaps, type Gap } from '@/domain/reports/register'
+import type { ReportContext, ReportRequest } from '@/domain/reports/request'
+import { unitSymbol } from '@/domain/units'
+import { i18n } from '@/lib/i18n'
+import { sharePdf, shareText } from '../device/documents'
+import { yardsOf } from '../storage/coreRecords'
+import type { Logbook } from '../storage/logbook'
+import { collectRecords } from './collectRecords'
+
+export interface PreparedReport {
+  rowCount: number
+  gaps: Gap[]
+  share: () => Promise<void>
+}
+
+interface Sources {
+  logbook: Logbook
+  settings: Settings
+  formats: Formats
+  onProgress: (share: number) => void
+}
+
+/** A lookup is slow beside the rest of a row, and a long report repeats the same few. */
+function rememberedWords(replace: Record<string, string>): (key: string) => string {
+  const known = new Map<string, string>()
+  return key => {
+    const text = known.get(key) ?? i18n.t(key as 'appName', { replace })
+    known.set(key, text)
+    return text
+  }
+}
+
+export async function prepareReport(
+  request: ReportRequest,
+  sources: Sources,
+): Promise<PreparedReport> {
+  const { kind, from, to, format } = request
+  const { logbook, settings, formats, onProgress } = sources
+  const { units, keeperName, keeperAddress } = settings
+  const words = rememberedWords({ unit: unitSymbol('weight', units) })
+  const context: ReportContext = {
+    from,
+    to,
+    units,
+    words,
+    yards: yardsOf(logbook.state.getState()),
+  }
+  const records = await collectRecords(logbook, kind, onProgress)
+  const { table, appendix } = REPORTS[kind]
+  const main = table(records, context)
+
+  const isRegister = kind === 'register'
+  const header = (key: string): string => words(`reports.column.${key}`)
+  const titleOf = (section: string): string => words(`reports.kind.${section}`)
+  const name = [logbook.readOnly && words('reports.sample'), titleOf(kind), from, to]
+    .filter(Boolean)
+    .join(' ')
+  const pdf = (): Promise<void> =>
+    sharePdf(
+      toPrintable({
+        title: name,
+        language: i18n.language,
+        intro: [
+          ...(logbook.readOnly ? [words('reports.sample')] : []),
+          `${from} – ${to}`,
+          ...(isRegister
+            ? [
+                `${header('keeper')}: ${keeperName ?? ''}`,
+                `${header('keeperAddress')}: ${keeperAddress ?? ''}`,
+              ]
+            : []),
+        ],
+        sections: [
+          { title: titleOf(kind), table: main },
+          ...(appendix
+            ? [{ title: titleOf(appendix), table: REPORTS[appendix].table(records, context) }]
+            : []),
+        ],
+        header,
+        number: value => formats.number(value, 3),
+      }),
+    )
+  const unnamed = Object.entries({ keeper: keeperName, keeperAddress })
+    .filter(([, value]) => !value && format === 'pdf')
+    .map(([column]) => ({ column, records: [words('more.settings')] }))
+
+  return {
+    rowCount: main.rows.length,
+    gaps: isRegister ? [...unnamed, ...registerGaps(records, context)] : [],
+    share: format === 'pdf' ? pdf : () => shareText(`${name}.csv`, 'text/csv', toCsv(main, header)),
+  }
+}
