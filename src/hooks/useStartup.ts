@@ -7,6 +7,7 @@ import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { keepAppOffline } from '@/services/device/offlineCopy'
+import { useLanguage } from './useLanguage'
 import { resumeSession, useSessionStore } from '@/stores/sessionStore'
 import { followCalendar } from '@/stores/todayStore'
 
@@ -24,7 +25,8 @@ void SplashScreen.preventAutoHideAsync()
 export function useStartup(): boolean {
   const [fontsLoaded, fontError] = useFonts(FONTS)
   const opened = useSessionStore(({ status }) => status !== 'starting')
-  const ready = opened && (fontsLoaded || fontError !== null)
+  const translated = useLanguage()
+  const ready = opened && translated && (fontsLoaded || fontError !== null)
 
   useEffect(() => {
     void resumeSession()

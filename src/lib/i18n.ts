@@ -2,6 +2,7 @@ import './pluralRules'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { english } from '@/locales/english'
+import { loadTexts, pickLanguage } from '@/locales/languages'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,3 +21,17 @@ void i18n.use(initReactI18next).init({
   // React escapes what it shows, and documents escape whole strings themselves.
   interpolation: { escapeValue: false },
 })
+
+let wanted = i18n.language
+
+/** Never rejects: if a language cannot be loaded, the app goes on in the one it has. */
+export async function speak(locale: string): Promise<void> {
+  const language = pickLanguage([locale])
+  wanted = language
+  const texts = await loadTexts(language).catch(() => null)
+  // A later choice may have loaded first.
+  if (!texts || wanted !== language) return
+  i18n.addResourceBundle(language, 'translation', texts)
+  if (i18n.language !== language) await i18n.changeLanguage(language)
+  if (typeof document !== 'undefined') document.documentElement.lang = language
+}

@@ -8,3 +8,7 @@ export function pickLanguage(tags: readonly (string | null | undefined)[]): Lang
   const codes = tags.map(tag => tag?.slice(0, 2).toLowerCase() ?? '')
   return codes.find((code): code is Language => Object.hasOwn(LANGUAGES, code)) ?? 'en'
 }
+
+export async function loadTexts(_language: Language): Promise<object> {
+  return {}
+}

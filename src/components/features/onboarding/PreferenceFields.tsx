@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Choice } from '@/components/ui'
 import { settingsSchema, type Settings } from '@/domain/records/settings'
+import { speak } from '@/lib/i18n'
 import { LANGUAGES } from '@/locales/languages'
 
 interface PreferenceFieldsProps {
@@ -17,7 +18,10 @@ export function PreferenceFields({ settings, onChange }: PreferenceFieldsProps):
         label={t('preferences.language')}
         options={Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }))}
         value={settings.locale}
-        onChange={locale => onChange({ locale })}
+        onChange={locale => {
+          void speak(locale)
+          onChange({ locale })
+        }}
       />
       <Choice
         label={t('preferences.units')}

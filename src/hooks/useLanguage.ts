@@ -1,0 +1,23 @@
+import { useEffect, useState, useSyncExternalStore } from 'react'
+import { speak } from '@/lib/i18n'
+import { deviceDefaults } from '@/services/device/locale'
+import { settingsRecordOf } from '@/services/storage/coreRecords'
+import { useSessionStore } from '@/stores/sessionStore'
+
+const never = (): (() => void) => () => {}
+
+/** Speaks the keeper's language, or the device's before sign-in. True once the first has loaded. */
+export function useLanguage(): boolean {
+  const opened = useSessionStore(({ status }) => status !== 'starting')
+  const state = useSessionStore(({ session }) => session?.logbook.state)
+  const chosen = useSyncExternalStore(
+    state?.subscribe ?? never,
+    () => state && settingsRecordOf(state.getState())?.data.locale,
+  )
+  const locale = chosen ?? deviceDefaults.locale
+  const [loaded, setLoaded] = useState(false)
+  useEffect(() => {
+    if (opened) void speak(locale).then(() => setLoaded(true))
+  }, [opened, locale])
+  return loaded
+}
