@@ -4,6 +4,7 @@ import { version } from './package.json'
 
 const isRelease = process.env.APP_VARIANT === 'release'
 const appId = (process.env.APP_ID ?? 'org.beekeepinglog.app') + (isRelease ? '' : '.dev')
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY
 const BLUE = '#2463EB'
 const CAMERA_USE = 'The camera takes inspection photos and reads hive tags.'
 
@@ -80,9 +81,13 @@ const config: ExpoConfig = {
         remindersPermission: false,
       },
     ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
+    'expo-iap',
     'expo-notifications',
     'expo-localization',
   ],
+  // Android crashes on showing a map without a key.
+  extra: { hasMapsKey: !!mapsKey },
   experiments: { typedRoutes: true, reactCompiler: true },
 }
 

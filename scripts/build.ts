@@ -10,7 +10,16 @@ import { EXPO_CLI, EXPO_ENVIRONMENT } from './expo'
 
 const WEB = 'dist/web'
 const STAMP = 'dist/web-sources.sha256'
-const WEB_SOURCES = ['app', 'src', 'assets', 'public', 'app.config.ts', 'scripts', 'package.json']
+const WEB_SOURCES = [
+  'app',
+  'src',
+  'assets',
+  'public',
+  'app.config.ts',
+  'scripts',
+  'package.json',
+  'babel.config.js',
+]
 
 function filesUnder(place: string): string[] {
   if (statSync(place).isFile()) return [place]
@@ -64,6 +73,7 @@ async function build(): Promise<void> {
     bundle: true,
     platform: 'node',
     packages: 'external',
+    banner: { js: '#!/usr/bin/env node' },
   })
   const sources = fingerprint()
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources) return
