@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveRow, YesNoChoice } from '@/components/glove'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useSession } from '@/hooks/useSession'
 import { clearDraft } from '@/stores/quickLog/draftActions'
+import { raiseShield } from '@/stores/shieldStore'
 import type { PanelProps } from './panels'
 import { PanelTitle } from './PanelTitle'
 
@@ -13,6 +14,7 @@ export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
   const { quickLog } = useSession()
   const { answers, give } = useQuickAnswers(hive.id)
   const { miteCount } = answers
+  const [clearing, setClearing] = useState(false)
 
   const toggle = (key: 'eggsSeen' | 'queenless' | 'checkNextVisit'): ReactElement => (
     <GloveButton
@@ -26,16 +28,26 @@ export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
   )
 
   function clear(): void {
+    if (!clearing) {
+      raiseShield()
+      return setClearing(true)
+    }
     void clearDraft(quickLog, hive.id)
     show('answers')
   }
 
   return (
     <>
-      <PanelTitle>{hive.data.name}</PanelTitle>
       <GloveRow>
-        <GloveButton size={16} lines={2} label={t('quickLog.clear')} onPress={clear} />
-        <View style={styles.half} />
+        <View style={styles.title}>
+          <PanelTitle>{hive.data.name}</PanelTitle>
+        </View>
+        <GloveButton
+          icon="eraser"
+          invalid={clearing}
+          label={t(clearing ? 'quickLog.clearAgain' : 'quickLog.clear')}
+          onPress={clear}
+        />
       </GloveRow>
       <View style={styles.spacer} />
       <GloveRow>
@@ -69,4 +81,7 @@ export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 }, spacer: { flex: 1 } })
+const styles = StyleSheet.create({
+  title: { flex: 2, justifyContent: 'center' },
+  spacer: { flex: 1 },
+})
