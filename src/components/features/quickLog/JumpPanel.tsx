@@ -1,8 +1,11 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { GloveButton, PagedGrid } from '@/components/glove'
+import { StyleSheet, View } from 'react-native'
+import { GloveButton, GloveRow, PagedGrid } from '@/components/glove'
 import type { Round } from '@/domain/quickLog/round'
 import { useYards } from '@/hooks/useLogbook'
+import { raiseShield } from '@/stores/shieldStore'
+import { RoundScanPanel } from '../scan/RoundScanPanel'
 import { PanelTitle } from './PanelTitle'
 
 // Names up to this long fit four to a row.
@@ -19,9 +22,26 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
   const { hiveById } = useYards()
   const hives = round.hiveIds.flatMap(id => hiveById.get(id) ?? [])
   const done = new Set(round.done)
+  const [scanning, setScanning] = useState(false)
+
+  function showCamera(shown: boolean): void {
+    raiseShield()
+    setScanning(shown)
+  }
+
+  if (scanning) {
+    return (
+      <RoundScanPanel apiaryId={round.apiaryId} onJump={onJump} onBack={() => showCamera(false)} />
+    )
+  }
   return (
     <>
-      <PanelTitle>{t('round.jump')}</PanelTitle>
+      <GloveRow>
+        <View style={styles.title}>
+          <PanelTitle>{t('round.jump')}</PanelTitle>
+        </View>
+        <GloveButton icon="qrcode-scan" label={t('tabs.scan')} onPress={() => showCamera(true)} />
+      </GloveRow>
       <PagedGrid
         items={hives}
         columns={hives.every(({ data }) => data.name.length <= SHORT_NAME) ? 4 : 2}
@@ -46,3 +66,5 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
     </>
   )
 }
+
+const styles = StyleSheet.create({ title: { flex: 2.4, justifyContent: 'center' } })

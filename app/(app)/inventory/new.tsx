@@ -1,0 +1,1 @@
+export { ItemFormPage as default } from '@/components/features/inventory/ItemFormPage'

@@ -1,0 +1,1 @@
+export { WinterPage as default } from '@/components/features/winter/WinterPage'

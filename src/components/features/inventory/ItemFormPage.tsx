@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { Button, ConfirmSheet } from '@/components/ui'
+import { itemFormSchema, typedItem } from '@/domain/inventory/itemForm'
+import type { InventoryRecord } from '@/domain/inventory/stock'
+import { useSave } from '@/hooks/useSave'
+import { goBack } from '@/lib/navigation'
+import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recordWrites'
+
+export function ItemFormPage({ item }: { item?: InventoryRecord }): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const [deleting, setDeleting] = useState(false)
+  const form = useSchemaForm(itemFormSchema, typedItem(item?.data))
+  const { control } = form
+
+  async function keep(record: InventoryRecord): Promise<void> {
+    await save([record])
+    goBack('/inventory')
+  }
+
+  return (
+    <FormPage
+      title={t(item ? 'inventory.edit' : 'inventory.add')}
+      parent="/inventory"
+      form={form}
+      onSubmit={values =>
+        keep(item ? editedRecord(item, values) : newRecord('inventoryItem', values))
+      }
+    >
+      <TextEntry control={control} name="name" label={t('inventory.name')} />
+      <TextEntry control={control} name="qty" label={t('inventory.qty')} inputMode="decimal" />
+      <TextEntry
+        control={control}
+        name="unit"
+        label={t('inventory.unit')}
+        help={t('inventory.unitHelp')}
+        autoCapitalize="none"
+      />
+      <TextEntry
+        control={control}
+        name="lowAt"
+        label={t('inventory.lowAt')}
+        help={t('inventory.lowAtHelp')}
+        inputMode="decimal"
+      />
+      <TextEntry control={control} name="category" label={t('inventory.category')} />
+      {item && (
+        <Button look="danger" label={t('common.delete')} onPress={() => setDeleting(true)} />
+      )}
+      {item && deleting && (
+        <ConfirmSheet
+          title={t('inventory.deleteTitle')}
+          text={item.data.name}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => keep(deletedRecord(item))}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormPage>
+  )
+}

@@ -1,0 +1,65 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, Card, Page, PageScroll } from '@/components/ui'
+import type { WinterTask } from '@/domain/winter/checklist'
+import type { ApiaryRecord } from '@/domain/yards'
+import { usePlanGate } from '@/hooks/usePlanGate'
+import { useSave } from '@/hooks/useSave'
+import { useWinter } from '@/hooks/useWinter'
+import { editedRecord } from '@/services/storage/recordWrites'
+import { toggledTask } from '@/services/storage/winterWrites'
+import { notifyFailure } from '@/stores/noticeStore'
+import { TaskRow } from './TaskRow'
+import { WinterGate } from './WinterGate'
+import { WinterStanding } from './WinterStanding'
+
+export function ChecklistPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const { mayUsePro } = usePlanGate()
+  const { shelf, winterOf } = useWinter()
+  const winter = winterOf(apiary)
+
+  function toggle(task: WinterTask): void {
+    // A lapsed plan can still change what it recorded this season.
+    if (task.record?.data.season !== winter.season && !mayUsePro()) return
+    save([toggledTask(task, winter)]).catch(notifyFailure)
+  }
+
+  function edit({ id, record }: WinterTask): void {
+    if (record || mayUsePro()) router.push(`/winter/${apiary.id}/task?taskId=${id}`)
+  }
+
+  function add(): void {
+    if (mayUsePro()) router.push(`/winter/${apiary.id}/task`)
+  }
+
+  function changeDate(): void {
+    if (apiary.data.winterDate || mayUsePro()) router.push(`/winter/${apiary.id}/date`)
+  }
+
+  function restore(): void {
+    save(winter.removed.map(record => editedRecord(record, {}))).catch(notifyFailure)
+  }
+
+  return (
+    <Page title={apiary.data.name} parent="/winter">
+      <WinterGate shelf={shelf}>
+        <PageScroll>
+          <Card title={t('more.winter')}>
+            <WinterStanding winter={winter} />
+            <Button look="secondary" label={t('winter.changeDate')} onPress={changeDate} />
+          </Card>
+          {winter.tasks.map(task => (
+            <TaskRow key={task.id} task={task} onToggle={toggle} onEdit={edit} />
+          ))}
+          <Button icon="plus" label={t('winter.addTask')} onPress={add} />
+          {winter.removed.length > 0 && (
+            <Button look="link" label={t('winter.restore')} onPress={restore} />
+          )}
+        </PageScroll>
+      </WinterGate>
+    </Page>
+  )
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { Button, ConfirmSheet } from '@/components/ui'
+import type { WinterTask } from '@/domain/winter/checklist'
+import { taskFormSchema } from '@/domain/winter/forms'
+import { useSave } from '@/hooks/useSave'
+import type { ApiaryWinter } from '@/hooks/useWinter'
+import { goBack } from '@/lib/navigation'
+import { newTask, removedTask, rewordedTask } from '@/services/storage/winterWrites'
+
+interface TaskFormPageProps {
+  winter: ApiaryWinter
+  task?: WinterTask
+}
+
+export function TaskFormPage({ winter, task }: TaskFormPageProps): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const [removing, setRemoving] = useState(false)
+  const form = useSchemaForm(taskFormSchema, { label: task?.label ?? '' })
+  const parent = `/winter/${winter.apiaryId}` as const
+
+  async function submit({ label }: { label: string }): Promise<void> {
+    await save([task ? rewordedTask(task, winter, label) : newTask(winter, label)])
+    goBack(parent)
+  }
+
+  async function remove(removed: WinterTask): Promise<void> {
+    await save([removedTask(removed, winter)])
+    goBack(parent)
+  }
+
+  return (
+    <FormPage
+      title={t(task ? 'winter.editTask' : 'winter.addTask')}
+      parent={parent}
+      form={form}
+      onSubmit={submit}
+    >
+      <TextEntry
+        control={form.control}
+        name="label"
+        label={t('winter.taskLabel')}
+        help={t('winter.taskHelp')}
+      />
+      {task && (
+        <Button look="danger" label={t('common.remove')} onPress={() => setRemoving(true)} />
+      )}
+      {task && removing && (
+        <ConfirmSheet
+          title={t('winter.removeTitle')}
+          text={task.label}
+          confirmLabel={t('common.remove')}
+          onConfirm={() => remove(task)}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </FormPage>
+  )
+}

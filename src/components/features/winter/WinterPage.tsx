@@ -1,0 +1,34 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, EmptyState, LinkRow, Page, PageList } from '@/components/ui'
+import { useYards } from '@/hooks/useLogbook'
+import { useWinter } from '@/hooks/useWinter'
+import { WinterGate } from './WinterGate'
+import { WinterStanding } from './WinterStanding'
+
+export function WinterPage(): ReactElement {
+  const { t } = useTranslation()
+  const { apiaries } = useYards()
+  const { shelf, winterOf } = useWinter()
+  return (
+    <Page title={t('more.winter')} parent="/more">
+      <WinterGate shelf={shelf}>
+        <PageList
+          items={apiaries}
+          keyOf={({ id }) => id}
+          renderItem={apiary => (
+            <LinkRow title={apiary.data.name} onPress={() => router.push(`/winter/${apiary.id}`)}>
+              <WinterStanding winter={winterOf(apiary)} />
+            </LinkRow>
+          )}
+          empty={
+            <EmptyState icon="snowflake" title={t('apiary.none')} text={t('winter.noApiary')}>
+              <Button label={t('missing.home')} onPress={() => router.dismissTo('/')} />
+            </EmptyState>
+          }
+        />
+      </WinterGate>
+    </Page>
+  )
+}

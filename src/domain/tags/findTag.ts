@@ -1,0 +1,21 @@
+import { z } from 'zod'
+import { isResumable, type Round } from '../quickLog/round'
+import { plainTagCode } from '../tagCode'
+import { findLiveHive, isActive, type HiveRecord, type Yards } from '../yards'
+
+export const codeFormSchema = z.object({ code: z.string().trim().min(1) })
+
+export type TagMiss = 'unknown' | 'deleted'
+
+/** The hive of a scanned or typed tag. Archived and dead hives are found too. */
+export function findTag(yards: Yards, text: string): HiveRecord | TagMiss {
+  const code = plainTagCode(text)
+  const hive = [...yards.hiveById.values()].find(({ data }) => plainTagCode(data.qrCode) === code)
+  if (!hive) return 'unknown'
+  return findLiveHive(yards, hive.id) ?? 'deleted'
+}
+
+/** Whether a round under way takes in this hive. */
+export function isOnRound(round: Round | null, hive: HiveRecord, now: number): boolean {
+  return isActive(hive) && isResumable(round, hive.data.apiaryId, now)
+}
