@@ -21,3 +21,15 @@ export async function keepPurchase(db: Database, row: PurchaseRow): Promise<void
     .executeTakeFirst()
   if (!kept) throw belongsToAnother()
 }
+
+export async function dropPurchase(
+  db: Database,
+  store: PurchaseRow['store'],
+  reference: string,
+): Promise<void> {
+  await db
+    .deleteFrom('purchases')
+    .where('store', '=', store)
+    .where('reference', '=', reference)
+    .execute()
+}

@@ -1,24 +1,73 @@
 import { entitlementSchema } from '@/domain/account'
-import { localPurchaseSchema } from '@/domain/billing/wire'
+import {
+  billingOptionsSchema,
+  localPurchaseSchema,
+  storeField,
+  storePurchaseSchema,
+  verdictSchema,
+} from '@/domain/billing/wire'
 import { requireUser } from '../auth/tokens'
 import type { Routes } from '../context'
 import { Refusal } from '../errors'
+import { claimPurchase } from './claims'
 import { entitlementOf } from './entitlement'
 import { allowsLocalBilling, endLocalGrant, grantLocally } from './localBilling'
+import { recheckDuePurchases } from './renewals'
 import { readBillingSettings } from './settings'
+import { openStores } from './stores/openStores'
+
+const RECHECK_EVERY_MS = 60_000
+
+const unavailable = (): Refusal =>
+  new Refusal(403, 'billing_unavailable', 'This server does not accept that way to buy.')
 
 export const planRoutes: Routes = async (app, { db, config, environment }) => {
   const settings = readBillingSettings(environment)
+  const stores = await openStores(settings)
+  const storeNames = storeField.options.filter(store => stores[store])
   const response = { 200: entitlementSchema }
+  // Only the message: an HTTP error also carries the request, with its credentials.
+  const logFailure = (error: unknown): void => app.log.warn(`Store check failed: ${String(error)}`)
+
+  if (storeNames.length > 0) {
+    const recheck = (): void => void recheckDuePurchases(db, stores, logFailure).catch(logFailure)
+    const timer = setInterval(recheck, RECHECK_EVERY_MS).unref()
+    app.addHook('onClose', async () => clearInterval(timer))
+  }
+
   app.addHook('onRequest', requireUser(db))
+
+  app.get('/billing/plan', { schema: { response } }, ({ userId }) => entitlementOf(db, userId))
+
+  app.get(
+    '/billing/options',
+    { schema: { response: { 200: billingOptionsSchema } } },
+    async ({ headers }) => ({
+      local: allowsLocalBilling(config, settings, headers),
+      stores: storeNames,
+    }),
+  )
+
+  app.post(
+    '/billing/purchases',
+    { schema: { body: storePurchaseSchema, response: { 200: verdictSchema } } },
+    async ({ userId, body: { store, reference, productId } }) => {
+      const ask = stores[store]
+      if (!ask) throw unavailable()
+      const finding = await ask(reference, productId).catch((error: unknown) => {
+        logFailure(error)
+        throw new Refusal(502, 'store_unreachable', 'The store did not answer.')
+      })
+      if (!finding) throw new Refusal(422, 'purchase_unknown', 'The store has no such purchase.')
+      return { state: await claimPurchase(db, userId, store, finding) }
+    },
+  )
 
   app.post(
     '/billing/local',
     { schema: { body: localPurchaseSchema, response } },
     async ({ userId, body, headers }) => {
-      if (!allowsLocalBilling(config, settings, headers)) {
-        throw new Refusal(403, 'billing_unavailable', 'Local billing is off on this server.')
-      }
+      if (!allowsLocalBilling(config, settings, headers)) throw unavailable()
       await grantLocally(db, userId, body.productId)
       return entitlementOf(db, userId)
     },

@@ -1,7 +1,13 @@
+import { readFile } from 'node:fs/promises'
 import { z } from 'zod'
 import { readSettings, SettingsError, type Environment } from '../config'
 
-const address = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''))
+export const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i
+
+/** A store's answer is trusted because of who sent it, so only this machine may skip TLS. */
+export const storeAddress = z
+  .url({ protocol: /^https?$/, abort: true })
+  .refine(url => url.startsWith('https:') || LOOPBACK.test(new URL(url).hostname), 'Use https://')
 
 const schema = z.object({
   /** Unset, it is on only in a local trial. */
@@ -10,12 +16,12 @@ const schema = z.object({
   APPLE_ISSUER_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
   APPLE_KEY_FILE: z.string().optional(),
-  APPLE_API_URL: address.default('https://api.storekit.itunes.apple.com'),
+  APPLE_API_URL: storeAddress.default('https://api.storekit.apple.com'),
   /** Asked about purchases that the first does not know. Unset, test purchases give nothing. */
-  APPLE_SANDBOX_URL: address.optional(),
+  APPLE_SANDBOX_URL: storeAddress.optional(),
   GOOGLE_PACKAGE_NAME: z.string().optional(),
   GOOGLE_KEY_FILE: z.string().optional(),
-  GOOGLE_API_URL: address.default('https://androidpublisher.googleapis.com'),
+  GOOGLE_API_URL: storeAddress.default('https://androidpublisher.googleapis.com'),
 })
 
 export type BillingSettings = z.infer<typeof schema>
@@ -24,6 +30,19 @@ const CREDENTIALS = [
   ['APPLE_BUNDLE_ID', 'APPLE_ISSUER_ID', 'APPLE_KEY_ID', 'APPLE_KEY_FILE'],
   ['GOOGLE_PACKAGE_NAME', 'GOOGLE_KEY_FILE'],
 ] as const
+
+/** Reads a key at start-up, so that a wrong one stops the server and not a buyer's purchase. */
+export async function readKeyFile<T>(
+  file: string,
+  parse: (text: string) => Promise<T>,
+): Promise<T> {
+  try {
+    return await parse(await readFile(file, 'utf8'))
+  } catch {
+    // The cause is left out because a parser's message may quote the key.
+    throw new SettingsError(`${file} is not a readable store key.`)
+  }
+}
 
 export function readBillingSettings(environment: Environment): BillingSettings {
   const settings = readSettings(schema, environment)

@@ -1,4 +1,4 @@
-import type { Entitlement } from './account'
+import type { Entitlement, Usage } from './account'
 import { activeHives, type Yards } from './yards'
 
 export type Cap = 'apiaries' | 'hives' | 'analyses'
@@ -23,6 +23,11 @@ export function planAt({ plan, proExpiresAt }: Entitlement, now: number): Plan {
 
 export function analysesAllowed(entitlement: Entitlement, now: number): number {
   return PLANS[planAt(entitlement, now)].analyses
+}
+
+/** The server counts by UTC month. A count kept from an earlier month has started again. */
+export function analysesUsed(usage: Usage | null | undefined, now: number): number {
+  return usage?.month === new Date(now).toISOString().slice(0, 7) ? usage.aiAnalyses : 0
 }
 
 export function countInUse(yards: Yards, cap: 'apiaries' | 'hives'): number {

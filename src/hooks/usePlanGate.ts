@@ -1,3 +1,8 @@
+import { countInUse, hasRoom, PLANS } from '@/domain/plans'
+import { yardsOf } from '@/services/storage/coreRecords'
+import { currentPlan, openUpgrade, type UpgradeReason } from '@/stores/planStore'
+import { useSession } from './useSession'
+
 export interface PlanGate {
   /** Each says whether the plan allows it, and opens the upgrade sheet if it does not. */
   mayAddApiary: () => boolean
@@ -6,6 +11,23 @@ export interface PlanGate {
   mayUsePro: () => boolean
 }
 
+/** Counts at the tap, so a screen that holds the gate never renders again for it. */
 export function usePlanGate(): PlanGate {
-  return { mayAddApiary: () => true, mayAddHives: () => true, mayUsePro: () => true }
+  const { logbook, quickLog } = useSession()
+
+  function allow(allowed: boolean, reason: UpgradeReason): boolean {
+    if (!allowed && !quickLog.state.getState().place) openUpgrade(reason)
+    return allowed
+  }
+
+  function mayAdd(cap: 'apiaries' | 'hives', count: number): boolean {
+    const used = countInUse(yardsOf(logbook.state.getState()), cap)
+    return allow(hasRoom(currentPlan(), cap, used, count), cap)
+  }
+
+  return {
+    mayAddApiary: () => mayAdd('apiaries', 1),
+    mayAddHives: count => mayAdd('hives', count),
+    mayUsePro: () => allow(PLANS[currentPlan()].paidFeatures, 'offer'),
+  }
 }

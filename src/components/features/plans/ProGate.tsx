@@ -1,13 +1,27 @@
 import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText, Button, Card } from '@/components/ui'
+import { colors } from '@/constants/theme'
+import { PLANS, type PaidFeature } from '@/domain/plans'
+import { usePlan } from '@/hooks/usePlan'
+import { openUpgrade } from '@/stores/planStore'
 
 interface ProGateProps {
-  feature: 'harvests' | 'sales' | 'winter' | 'trends'
+  feature: PaidFeature
   /** The keeper has records here already, which a lapsed plan never hides. */
   hasRecords?: boolean
   children: ReactNode
 }
 
 /** Shows its children on the paid plan, and otherwise a card that offers it. */
-export function ProGate({ children }: ProGateProps): ReactElement {
-  return <>{children}</>
+export function ProGate({ feature, hasRecords, children }: ProGateProps): ReactElement {
+  const { t } = useTranslation()
+  const plan = usePlan()
+  if (hasRecords || PLANS[plan].paidFeatures) return <>{children}</>
+  return (
+    <Card title={t(`plan.feature.${feature}`)}>
+      <AppText color={colors.muted}>{t('plan.needsPro')}</AppText>
+      <Button look="secondary" label={t('plan.seePro')} onPress={() => openUpgrade('offer')} />
+    </Card>
+  )
 }

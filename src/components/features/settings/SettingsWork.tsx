@@ -1,5 +1,9 @@
-import type { ReactElement } from 'react'
+import { useEffect } from 'react'
+import { useSession } from '@/hooks/useSession'
+import { keepEarnedBadges } from '@/stores/badgeKeeper'
 
-export function SettingsWork(): ReactElement | null {
+export function SettingsWork(): null {
+  const session = useSession()
+  useEffect(() => keepEarnedBadges(session), [session])
   return null
 }

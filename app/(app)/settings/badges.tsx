@@ -1,0 +1,1 @@
+export { BadgesPage as default } from '@/components/features/badges/BadgesPage'

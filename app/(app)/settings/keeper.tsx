@@ -1,0 +1,1 @@
+export { KeeperPage as default } from '@/components/features/settings/KeeperPage'

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText, Card, Icon, Pill, Row, type IconName } from '@/components/ui'
+import { colors, space } from '@/constants/theme'
+import type { BadgeCode, BadgeStanding } from '@/domain/badges/badges'
+import { dayOf } from '@/domain/days'
+import { useFormats } from '@/hooks/useFormats'
+
+const ICONS: Record<BadgeCode, IconName> = {
+  firstInspection: 'clipboard-check-outline',
+  regular: 'calendar-check-outline',
+  seasoned: 'star-outline',
+  growing: 'beehive-outline',
+  miteCount: 'magnify',
+  thriving: 'heart-outline',
+}
+
+export function BadgeCard({ standing }: { standing: BadgeStanding }): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const { code, earned, earnedAt, reached, goal } = standing
+  const earnedText = earnedAt
+    ? t('badges.earnedOn', { date: formats.day(dayOf(earnedAt)) })
+    : t('badges.earned')
+  return (
+    <Card style={styles.card}>
+      <Icon name={ICONS[code]} size={28} color={earned ? colors.primary : colors.outline} />
+      <View style={styles.text}>
+        <AppText variant="title">{t(`badges.${code}.name`)}</AppText>
+        <AppText variant="caption">{t(`badges.${code}.how`, { goal })}</AppText>
+        <Row>
+          {earned ? (
+            <Pill tone="good" icon="check" label={earnedText} />
+          ) : (
+            <Pill tone="neutral" label={t('plan.meter.reading', { used: reached, limit: goal })} />
+          )}
+        </Row>
+      </View>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  text: { flex: 1, gap: space.xs },
+})

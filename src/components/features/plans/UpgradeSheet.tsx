@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppText, Banner, Icon, Row, Sheet } from '@/components/ui'
+import { colors } from '@/constants/theme'
+import { PAID_FEATURES, PLANS } from '@/domain/plans'
+import { closeUpgrade, type UpgradeReason } from '@/stores/planStore'
+import { Offers } from './Offers'
+
+export function UpgradeSheet({ reason }: { reason: UpgradeReason }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Sheet title={t('plan.upgrade')} onClose={closeUpgrade}>
+      {reason !== 'offer' && (
+        <Banner tone="warning" text={t(`plan.cap.${reason}`, { count: PLANS.free[reason] })} />
+      )}
+      {(['noCaps', ...PAID_FEATURES] as const).map(feature => (
+        <Row key={feature} spread>
+          <Icon name="check" size={18} color={colors.primary} />
+          <AppText style={styles.feature}>{t(`plan.feature.${feature}`)}</AppText>
+        </Row>
+      ))}
+      <Offers />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({ feature: { flex: 1 } })

@@ -1,0 +1,55 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card, Choice, LinkRow, Page, PageScroll } from '@/components/ui'
+import { HEMISPHERE_CHOICES, type Settings } from '@/domain/records/settings'
+import { useSave } from '@/hooks/useSave'
+import { useRevisedSettings, useSettings } from '@/hooks/useSettings'
+import { notifyFailure } from '@/stores/noticeStore'
+import { AccountSettings } from '../account/AccountSettings'
+import { PreferenceFields } from '../onboarding/PreferenceFields'
+import { PlanSettings } from '../plans/PlanSettings'
+import { ReminderSettings } from '../reminders/ReminderSettings'
+
+export function SettingsPage(): ReactElement {
+  const { t } = useTranslation()
+  const settings = useSettings()
+  const revised = useRevisedSettings()
+  const save = useSave()
+  function change(changes: Partial<Settings>): void {
+    save([revised(changes)]).catch(notifyFailure)
+  }
+  return (
+    <Page title={t('more.settings')} parent="/more">
+      <PageScroll>
+        <Card>
+          <PreferenceFields settings={settings} onChange={change} />
+          <Choice
+            label={t('settings.hemisphere.label')}
+            help={t('settings.hemisphere.help')}
+            options={HEMISPHERE_CHOICES.map(value => ({
+              value,
+              label: t(`settings.hemisphere.${value}`),
+            }))}
+            value={settings.hemisphere ?? 'auto'}
+            onChange={hemisphere => change({ hemisphere })}
+          />
+        </Card>
+        <LinkRow
+          icon="card-account-details-outline"
+          title={t('settings.keeper.title')}
+          detail={settings.keeperName || t('settings.keeper.help')}
+          onPress={() => router.push('/settings/keeper')}
+        />
+        <LinkRow
+          icon="medal-outline"
+          title={t('badges.title')}
+          onPress={() => router.push('/settings/badges')}
+        />
+        <PlanSettings />
+        <ReminderSettings />
+        <AccountSettings />
+      </PageScroll>
+    </Page>
+  )
+}
