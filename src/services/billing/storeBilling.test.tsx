@@ -5,10 +5,12 @@ import { openBilling } from './openBilling'
 
 jest.mock('expo-iap', () => ({
   initConnection: jest.fn(async () => true),
-  fetchProducts: jest.fn(async () => [
-    { id: 'lifetime', displayPrice: '€99.00' },
-    { id: 'monthly', displayPrice: '€3.99', subscriptionOffers: [{ offerTokenAndroid: 'base' }] },
-  ]),
+  fetchProducts: jest.fn(async ({ skus }) =>
+    [
+      { id: 'lifetime', displayPrice: '€99.00' },
+      { id: 'monthly', displayPrice: '€3.99', subscriptionOffers: [{ offerTokenAndroid: 'base' }] },
+    ].filter(({ id }) => skus.includes(id)),
+  ),
   requestPurchase: jest.fn(),
   finishTransaction: jest.fn(async () => {}),
   getAvailablePurchases: jest.fn(),
