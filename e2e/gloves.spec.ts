@@ -1,12 +1,15 @@
+import { readFileSync } from 'node:fs'
+import { createInstance } from 'i18next'
 import sharp from 'sharp'
-import { aHive, anApiary, anInspection, aSettings, daysAgo } from '@test/support/records'
-import { answer, button, field, row, screenshot, shown } from './support/app'
+import { LANGUAGES } from '@/locales/languages'
+import { aHive, anApiary, anInspection, aSettings, daysAgo, record } from '@test/support/records'
+import { button, field, goOffline, option, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 import { gloveFaults } from './support/gloveAudit'
 
 const LONG_NAME = 'Big Meadow Warré by the Walnut Windbreak'
 
-function hardYard() {
+function hardYard(locale) {
   const apiary = anApiary()
   const names = [LONG_NAME, ...Array.from({ length: 23 }, (_, n) => `Hive ${n + 2}`)]
   const hives = names.map(name => aHive(apiary, { name }))
@@ -20,70 +23,105 @@ function hardYard() {
     notes: 'Gave them a test frame from the blue hive. '.repeat(5),
   })
   const calm = anInspection(hives[1], { at: daysAgo(8), swarmCells: true, notes: 'Added a super' })
-  return [aSettings(), apiary, ...hives, troubled, calm]
+  const today = daysAgo(0).slice(0, 10)
+  const treatment = record('treatment', {
+    hiveId: hives[0].id,
+    product: 'Apivar',
+    activeIngredient: '',
+    dose: '',
+    method: '',
+    batchOfProduct: '',
+    startAt: daysAgo(9).slice(0, 10),
+    endAt: today,
+    withdrawalDays: 14,
+  })
+  return [aSettings({ locale }), apiary, ...hives, troubled, calm, treatment]
 }
 
-for (const [width, height] of [
-  [360, 640],
-  [390, 844],
-  [430, 932],
-]) {
-  test(`every state of Quick Log suits gloves and sun at ${width} × ${height}`, async ({
+function wordsIn(language) {
+  const translation = JSON.parse(readFileSync(`src/locales/${language}.json`, 'utf8'))
+  const words = createInstance()
+  words.init({
+    lng: language,
+    resources: { [language]: { translation } },
+    initAsync: false,
+    showSupportNotice: false,
+    interpolation: { escapeValue: false },
+  })
+  return words.t
+}
+
+const CASES = [
+  ...Object.keys(LANGUAGES).map(language => [language, 360, 640]),
+  ['en', 390, 844],
+  ['en', 430, 932],
+]
+
+for (const [language, width, height] of CASES) {
+  test(`every state of Quick Log suits gloves and sun: ${language}, ${width} × ${height}`, async ({
     page,
-    context,
     keeper,
   }) => {
     expect(LONG_NAME).toHaveLength(40)
+    const t = wordsIn(language)
+    const tap = (key, values = {}) => button(page, t(key, values)).click()
     await page.setViewportSize({ width, height })
-    await keeper(hardYard())
+    await keeper(hardYard(language))
     async function audit(state) {
       await page.getByTestId('quick-log').waitFor()
       await expect(page.getByTestId('shield')).toHaveCount(0)
-      await screenshot(page, `quick-log-${width}-${state}`)
+      await screenshot(page, `quick-log-${language}-${width}-${state}`)
       expect.soft(await gloveFaults(page), state).toEqual([])
     }
     await row(page, 'Orchard').click()
-    await context.setOffline(true)
-    await button(page, `Quick Log: ${LONG_NAME}`).click()
+    await button(page, t('round.start')).waitFor()
+    await goOffline(page)
+    await tap('quickLog.open', { hive: LONG_NAME })
     await audit('single')
-    await button(page, 'Close').click()
-    await button(page, 'Start round').click()
+    await tap('common.close')
+    await tap('round.start')
     await audit('blank')
-    await button(page, 'Save').click()
+    await tap('common.save')
     await expect(page.getByRole('alert')).toHaveCount(3)
     await audit('missing')
-    await answer(page, 'Yes', 5, 3)
+    await page.getByRole('radio', { name: t('common.yes'), exact: true }).click()
+    await option(page, t('rating.temperament.name'), 5).click()
+    await option(page, t('rating.strength.name'), 3).click()
     await audit('answered')
 
-    await button(page, 'Notes').click()
+    await tap('common.notes')
     await audit('notes')
-    await field(page, 'Notes').fill('x'.repeat(4001))
-    await expect(page.getByRole('alert')).toContainText('Remove 1 to save')
+    await field(page, t('common.notes')).fill('x'.repeat(4001))
+    await expect(page.getByRole('alert')).toHaveText(
+      t('quickLog.notesTooLong', { limit: 4000, excess: 1 }),
+    )
     await audit('notes-too-long')
-    await field(page, 'Notes').fill('Drones about')
-    await button(page, 'Done').click()
+    await field(page, t('common.notes')).fill('Drones about')
+    await tap('common.done')
 
     const chooser = page.waitForEvent('filechooser')
-    await button(page, 'Photo').click()
+    await tap('quickLog.photo')
     const buffer = await sharp({
       create: { width: 80, height: 60, channels: 3, background: '#c90' },
     })
       .jpeg()
       .toBuffer()
     await (await chooser).setFiles({ name: 'frame.jpg', mimeType: 'image/jpeg', buffer })
-    await button(page, 'Photo, added').click()
+    await tap('quickLog.added', { item: t('quickLog.photo') })
     await audit('photo')
-    await button(page, 'Done').click()
+    await tap('common.done')
 
-    await button(page, 'More').click()
-    await button(page, 'Mite count').click()
+    await tap('quickLog.more')
+    await tap('mites.count')
     await button(page, '1').click()
     await button(page, '2').click()
     await audit('mites')
-    await button(page, 'Done').click()
-    await page.getByRole('checkbox', { name: 'Check next visit' }).click()
+    await tap('common.done')
+    await page.getByRole('checkbox', { name: t('flag.checkNextVisit') }).click()
     await audit('exceptions')
-    await button(page, 'Done').click()
+    await tap('quickLog.clear')
+    await audit('clearing')
+    await tap('common.done')
 
     await page.evaluate(() => {
       window.realPut = IDBObjectStore.prototype.put
@@ -91,19 +129,22 @@ for (const [width, height] of [
         throw new DOMException('Full', 'QuotaExceededError')
       }
     })
-    await button(page, 'Save').click()
-    await expect(page.getByRole('status')).toContainText('Not saved')
+    await tap('common.save')
+    await expect(page.getByRole('status')).toHaveText(t('quickLog.failure.save'))
     await expect(page.getByRole('radio', { checked: true })).toHaveCount(3)
     await audit('failed')
     await page.evaluate(() => void (IDBObjectStore.prototype.put = window.realPut))
-    await button(page, 'Save').click()
-    await expect(page.getByRole('status')).toContainText(`Saved locally${LONG_NAME}`)
+    await tap('common.save')
+    await expect(page.getByRole('status')).toHaveText(t('saveState.local') + LONG_NAME)
     await audit('saved')
 
-    await button(page, '2 of 24, Jump to a hive').click()
+    await button(
+      page,
+      `${t('round.place', { position: 2, total: 24 })}, ${t('round.jump')}`,
+    ).click()
     await audit('jump')
-    await button(page, 'End round').click()
-    await expect(shown(page, 'Missed: 23')).toBeVisible()
+    await tap('round.end')
+    await expect(shown(page, t('round.missedCount', { total: 23 }))).toBeVisible()
     await audit('summary')
   })
 }
