@@ -1,17 +1,35 @@
+import { readdirSync, readFileSync } from 'node:fs'
+import path from 'node:path'
 import type { ExpoConfig } from 'expo/config'
 import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins'
 import { version } from './package.json'
+import { permission } from './src/locales/en.json'
 
 const isRelease = process.env.APP_VARIANT === 'release'
 const appId = (process.env.APP_ID ?? 'org.beekeepinglog.app') + (isRelease ? '' : '.dev')
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY
 const BLUE = '#2463EB'
-const CAMERA_USE = 'The camera takes inspection photos and reads hive tags.'
 
 if (isRelease && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
   throw new Error(
     'A release build needs EXPO_PUBLIC_API_URL set to your server’s https:// address.',
   )
+}
+
+const LOCALES = path.join(__dirname, 'src/locales')
+const languages = readdirSync(LOCALES).flatMap(file => /^(\w\w)\.json$/.exec(file)?.[1] ?? [])
+
+/** iOS shows these itself, so they are built into the app. Android words its own prompts. */
+function permissionPrompts(language: string): Record<string, string> {
+  const text = readFileSync(path.join(LOCALES, `${language}.json`), 'utf8')
+  const words = (JSON.parse(text) as { permission: typeof permission }).permission
+  return {
+    NSCameraUsageDescription: words.camera,
+    NSPhotoLibraryUsageDescription: words.photos,
+    NSLocationWhenInUseUsageDescription: words.location,
+    NSCalendarsUsageDescription: words.calendar,
+    NSCalendarsFullAccessUsageDescription: words.calendar,
+  }
 }
 
 /** Android's default of 6 MB holds about one season of 600 hives. */
@@ -31,6 +49,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   backgroundColor: '#F9FAFB',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(languages.map(code => [code, { ios: permissionPrompts(code) }])),
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
@@ -55,20 +74,24 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-camera',
-      { cameraPermission: CAMERA_USE, microphonePermission: false, recordAudioAndroid: false },
+      {
+        cameraPermission: permission.camera,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
     ],
     [
       'expo-image-picker',
       {
-        cameraPermission: CAMERA_USE,
-        photosPermission: 'You can attach photos from your library to an inspection.',
+        cameraPermission: permission.camera,
+        photosPermission: permission.photos,
         microphonePermission: false,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Your location places an apiary, for its seasons and weather.',
+        locationWhenInUsePermission: permission.location,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
@@ -77,14 +100,14 @@ const config: ExpoConfig = {
     [
       'expo-calendar',
       {
-        calendarPermission: 'The end of each honey withdrawal period is put in your calendar.',
+        calendarPermission: permission.calendar,
         remindersPermission: false,
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     'expo-iap',
     'expo-notifications',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: languages }],
   ],
   // Android crashes on showing a map without a key.
   extra: { hasMapsKey: !!mapsKey },
