@@ -1,3 +1,32 @@
+import { z } from 'zod'
+import { PUBLIC_ADDRESS_PATH, publicAddressSchema } from '@/domain/harvests/provenance'
 import type { Routes } from '../context'
+import { findProvenance } from './findProvenance'
+import { pageLanguage } from './pageLanguage'
+import { provenancePage } from './provenancePage'
 
-export const batchRoutes: Routes = async () => {}
+const NOTHING_BUT_STYLE = "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'"
+
+/** Neither route needs an account. */
+export const batchRoutes: Routes = async (app, { db, config }) => {
+  app.get(PUBLIC_ADDRESS_PATH, { schema: { response: { 200: publicAddressSchema } } }, () => ({
+    publicUrl: config.PUBLIC_URL ?? null,
+  }))
+
+  app.get(
+    '/honey/:token',
+    { schema: { params: z.object({ token: z.string() }) } },
+    async ({ params, headers }, reply) => {
+      const batch = await findProvenance(db, params.token)
+      return reply
+        .status(batch ? 200 : 404)
+        .type('text/html; charset=utf-8')
+        .headers({
+          'cache-control': 'no-cache',
+          'content-security-policy': NOTHING_BUT_STYLE,
+          vary: 'accept-language',
+        })
+        .send(provenancePage(batch, pageLanguage(headers['accept-language'])))
+    },
+  )
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { dayField, idField } from './fields'
+import { dayField, idField, instantField, nameField } from './fields'
 
 const text = (limit: number): z.ZodString => z.string().trim().max(limit)
 const minorUnits = z.number().int().min(0).max(1e11)
@@ -16,14 +16,48 @@ export const harvestSchema = z.object({
   batchId: idField,
 })
 
+/** Keeps a batch within the size of one record. Further warnings show from the treatments. */
+export const CONFIRMED_WARNINGS_LIMIT = 40
+
+/** A harvest taken on `at`, inside a treatment's withdrawal window. */
+const warningSchema = z.object({
+  harvestId: idField,
+  treatmentId: idField,
+  hiveName: text(40),
+  product: text(80),
+  at: dayField,
+  withdrawalEndsAt: dayField,
+})
+
 export const batchSchema = z.object({
   jarsFilled: z.number().int().min(0).max(1_000_000),
+  /** Those of the harvest that began it, so that lists can name it without reading any hive. */
+  at: dayField.nullish(),
+  honeyType: text(60).nullish(),
+  /** The warnings that the keeper confirmed. */
+  warnings: z.array(warningSchema).max(CONFIRMED_WARNINGS_LIMIT).nullish(),
 })
 
 /** Written by the server, under its batch's id. */
 export const batchNumberSchema = z.object({
   number: z.string().regex(/^\d{4}-\d{3,}$/),
   publicToken: z.string().min(20).max(100),
+  issuedAt: instantField.nullish(),
+})
+
+/** A batch's jar label, under its batch's id. */
+export const labelSchema = z.object({
+  template: z.enum(['plain', 'classic', 'band']),
+  market: z.enum(['eu', 'us']),
+  sheet: z.enum(['L7163', 'L7165', '5163']),
+  productName: nameField(60),
+  netWeight: z.number().min(0.1).max(50_000),
+  weightUnit: z.enum(['g', 'oz']),
+  bestBefore: dayField.nullish(),
+  producerName: nameField(120),
+  producerAddress: nameField(300),
+  country: text(80),
+  region: text(80),
 })
 
 /** Money is in minor units of `currency`. A cost alone has quantity 0. */
@@ -42,8 +76,13 @@ export const harvestSchemas = {
   harvest: harvestSchema,
   batch: batchSchema,
   batchNumber: batchNumberSchema,
+  label: labelSchema,
   sale: saleSchema,
 }
 
 export type Harvest = z.infer<typeof harvestSchema>
 export type Sale = z.infer<typeof saleSchema>
+export type Batch = z.infer<typeof batchSchema>
+export type BatchNumber = z.infer<typeof batchNumberSchema>
+export type BatchWarning = z.infer<typeof warningSchema>
+export type Label = z.infer<typeof labelSchema>

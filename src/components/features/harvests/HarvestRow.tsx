@@ -1,6 +1,44 @@
+import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import type { RecordOf } from '@/domain/records/record'
+import { useTranslation } from 'react-i18next'
+import { LinkRow, Pill, Row } from '@/components/ui'
+import { treatmentsCovering } from '@/domain/harvests/warnings'
+import { liveOfType, type RecordOf } from '@/domain/records/record'
+import { useBatchNames } from '@/hooks/useBatchNames'
+import { useFormats } from '@/hooks/useFormats'
+import { useHiveHistory, useTypeShelf } from '@/hooks/useShelf'
+import { SyncBadge } from '../sync/SyncBadge'
 
-export function HarvestRow(_props: { record: RecordOf<'harvest'> }): ReactElement | null {
-  return null
+interface HarvestRowProps {
+  record: RecordOf<'harvest'>
+  /** Shown in place of the batch's number, in a list that is one batch's. */
+  hiveName?: string
+}
+
+export function HarvestRow({ record, hiveName }: HarvestRowProps): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const names = useBatchNames()
+  const { hiveId, at, weightKg, honeyType, moisturePct, batchId } = record.data
+  const numbers = useTypeShelf('batchNumber')
+  const issued = liveOfType(numbers.records, 'batchNumber').find(({ id }) => id === batchId)
+  const warned = treatmentsCovering(useHiveHistory(hiveId).records, at).length > 0
+  const facts = [
+    hiveName ?? (numbers.status === 'ready' && names.title(issued?.data.number)),
+    formats.day(at),
+    honeyType,
+    moisturePct != null && t('harvest.moistureValue', { value: formats.number(moisturePct) }),
+  ]
+  return (
+    <LinkRow
+      title={t('harvest.row', { weight: formats.measure('weight', weightKg) })}
+      detail={facts.filter(Boolean).join(' · ')}
+      onPress={() => router.push(`/hive/${hiveId}/harvest/${record.id}`)}
+    >
+      <Row>
+        {warned && <Pill tone="warning" icon="alert-outline" label={t('batch.warned')} />}
+        <SyncBadge record={record} />
+      </Row>
+    </LinkRow>
+  )
 }

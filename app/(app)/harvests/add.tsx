@@ -1,0 +1,1 @@
+export { ChooseHivePage as default } from '@/components/features/harvests/ChooseHivePage'

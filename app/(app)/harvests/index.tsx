@@ -1,0 +1,1 @@
+export { HarvestsPage as default } from '@/components/features/harvests/HarvestsPage'

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react'
+import { HarvestPage } from '@/components/features/harvests/HarvestPage'
+import { MissingPage } from '@/components/ui'
+import { useRouteHive } from '@/hooks/useRouteRecords'
+
+export default function NewHarvest(): ReactElement {
+  const hive = useRouteHive()
+  return hive ? <HarvestPage hive={hive} /> : <MissingPage />
+}

@@ -1,0 +1,80 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  Button,
+  EmptyState,
+  Page,
+  PageList,
+  RoundButton,
+  SectionTitle,
+  ShelfStatus,
+} from '@/components/ui'
+import type { NumberedBatch } from '@/domain/harvests/batches'
+import { useBatchContents } from '@/hooks/useBatches'
+import { useBatchNames } from '@/hooks/useBatchNames'
+import { useYards } from '@/hooks/useLogbook'
+import { useSave } from '@/hooks/useSave'
+import { goBack } from '@/lib/navigation'
+import { deletedRecord } from '@/services/storage/recordWrites'
+import { DeleteButton } from '../harvests/DeleteButton'
+import { HarvestRow } from '../harvests/HarvestRow'
+import { BatchFacts } from './BatchFacts'
+
+export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const names = useBatchNames()
+  const { hiveById } = useYards()
+  const { record, issued } = batch
+  const { contents, ...reading } = useBatchContents(record)
+
+  async function remove(): Promise<void> {
+    await save([deletedRecord(record)])
+    goBack('/harvests')
+  }
+
+  return (
+    <Page
+      title={names.title(issued?.number)}
+      parent="/harvests"
+      action={
+        <RoundButton
+          icon="pencil-outline"
+          label={t('batch.jarsFilled')}
+          onPress={() => router.push(`/batch/${record.id}/jars`)}
+        />
+      }
+      footer={
+        <Button
+          icon="label-outline"
+          label={t('label.studio')}
+          onPress={() => router.push(`/batch/${record.id}/label`)}
+        />
+      }
+    >
+      <ShelfStatus shelf={reading}>
+        <PageList
+          items={contents?.harvests ?? []}
+          keyOf={({ id }) => id}
+          renderItem={harvest => (
+            <HarvestRow record={harvest} hiveName={hiveById.get(harvest.data.hiveId)?.data.name} />
+          )}
+          header={
+            contents && (
+              <>
+                <BatchFacts batch={batch} contents={contents} />
+                <SectionTitle>{t('batch.harvests')}</SectionTitle>
+              </>
+            )
+          }
+          empty={
+            <EmptyState icon="water-off-outline" title={t('batch.empty')}>
+              <DeleteButton kind="batch" onConfirm={remove} />
+            </EmptyState>
+          }
+        />
+      </ShelfStatus>
+    </Page>
+  )
+}

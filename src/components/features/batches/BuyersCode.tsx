@@ -1,0 +1,25 @@
+import { lazy, Suspense, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+const QrCode = lazy(() => import('react-native-qrcode-svg'))
+
+// Four modules of the 33 that a usual address needs.
+const QUIET_SHARE = 4 / 33
+
+/** `size` includes the quiet zone. */
+export function BuyersCode({ url, size }: { url: string; size: number }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('batch.qrCode')}
+      style={{ width: size, height: size }}
+    >
+      <Suspense>
+        <QrCode value={url} size={size} quietZone={size * QUIET_SHARE} ecl="M" />
+      </Suspense>
+    </View>
+  )
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { jarsFormSchema } from '@/domain/harvests/harvestForm'
+import type { RecordOf } from '@/domain/records/record'
+import { useSave } from '@/hooks/useSave'
+import { goBack } from '@/lib/navigation'
+import { editedRecord } from '@/services/storage/recordWrites'
+
+export function JarsPage({ batch }: { batch: RecordOf<'batch'> }): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const form = useSchemaForm(jarsFormSchema, { jarsFilled: String(batch.data.jarsFilled) })
+  const parent = `/batch/${batch.id}` as const
+
+  async function submit(values: { jarsFilled: number }): Promise<void> {
+    await save([editedRecord(batch, values)])
+    goBack(parent)
+  }
+
+  return (
+    <FormPage title={t('batch.name')} parent={parent} form={form} onSubmit={submit}>
+      <TextEntry
+        control={form.control}
+        name="jarsFilled"
+        label={t('batch.jarsFilled')}
+        inputMode="numeric"
+      />
+    </FormPage>
+  )
+}

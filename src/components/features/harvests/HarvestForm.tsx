@@ -1,0 +1,139 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { ChoiceEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { AppText, Banner, Button } from '@/components/ui'
+import type { NumberedBatch } from '@/domain/harvests/batches'
+import {
+  confirmationOf,
+  harvestFormSchema,
+  isTooMoist,
+  MOISTURE_LIMITS,
+  typedHarvest,
+  type HarvestValues,
+} from '@/domain/harvests/harvestForm'
+import type { AnyRecord, RecordOf } from '@/domain/records/record'
+import { unitSymbol } from '@/domain/units'
+import type { HiveRecord } from '@/domain/yards'
+import { useBatchNames } from '@/hooks/useBatchNames'
+import { useYards } from '@/hooks/useLogbook'
+import { usePlanGate } from '@/hooks/usePlanGate'
+import { useSave } from '@/hooks/useSave'
+import { useSettings } from '@/hooks/useSettings'
+import { useToday } from '@/hooks/useToday'
+import { goBack } from '@/lib/navigation'
+import { deletedHarvest, savedHarvest } from '@/services/storage/harvestWrites'
+import { ProGate } from '../plans/ProGate'
+import { DeleteButton } from './DeleteButton'
+import { WithdrawalCheck } from './WithdrawalCheck'
+
+interface HarvestFormProps {
+  hive: HiveRecord
+  harvest?: RecordOf<'harvest'>
+  history: readonly AnyRecord[]
+  batches: readonly NumberedBatch[]
+}
+
+export function HarvestForm({ hive, harvest, history, batches }: HarvestFormProps): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const today = useToday()
+  const { units } = useSettings()
+  const { mayUsePro } = usePlanGate()
+  const names = useBatchNames()
+  const apiaryName = useYards().apiaryById.get(hive.data.apiaryId)?.data.name
+  const records = batches.map(({ record }) => record)
+  const batch = batches.find(({ record }) => record.id === harvest?.data.batchId)
+  const parent = `/hive/${hive.id}` as const
+
+  const form = useSchemaForm(harvestFormSchema(units, history, harvest?.data), {
+    ...typedHarvest(harvest?.data, units, today),
+    confirmed: (batch?.record.data.warnings ?? [])
+      .filter(({ harvestId }) => harvestId === harvest?.id)
+      .map(({ treatmentId, at }) => confirmationOf(treatmentId, at)),
+  })
+  const { control } = form
+  const [at, moisture, type] = useWatch({ control, name: ['at', 'moisturePct', 'honeyType'] })
+
+  async function submit({ confirmed: _confirmed, ...values }: HarvestValues): Promise<void> {
+    if (!harvest && !mayUsePro()) return
+    const data = {
+      hiveId: hive.id,
+      hiveName: hive.data.name,
+      apiaryName,
+      ...harvest?.data,
+      ...values,
+    }
+    const saved = savedHarvest({ data, previous: harvest, history, batches: records })
+    await save(saved)
+    if (harvest) goBack(parent)
+    else router.replace(`/batch/${saved[0].data.batchId}`)
+  }
+
+  async function remove(record: RecordOf<'harvest'>): Promise<void> {
+    await save(deletedHarvest(record, records))
+    goBack(parent)
+  }
+
+  return (
+    <FormPage
+      title={t(harvest ? 'harvest.edit' : 'harvest.add')}
+      parent={parent}
+      form={form}
+      onSubmit={submit}
+    >
+      <ProGate feature="harvests" hasRecords={!!harvest}>
+        <AppText variant="title">
+          {[hive.data.name, apiaryName].filter(Boolean).join(' · ')}
+        </AppText>
+        <DayEntry
+          control={control}
+          name="at"
+          label={t('common.date')}
+          help={at > today ? t('harvest.futureDate') : undefined}
+        />
+        <WithdrawalCheck control={control} history={history} />
+        <TextEntry
+          control={control}
+          name="weightKg"
+          label={t('harvest.weight', { unit: unitSymbol('weight', units) })}
+          inputMode="decimal"
+        />
+        <TextEntry
+          control={control}
+          name="honeyType"
+          label={t('harvest.honeyType')}
+          help={t('harvest.honeyTypeHelp')}
+        />
+        <TextEntry
+          control={control}
+          name="moisturePct"
+          label={t('harvest.moisture')}
+          inputMode="decimal"
+        />
+        {isTooMoist(moisture, type, t('harvest.heatherWords')) && (
+          <Banner tone="warning" text={t('harvest.tooMoist', MOISTURE_LIMITS)} />
+        )}
+        <ChoiceEntry
+          control={control}
+          name="batchId"
+          label={t('batch.name')}
+          options={[
+            { value: '', label: t('batch.new') },
+            ...names.options(batches, batch?.record.id),
+          ]}
+        />
+        {batch && (
+          <Button
+            look="secondary"
+            icon="qrcode"
+            label={names.title(batch.issued?.number)}
+            onPress={() => router.push(`/batch/${batch.record.id}`)}
+          />
+        )}
+        {harvest && <DeleteButton kind="harvest" onConfirm={() => remove(harvest)} />}
+      </ProGate>
+    </FormPage>
+  )
+}

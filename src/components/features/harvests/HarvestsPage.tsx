@@ -1,0 +1,75 @@
+import { router } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, Card, Choice, EmptyState, Page, PageScroll, ShelfStatus } from '@/components/ui'
+import { lifetimeKg } from '@/domain/harvests/yields'
+import { useBatches } from '@/hooks/useBatches'
+import { useFormats } from '@/hooks/useFormats'
+import { useLogbook } from '@/hooks/useLogbook'
+import { usePlanGate } from '@/hooks/usePlanGate'
+import { BatchList } from '../batches/BatchList'
+import { ProGate } from '../plans/ProGate'
+import { Figure } from './Figure'
+import { YieldList } from './YieldList'
+
+const VIEWS = ['batches', 'season', 'apiary', 'hive'] as const
+
+export function HarvestsPage(): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const { mayUsePro } = usePlanGate()
+  const [view, setView] = useState<(typeof VIEWS)[number]>('batches')
+  const shelf = useBatches()
+  const batches = shelf.batches.filter(({ record }) => !record.deletedAt)
+  const summaries = useLogbook(state => state.summaries)
+  const kg = [...summaries.values()].reduce((sum, { harvests }) => sum + lifetimeKg(harvests), 0)
+
+  function add(): void {
+    if (mayUsePro()) router.push('/harvests/add')
+  }
+
+  const header = (
+    <>
+      <Card>
+        <Figure name={t('yields.total')} value={formats.measure('weight', kg)} />
+      </Card>
+      <Choice
+        label={t('yields.show')}
+        value={view}
+        onChange={setView}
+        options={VIEWS.map(value => ({ value, label: t(`yields.view.${value}`) }))}
+      />
+    </>
+  )
+  const list =
+    view === 'batches' ? (
+      <BatchList batches={batches} header={header} />
+    ) : (
+      <YieldList key={view} by={view} header={header} />
+    )
+  return (
+    <Page
+      title={t('more.harvests')}
+      parent="/more"
+      footer={<Button icon="plus" label={t('harvest.add')} onPress={add} />}
+    >
+      <ShelfStatus shelf={shelf}>
+        {batches.length > 0 || kg > 0 ? (
+          <ProGate feature="harvests" hasRecords>
+            {list}
+          </ProGate>
+        ) : (
+          <PageScroll>
+            <ProGate feature="harvests">
+              <EmptyState
+                icon="water-outline"
+                title={t('harvest.none')}
+                text={t('harvest.noneText')}
+              />
+            </ProGate>
+          </PageScroll>
+        )}
+      </ShelfStatus>
+    </Page>
+  )
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react'
+import { useController, useWatch, type Control } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Banner, FieldMessage, OptionRow } from '@/components/ui'
+import {
+  confirmationOf,
+  type HarvestTyped,
+  type HarvestValues,
+} from '@/domain/harvests/harvestForm'
+import { treatmentsCovering } from '@/domain/harvests/warnings'
+import type { AnyRecord } from '@/domain/records/record'
+import { withdrawalEndsAt } from '@/domain/treatments/withdrawal'
+import { useFormats } from '@/hooks/useFormats'
+
+interface WithdrawalCheckProps {
+  control: Control<HarvestTyped, unknown, HarvestValues>
+  history: readonly AnyRecord[]
+}
+
+/** Another date or a new treatment needs confirming again. */
+export function WithdrawalCheck({ control, history }: WithdrawalCheckProps): ReactElement | null {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const at = useWatch({ control, name: 'at' })
+  const { field, fieldState } = useController({ control, name: 'confirmed' })
+  const treatments = treatmentsCovering(history, at)
+  if (treatments.length === 0) return null
+
+  const needed = treatments.map(({ id }) => confirmationOf(id, at))
+  const checked = needed.every(one => field.value.includes(one))
+  return (
+    <>
+      {treatments.map(({ id, data }) => (
+        <Banner
+          key={id}
+          tone="bad"
+          text={t('harvest.inWithdrawal', {
+            product: data.product,
+            end: formats.day(withdrawalEndsAt(data)),
+          })}
+        />
+      ))}
+      <OptionRow
+        role="checkbox"
+        label={t('harvest.confirmWithdrawal')}
+        checked={checked}
+        onPress={() => field.onChange(checked ? [] : needed)}
+      />
+      <FieldMessage error={fieldState.error?.message} />
+    </>
+  )
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Card, Choice, PageList } from '@/components/ui'
+import { listYields, totalYields, type Grouping } from '@/domain/harvests/yields'
+import { useFormats } from '@/hooks/useFormats'
+import { useLogbook, useYards } from '@/hooks/useLogbook'
+import { useSettings } from '@/hooks/useSettings'
+import { Figure } from './Figure'
+
+export function YieldList({ by, header }: { by: Grouping; header: ReactNode }): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const yards = useYards()
+  const summaries = useLogbook(state => state.summaries)
+  const yields = listYields(summaries, yards, useSettings())
+  const [season, setSeason] = useState('')
+  const seasons = totalYields(yields, 'season')
+  const chosen = season ? yields.filter(one => one.season === season) : yields
+
+  function namesOf(key: string): { name: string; detail?: string } {
+    if (by === 'season') return { name: key }
+    const hive = yards.hiveById.get(key)?.data
+    const apiary = yards.apiaryById.get(hive?.apiaryId ?? key)?.data.name
+    return { name: (by === 'hive' ? hive?.name : apiary) ?? '—', detail: hive && apiary }
+  }
+
+  return (
+    <PageList
+      items={by === 'season' ? seasons : totalYields(chosen, by)}
+      keyOf={({ key }) => key}
+      renderItem={({ key, kg }) => (
+        <Card>
+          <Figure {...namesOf(key)} value={formats.measure('weight', kg)} />
+        </Card>
+      )}
+      header={
+        <>
+          {header}
+          {by !== 'season' && (
+            <Choice
+              label={t('yields.season')}
+              value={season}
+              onChange={setSeason}
+              options={[
+                { value: '', label: t('yields.allSeasons') },
+                ...seasons.map(({ key }) => ({ value: key, label: key })),
+              ]}
+            />
+          )}
+        </>
+      }
+    />
+  )
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { ChoiceEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import type { NumberedBatch } from '@/domain/harvests/batches'
+import type { Sale } from '@/domain/records/harvests'
+import type { SaleRecord } from '@/domain/sales/periods'
+import { saleFormSchema, typedSale } from '@/domain/sales/saleForm'
+import { useBatchNames } from '@/hooks/useBatchNames'
+import { usePlanGate } from '@/hooks/usePlanGate'
+import { useSave } from '@/hooks/useSave'
+import { useToday } from '@/hooks/useToday'
+import { goBack } from '@/lib/navigation'
+import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recordWrites'
+import { DeleteButton } from '../harvests/DeleteButton'
+import { ProGate } from '../plans/ProGate'
+
+const KINDS = ['sale', 'cost'] as const
+
+interface SaleFormProps {
+  sale?: SaleRecord
+  currency: string
+  batches: readonly NumberedBatch[]
+}
+
+export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const { mayUsePro } = usePlanGate()
+  const batchOptions = useBatchNames().options(batches, sale?.data.batchId)
+  const form = useSchemaForm(saleFormSchema, typedSale(sale?.data, useToday(), currency))
+  const { control } = form
+  const selling = useWatch({ control, name: 'kind' }) === 'sale'
+
+  async function store(record: SaleRecord): Promise<void> {
+    await save([record])
+    goBack('/sales')
+  }
+
+  async function submit(values: Sale): Promise<void> {
+    if (sale) await store(editedRecord(sale, values))
+    else if (mayUsePro()) await store(newRecord('sale', values))
+  }
+
+  return (
+    <FormPage
+      title={t(sale ? 'sales.edit' : 'sales.add')}
+      parent="/sales"
+      form={form}
+      onSubmit={submit}
+    >
+      <ProGate feature="sales" hasRecords={!!sale}>
+        <ChoiceEntry
+          control={control}
+          name="kind"
+          label={t('sales.kind')}
+          options={KINDS.map(value => ({ value, label: t(`sales.kinds.${value}`) }))}
+        />
+        <DayEntry control={control} name="at" label={t('common.date')} />
+        {selling && (
+          <>
+            <TextEntry control={control} name="qty" label={t('sales.qty')} inputMode="numeric" />
+            <TextEntry
+              control={control}
+              name="unitPrice"
+              label={t('sales.unitPrice')}
+              inputMode="decimal"
+            />
+          </>
+        )}
+        <TextEntry
+          control={control}
+          name="cost"
+          label={t('sales.cost')}
+          help={selling ? t('sales.costHelp') : undefined}
+          inputMode="decimal"
+        />
+        <TextEntry
+          control={control}
+          name="currency"
+          label={t('sales.currency')}
+          help={t('sales.currencyHelp')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        {selling && <TextEntry control={control} name="customer" label={t('sales.customer')} />}
+        <TextEntry control={control} name="description" label={t('sales.description')} />
+        <ChoiceEntry
+          control={control}
+          name="batchId"
+          label={t('batch.name')}
+          options={[{ value: '', label: t('batch.none') }, ...batchOptions]}
+        />
+        {sale && <DeleteButton kind="sales" onConfirm={() => store(deletedRecord(sale))} />}
+      </ProGate>
+    </FormPage>
+  )
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { LinkRow, Row } from '@/components/ui'
+import { formatMoney } from '@/domain/sales/money'
+import type { SaleRecord } from '@/domain/sales/periods'
+import { useFormats } from '@/hooks/useFormats'
+import { SyncBadge } from '../sync/SyncBadge'
+
+export function SaleRow({ record }: { record: SaleRecord }): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const { at, qty, unitPrice, cost, currency, customer, description } = record.data
+  const money = (amount: number): string => formatMoney(amount, currency, formats.locale)
+  const spent = t('sales.costValue', { amount: money(cost) })
+  const facts = [formats.day(at), customer, description, qty > 0 && cost > 0 && spent]
+  return (
+    <LinkRow
+      title={qty > 0 ? `${formats.number(qty)} × ${money(unitPrice)}` : spent}
+      detail={facts.filter(Boolean).join(' · ')}
+      icon={qty > 0 ? 'cash-plus' : 'cash-minus'}
+      onPress={() => router.push(`/sales/${record.id}`)}
+    >
+      <Row>
+        <SyncBadge record={record} />
+      </Row>
+    </LinkRow>
+  )
+}

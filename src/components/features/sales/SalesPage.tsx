@@ -1,0 +1,43 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button, EmptyState, Page, PageScroll, ShelfStatus } from '@/components/ui'
+import { salesNewestFirst } from '@/domain/sales/periods'
+import { usePlanGate } from '@/hooks/usePlanGate'
+import { useTypeShelf } from '@/hooks/useShelf'
+import { ProGate } from '../plans/ProGate'
+import { SalesList } from './SalesList'
+
+export function SalesPage(): ReactElement {
+  const { t } = useTranslation()
+  const { mayUsePro } = usePlanGate()
+  const shelf = useTypeShelf('sale')
+  const sales = salesNewestFirst(shelf.records)
+  return (
+    <Page
+      title={t('more.sales')}
+      parent="/more"
+      footer={
+        <Button
+          icon="plus"
+          label={t('sales.add')}
+          onPress={() => mayUsePro() && router.push('/sales/new')}
+        />
+      }
+    >
+      <ShelfStatus shelf={shelf}>
+        {sales.length > 0 ? (
+          <ProGate feature="sales" hasRecords>
+            <SalesList sales={sales} />
+          </ProGate>
+        ) : (
+          <PageScroll>
+            <ProGate feature="sales">
+              <EmptyState icon="cash-multiple" title={t('sales.none')} text={t('sales.noneText')} />
+            </ProGate>
+          </PageScroll>
+        )}
+      </ShelfStatus>
+    </Page>
+  )
+}

@@ -1,0 +1,46 @@
+import type { Settings } from '../records/settings'
+import { hemisphereOf, seasonOf } from '../seasons'
+import type { HiveSummaries } from '../summary'
+import type { Yards } from '../yards'
+import type { HarvestSummary } from './summary'
+
+export type Grouping = 'season' | 'apiary' | 'hive'
+
+/** What one hive gave in half a year. `hive` and `apiary` are ids. */
+export type Yield = Record<Grouping, string> & { kg: number }
+
+export interface YieldTotal {
+  key: string
+  kg: number
+}
+
+export function lifetimeKg(summary: HarvestSummary | undefined): number {
+  return Object.values(summary?.kg ?? {}).reduce((sum, kg) => sum + kg, 0)
+}
+
+/** Deleted hives count too. A hive's honey follows it to another apiary. */
+export function listYields(
+  summaries: HiveSummaries,
+  { hiveById, apiaryById }: Yards,
+  settings: Pick<Settings, 'hemisphere'>,
+): Yield[] {
+  const yields: Yield[] = []
+  for (const [hive, { harvests }] of summaries) {
+    if (!harvests) continue
+    const apiary = hiveById.get(hive)?.data.apiaryId ?? ''
+    const hemisphere = hemisphereOf(apiaryById.get(apiary)?.data, settings)
+    for (const [half, kg] of Object.entries(harvests.kg)) {
+      yields.push({ hive, apiary, season: seasonOf(half, hemisphere), kg })
+    }
+  }
+  return yields
+}
+
+/** Seasons come newest first; apiaries and hives, heaviest first. */
+export function totalYields(yields: readonly Yield[], by: Grouping): YieldTotal[] {
+  const totals = new Map<string, number>()
+  for (const one of yields) totals.set(one[by], (totals.get(one[by]) ?? 0) + one.kg)
+  return Array.from(totals, ([key, kg]) => ({ key, kg })).sort((a, b) =>
+    by === 'season' ? (a.key < b.key ? 1 : -1) : b.kg - a.kg,
+  )
+}

@@ -1,0 +1,48 @@
+// Each device prints in its own sans-serif, and none can be measured before printing. These
+// widths, in ems, cover the widest of them (DejaVu Sans), so a line that fits here fits there.
+const WIDTHS: [RegExp, number][] = [
+  [/[ ijlIJ.,'’]/, 0.32],
+  [/[frt():;/!-]/, 0.42],
+  [/[cszkvxyFLP]/, 0.6],
+  [/[a-lnopqu\dà-åç-ÿ]/, 0.64],
+  [/[ABCEKRSTVXYZ]/, 0.7],
+  [/[DGHNOQUw&À-ÅÇ-Þ]/, 0.82],
+  [/[жмфшщыюœЖМФШЩЫЮŒ]/, 1.1],
+  [/[\u0100-\u04ff]/, 0.8],
+]
+const WIDEST = 1.02
+const BOLD_FACTOR = 1.17
+
+export interface Lettering {
+  /** The font size, in millimetres. */
+  size: number
+  bold?: boolean
+  serif?: boolean
+}
+
+export function widthOf(text: string, { size, bold, serif }: Lettering): number {
+  let ems = 0
+  for (const character of text) {
+    ems += WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? WIDEST
+  }
+  return ems * size * (bold ? BOLD_FACTOR : 1) * (serif ? 1.05 : 1)
+}
+
+/** Breaks at spaces, and inside a word only if it is longer than a line. */
+export function wrap(text: string, lettering: Lettering, width: number): string[] {
+  const fits = (line: string): boolean => widthOf(line, lettering) <= width
+  const lines: string[] = []
+  for (const word of text.split(/\s+/).filter(Boolean)) {
+    const pieces = fits(word) ? [word] : [...word]
+    pieces.forEach((piece, index) => {
+      const longer = `${lines.at(-1)}${index === 0 ? ' ' : ''}${piece}`
+      if (lines.length > 0 && fits(longer)) lines[lines.length - 1] = longer
+      else lines.push(piece)
+    })
+  }
+  return lines
+}
+
+export function fontFamilyOf({ serif }: Lettering): string {
+  return serif ? 'Georgia, serif' : 'Helvetica, Arial, sans-serif'
+}

@@ -1,0 +1,8 @@
+import { getLocales } from 'expo-localization'
+
+const [{ currencyCode, regionCode }] = getLocales()
+
+/** Blank in a browser, which does not tell it. */
+export const deviceCurrency = currencyCode ?? ''
+
+export const inUnitedStates = regionCode === 'US'
