@@ -1,0 +1,124 @@
+import { writeFileSync } from 'node:fs'
+import sharp from 'sharp'
+import { aBatch, aHarvest, aLabel } from '@test/support/honey'
+import { aSettings, aYard } from '@test/support/records'
+import { button, field, goOffline, row, screenshot, shown } from './support/app'
+import { pdfPictures, pdfText, printFrom, readQr } from './support/documents'
+import { expect, test } from './support/fixtures'
+import { choose, dayField, fill, signInAsPro } from './support/honey'
+
+const DPI = 400
+const dots = mm => Math.round((mm * DPI) / 25.4)
+const FIRST_LABEL = { left: dots(4.65), top: dots(15.15), width: dots(99.1), height: dots(38.1) }
+
+const firstLabel = pdf => sharp(pdfPictures(pdf, DPI)[0]).extract(FIRST_LABEL).png().toBuffer()
+const preview = page => page.getByRole('group', { name: 'Label preview' })
+
+/** The height in millimetres of the lowest line's first figure, on a label aligned left. */
+async function figureHeight(label) {
+  const strip = { left: dots(3), top: 0, width: dots(3), height: FIRST_LABEL.height }
+  const pixels = await sharp(label).extract(strip).greyscale().raw().toBuffer()
+  const inked = Array.from({ length: strip.height }, (_, y) =>
+    pixels.subarray(y * strip.width, (y + 1) * strip.width).some(shade => shade < 128),
+  )
+  const bottom = inked.lastIndexOf(true)
+  return ((bottom - inked.lastIndexOf(false, bottom)) * 25.4) / DPI
+}
+
+async function openStudio(page, server, extra = _batch => []) {
+  const { apiary, hives } = aYard(1)
+  const batch = aBatch({ honeyType: 'Wildflower' })
+  const settings = aSettings({ keeperName: 'Ann & <Bees>', keeperAddress: '4 Mill Lane\nWantage' })
+  await signInAsPro(page, server, [
+    settings,
+    apiary,
+    ...hives,
+    batch,
+    aHarvest(hives[0], batch),
+    ...extra(batch),
+  ])
+  await page.getByRole('tab', { name: 'More' }).click()
+  await row(page, 'Harvests and batches').click()
+  await row(page, 'Batch 2025-001').click()
+  await button(page, 'Label studio').click()
+}
+
+test('check 12: the label shows the batch number, and its QR code opens the buyers’ page', async ({
+  page,
+  server,
+  browser,
+}) => {
+  await openStudio(page, server)
+  await expect(field(page, 'Producer’s address')).toHaveValue('4 Mill Lane, Wantage')
+  await fill(page, { 'Net weight': '340', 'Country of origin': 'UK', Region: 'Oxfordshire' })
+  await dayField(page, 'Best before').fill('2027-06-10')
+  await expect(preview(page)).toContainText('L2025-001')
+  await preview(page).getByRole('img').locator('path').waitFor()
+  await preview(page).scrollIntoViewIfNeeded()
+  await screenshot(page, 'label-studio')
+
+  await button(page, 'Print labels').click()
+  await expect(page.getByRole('dialog')).toContainText('only works on this machine or network')
+  await screenshot(page, 'label-address')
+  const pdf = await printFrom(page, button(page, 'Print anyway'))
+  const text = pdfText(pdf)
+  expect(text.match(/L2025-001/g)).toHaveLength(14)
+  for (const line of await preview(page).locator('text').allTextContents())
+    expect(text).toContain(line)
+  expect(pdfPictures(pdf, 20)).toHaveLength(1)
+
+  const url = await readQr(await firstLabel(pdf))
+  expect(url).toContain(`${server.url}/honey/`)
+  await page.setViewportSize({ width: 640, height: 640 })
+  await expect.poll(async () => readQr(await preview(page).screenshot())).toBe(url)
+
+  const buyer = await browser.newPage({ javaScriptEnabled: false })
+  await buyer.goto(url)
+  for (const fact of ['2025-001', 'Wildflower', 'June 2025', 'Ann & <Bees>', 'Oxfordshire'])
+    await expect(buyer.getByText(fact, { exact: true })).toBeVisible()
+  await screenshot(buyer, 'provenance')
+  await buyer.close()
+})
+
+test.describe('with a public address', () => {
+  test.use({ settings: { PUBLIC_URL: 'https://bees.example.org' } })
+
+  test('each template prints offline, with figures of the legal height', async ({
+    page,
+    server,
+  }) => {
+    await openStudio(page, server, batch => [aLabel(batch)])
+    await button(page, 'Print labels').waitFor()
+    await goOffline(page)
+    await page.reload()
+    async function print(name) {
+      const label = await firstLabel(await printFrom(page, button(page, 'Print labels')))
+      if (process.env.SCREENSHOTS)
+        writeFileSync(`${process.env.SCREENSHOTS}/printed-${name}.png`, label)
+      expect(await readQr(label)).toMatch(/^https:\/\/bees\.example\.org\/honey\/[\w-]{28}$/)
+      return label
+    }
+
+    for (const [grams, least] of [
+      [113, 3],
+      [454, 4],
+      [1360, 6],
+    ]) {
+      await fill(page, { 'Net weight': String(grams) })
+      const height = await figureHeight(await print(grams))
+      expect(height).toBeGreaterThanOrEqual(least)
+      expect(height).toBeLessThan(least * 1.15)
+    }
+    await fill(page, { 'Net weight': '454' })
+    await choose(page, 'Sold in', 'United States')
+    expect(await figureHeight(await print('us'))).toBeGreaterThanOrEqual(25.4 / 8)
+    for (const template of ['Classic frame', 'Honey band']) {
+      await choose(page, 'Template', template)
+      await print(template)
+    }
+
+    await fill(page, { 'Producer’s address': 'The Old Rectory, Church Lane, '.repeat(7) })
+    await button(page, 'Print labels').click()
+    await expect(shown(page, 'does not fit at its legal size')).toHaveCount(2)
+  })
+})

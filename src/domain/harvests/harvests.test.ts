@@ -1,0 +1,110 @@
+import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
+import { aHive, anApiary } from '@test/support/records'
+import { summarizeHive } from '../summary'
+import { indexYards } from '../yards'
+import { batchWith, contentsOf, hivesOfBatch, warnedBatchIds } from './batches'
+import { confirmationOf, harvestFormSchema, isTooMoist, typedHarvest } from './harvestForm'
+import { isPrivateAddress } from './provenance'
+import { warningsFor } from './warnings'
+import { listYields, totalYields } from './yields'
+
+const [north, south] = [anApiary(), anApiary({ lat: -41 })]
+const [hive, southern] = [aHive(north), aHive(south)]
+const batch = aBatch()
+const treatment = aSpringTreatment(hive)
+const typed = {
+  at: '2025-06-10',
+  weightKg: ' 2,5 ',
+  honeyType: '',
+  moisturePct: '17,5 %',
+  batchId: '',
+  confirmed: [],
+}
+
+test.each([
+  ['2025-04-19', true],
+  ['2025-04-20', false],
+  ['2025-06-15', false],
+  ['2025-06-16', true],
+])('a harvest on %s saves unconfirmed: %s', (at, saves) => {
+  const schema = harvestFormSchema('metric', [treatment])
+  expect(schema.safeParse({ ...typed, at }).success).toBe(saves)
+  const confirmed = [confirmationOf(treatment.id, at)]
+  expect(schema.parse({ ...typed, at, confirmed })).toMatchObject({
+    weightKg: 2.5,
+    moisturePct: 17.5,
+  })
+})
+
+test('each overlapping treatment needs confirming', () => {
+  const schema = harvestFormSchema('metric', [treatment, aSpringTreatment(hive)])
+  const confirmed = [confirmationOf(treatment.id, typed.at)]
+  expect(schema.safeParse({ ...typed, confirmed }).success).toBe(false)
+})
+
+test('an unedited weight in pounds is stored as it was', () => {
+  const { data } = aHarvest(hive, batch)
+  const shown = { ...typedHarvest(data, 'imperial', ''), confirmed: [] }
+  expect(harvestFormSchema('imperial', [], data).parse(shown).weightKg).toBe(10)
+})
+
+test('moisture warns above 20%, or 23% for heather', () => {
+  const warns = (moisture, type) => isTooMoist(moisture, type, 'heather')
+  expect([
+    warns('20', 'Lime'),
+    warns('20,1', 'Lime'),
+    warns('23', 'Ling Heather'),
+    warns('23.1', 'heather'),
+  ]).toEqual([false, true, false, true])
+})
+
+test('seasons follow each apiary’s hemisphere', () => {
+  const on = (one, at, weightKg) => aHarvest(one, batch, { at, weightKg })
+  const summaries = new Map([
+    [hive.id, summarizeHive([on(hive, '2025-06-30', 1), on(hive, '2025-07-01', 2)])],
+    [
+      southern.id,
+      summarizeHive([
+        on(southern, '2025-06-30', 4),
+        on(southern, '2025-12-01', 8),
+        on(southern, '2026-02-01', 16),
+      ]),
+    ],
+  ])
+  const yields = listYields(summaries, indexYards([north, south, hive, southern]), {})
+  expect(totalYields(yields, 'season')).toEqual([
+    { key: '2025/26', kg: 24 },
+    { key: '2025', kg: 3 },
+    { key: '2024/25', kg: 4 },
+  ])
+  expect(totalYields(yields, 'apiary')).toEqual([
+    { key: south.id, kg: 28 },
+    { key: north.id, kg: 3 },
+  ])
+  expect(hivesOfBatch(summaries, batch.id)).toEqual([hive.id, southern.id])
+})
+
+test('a late treatment warns, and a confirmed warning outlives its treatment', () => {
+  const harvest = aHarvest(hive, batch)
+  expect(contentsOf(batch, [[harvest]]).warnings).toEqual([])
+  const history = [harvest, treatment]
+  expect(contentsOf(batch, [history]).warnings).toMatchObject([{ withdrawalEndsAt: '2025-06-15' }])
+  expect([...warnedBatchIds(new Map([[hive.id, summarizeHive(history)]]))]).toEqual([batch.id])
+
+  const confirmed = {
+    ...batch,
+    data: batchWith(batch.data, harvest, warningsFor(harvest, history)),
+  }
+  expect(contentsOf(confirmed, [history]).warnings).toHaveLength(1)
+  expect(contentsOf(confirmed, [[harvest]]).warnings).toHaveLength(1)
+  const corrected = { ...harvest, data: { ...harvest.data, at: '2025-07-10' } }
+  expect(batchWith(confirmed.data, corrected, [], harvest).warnings).toEqual([])
+})
+
+test('addresses that a buyer cannot reach are known', () => {
+  const hosts =
+    'localhost:3000 127.0.0.1 192.168.1.4:80 10.0.0.2 172.20.0.1 [::1]:3000 [fd12::1] pi.local nas'
+  const isPrivate = host => isPrivateAddress(`http://${host}`)
+  expect(hosts.split(' ').filter(host => !isPrivate(host))).toEqual([])
+  expect(['bees.example.org', '10.example.org/bees', '172.32.0.1'].filter(isPrivate)).toEqual([])
+})
