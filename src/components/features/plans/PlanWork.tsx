@@ -12,6 +12,9 @@ export function PlanWork(): ReactElement | null {
   const isFree = usePlan() === 'free'
   const unwanted = useQuickLog(({ place }) => reason !== null && place !== null) || !isFree
   useEffect(() => followPurchases(session), [session])
-  useEffect(() => closeUpgrade, [session, unwanted])
+  useEffect(() => closeUpgrade, [session])
+  useEffect(() => {
+    if (reason && unwanted) closeUpgrade()
+  }, [reason, unwanted])
   return reason && !unwanted ? <UpgradeSheet reason={reason} /> : null
 }
