@@ -39,10 +39,10 @@ export function Meter({ cap }: { cap: Cap }): ReactElement {
           style={styles.track}
         >
           <View
-            style={{
-              width: `${Math.min(used / limit, 1) * 100}%`,
-              backgroundColor: near ? tones.warning.text : colors.primary,
-            }}
+            style={[
+              near ? styles.amber : styles.blue,
+              { width: `${Math.min(used / limit, 1) * 100}%` },
+            ]}
           />
         </View>
       )}
@@ -53,6 +53,13 @@ export function Meter({ cap }: { cap: Cap }): ReactElement {
 const styles = StyleSheet.create({
   meter: { gap: space.xs },
   label: { flex: 1 },
+  blue: { backgroundColor: colors.primary },
+  amber: {
+    backgroundColor: tones.warning.ground,
+    borderColor: tones.warning.text,
+    borderWidth: 1,
+    borderRadius: radii.round,
+  },
   track: {
     flexDirection: 'row',
     height: space.sm,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, Button, Card } from '@/components/ui'
+import { AppText, Button, Card, EmptyState } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import { PLANS, type PaidFeature } from '@/domain/plans'
 import { usePlan } from '@/hooks/usePlan'
@@ -13,15 +13,24 @@ interface ProGateProps {
   children: ReactNode
 }
 
-/** Shows its children on the paid plan, and otherwise a card that offers it. */
+/** Shows its children on the paid plan, and otherwise offers it. */
 export function ProGate({ feature, hasRecords, children }: ProGateProps): ReactElement {
   const { t } = useTranslation()
   const plan = usePlan()
   if (hasRecords || PLANS[plan].paidFeatures) return <>{children}</>
-  return (
-    <Card title={t(`plan.feature.${feature}`)}>
+  const title = t(`plan.feature.${feature}`)
+  const offer = (
+    <Button look="secondary" label={t('plan.seePro')} onPress={() => openUpgrade('offer')} />
+  )
+  // Trends are one part of a hive's page. The others are whole pages.
+  return feature === 'trends' ? (
+    <Card title={title}>
       <AppText color={colors.muted}>{t('plan.needsPro')}</AppText>
-      <Button look="secondary" label={t('plan.seePro')} onPress={() => openUpgrade('offer')} />
+      {offer}
     </Card>
+  ) : (
+    <EmptyState icon="lock-outline" title={title} text={t('plan.needsPro')}>
+      {offer}
+    </EmptyState>
   )
 }
