@@ -3,6 +3,10 @@ import { z } from 'zod'
 
 export const IN_MEMORY = ':memory:'
 
+const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'Give the proxy’s IP address or range, or "loopback"',
+})
+
 const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -20,6 +24,17 @@ const settingsSchema = z.object({
     .string()
     .regex(/^(postgres(ql)?:\/\/|:memory:$)/, 'Give a postgres:// address, or :memory:')
     .optional(),
+  /** The proxies whose `X-Forwarded-For` is believed. Anyone can send that header. */
+  TRUST_PROXY: z
+    .string()
+    .transform(list => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(z.array(proxyAddress))
+    .optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['silent', 'error', 'warn', 'info']))
+    .default('warn'),
 })
 
 export type Environment = Record<string, string | undefined>

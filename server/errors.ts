@@ -1,4 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { z } from 'zod'
+
+export const errorReplySchema = z.object({ code: z.string(), message: z.string() })
 
 /** A refusal whose `code` the app translates. */
 export class Refusal extends Error {
@@ -11,6 +14,8 @@ export class Refusal extends Error {
   }
 }
 
+const MESSAGE_LENGTH = 500
+
 const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large', 429: 'rate_limited' }
 
 export function sendError(
@@ -21,8 +26,8 @@ export function sendError(
   const status = error.statusCode ?? 500
   if (error instanceof Refusal || status < 500) {
     const code = error instanceof Refusal ? error.code : (CODES[status] ?? 'invalid_request')
-    return reply.status(status).send({ code, message: error.message })
+    return reply.status(status).send({ code, message: error.message.slice(0, MESSAGE_LENGTH) })
   }
-  request.log.error({ err: error }, 'request failed')
+  request.log.error({ err: error, req: request }, 'request failed')
   return reply.status(500).send({ code: 'server_error', message: 'The server failed.' })
 }

@@ -1,10 +1,27 @@
-import { signedInSchema, signInSchema, signUpSchema, type SignedIn } from '@/domain/account'
+import { z } from 'zod'
+import {
+  codeDeliverySchema,
+  codeRequestSchema,
+  passwordResetSchema,
+  signedInSchema,
+  signInSchema,
+  signUpSchema,
+  type CodeDelivery,
+  type SignedIn,
+} from '@/domain/account'
 import type { Routes } from '../context'
+import { Refusal } from '../errors'
 import { entitlementOf } from '../plans/entitlement'
+import { countAttempt, limitByAddress } from './attempts'
+import { issueResetCode, resetPassword } from './resetCodes'
+import { openResetMail } from './resetMail'
 import { issueToken, requireUser, revokePresentedToken } from './tokens'
-import { checkCredentials, createUser } from './users'
+import { checkCredentials, createUser, findUserId } from './users'
 
-export const authRoutes: Routes = async (app, { db }) => {
+export const authRoutes: Routes = async (app, { db, environment }) => {
+  const sendCode = openResetMail(environment)
+  await limitByAddress(app)
+
   async function welcome(id: string, email: string): Promise<SignedIn> {
     return {
       token: await issueToken(db, id),
@@ -24,8 +41,39 @@ export const authRoutes: Routes = async (app, { db }) => {
     async ({ body }) => welcome(await checkCredentials(db, body), body.email),
   )
 
-  app.post('/auth/sign-out', { onRequest: requireUser(db) }, async (request, reply) => {
-    await revokePresentedToken(db, request)
-    return reply.status(204).send()
-  })
+  app.post(
+    '/auth/sign-out',
+    {
+      onRequest: requireUser(db),
+      config: { rateLimit: false },
+      schema: { response: { 204: z.null() } },
+    },
+    async (request, reply) => {
+      await revokePresentedToken(db, request)
+      return reply.status(204).send(null)
+    },
+  )
+
+  app.post(
+    '/auth/reset-code',
+    { schema: { body: codeRequestSchema, response: { 200: codeDeliverySchema } } },
+    async ({ body, log }): Promise<CodeDelivery> => {
+      if (!sendCode) return { delivery: 'operator' }
+      const userId = await findUserId(db, body.email)
+      if (userId) {
+        await countAttempt(db, userId, 'mail')
+        await sendCode(body.email, await issueResetCode(db, userId)).catch((err: unknown) => {
+          log.error({ err }, 'the reset code could not be mailed')
+          throw new Refusal(503, 'mail_failed', 'The mail could not be sent.')
+        })
+      }
+      return { delivery: 'email' }
+    },
+  )
+
+  app.post(
+    '/auth/reset-password',
+    { schema: { body: passwordResetSchema, response: { 200: signedInSchema } } },
+    async ({ body }) => welcome(await resetPassword(db, body), body.email),
+  )
 }

@@ -30,6 +30,14 @@ export async function revokePresentedToken(db: Database, request: FastifyRequest
   await db.deleteFrom('tokens').where('hash', '=', presentedHash(request)).execute()
 }
 
+export async function revokeOtherTokens(db: Database, request: FastifyRequest): Promise<void> {
+  await db
+    .deleteFrom('tokens')
+    .where('user_id', '=', request.userId)
+    .where('hash', '!=', presentedHash(request))
+    .execute()
+}
+
 /** An `onRequest` hook, so that a stranger's body is never read. */
 export function requireUser(db: Database): (request: FastifyRequest) => Promise<void> {
   return async request => {

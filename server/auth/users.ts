@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto'
-import { hash, verify } from '@node-rs/argon2'
 import type { Credentials } from '@/domain/account'
 import type { Database } from '../database/tables'
 import { Refusal } from '../errors'
 import { FIRST_HEAD } from '../sync/heads'
-
-// The same password can arrive composed or decomposed, depending on the keyboard.
-const normalized = (password: string): string => password.normalize('NFKC')
+import { hashPassword, isPasswordOf } from './passwords'
 
 export async function createUser(db: Database, { email, password }: Credentials): Promise<string> {
   const created = await db
@@ -14,7 +11,7 @@ export async function createUser(db: Database, { email, password }: Credentials)
     .values({
       id: randomUUID(),
       email,
-      password_hash: await hash(normalized(password)),
+      password_hash: await hashPassword(password),
       head: FIRST_HEAD,
       created_at: new Date().toISOString(),
     })
@@ -25,15 +22,20 @@ export async function createUser(db: Database, { email, password }: Credentials)
   return created.id
 }
 
+export async function findUserId(db: Database, email: string): Promise<string | undefined> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst()
+  return user?.id
+}
+
 export async function checkCredentials(
   db: Database,
   { email, password }: Credentials,
 ): Promise<string> {
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'password_hash'])
-    .where('email', '=', email)
-    .executeTakeFirst()
-  if (user && (await verify(user.password_hash, normalized(password)))) return user.id
+  const userId = await findUserId(db, email)
+  if (userId && (await isPasswordOf(db, userId, password))) return userId
   throw new Refusal(401, 'wrong_credentials', 'The email or password is wrong.')
 }

@@ -1,4 +1,5 @@
-import { Migrator, type Migration } from 'kysely'
+import { Migrator, sql, type Migration } from 'kysely'
+import { authTables } from '../auth/tables'
 import { batchTables } from '../batches/tables'
 import { photoTables } from '../photos/tables'
 import { planTables } from '../plans/tables'
@@ -11,10 +12,24 @@ const migrations: Record<string, Migration> = {
   '002-photos': photoTables,
   '003-batches': batchTables,
   '004-plans': planTables,
+  '005-password-resets': authTables,
+}
+
+/** Refuses a database that has run a migration which this version does not know. */
+export function requireKnownFormat(executed: readonly string[]): void {
+  const unknown = executed.find(name => !Object.hasOwn(migrations, name))
+  if (unknown) {
+    throw new Error(`The database has a newer format (${unknown}). Update Beekeeping Log.`)
+  }
 }
 
 export async function migrate(db: Database): Promise<void> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } })
   const { error } = await migrator.migrateToLatest()
-  if (error) throw error
+  if (!error) return
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`
+    .execute(db)
+    .catch(() => ({ rows: [] }))
+  requireKnownFormat(rows.map(({ name }) => name))
+  throw error
 }

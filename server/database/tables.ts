@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely'
+import type { AuthTables } from '../auth/tables'
 import type { BatchTables } from '../batches/tables'
 import type { PhotoTables } from '../photos/tables'
 import type { PlanTables } from '../plans/tables'
@@ -44,7 +45,7 @@ interface HeadRow {
   head: string
 }
 
-export interface Tables extends PhotoTables, BatchTables, PlanTables {
+export interface Tables extends AuthTables, PhotoTables, BatchTables, PlanTables {
   users: UserRow
   tokens: TokenRow
   records: RecordRow

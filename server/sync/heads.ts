@@ -5,6 +5,8 @@ import { Refusal } from '../errors'
 // A head is `<stamp>.<random>`. The random part keeps a restored server from reissuing a lost one.
 export const FIRST_HEAD = '0.0'
 
+const HEAD_SHAPE = /^\d+\.[0-9a-f]+$/
+
 export function newHead(stamp: number): string {
   return `${stamp}.${randomBytes(6).toString('hex')}`
 }
@@ -29,12 +31,15 @@ export async function requireKnownHead(
   seen: string | null | undefined,
 ): Promise<void> {
   if (!seen || seen === FIRST_HEAD) return
-  const known = await db
-    .selectFrom('heads')
-    .select('head')
-    .where('user_id', '=', userId)
-    .where('head', '=', seen)
-    .executeTakeFirst()
+  // PostgreSQL fails on some text, such as NUL, where it should find nothing.
+  const known =
+    HEAD_SHAPE.test(seen) &&
+    (await db
+      .selectFrom('heads')
+      .select('head')
+      .where('user_id', '=', userId)
+      .where('head', '=', seen)
+      .executeTakeFirst())
   if (!known) {
     throw new Refusal(409, 'unknown_head', 'Push all records again, and pull from the start.')
   }

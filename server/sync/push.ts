@@ -1,4 +1,4 @@
-import { hiveIdOf, recordKey, type AnyRecord } from '@/domain/records/record'
+import { hiveIdOf, isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
 import { findFault } from '@/domain/records/validate'
 import {
   envelopeSchema,
@@ -33,8 +33,11 @@ export async function push(db: Database, userId: string, request: PushRequest): 
     const verdicts = request.records.map(({ writeId }, index): PushResult => {
       const verdict = judge(records[index], stored)
       if ('reason' in verdict) return { writeId, status: 'rejected', reason: verdict.reason }
-      // A later record of this push is judged against this one.
-      verdict.keep.forEach(record => stored.set(recordKey(record), record))
+      // A later record of this push is judged against the newest version so far.
+      for (const record of verdict.keep) {
+        const current = stored.get(recordKey(record))
+        if (!current || isNewer(record, current)) stored.set(recordKey(record), record)
+      }
       accepted.push(...verdict.keep)
       return { writeId, status: 'ok' }
     })

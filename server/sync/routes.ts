@@ -1,9 +1,16 @@
 import { RECORD_BYTES_LIMIT } from '@/domain/records/validate'
-import { PUSH_LIMIT, pullQuerySchema, pushReplySchema, pushRequestSchema } from '@/domain/sync/wire'
+import {
+  PUSH_LIMIT,
+  pullQuerySchema,
+  pullReplySchema,
+  pushReplySchema,
+  pushRequestSchema,
+} from '@/domain/sync/wire'
 import { requireUser } from '../auth/tokens'
 import type { Routes } from '../context'
 import { usageOf } from '../photos/usage'
 import { entitlementOf } from '../plans/entitlement'
+import { sendJsonText } from '../web/sendJsonText'
 import { pull } from './pull'
 import { push } from './push'
 
@@ -19,18 +26,21 @@ export const syncRoutes: Routes = async (app, { db }) => {
     ({ userId, body }) => push(db, userId, body),
   )
 
-  app.get('/sync', { schema: { querystring: pullQuerySchema } }, async (request, reply) => {
-    const { userId, query } = request
-    const { bodies, ...page } = await pull(db, userId, query)
-    const rest = {
-      ...page,
-      plan: await entitlementOf(db, userId),
-      usage: await usageOf(db, userId),
-    }
-    // Records are stored as JSON, so they are joined and not parsed again.
-    return reply
-      .type('application/json')
-      .header('cache-control', 'no-store')
-      .send(`{"records":[${bodies.join(',')}],${JSON.stringify(rest).slice(1)}`)
-  })
+  app.get(
+    '/sync',
+    { schema: { querystring: pullQuerySchema, response: { 200: pullReplySchema } } },
+    async (request, reply) => {
+      const { userId, query } = request
+      const { bodies, ...page } = await pull(db, userId, query)
+      const rest = {
+        ...page,
+        plan: await entitlementOf(db, userId),
+        usage: await usageOf(db, userId),
+      }
+      return sendJsonText(
+        reply,
+        `{"records":[${bodies.join(',')}],${JSON.stringify(rest).slice(1)}`,
+      )
+    },
+  )
 }

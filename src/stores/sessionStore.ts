@@ -1,10 +1,12 @@
 import { create } from 'zustand'
 import { API_URL } from '@/constants/config'
-import type { Credentials, Usage, User } from '@/domain/account'
+import type { Credentials, PasswordReset, SignedIn, Usage, User } from '@/domain/account'
 import type { PullReply } from '@/domain/sync/wire'
 import { queryClient } from '@/lib/queryClient'
-import { authenticate, revokeToken, type Entrance } from '@/services/api/auth'
+import { eraseAccount } from '@/services/api/account'
+import { authenticate, redeemResetCode, revokeToken, type Entrance } from '@/services/api/auth'
 import { createHttp, type Http } from '@/services/api/http'
+import { closable, type ClosableStorage } from '@/services/storage/closableStorage'
 import { claimStorage, deviceStorage } from '@/services/storage/deviceStorage'
 import { readJson, withPrefix, writeJson, type KeyValue } from '@/services/storage/keyValue'
 import { Logbook } from '@/services/storage/logbook'
@@ -20,6 +22,11 @@ const ACCOUNT_KEY = 'account'
 export interface Account {
   user: User
   usage: Usage | null
+}
+
+interface StoredAccount extends Account {
+  /** Set once the server has deleted the account, until the device has erased it too. */
+  deleted?: true
 }
 
 /** All that belongs to one user on this device. */
@@ -43,8 +50,10 @@ export const useSessionStore = create<SessionState>(() => ({
   account: null,
 }))
 
+const prefixOf = (userId: string): string => `${userId}/`
+
 export async function openSession(userId: string, storage: KeyValue, http: Http): Promise<Session> {
-  const logbook = await Logbook.open(withPrefix(storage, `${userId}/`))
+  const logbook = await Logbook.open(withPrefix(storage, prefixOf(userId)))
   const photos = openPhotoFiles(userId)
   return { userId, logbook, photos, http, quickLog: await openQuickLog(logbook, photos) }
 }
@@ -59,16 +68,48 @@ function noteAccount({ plan, usage }: PullReply): void {
 }
 
 // One logbook for each user for as long as the app runs: two would overwrite each other's pages.
-const opened = new Map<string, Session>()
+const opened = new Map<string, { session: Session; storage: ClosableStorage }>()
+
+async function sessionOf(userId: string, http: Http): Promise<Session> {
+  const known = opened.get(userId)
+  if (known) return { ...known.session, http }
+  const storage = closable(deviceStorage)
+  const session = await openSession(userId, storage, http)
+  opened.set(userId, { session, storage })
+  return session
+}
 
 async function enter(account: Account, token: string | null): Promise<void> {
-  const { id } = account.user
-  const http = createHttp(API_URL, token)
-  const session = { ...(opened.get(id) ?? (await openSession(id, deviceStorage, http))), http }
-  opened.set(id, session)
+  const session = await sessionOf(account.user.id, createHttp(API_URL, token))
   queryClient.clear()
   useSessionStore.setState({ status: 'ready', session, account })
-  startSyncing(session.logbook, http, noteAccount)
+  startSyncing(session.logbook, session.http, noteAccount)
+}
+
+function leave(): void {
+  stopSyncing()
+  dismissNotice()
+  useSessionStore.setState({ status: 'ready', session: null, account: null })
+}
+
+async function forgetAccount(): Promise<void> {
+  await deviceStorage.remove([ACCOUNT_KEY])
+  await dropToken()
+}
+
+async function eraseFromDevice(userId: string): Promise<void> {
+  await opened.get(userId)?.storage.close()
+  opened.delete(userId)
+  await deviceStorage.remove(await deviceStorage.keys(prefixOf(userId)))
+  await openPhotoFiles(userId).removeAll()
+  await forgetAccount()
+}
+
+async function enterStoredAccount(): Promise<void> {
+  const account = await readJson<StoredAccount>(deviceStorage, ACCOUNT_KEY)
+  if (account && !account.deleted) return enter(account, await readToken())
+  if (account) await eraseFromDevice(account.user.id)
+  leave()
 }
 
 /** Needs no network. A missing token only means that syncing will ask to sign in. */
@@ -78,16 +119,13 @@ export async function resumeSession(): Promise<void> {
       stopSyncing()
       useSessionStore.setState({ status: 'inAnotherTab' })
     })
-    const account = await readJson<Account>(deviceStorage, ACCOUNT_KEY)
-    if (account) await enter(account, await readToken())
-    else useSessionStore.setState({ status: 'ready' })
+    await enterStoredAccount()
   } catch {
     useSessionStore.setState({ status: 'unreadable' })
   }
 }
 
-export async function signIn(entrance: Entrance, credentials: Credentials): Promise<void> {
-  const { token, user } = await authenticate(createHttp(API_URL), entrance, credentials)
+async function admit({ token, user }: SignedIn): Promise<void> {
   const account = { user, usage: null }
   stopSyncing()
   // In this order, a kill can never leave one user's records beside another's token.
@@ -97,14 +135,34 @@ export async function signIn(entrance: Entrance, credentials: Credentials): Prom
   await enter(account, token)
 }
 
-/** The user's records stay on the device, and any that wait are sent at their next sign-in. */
+export async function signIn(entrance: Entrance, credentials: Credentials): Promise<void> {
+  await admit(await authenticate(createHttp(API_URL), entrance, credentials))
+}
+
+export async function signInWithCode(reset: PasswordReset): Promise<void> {
+  await admit(await redeemResetCode(createHttp(API_URL), reset))
+}
+
+/**
+ * The user's records stay on the device, and any that wait are sent at their next sign-in.
+ * From the demo it calls no server, and returns to the account that was open before, if any.
+ */
 export async function signOut(): Promise<void> {
   const { session } = useSessionStore.getState()
-  await deviceStorage.remove([ACCOUNT_KEY])
-  await dropToken()
-  stopSyncing()
-  dismissNotice()
-  useSessionStore.setState({ session: null, account: null })
+  if (session?.logbook.readOnly) return enterStoredAccount()
+  await forgetAccount()
+  leave()
   // Signing out must work with no signal.
   if (session) revokeToken(session.http).catch(() => {})
+}
+
+/** Nothing on the device is touched until the server has deleted the account. */
+export async function deleteAccount({ http, userId }: Session): Promise<void> {
+  await eraseAccount(http)
+  stopSyncing()
+  const { account } = useSessionStore.getState()
+  // With this mark, the next start finishes an erasure that was cut short. A full disk can refuse
+  // it, and must not stop the erasure.
+  await writeJson(deviceStorage, ACCOUNT_KEY, { ...account, deleted: true }).catch(() => {})
+  await eraseFromDevice(userId).finally(leave)
 }

@@ -36,6 +36,12 @@ export function createHttp(baseURL: string, token?: string | null): Http {
   return http
 }
 
+/** For a call that answers 204. A captive portal's 200 must not pass for success. */
+export async function command(http: Http, config: AxiosRequestConfig): Promise<void> {
+  const { status } = await http.request(config)
+  if (status !== 204) throw new ApiFailure('unreachable')
+}
+
 export async function request<T>(
   http: Http,
   reply: z.ZodType<T>,

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { TextEntry, useSchemaForm } from '@/components/forms'
+import { useSchemaForm } from '@/components/forms'
 import { Banner, Button } from '@/components/ui'
 import { signInSchema, signUpSchema } from '@/domain/account'
 import { useAttempt } from '@/hooks/useAttempt'
 import type { Entrance } from '@/services/api/auth'
 import { signIn } from '@/stores/sessionStore'
+import { EmailEntry, PasswordEntry } from './credentialEntries'
 
 interface CredentialsFormProps {
   entrance: Entrance
@@ -25,23 +26,12 @@ export function CredentialsForm({ entrance, email, onDone }: CredentialsFormProp
     attempt(handleSubmit(credentials => signIn(entrance, credentials).then(onDone)))
   return (
     <>
-      <TextEntry
-        control={control}
-        name="email"
-        label={t('auth.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-      />
-      <TextEntry
+      <EmailEntry control={control} name="email" />
+      <PasswordEntry
         control={control}
         name="password"
         label={t('auth.password')}
-        help={isNew ? t('auth.passwordHelp') : undefined}
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete={isNew ? 'new-password' : 'current-password'}
+        isNew={isNew}
         onSubmitEditing={submit}
       />
       {failure && <Banner tone="bad" text={failure} />}

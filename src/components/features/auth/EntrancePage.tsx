@@ -22,6 +22,13 @@ export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement
           onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
         />
         <DemoButton />
+        {!isNew && (
+          <Button
+            look="link"
+            label={t('passwordReset.link')}
+            onPress={() => router.push('/forgot-password')}
+          />
+        )}
       </FormScroll>
     </Page>
   )

@@ -1,7 +1,8 @@
+import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormScroll } from '@/components/forms'
-import { AppText, Page } from '@/components/ui'
+import { AppText, Button, Page } from '@/components/ui'
 import { goBack } from '@/lib/navigation'
 import { useSessionStore } from '@/stores/sessionStore'
 import { CredentialsForm } from './CredentialsForm'
@@ -14,6 +15,11 @@ export function SignInAgainPage(): ReactElement {
       <FormScroll>
         <AppText>{t('auth.expired')}</AppText>
         <CredentialsForm entrance="sign-in" email={email} onDone={() => goBack()} />
+        <Button
+          look="link"
+          label={t('passwordReset.link')}
+          onPress={() => router.replace('/reset-password')}
+        />
       </FormScroll>
     </Page>
   )

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ConfirmSheet } from '@/components/ui'
-import { useLogbook } from '@/hooks/useLogbook'
-import { countWaiting } from '@/services/storage/logbookState'
+import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
 import { signOut } from '@/stores/sessionStore'
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation()
   const [asking, setAsking] = useState(false)
-  const count = useLogbook(state => countWaiting(state) + state.rejections.size)
+  const count = useUnsyncedCount()
   return (
     <>
       <Button look="secondary" label={t('auth.signOut')} onPress={() => setAsking(true)} />

@@ -1,0 +1,47 @@
+import { Readable } from 'node:stream'
+import { z } from 'zod'
+import { accountDataSchema, passwordChangeSchema } from '@/domain/account'
+import { hashPassword, isPasswordOf, storePassword } from '../auth/passwords'
+import { requireUser, revokeOtherTokens } from '../auth/tokens'
+import type { Routes } from '../context'
+import { Refusal } from '../errors'
+import { removeUserPictures } from '../photos/pictureStore'
+import { sendJsonText } from '../web/sendJsonText'
+import { accountData } from './accountData'
+
+export const accountRoutes: Routes = async (app, context) => {
+  const { db } = context
+  app.addHook('onRequest', requireUser(db))
+
+  app.post(
+    '/account/password',
+    { schema: { body: passwordChangeSchema, response: { 204: z.null() } } },
+    async (request, reply) => {
+      const { userId, body } = request
+      // Not 401, which would tell the app that its token is gone.
+      if (!(await isPasswordOf(db, userId, body.currentPassword))) {
+        throw new Refusal(403, 'wrong_password', 'The current password is wrong.')
+      }
+      const hashed = await hashPassword(body.newPassword)
+      await db.transaction().execute(async transaction => {
+        await storePassword(transaction, userId, hashed)
+        await revokeOtherTokens(transaction, request)
+      })
+      return reply.status(204).send(null)
+    },
+  )
+
+  app.get(
+    '/account/data',
+    { schema: { response: { 200: accountDataSchema } } },
+    ({ userId }, reply) =>
+      sendJsonText(reply, Readable.from(accountData(db, userId), { objectMode: false })),
+  )
+
+  app.delete('/account', { schema: { response: { 204: z.null() } } }, async ({ userId }, reply) => {
+    await removeUserPictures(context, userId)
+    // Every other table of the user's is an `ownedTable`, and goes with this row.
+    await db.deleteFrom('users').where('id', '=', userId).execute()
+    return reply.status(204).send(null)
+  })
+}

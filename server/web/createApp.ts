@@ -1,0 +1,41 @@
+import helmet from '@fastify/helmet'
+import Fastify, { type FastifyInstance } from 'fastify'
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod'
+import type { Config } from '../config'
+import { sendError } from '../errors'
+import { limitJsonShape } from './jsonLimits'
+import { loggerOptions } from './logging'
+
+const BODY_BYTES_LIMIT = 64 * 1024
+// Long enough for a photo on a weak signal. Fastify's default is to wait for ever.
+const REQUEST_MS = 300_000
+
+/** What every route shares: limits, validation, errors, logging and security headers. */
+export async function createApp(config: Config): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: loggerOptions(config),
+    trustProxy: config.TRUST_PROXY ?? false,
+    bodyLimit: BODY_BYTES_LIMIT,
+    requestTimeout: REQUEST_MS,
+    frameworkErrors: sendError,
+  })
+  app.setValidatorCompiler(validatorCompiler)
+  app.setSerializerCompiler(serializerCompiler)
+  app.setErrorHandler(sendError)
+  app.decorateRequest('userId', '')
+  app.addHook('preValidation', limitJsonShape)
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        'font-src': ["'self'", 'data:'],
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'connect-src': ["'self'", 'data:', 'blob:'],
+        // A server on a home network speaks plain HTTP.
+        'upgrade-insecure-requests': null,
+      },
+    },
+  })
+  return app
+}

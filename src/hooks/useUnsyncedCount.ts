@@ -1,0 +1,7 @@
+import { countWaiting } from '@/services/storage/logbookState'
+import { useLogbook } from './useLogbook'
+
+/** Records that only this device holds: those that wait, and those that the server refused. */
+export function useUnsyncedCount(): number {
+  return useLogbook(state => countWaiting(state) + state.rejections.size)
+}

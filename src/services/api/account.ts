@@ -1,0 +1,20 @@
+import { accountDataSchema, type AccountData, type PasswordChange } from '@/domain/account'
+import { command, request, type Http } from './http'
+
+// Ten seasons of records are tens of megabytes.
+const WHOLE_ACCOUNT_DEADLINE_MS = 300_000
+
+export function changePassword(http: Http, data: PasswordChange): Promise<void> {
+  return command(http, { method: 'POST', url: '/account/password', data })
+}
+
+export function fetchAccountData(http: Http): Promise<AccountData> {
+  return request(http, accountDataSchema, {
+    url: '/account/data',
+    timeout: WHOLE_ACCOUNT_DEADLINE_MS,
+  })
+}
+
+export function eraseAccount(http: Http): Promise<void> {
+  return command(http, { method: 'DELETE', url: '/account', timeout: WHOLE_ACCOUNT_DEADLINE_MS })
+}
