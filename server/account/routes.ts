@@ -34,7 +34,7 @@ export const accountRoutes: Routes = async (app, context) => {
   app.get(
     '/account/data',
     { schema: { response: { 200: accountDataSchema } } },
-    ({ userId }, reply) =>
+    async ({ userId }, reply) =>
       sendJsonText(reply, Readable.from(accountData(db, userId), { objectMode: false })),
   )
 

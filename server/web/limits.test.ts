@@ -1,6 +1,9 @@
+import { once } from 'node:events'
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
+import { request } from 'node:http'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { json } from 'node:stream/consumers'
 import fc from 'fast-check'
 import { recordSchemas } from '@/domain/records/registry'
 import { createAccount } from '@test/support/account'
@@ -49,18 +52,21 @@ test('the largest push allowed is taken, and larger bodies get 413', async () =>
   expect(
     (await client.post('/sync', { records })).body.results.filter(({ status }) => status === 'ok'),
   ).toHaveLength(200)
-  // Injected: over a socket, the refusal can close the connection while the body is still going.
-  for (const [url, size] of [
+  // The size is only announced: the refusal must not wait for the body.
+  for (const [address, size] of [
     ['/sync', 7_000_000],
     ['/auth/sign-in', 70_000],
   ]) {
-    const reply = await server.app.inject({
-      method: 'POST',
-      url,
-      headers: { authorization: `Bearer ${token}` },
-      payload: { text: 'x'.repeat(size) },
-    })
-    expect({ status: reply.statusCode, body: reply.json() }).toEqual(refusal(413, 'too_large'))
+    const headers = {
+      authorization: `Bearer ${token}`,
+      'content-type': 'application/json',
+      'content-length': size,
+    }
+    const sending = request(server.url + address, { method: 'POST', headers })
+    sending.flushHeaders()
+    const [reply] = await once(sending, 'response')
+    expect({ status: reply.statusCode, body: await json(reply) }).toEqual(refusal(413, 'too_large'))
+    sending.destroy()
   }
 })
 
@@ -106,7 +112,7 @@ test('no JSON in any field makes the server fail', async () => {
       withKeys('type', 'id', 'updatedAt', 'deletedAt', 'data'),
     )
     .map(fields => record(...fields))
-  const request = fc.oneof(
+  const anyRequest = fc.oneof(
     fc.tuple(
       fc.constant('/sync'),
       fc.record({ records: fc.array(pushed), seen: anything }, { requiredKeys: ['records'] }),
@@ -123,7 +129,7 @@ test('no JSON in any field makes the server fail', async () => {
     ),
   )
   await fc.assert(
-    fc.asyncProperty(request, async ([address, body]) => {
+    fc.asyncProperty(anyRequest, async ([address, body]) => {
       expect((await client.post(address, body)).status).toBeLessThan(500)
     }),
     { numRuns: 300, seed: 1 },
