@@ -1,3 +1,104 @@
+import multipart from '@fastify/multipart'
+import { z } from 'zod'
+import {
+  analysisReplySchema,
+  missingReplySchema,
+  uploadReplySchema,
+} from '@/domain/attachments/wire'
+import type { Analysis } from '@/domain/records/attachments'
+import { idField } from '@/domain/records/fields'
+import { requireUser } from '../auth/tokens'
 import type { Routes } from '../context'
+import type { Database } from '../database/tables'
+import { Refusal } from '../errors'
+import { withLedger } from '../sync/ledger'
+import { enqueue, findRecord, queuedState, type PhotoRef } from './analyses'
+import { chooseAnalyser } from './chooseAnalyser'
+import { cleanPicture, MOST_BYTES } from './cleanPicture'
+import { missingPictures, readPicture, receivePicture } from './pictures'
+import { startWorker, type AnalysisWorker } from './worker'
 
-export const photoRoutes: Routes = async () => {}
+const params = z.object({ id: idField })
+const uploadSchema = params.extend({ file: z.custom<Buffer>(Buffer.isBuffer, 'Send a file.') })
+const sizeSchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') })
+const analysisRoute = { schema: { params, response: { 200: analysisReplySchema } } }
+
+/** Another user's photo is as unknown as one that does not exist. */
+async function requirePhoto(db: Database, userId: string, photoId: string): Promise<PhotoRef> {
+  const photo = await findRecord(db, userId, 'photo', photoId)
+  if (!photo || photo.deletedAt) throw new Refusal(404, 'not_found', 'There is no such photo.')
+  return { photoId, hiveId: photo.data.hiveId }
+}
+
+const noPicture = (): Refusal => new Refusal(404, 'no_picture', 'The picture is not uploaded yet.')
+
+export const photoRoutes: Routes = async (app, { db, environment }) => {
+  const analyser = chooseAnalyser(environment)
+  let worker: AnalysisWorker | undefined
+  app.addHook('onListen', async () => {
+    worker = startWorker(db, analyser, app.log)
+  })
+  app.addHook('preClose', async () => worker?.stop())
+  app.addHook('onRequest', requireUser(db))
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store')
+  })
+  await app.register(multipart, {
+    attachFieldsToBody: 'keyValues',
+    limits: { files: 1, fileSize: MOST_BYTES, fields: 5, fieldSize: 1000 },
+  })
+
+  async function analysisOf(userId: string, photoId: string): Promise<Analysis> {
+    const analysis = await findRecord(db, userId, 'analysis', photoId)
+    if (!analysis) throw noPicture()
+    return analysis.data
+  }
+
+  app.post(
+    '/photos',
+    { schema: { body: uploadSchema, response: { 200: uploadReplySchema } } },
+    async ({ userId, body }) => {
+      const photo = await requirePhoto(db, userId, body.id)
+      const picture = await cleanPicture(body.file)
+      await withLedger(db, userId, ledger => receivePicture(ledger, photo, picture))
+      if (!picture) {
+        throw new Refusal(422, 'not_a_picture', 'Send a JPEG, PNG or WebP of up to 52 megapixels.')
+      }
+      worker?.wake()
+      return { remoteKey: body.id }
+    },
+  )
+
+  app.get(
+    '/photos/missing',
+    { schema: { response: { 200: missingReplySchema } } },
+    async ({ userId }) => ({ ids: await missingPictures(db, userId) }),
+  )
+
+  app.get(
+    '/photos/:id',
+    { schema: { params, querystring: sizeSchema } },
+    async ({ userId, params: { id }, query }, reply) => {
+      await requirePhoto(db, userId, id)
+      const bytes = await readPicture(db, userId, id, query.size)
+      if (!bytes) throw noPicture()
+      return reply.type('image/jpeg').send(bytes)
+    },
+  )
+
+  app.get('/photos/:id/analysis', analysisRoute, async ({ userId, params: { id } }) => {
+    await requirePhoto(db, userId, id)
+    return analysisOf(userId, id)
+  })
+
+  // Tries again after a failure or the monthly cap. In any other state it changes nothing.
+  app.post('/photos/:id/analysis', analysisRoute, async ({ userId, params: { id } }) => {
+    const photo = await requirePhoto(db, userId, id)
+    await withLedger(db, userId, async ledger => {
+      const state = await queuedState(ledger, id)
+      if (state === 'failed' || state === 'limited') await enqueue(ledger, photo)
+    })
+    worker?.wake()
+    return analysisOf(userId, id)
+  })
+}

@@ -1,5 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
+import type { PictureSize } from '@/domain/attachments/photos'
+import { findPicture } from '@/services/attachments/pictures'
 import { useSession } from './useSession'
+
+const RETRY_DOWNLOAD_MS = 15_000
 
 /** Where a picture on this device can be shown from; undefined until that is known. */
 export function usePhotoUri(photoId: string | undefined): string | undefined {
@@ -9,4 +13,24 @@ export function usePhotoUri(photoId: string | undefined): string | undefined {
     queryFn: () => (photoId ? photos.uriOf(photoId) : null),
   })
   return data ?? undefined
+}
+
+interface Picture {
+  uri: string | undefined
+  isLoading: boolean
+}
+
+/** Like `usePhotoUri`, but downloads a picture that another device has uploaded. */
+export function usePicture(photoId: string, size: PictureSize, isUploaded: boolean): Picture {
+  const { photos, http, logbook } = useSession()
+  const mayDownload = isUploaded && !logbook.readOnly
+  const { data, isLoading } = useQuery({
+    queryKey: ['picture', photoId, size, mayDownload],
+    queryFn: () => findPicture(photos, mayDownload ? http : null, photoId, size),
+    // The key changes when the upload ends, and a picture that is showing must not blink.
+    placeholderData: (previous, query) => (query?.queryKey[1] === photoId ? previous : undefined),
+    retry: false,
+    refetchInterval: ({ state }) => (state.error ? RETRY_DOWNLOAD_MS : false),
+  })
+  return { uri: data ?? undefined, isLoading }
 }

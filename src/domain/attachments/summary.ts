@@ -1,7 +1,32 @@
 import type { AnyRecord } from '../records/record'
+import { unsentPhotos } from './photos'
+import { weatherGaps } from './weather'
 
-export type AttachmentSummary = null
+/** Stands for a list of outstanding work, however long, without holding it. */
+interface Backlog {
+  newest: number
+  /** Changes when the list does, so that work which could not be done is not looked at again. */
+  mark: number
+}
 
-export function summarizeAttachments(_history: readonly AnyRecord[]): AttachmentSummary {
-  return null
+export interface AttachmentSummary {
+  /** Photos whose picture has not reached the server. */
+  photos: Backlog | null
+  /** Inspections that lack the weather of their time. */
+  weather: Backlog | null
+}
+
+function backlogOf(times: readonly number[]): Backlog | null {
+  if (times.length === 0) return null
+  return {
+    newest: times.reduce((a, b) => Math.max(a, b)),
+    mark: times.reduce((sum, time) => (sum + time) % 2 ** 31, 0),
+  }
+}
+
+export function summarizeAttachments(history: readonly AnyRecord[]): AttachmentSummary {
+  return {
+    photos: backlogOf(unsentPhotos(history).map(({ updatedAt }) => Date.parse(updatedAt))),
+    weather: backlogOf(weatherGaps(history).map(({ time }) => time)),
+  }
 }

@@ -6,6 +6,10 @@ export interface PhotoFiles {
   keep(photoId: string, uri: string): Promise<void>
   /** Null if this device does not hold the picture. Never store it: iOS moves the app's folder. */
   uriOf(photoId: string): Promise<string | null>
+  /** Stores a downloaded JPEG. */
+  write(photoId: string, bytes: ArrayBuffer): Promise<void>
+  /** The picture as this platform's `FormData` takes it; null if this device does not hold it. */
+  formPartOf(photoId: string): Promise<Blob | null>
   remove(photoId: string): Promise<void>
   removeAll(): Promise<void>
 }
@@ -21,6 +25,19 @@ export function openPhotoFiles(userId: string): PhotoFiles {
     async uriOf(photoId) {
       const file = fileOf(photoId)
       return file.exists ? file.uri : null
+    },
+    async write(photoId, bytes) {
+      // Written aside and then moved, so that a kill leaves no half picture.
+      const partial = new File(Paths.cache, `${photoId}.partial`)
+      partial.create({ overwrite: true })
+      partial.write(new Uint8Array(bytes))
+      folder().create({ intermediates: true, idempotent: true })
+      await partial.move(fileOf(photoId), { overwrite: true })
+    },
+    async formPartOf(photoId) {
+      const { exists, uri } = fileOf(photoId)
+      // React Native streams a file part from its address.
+      return exists ? ({ uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob) : null
     },
     async remove(photoId) {
       const file = fileOf(photoId)

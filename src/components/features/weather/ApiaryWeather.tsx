@@ -1,6 +1,87 @@
+import { Link } from 'expo-router'
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppText, Card, Pill, Row } from '@/components/ui'
+import { colors, sizes, space, typeScale } from '@/constants/theme'
+import { placeOfApiary, SAMPLE_SOURCE, type Place } from '@/domain/weather/forecast'
+import { nectarOutlook } from '@/domain/weather/nectar'
 import type { ApiaryRecord } from '@/domain/yards'
+import { useForecast } from '@/hooks/useForecast'
+import { useFormats } from '@/hooks/useFormats'
+import { useAge } from '@/hooks/useToday'
+import { WeatherLine } from './WeatherLine'
 
-export function ApiaryWeather(_props: { apiary: ApiaryRecord }): ReactElement | null {
-  return null
+// The data's licence asks for this link wherever it is shown.
+const CREDIT_URL = 'https://open-meteo.com/'
+
+function PlaceForecast({ place }: { place: Place }): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const age = useAge()
+  const { forecast, status, now } = useForecast(place)
+  if (status === 'loading') return <AppText variant="caption">{t('weather.loading')}</AppText>
+  if (!forecast) return <AppText variant="caption">{t('weather.failed')}</AppText>
+  const { weather, source, fetchedAt } = forecast
+  if (!weather && forecast.days.length === 0) {
+    return <AppText variant="caption">{t('weather.unavailable')}</AppText>
+  }
+
+  const { days, goodDays, flowLikely } = nectarOutlook(forecast, now)
+  return (
+    <>
+      {status === 'kept' && (
+        <AppText variant="caption">
+          {t('weather.kept', { moment: formats.moment(fetchedAt), age: age(fetchedAt) })}
+        </AppText>
+      )}
+      {weather && <WeatherLine weather={weather} />}
+      {days.length > 0 && (
+        <Row>
+          <Pill
+            icon="flower-outline"
+            tone={flowLikely ? 'good' : 'neutral'}
+            label={t(flowLikely ? 'weather.flowLikely' : 'weather.flowUnlikely')}
+          />
+          <AppText variant="caption">
+            {t('weather.goodDays', { good: goodDays, total: days.length })}
+          </AppText>
+        </Row>
+      )}
+      {source === SAMPLE_SOURCE ? (
+        <Row>
+          <Pill tone="warning" label={t('weather.sample')} />
+        </Row>
+      ) : (
+        <Link href={CREDIT_URL} target="_blank" rel="noopener" style={styles.credit}>
+          {t('weather.credit', { source })}
+        </Link>
+      )}
+    </>
+  )
 }
+
+export function ApiaryWeather({ apiary }: { apiary: ApiaryRecord }): ReactElement {
+  const { t } = useTranslation()
+  const place = placeOfApiary(apiary.data)
+  return (
+    <Card>
+      {place ? (
+        <PlaceForecast place={place} />
+      ) : (
+        <AppText variant="caption">{t('weather.noLocation')}</AppText>
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  // A thumb's height to tap, of which only the text takes room.
+  credit: {
+    ...typeScale.caption,
+    color: colors.primary,
+    alignSelf: 'flex-start',
+    paddingVertical: (sizes.touch - typeScale.caption.lineHeight) / 2,
+    marginVertical: -space.md,
+  },
+})

@@ -1,9 +1,19 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { weatherOf } from '@/domain/attachments/weather'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
+import { SAMPLE_SOURCE } from '@/domain/weather/forecast'
+import { WeatherLine } from './WeatherLine'
 
-export function InspectionWeather(_props: {
+interface InspectionWeatherProps {
   inspection: RecordOf<'inspection'>
   history: readonly AnyRecord[]
-}): ReactElement | null {
-  return null
+}
+
+export function InspectionWeather(props: InspectionWeatherProps): ReactElement | null {
+  const { t } = useTranslation()
+  const weather = weatherOf(props.inspection, props.history)?.data
+  if (!weather) return null
+  const note = weather.source === SAMPLE_SOURCE ? t('weather.sample') : weather.source
+  return <WeatherLine weather={weather} note={note} variant="caption" />
 }

@@ -1,0 +1,17 @@
+import type { Analysis } from '@/domain/records/attachments'
+
+export type Result = Omit<Analysis, 'hiveId' | 'state'>
+
+export interface Subject {
+  /** An upright JPEG. */
+  picture: Buffer
+  /** The keeper's, such as "de". */
+  language: string
+  signal: AbortSignal
+}
+
+export interface Analyser {
+  /** The longest that one analysis may take. */
+  timeoutMs: number
+  analyse(subject: Subject): Promise<Result>
+}

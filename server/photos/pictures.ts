@@ -1,0 +1,59 @@
+import { sql } from 'kysely'
+import type { PictureSize } from '@/domain/attachments/photos'
+import type { AnyRecord } from '@/domain/records/record'
+import type { Database } from '../database/tables'
+import type { Ledger } from '../sync/ledger'
+import { enqueue, findRecord, publish, type PhotoRef } from './analyses'
+import type { CleanPicture } from './cleanPicture'
+
+export async function readPicture(
+  db: Database,
+  userId: string,
+  photoId: string,
+  size: PictureSize,
+): Promise<Buffer | undefined> {
+  const row = await db
+    .selectFrom('pictures')
+    .select(({ ref }) => ref(size === 'full' ? 'picture' : 'thumbnail').as('bytes'))
+    .where('user_id', '=', userId)
+    .where('photo_id', '=', photoId)
+    .executeTakeFirst()
+  return row?.bytes
+}
+
+/** The first picture of a photo stays, so an upload is safe to repeat. Null is an unusable one. */
+export async function receivePicture(
+  ledger: Ledger,
+  photo: PhotoRef,
+  picture: CleanPicture | null,
+): Promise<void> {
+  const { db, userId } = ledger
+  const analysis = await findRecord(db, userId, 'analysis', photo.photoId)
+  if (!picture) return analysis ? undefined : publish(ledger, photo, 'refused')
+  const stored = await db
+    .insertInto('pictures')
+    .values({ user_id: userId, photo_id: photo.photoId, ...picture })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('photo_id')
+    .executeTakeFirst()
+  // After a restore from backup, a device brings back the findings and then the picture.
+  if (stored && analysis?.data.state !== 'done') await enqueue(ledger, photo)
+}
+
+/** Ids of the live photos whose picture this server does not hold. */
+export async function missingPictures(db: Database, userId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('records')
+    .select('body')
+    .where('user_id', '=', userId)
+    .where('key', 'like', 'photo/%')
+    .where('key', 'not in', ({ selectFrom }) =>
+      selectFrom('pictures')
+        .select(sql<string>`'photo/' || photo_id`.as('key'))
+        .where('pictures.user_id', '=', userId),
+    )
+    .execute()
+  return rows
+    .map(({ body }) => JSON.parse(body) as AnyRecord)
+    .flatMap(({ id, deletedAt }) => (deletedAt ? [] : id))
+}

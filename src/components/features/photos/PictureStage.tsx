@@ -1,0 +1,86 @@
+import { lazy, Suspense, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
+import { AppText, RoundButton } from '@/components/ui'
+import { colors, sizes, space } from '@/constants/theme'
+import type { PhotoRecord } from '@/domain/attachments/photos'
+import { usePicture } from '@/hooks/usePhotoUri'
+
+const ZoomablePicture = lazy(() => import('./ZoomablePicture'))
+
+const BUTTON_ZOOM = 3
+
+interface PictureStageProps {
+  photo: PhotoRecord
+  isUploaded: boolean
+  onPrevious: (() => void) | undefined
+  onNext: (() => void) | undefined
+}
+
+/** The picture, with a button for each gesture. */
+export function PictureStage(props: PictureStageProps): ReactElement {
+  const { photo, isUploaded, onPrevious, onNext } = props
+  const { t } = useTranslation()
+  const { uri, isLoading } = usePicture(photo.id, 'full', isUploaded)
+  const [zoomed, setZoomed] = useState({ photoId: photo.id, by: 1 })
+  const zoom = zoomed.photoId === photo.id ? zoomed.by : 1
+  const setZoom = (by: number): void => setZoomed({ photoId: photo.id, by })
+  const waiting = <ActivityIndicator aria-label={t('common.loading')} color={colors.white} />
+
+  return (
+    <View style={styles.stage}>
+      {uri && (
+        <Suspense fallback={waiting}>
+          <ZoomablePicture
+            key={photo.id}
+            uri={uri}
+            label={t('photoViewer.picture')}
+            shape={photo.data.width / photo.data.height}
+            zoom={zoom}
+            onZoom={setZoom}
+            onSwipe={toNext => (toNext ? onNext : onPrevious)?.()}
+          />
+        </Suspense>
+      )}
+      {!uri && isLoading && waiting}
+      {!uri && !isLoading && (
+        <AppText color={colors.white} style={styles.absent}>
+          {t(isUploaded ? 'photoViewer.notDownloaded' : 'photoViewer.notUploaded')}
+        </AppText>
+      )}
+      <View style={styles.controls}>
+        <View style={styles.slot}>
+          {onPrevious && (
+            <RoundButton icon="chevron-left" label={t('common.previous')} onPress={onPrevious} />
+          )}
+        </View>
+        {uri && (
+          <RoundButton
+            icon={zoom > 1 ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+            label={t(zoom > 1 ? 'photoViewer.zoomOut' : 'photoViewer.zoomIn')}
+            onPress={() => setZoom(zoom > 1 ? 1 : BUTTON_ZOOM)}
+          />
+        )}
+        <View style={styles.slot}>
+          {onNext && <RoundButton icon="chevron-right" label={t('common.next')} onPress={onNext} />}
+        </View>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.slate },
+  absent: { textAlign: 'center', padding: space.xl },
+  controls: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.md,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  slot: { width: sizes.touch },
+})

@@ -1,0 +1,33 @@
+import type { Analysis } from '../records/attachments'
+import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
+
+export type PhotoRecord = RecordOf<'photo'>
+export type PictureSize = 'full' | 'thumbnail'
+
+export const FINDINGS = ['clear', 'blurry', 'dark', 'glare'] as const
+export type Finding = (typeof FINDINGS)[number]
+
+/** In the same order on every device. */
+export function photosOf(inspectionId: string, history: readonly AnyRecord[]): PhotoRecord[] {
+  return liveOfType(history, 'photo')
+    .filter(({ data }) => data.inspectionId === inspectionId)
+    .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt) || (a.id < b.id ? -1 : 1))
+}
+
+/** Undefined until the picture has reached the server. */
+export function analysisOf(photoId: string, history: readonly AnyRecord[]): Analysis | undefined {
+  return liveOfType(history, 'analysis').find(({ id }) => id === photoId)?.data
+}
+
+/** Leaves out codes that only a newer app has words for. */
+export function knownFindings({ findings }: Analysis): Finding[] {
+  return FINDINGS.filter(finding => findings.includes(finding))
+}
+
+export function unsentPhotos(history: readonly AnyRecord[]): PhotoRecord[] {
+  const received = new Set(liveOfType(history, 'analysis').map(({ id }) => id))
+  const unsent = liveOfType(history, 'photo').filter(({ id }) => !received.has(id))
+  if (unsent.length === 0) return unsent
+  const inspections = new Set(liveOfType(history, 'inspection').map(({ id }) => id))
+  return unsent.filter(({ data }) => inspections.has(data.inspectionId))
+}

@@ -1,0 +1,49 @@
+import type { PictureSize } from '@/domain/attachments/photos'
+import {
+  analysisReplySchema,
+  missingReplySchema,
+  uploadReplySchema,
+} from '@/domain/attachments/wire'
+import type { Analysis } from '@/domain/records/attachments'
+import { ApiFailure, request, type Http } from './http'
+
+// A picture is about a megabyte, and the signal in a bee yard is weak.
+const TRANSFER_DEADLINE_MS = 120_000
+
+export async function uploadPicture(http: Http, photoId: string, picture: Blob): Promise<void> {
+  const data = new FormData()
+  data.append('id', photoId)
+  data.append('file', picture)
+  await request(http, uploadReplySchema, {
+    method: 'POST',
+    url: '/photos',
+    data,
+    // On a phone axios would label the form as URL-encoded. The platform adds the boundary.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: TRANSFER_DEADLINE_MS,
+  })
+}
+
+export async function downloadPicture(
+  http: Http,
+  photoId: string,
+  size: PictureSize,
+): Promise<ArrayBuffer> {
+  const { data, headers } = await http.get<ArrayBuffer>(`/photos/${photoId}`, {
+    params: { size },
+    responseType: 'arraybuffer',
+    timeout: TRANSFER_DEADLINE_MS,
+  })
+  // A captive portal's page must not be kept as the picture.
+  if (headers['content-type'] !== 'image/jpeg') throw new ApiFailure('unreachable')
+  return data
+}
+
+export async function listMissingPictures(http: Http): Promise<string[]> {
+  return (await request(http, missingReplySchema, { url: '/photos/missing' })).ids
+}
+
+export async function retryAnalysis(http: Http, photoId: string): Promise<Analysis['state']> {
+  const url = `/photos/${photoId}/analysis`
+  return (await request(http, analysisReplySchema, { method: 'POST', url, data: {} })).state
+}

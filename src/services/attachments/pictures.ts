@@ -1,0 +1,25 @@
+import pLimit from 'p-limit'
+import type { PictureSize } from '@/domain/attachments/photos'
+import type { Http } from '../api/http'
+import { downloadPicture } from '../api/photos'
+import type { PhotoFiles } from '../storage/photoFiles'
+
+// Leaves connections free for syncing while a long timeline loads.
+const thumbnailTurns = pLimit(2)
+
+const thumbnailName = (photoId: string): string => `${photoId}.thumbnail`
+
+/** Where a picture can be shown from. With `http`, one that is not here is downloaded and kept. */
+export async function findPicture(
+  files: PhotoFiles,
+  http: Http | null,
+  photoId: string,
+  size: PictureSize,
+): Promise<string | null> {
+  const name = size === 'full' ? photoId : thumbnailName(photoId)
+  const held = (await files.uriOf(name)) ?? (await files.uriOf(photoId))
+  if (held || !http) return held
+  const download = (): Promise<ArrayBuffer> => downloadPicture(http, photoId, size)
+  await files.write(name, await (size === 'full' ? download() : thumbnailTurns(download)))
+  return files.uriOf(name)
+}

@@ -1,0 +1,81 @@
+import { unsentPhotos } from '@/domain/attachments/photos'
+import { ApiFailure, type Http } from '../api/http'
+import { listMissingPictures, uploadPicture } from '../api/photos'
+import type { Logbook } from '../storage/logbook'
+import { syncStateOf } from '../storage/logbookState'
+import type { PhotoFiles } from '../storage/photoFiles'
+import { hiveShelf } from '../storage/shelfNames'
+
+const REFUSED_FOR_GOOD = ['not_found', 'not_a_picture', 'too_large']
+
+/**
+ * Sends the pictures that this device holds and the server lacks. It stores nothing itself: a
+ * photo is unsent for as long as it has no analysis record, so closing the app loses no upload.
+ */
+export class Uploader {
+  private readonly queue = new Set<string>()
+  /** Queued at some time in this run. Their analysis records may not have arrived yet. */
+  private readonly seen = new Set<string>()
+  private readonly marksRead = new Map<string, number>()
+  private inDoubt = true
+
+  constructor(
+    private readonly logbook: Logbook,
+    private readonly files: PhotoFiles,
+    private readonly http: Http,
+  ) {}
+
+  /** The server may have lost pictures that it once had, so the next pass asks it. */
+  doubtServer(): void {
+    this.inDoubt = true
+  }
+
+  /** Call after a sync. Rejects at the first failure, and the next pass carries on. */
+  async run(isStopped: () => boolean, onSent: () => void): Promise<void> {
+    await this.queueUnsent()
+    if (this.inDoubt) {
+      for (const id of await listMissingPictures(this.http)) {
+        this.seen.add(id)
+        this.queue.add(id)
+      }
+      this.inDoubt = false
+    }
+    for (const id of [...this.queue]) {
+      if (isStopped()) return
+      this.queue.delete(id)
+      try {
+        const picture = await this.files.formPartOf(id)
+        if (!picture) continue
+        await uploadPicture(this.http, id, picture)
+      } catch (error) {
+        if (error instanceof ApiFailure && REFUSED_FOR_GOOD.includes(error.code)) {
+          // Deleted meanwhile. If that is undone, it is found again.
+          if (error.code === 'not_found') this.seen.delete(id)
+          continue
+        }
+        // To the back, so that one troublesome picture holds up no other.
+        this.queue.add(id)
+        throw error
+      }
+      onSent()
+    }
+  }
+
+  private async queueUnsent(): Promise<void> {
+    for (const [hiveId, { attachments }] of this.logbook.state.getState().summaries) {
+      const mark = attachments.photos?.mark
+      if (mark === undefined || mark === this.marksRead.get(hiveId)) continue
+      const history = await this.logbook.read([hiveShelf(hiveId)]).catch(() => null)
+      if (!history) continue
+      const state = this.logbook.state.getState()
+      const unsent = unsentPhotos(history).filter(({ id }) => !this.seen.has(id))
+      // The server takes a picture only once it has the photo's record.
+      const ready = unsent.filter(photo => syncStateOf(state, photo) !== 'local')
+      for (const { id } of ready) {
+        this.seen.add(id)
+        this.queue.add(id)
+      }
+      if (ready.length === unsent.length) this.marksRead.set(hiveId, mark)
+    }
+  }
+}
