@@ -1,0 +1,152 @@
+import { weatherOf } from '@/domain/attachments/weather'
+import { liveOfType } from '@/domain/records/record'
+import { createAccount } from '@test/support/account'
+import { aPhoto, comb, download } from '@test/support/photos'
+import { noCoverage, startWeatherDouble, temperatureAt } from '@test/support/providers'
+import { anInspection, aYard, daysAgo } from '@test/support/records'
+import { startTestServer } from '@test/support/server'
+import { createHttp } from '../api/http'
+import { createSyncApi } from '../api/sync'
+import { Logbook } from '../storage/logbook'
+import { createMemoryStorage } from '../storage/memoryStorage'
+import type { PhotoFiles } from '../storage/photoFiles'
+import { editedRecord } from '../storage/recordWrites'
+import { hiveShelf } from '../storage/shelfNames'
+import { exchange } from '../sync/exchange'
+import { Uploader } from './uploader'
+import { WeatherAttacher } from './weatherAttacher'
+
+const no = () => false
+let provider
+let server
+beforeEach(async () => (provider = await startWeatherDouble()))
+afterEach(async () => {
+  await server.stop()
+  await provider.stop()
+})
+
+async function aDevice(records, settings: object = { WEATHER_URL: provider.url }) {
+  server = await startTestServer(settings)
+  const account = await createAccount(server.url)
+  const logbook = await Logbook.open(createMemoryStorage())
+  await logbook.save(records)
+  const http = createHttp(server.url, account.token)
+  const calls = []
+  http.interceptors.request.use(config => (calls.push(config.url), config))
+  const pictures = new Map()
+  const files = { formPartOf: async id => pictures.get(id) ?? null } as PhotoFiles
+  return {
+    account,
+    logbook,
+    pictures,
+    callsTo: path => calls.filter(url => url === path).length,
+    sync: () => exchange(logbook, createSyncApi(http)),
+    newAttacher: () => new WeatherAttacher(logbook, http),
+    newUploader: () => new Uploader(logbook, files, http),
+    async weatherOf({ id, data }) {
+      const history = await logbook.read([hiveShelf(data.hiveId)])
+      const inspection = liveOfType(history, 'inspection').find(other => other.id === id)
+      return weatherOf(inspection, history)?.data
+    },
+  }
+}
+
+describe('weather', () => {
+  test('Saturday’s visit entered on Monday gets Saturday’s weather, or none', async () => {
+    const { hives, records } = aYard(1)
+    const visit = anInspection(hives[0])
+    const device = await aDevice([...records, visit])
+    const attacher = device.newAttacher()
+    await attacher.run(no)
+    expect((await device.weatherOf(visit)).tempC).toBe(temperatureAt(visit.data.at))
+
+    const at = daysAgo(2)
+    const backDated = editedRecord(visit as never, { at })
+    await device.logbook.save([backDated])
+    expect(await device.weatherOf(visit)).toBeUndefined()
+    await attacher.run(no)
+    expect((await device.weatherOf(visit)).tempC).toBe(temperatureAt(at))
+    await device.sync()
+    expect(await device.account.pull('weather')).toMatchObject([{ id: visit.id }])
+    expect(await device.account.pull('inspection')).toEqual([backDated])
+  })
+
+  test('a round shares one call, and nothing is written while Quick Log is open', async () => {
+    const { hives, records } = aYard(30)
+    const at = daysAgo(1)
+    const device = await aDevice([...records, ...hives.map(hive => anInspection(hive, { at }))])
+    const attacher = device.newAttacher()
+    await attacher.run(() => true)
+    expect(device.callsTo('/weather')).toBe(0)
+    await attacher.run(no)
+    await attacher.run(no)
+    await device.sync()
+    expect(await device.account.pull('weather')).toHaveLength(30)
+    expect(device.callsTo('/weather')).toBe(1)
+  })
+
+  test.each([
+    ['a provider', 20, () => ({ WEATHER_URL: provider.url })],
+    ['no provider', 1, () => ({})],
+    ['a failing provider', 1, () => ({ WEATHER_URL: `${provider.url}/wrong` })],
+    ['sample weather', 1, () => ({ STAND_IN: 'true', DATABASE_URL: ':memory:' })],
+  ])('with %s, a long history makes %i calls in a minute', async (_name, calls, settings) => {
+    const { hives, records } = aYard(5)
+    const visits = Array.from({ length: 500 }, (_, n) =>
+      anInspection(hives[n % 5], { at: daysAgo(n / 4) }),
+    )
+    const device = await aDevice([...records, ...visits], settings())
+    const attacher = device.newAttacher()
+    for (let pass = 0; pass < 5; pass++) await attacher.run(no)
+    expect(device.callsTo('/weather')).toBe(calls)
+    expect((await device.weatherOf(visits[0])) !== undefined).toBe(calls > 1)
+  })
+
+  test('what cannot be had is asked for once at most, also after a restart', async () => {
+    provider.answer = noCoverage
+    const located = aYard(1)
+    const unlocated = aYard(1, { lat: null, lon: null })
+    const waiting = anInspection(unlocated.hives[0], { at: daysAgo(9) })
+    const visits = [5, 100].map(days => anInspection(located.hives[0], { at: daysAgo(days) }))
+    const device = await aDevice([...located.records, ...unlocated.records, ...visits, waiting])
+    await device.newAttacher().run(no)
+    const restarted = device.newAttacher()
+    await restarted.run(no)
+    expect(device.callsTo('/weather')).toBe(1)
+
+    provider.answer = provider.usual
+    await device.logbook.save([editedRecord(unlocated.apiary as never, { lat: 0, lon: 0 })])
+    await restarted.run(no)
+    expect((await device.weatherOf(waiting)).tempC).toBe(temperatureAt(waiting.data.at))
+  })
+})
+
+test('pictures go up after their records, once, and again to a server that lost them', async () => {
+  const { hives, records } = aYard(1)
+  const visit = anInspection(hives[0])
+  const [broken, mine, anotherDevices] = [1, 2, 3].map(() => aPhoto(visit))
+  const device = await aDevice([...records, visit, broken, mine, anotherDevices])
+  device.pictures.set(broken.id, new Blob(['broken']))
+  device.pictures.set(mine.id, new Blob([new Uint8Array(await (await comb()).toBuffer())]))
+  const uploader = device.newUploader()
+  const pass = () => uploader.run(no, () => {})
+  await pass()
+  expect(device.callsTo('/photos')).toBe(0)
+
+  await device.sync()
+  await pass()
+  await pass()
+  expect(device.callsTo('/photos')).toBe(2)
+  const analysisPath = `/photos/${mine.id}/analysis`
+  let analysis
+  do analysis = (await device.account.call('GET', analysisPath)).body
+  while (analysis.state === 'pending')
+
+  await server.db.deleteFrom('pictures').execute()
+  await server.db.deleteFrom('analyses').execute()
+  await device.sync()
+  uploader.doubtServer()
+  await pass()
+  expect((await download(server.url, device.account, mine.id)).status).toBe(200)
+  expect((await device.account.call('GET', analysisPath)).body).toEqual(analysis)
+})
