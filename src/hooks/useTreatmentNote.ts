@@ -1,4 +1,18 @@
+import { useTranslation } from 'react-i18next'
+import { phaseOn, withheldThrough } from '@/domain/treatments/summary'
+import { useFormats } from './useFormats'
+import { useHiveSummary } from './useLogbook'
+import { useToday } from './useToday'
+
 /** A few words for Quick Log's brief while the hive is in treatment or withdrawal. */
-export function useTreatmentNote(_hiveId: string): string | null {
-  return null
+export function useTreatmentNote(hiveId: string): string | null {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const today = useToday()
+  const windows = useHiveSummary(hiveId)?.treatments ?? []
+  if (windows.some(window => phaseOn(window, today) === 'treating')) {
+    return t('treatment.phase.treating')
+  }
+  const lastDay = withheldThrough(windows, today)
+  return lastDay && t('treatment.withdrawalThrough', { day: formats.day(lastDay) })
 }

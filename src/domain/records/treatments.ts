@@ -3,6 +3,10 @@ import { dayField, idField, nameField, notesField } from './fields'
 
 const text = (limit: number): z.ZodString => z.string().trim().max(limit)
 
+export const MOST_APPLICATIONS = 30
+
+export const applicationSchema = z.object({ at: dayField, quantity: text(120) })
+
 export const treatmentSchema = z.object({
   hiveId: idField,
   /** The names at the time, which reports keep whatever becomes of the hive. */
@@ -14,11 +18,8 @@ export const treatmentSchema = z.object({
   method: text(120),
   startAt: dayField,
   endAt: dayField,
-  /** Repeat applications. If there are none, `dose` was given once, on `startAt`. */
-  applications: z
-    .array(z.object({ at: dayField, quantity: text(120) }))
-    .max(30)
-    .nullish(),
+  /** Repeat applications, after the first: that one is `dose`, given on `startAt`. */
+  applications: z.array(applicationSchema).max(MOST_APPLICATIONS).nullish(),
   withdrawalDays: z.number().int().min(0).max(730),
   batchOfProduct: text(80),
   vet: text(200).nullish(),

@@ -1,5 +1,23 @@
-import type { ReactElement } from 'react'
+import { router } from 'expo-router'
+import { useDeferredValue, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { LinkRow } from '@/components/ui'
+import { dueReminders, toRows, type Holding } from '@/domain/reminders/reminders'
+import { useHolding } from '@/hooks/useHolding'
+import { useToday } from '@/hooks/useToday'
 
 export function DueReminders(): ReactElement | null {
-  return null
+  const { t } = useTranslation()
+  const today = useToday()
+  // Deferred, so that the app's first screen does not wait for a pass over every hive.
+  const holding = useDeferredValue<Holding | null>(useHolding(), null)
+  const count = holding ? toRows(dueReminders(holding, today)).length : 0
+  if (count === 0) return null
+  return (
+    <LinkRow
+      icon="bell-ring-outline"
+      title={t('reminders.dueCount', { count })}
+      onPress={() => router.push('/reminders')}
+    />
+  )
 }

@@ -1,5 +1,14 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { standingSwarmAlerts } from '@/domain/reminders/reminders'
+import { useHolding } from '@/hooks/useHolding'
+import { useToday } from '@/hooks/useToday'
+import { ReminderSection } from './ReminderSection'
 
-export function SwarmAlerts(): ReactElement | null {
-  return null
+export function SwarmAlerts(): ReactElement {
+  const { t } = useTranslation()
+  const holding = useHolding()
+  const today = useToday()
+  const alerts = standingSwarmAlerts(holding, today)
+  return <ReminderSection title={t('reminders.swarmAlerts')} reminders={alerts} />
 }

@@ -1,5 +1,14 @@
 import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { treatmentReminders } from '@/domain/reminders/reminders'
+import { useHolding } from '@/hooks/useHolding'
+import { useToday } from '@/hooks/useToday'
+import { ReminderSection } from '../reminders/ReminderSection'
 
-export function TreatmentSchedule(): ReactElement | null {
-  return null
+export function TreatmentSchedule(): ReactElement {
+  const { t } = useTranslation()
+  const holding = useHolding()
+  const today = useToday()
+  const steps = treatmentReminders(holding, today)
+  return <ReminderSection title={t('treatment.schedule')} reminders={steps} />
 }

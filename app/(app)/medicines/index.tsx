@@ -1,0 +1,1 @@
+export { MedicinesPage as default } from '@/components/features/medicines/MedicinesPage'

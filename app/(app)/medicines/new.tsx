@@ -1,0 +1,1 @@
+export { PurchaseFormPage as default } from '@/components/features/medicines/PurchaseFormPage'

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { OptionRow } from '@/components/ui'
+import type { RecordOf } from '@/domain/records/record'
+import type { MedicinePurchase } from '@/domain/records/treatments'
+import { purchaseFormSchema, typedPurchase } from '@/domain/treatments/purchaseForm'
+import { useSave } from '@/hooks/useSave'
+import { useToday } from '@/hooks/useToday'
+import { goBack } from '@/lib/navigation'
+import { editedRecord, newRecord } from '@/services/storage/recordWrites'
+import { DeleteRecordButton } from '../treatments/DeleteRecordButton'
+import { ProductSuggestions } from '../treatments/ProductSuggestions'
+import { AS_TYPED } from '../treatments/treatmentFormProps'
+
+export function PurchaseFormPage({
+  record,
+}: {
+  record?: RecordOf<'medicinePurchase'>
+}): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const today = useToday()
+  const form = useSchemaForm(purchaseFormSchema, typedPurchase(today, record?.data))
+  const { control } = form
+  const [product, disposed] = useWatch({ control, name: ['product', 'disposed'] })
+
+  async function submit(values: MedicinePurchase): Promise<void> {
+    await save([record ? editedRecord(record, values) : newRecord('medicinePurchase', values)])
+    goBack('/medicines')
+  }
+
+  return (
+    <FormPage
+      title={t(record ? 'medicines.edit' : 'medicines.add')}
+      parent="/medicines"
+      form={form}
+      onSubmit={submit}
+    >
+      <TextEntry
+        control={control}
+        name="product"
+        label={t('treatment.product')}
+        autoCorrect={false}
+      />
+      <ProductSuggestions
+        typed={product}
+        onChoose={name => form.setValue('product', name, AS_TYPED)}
+      />
+      <TextEntry
+        control={control}
+        name="batchOfProduct"
+        label={t('treatment.batch')}
+        autoCorrect={false}
+      />
+      <DayEntry control={control} name="at" label={t('medicines.boughtOn')} />
+      <TextEntry control={control} name="quantity" label={t('medicines.quantity')} />
+      <TextEntry control={control} name="supplierName" label={t('medicines.supplier')} />
+      <TextEntry control={control} name="supplierAddress" label={t('medicines.supplierAddress')} />
+      <TextEntry control={control} name="receipt" label={t('medicines.receipt')} />
+      <OptionRow
+        role="checkbox"
+        label={t('medicines.disposed')}
+        checked={disposed}
+        onPress={() => form.setValue('disposed', !disposed, AS_TYPED)}
+      />
+      {disposed && (
+        <>
+          <DayEntry control={control} name="disposal.at" label={t('medicines.disposalDate')} />
+          <TextEntry
+            control={control}
+            name="disposal.quantity"
+            label={t('medicines.disposalQuantity')}
+          />
+          <TextEntry control={control} name="disposal.how" label={t('medicines.disposalHow')} />
+        </>
+      )}
+      {record && (
+        <DeleteRecordButton
+          record={record}
+          label={t('medicines.delete')}
+          warning={t('medicines.deleteWarning')}
+          parent="/medicines"
+        />
+      )}
+    </FormPage>
+  )
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui'
+import { withdrawalDays } from '@/domain/reminders/calendarDays'
+import { toIcs } from '@/domain/reminders/ics'
+import { useFormats } from '@/hooks/useFormats'
+import { useSession } from '@/hooks/useSession'
+import { useToday } from '@/hooks/useToday'
+import { withdrawalEvent } from '@/lib/reminderText'
+import { deviceCalendar } from '@/services/device/calendar'
+import { shareText } from '@/services/device/documents'
+import { notify, notifyFailure } from '@/stores/noticeStore'
+import { holdingOf } from '@/stores/reminders/holding'
+import { CalendarToggle } from './CalendarToggle'
+
+/** The toggle on a phone. In a browser, a file of one hive's coming dates, or of every hive's. */
+export function CalendarOffer({ hiveId }: { hiveId?: string }): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const today = useToday()
+  const { logbook } = useSession()
+  if (deviceCalendar) return <CalendarToggle />
+
+  async function download(): Promise<void> {
+    const events = withdrawalDays(holdingOf(logbook.state.getState()))
+      .filter(ends => ends[0].day >= today)
+      .filter(ends => !hiveId || ends.some(({ hive }) => hive.id === hiveId))
+      .map(ends => withdrawalEvent(ends, { t, formats }))
+    if (events.length === 0) return notify({ text: t('calendar.nothingAhead') })
+    await shareText('withdrawal-dates.ics', 'text/calendar', toIcs(events, Date.now()))
+    notify({ text: t('calendar.fileNote') })
+  }
+
+  return (
+    <Button
+      look="secondary"
+      icon="calendar-export"
+      label={t('calendar.download')}
+      onPress={() => download().catch(notifyFailure)}
+    />
+  )
+}

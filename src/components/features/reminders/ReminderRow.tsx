@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { LinkRow, Pill, Row } from '@/components/ui'
+import type { Group } from '@/domain/reminders/grouping'
+import { destinationOf, hivesOf, type Reminder } from '@/domain/reminders/reminders'
+import { useFormats } from '@/hooks/useFormats'
+import { useToday } from '@/hooks/useToday'
+import { placeText, reminderTitle } from '@/lib/reminderText'
+import { openDestination } from './openDestination'
+
+export function ReminderRow({ row }: { row: Group<Reminder> }): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const today = useToday()
+  const [{ day, apiary }] = row
+  return (
+    <LinkRow
+      title={reminderTitle(row[0], { t, formats })}
+      detail={placeText(apiary, hivesOf(row), { t, formats })}
+      onPress={() => openDestination(destinationOf(row))}
+    >
+      <Row>
+        <Pill
+          tone={day <= today ? 'warning' : 'neutral'}
+          label={day === today ? t('age.today') : formats.day(day)}
+        />
+      </Row>
+    </LinkRow>
+  )
+}

@@ -1,0 +1,50 @@
+import type { Href } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormPage, useSchemaForm } from '@/components/forms'
+import { AppText } from '@/components/ui'
+import {
+  treatmentFormSchema,
+  typedTreatment,
+  type TreatmentValues,
+} from '@/domain/treatments/treatmentForm'
+import type { HiveRecord } from '@/domain/yards'
+import { useToday } from '@/hooks/useToday'
+import { useTreatHives } from '@/hooks/useTreatHives'
+import { goBack } from '@/lib/navigation'
+import { HiveChecklist } from './HiveChecklist'
+import { TreatmentFields } from './TreatmentFields'
+
+interface NewTreatmentPageProps {
+  hives: HiveRecord[]
+  parent: Href
+}
+
+export function NewTreatmentPage({ hives, parent }: NewTreatmentPageProps): ReactElement {
+  const { t } = useTranslation()
+  const treatHives = useTreatHives()
+  const today = useToday()
+  const form = useSchemaForm(
+    treatmentFormSchema,
+    typedTreatment(
+      hives.map(({ id }) => id),
+      today,
+    ),
+  )
+
+  async function submit(values: TreatmentValues): Promise<void> {
+    await treatHives(values)
+    goBack(parent)
+  }
+
+  return (
+    <FormPage title={t('treatment.add')} parent={parent} form={form} onSubmit={submit}>
+      {hives.length > 1 ? (
+        <HiveChecklist form={form} hives={hives} />
+      ) : (
+        <AppText variant="title">{hives[0]?.data.name}</AppText>
+      )}
+      <TreatmentFields form={form} />
+    </FormPage>
+  )
+}

@@ -1,0 +1,45 @@
+import { useEffect, useRef, type ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { TextEntry } from '@/components/forms'
+import { findProduct } from '@/domain/treatments/products'
+import { ProductSuggestions } from './ProductSuggestions'
+import { AS_TYPED, type TreatmentFormProps } from './treatmentFormProps'
+
+export function ProductFields({ form }: TreatmentFormProps): ReactElement {
+  const { t } = useTranslation()
+  const { control } = form
+  const product = useWatch({ control, name: 'product' })
+  const known = findProduct(product)
+  const ingredient = known ? t(`treatment.ingredient.${known.ingredient}`) : ''
+
+  // The ingredient follows the product, unless the keeper has typed their own.
+  const suggested = useRef(ingredient)
+  useEffect(() => {
+    if (ingredient === suggested.current) return
+    if (['', suggested.current].includes(form.getValues('activeIngredient'))) {
+      form.setValue('activeIngredient', ingredient, AS_TYPED)
+    }
+    suggested.current = ingredient
+  }, [form, ingredient])
+
+  return (
+    <>
+      <TextEntry
+        control={control}
+        name="product"
+        label={t('treatment.product')}
+        autoCorrect={false}
+      />
+      <ProductSuggestions
+        typed={product}
+        onChoose={name => form.setValue('product', name, AS_TYPED)}
+      />
+      <TextEntry
+        control={control}
+        name="activeIngredient"
+        label={t('treatment.activeIngredient')}
+      />
+    </>
+  )
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { Button, Choice, ShelfStatus } from '@/components/ui'
+import { purchasesNewestFirst } from '@/domain/treatments/purchaseForm'
+import { useFormats } from '@/hooks/useFormats'
+import { useTypeShelf } from '@/hooks/useShelf'
+import { AS_TYPED, type TreatmentFormProps } from './treatmentFormProps'
+
+export function PurchaseChoice({ form }: TreatmentFormProps): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const shelf = useTypeShelf('medicinePurchase')
+  const purchases = purchasesNewestFirst(shelf.records)
+  const purchaseId = useWatch({ control: form.control, name: 'purchaseId' })
+
+  function choose(id: string | null): void {
+    form.setValue('purchaseId', id, AS_TYPED)
+    const pack = purchases.find(purchase => purchase.id === id)?.data
+    if (!pack) return
+    form.setValue('product', pack.product, AS_TYPED)
+    form.setValue('batchOfProduct', pack.batchOfProduct, AS_TYPED)
+  }
+
+  const options = purchases.map(({ id, data }) => ({
+    value: id,
+    label: [data.product, data.batchOfProduct, formats.day(data.at)].filter(Boolean).join(' · '),
+  }))
+  return (
+    <ShelfStatus shelf={shelf}>
+      <>
+        {options.length > 0 && (
+          <Choice<string | null>
+            label={t('treatment.purchase')}
+            help={t('treatment.purchaseHelp')}
+            options={[{ value: null, label: t('treatment.noPurchase') }, ...options]}
+            value={purchaseId}
+            onChange={choose}
+          />
+        )}
+        <Button
+          look="link"
+          icon="plus"
+          label={t('medicines.add')}
+          onPress={() => router.push('/medicines/new')}
+        />
+      </>
+    </ShelfStatus>
+  )
+}

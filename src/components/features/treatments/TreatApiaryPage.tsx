@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState, Page } from '@/components/ui'
+import { sortByName } from '@/domain/naturalOrder'
+import { activeHives } from '@/domain/yards'
+import { useYards } from '@/hooks/useLogbook'
+import { NewTreatmentPage } from './NewTreatmentPage'
+
+export function TreatApiaryPage({ apiaryId }: { apiaryId: string }): ReactElement {
+  const { t } = useTranslation()
+  const hives = sortByName(activeHives(useYards(), apiaryId))
+  const parent = `/apiary/${apiaryId}` as const
+  if (hives.length > 0) return <NewTreatmentPage hives={hives} parent={parent} />
+  return (
+    <Page title={t('treatment.add')} parent={parent}>
+      <EmptyState icon="beehive-outline" title={t('treatment.noHives')} />
+    </Page>
+  )
+}

@@ -1,0 +1,147 @@
+import { addDays } from '../days'
+import type { Settings } from '../records/settings'
+import { hemisphereOf } from '../seasons'
+import type { HiveSummaries } from '../summary'
+import { withheldThrough, type TreatmentSummary } from '../treatments/summary'
+import { withdrawalEndsAt } from '../treatments/withdrawal'
+import { winterCountdown } from '../winter/countdown'
+import { activeHives, isActive, type ApiaryRecord, type HiveRecord, type Yards } from '../yards'
+import { groupsOf, type Group } from './grouping'
+import { firstPeakDay, nextSwarmAlert } from './swarm'
+
+const WINTER_NOTICE_DAYS = [30, 7]
+/** A reminder stays due in the app this much longer, for keepers who get no notifications. */
+const LINGER_DAYS = 2
+
+/** What reminders are derived from. None is stored. */
+export interface Holding {
+  yards: Yards
+  summaries: HiveSummaries
+  settings: Settings
+}
+
+export interface Reminder {
+  topic: 'application' | 'treatmentEnd' | 'withdrawal' | 'swarmCells' | 'swarmCheck' | 'winter'
+  day: string
+  apiary: ApiaryRecord
+  hive?: HiveRecord
+  product?: string
+  winterDate?: string
+}
+
+type Step = Pick<Reminder, 'topic' | 'day' | 'product'>
+
+const byDay = (a: Reminder, b: Reminder): number => (a.day < b.day ? -1 : a.day > b.day ? 1 : 0)
+
+function stepsOf(windows: TreatmentSummary, from: string): Step[] {
+  return windows.flatMap(window => {
+    const { product, startAt, endAt, applyOn } = window
+    const end = withdrawalEndsAt(window)
+    if (end < from) return []
+    const steps: Step[] = applyOn.map(day => ({ topic: 'application', day, product }))
+    if (endAt > startAt) steps.push({ topic: 'treatmentEnd', day: endAt, product })
+    // While another treatment holds the honey back, this end would mislead.
+    if (withheldThrough(windows, end) === end)
+      steps.push({ topic: 'withdrawal', day: end, product })
+    return steps.filter(({ day }) => day >= from)
+  })
+}
+
+export function treatmentReminders({ yards, summaries }: Holding, from: string): Reminder[] {
+  return yards.apiaries
+    .flatMap(apiary =>
+      (yards.hivesByApiary.get(apiary.id) ?? []).flatMap(hive =>
+        stepsOf(summaries.get(hive.id)?.treatments ?? [], from)
+          // A dead colony needs no dose, but its honey can still be taken.
+          .filter(({ topic }) => topic === 'withdrawal' || isActive(hive))
+          .map(step => ({ ...step, apiary, hive })),
+      ),
+    )
+    .sort(byDay)
+}
+
+function swarmReminders(
+  { yards, summaries, settings }: Holding,
+  apiary: ApiaryRecord,
+  from: string,
+  alerted: Record<string, string> = {},
+): Reminder[] {
+  const hemisphere = hemisphereOf(apiary.data, settings)
+  return activeHives(yards, apiary.id).flatMap(hive => {
+    const summary = summaries.get(hive.id)
+    const alert = nextSwarmAlert({ hive, summary, hemisphere, alertedOn: alerted[hive.id] }, from)
+    return alert ? [{ ...alert, apiary, hive }] : []
+  })
+}
+
+function winterReminders({ yards, settings }: Holding, from: string): Reminder[] {
+  return yards.apiaries.flatMap(apiary => {
+    if (!yards.hivesByApiary.get(apiary.id)?.some(isActive)) return []
+    const winterDate = winterCountdown(apiary, settings, from).date
+    return WINTER_NOTICE_DAYS.map(days => addDays(winterDate, -days))
+      .filter(day => day >= from)
+      .map((day): Reminder => ({ topic: 'winter', day, apiary, winterDate }))
+  })
+}
+
+/** Every reminder on or after `from`, soonest first. `alerted` is each hive's last swarm alert. */
+export function upcomingReminders(
+  holding: Holding,
+  from: string,
+  alerted?: Record<string, string>,
+): Reminder[] {
+  return [
+    ...treatmentReminders(holding, from),
+    ...holding.yards.apiaries.flatMap(apiary => swarmReminders(holding, apiary, from, alerted)),
+    ...winterReminders(holding, from),
+  ].sort(byDay)
+}
+
+/** In the app an alert stands until the hive is seen to: the 7-day limit is for notifications. */
+export function standingSwarmAlerts(holding: Holding, today: string): Reminder[] {
+  const alerts = holding.yards.apiaries
+    .filter(({ data }) => firstPeakDay(today, hemisphereOf(data, holding.settings)) === today)
+    .flatMap(apiary => swarmReminders(holding, apiary, today))
+    .filter(({ day }) => day === today)
+  return ['swarmCells', 'swarmCheck'].flatMap(first =>
+    alerts.filter(({ topic }) => topic === first),
+  )
+}
+
+export function dueReminders(holding: Holding, today: string): Reminder[] {
+  const from = addDays(today, -LINGER_DAYS)
+  return [
+    ...treatmentReminders(holding, from),
+    ...standingSwarmAlerts(holding, today),
+    ...winterReminders(holding, from),
+  ].filter(({ day }) => day <= today)
+}
+
+export function isSwarmAlert({ topic }: Reminder): boolean {
+  return topic === 'swarmCells' || topic === 'swarmCheck'
+}
+
+export function rowKey({ day, apiary, topic, product }: Reminder): string {
+  return [day, apiary.id, topic, product].join('/')
+}
+
+/** One row for the hives of an apiary that need the same thing on the same day. */
+export function toRows(reminders: readonly Reminder[]): Group<Reminder>[] {
+  return groupsOf(reminders, rowKey)
+}
+
+export function hivesOf(reminders: readonly Reminder[]): HiveRecord[] {
+  return [...new Set(reminders.flatMap(({ hive }) => hive ?? []))]
+}
+
+export interface Destination {
+  hiveId?: string
+  apiaryId?: string
+}
+
+/** The one hive or the one apiary that these are about, if there is one. */
+export function destinationOf([first, ...others]: Group<Reminder>): Destination {
+  if (first.hive && others.every(({ hive }) => hive === first.hive))
+    return { hiveId: first.hive.id }
+  return others.every(({ apiary }) => apiary === first.apiary) ? { apiaryId: first.apiary.id } : {}
+}
