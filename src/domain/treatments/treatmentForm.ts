@@ -37,7 +37,7 @@ export const treatmentFormSchema = datesSchema
     if (endAt < startAt) context.addIssue({ code: 'custom', ...problem('endBeforeStart', 'endAt') })
     // Withdrawal counts from the end, so an application after it would shorten the wait.
     applications.forEach(({ at }, index) => {
-      if (at >= startAt && at <= endAt) return
+      if (at > startAt && at <= endAt) return
       const path = ['applications', index, 'at']
       context.addIssue({ code: 'custom', ...problem('outsideTreatment'), path })
     })
