@@ -25,3 +25,15 @@ export function typedApiary(apiary?: Apiary): ApiaryTyped {
     notes: apiary?.notes ?? '',
   }
 }
+
+export interface Position {
+  lat: number
+  lon: number
+}
+
+/** Where the coordinate fields point; null while either is blank or wrong. */
+export function typedPosition(typedLat: string, typedLon: string): Position | null {
+  const lat = apiaryFormSchema.shape.lat.safeParse(typedLat).data
+  const lon = apiaryFormSchema.shape.lon.safeParse(typedLon).data
+  return lat == null || lon == null ? null : { lat, lon }
+}

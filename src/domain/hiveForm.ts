@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { HIVES_AT_ONCE_LIMIT, isNameTaken, numberedNames } from './hiveNames'
-import { HIVE_NAME_LIMIT, hiveSchema, queenYearField } from './records/hive'
+import { HIVE_NAME_LIMIT, hiveSchema, queenYearField, type Hive } from './records/hive'
 import { optionalNumber, problem, requiredNumber } from './typing/formFields'
+import { activeHives, type Yards } from './yards'
 
 const hiveFields = z.object({
   name: hiveSchema.shape.name,
@@ -28,4 +29,47 @@ export function newHivesSchema(taken: readonly string[]): z.ZodType<NewHives, Ne
       ({ names }) => names.every(name => name.length <= HIVE_NAME_LIMIT),
       problem('noRoomForNumber', 'name'),
     )
+}
+
+const editFields = hiveFields
+  .omit({ count: true })
+  .extend(hiveSchema.pick({ apiaryId: true, status: true }).shape)
+
+export type HiveTyped = z.input<typeof editFields>
+export type HiveValues = z.output<typeof editFields>
+
+export function typedHive({ name, type, queenYear, apiaryId, status }: Hive): HiveTyped {
+  return { name, type, queenYear: String(queenYear ?? ''), apiaryId, status }
+}
+
+/** Whether the hive, so changed, would share its name with another active one in its apiary. */
+export function wouldClash(
+  yards: Yards,
+  hiveId: string,
+  { name, apiaryId, status }: Pick<Hive, 'name' | 'apiaryId' | 'status'>,
+): boolean {
+  const others = activeHives(yards, apiaryId).filter(({ id }) => id !== hiveId)
+  return (
+    status === 'active' &&
+    isNameTaken(
+      name,
+      others.map(({ data }) => data.name),
+    )
+  )
+}
+
+export function hiveEditSchema(yards: Yards, hiveId: string): z.ZodType<HiveValues, HiveTyped> {
+  return editFields
+    .refine(({ apiaryId }) => yards.hivesByApiary.has(apiaryId), problem('required', 'apiaryId'))
+    .refine(values => !wouldClash(yards, hiveId, values), problem('nameTaken', 'name'))
+}
+
+/** The name, or "Name (2)" and so on where it is taken. */
+export function freeHiveName(name: string, taken: readonly string[]): string {
+  let free = name
+  for (let number = 2; isNameTaken(free, taken); number++) {
+    const suffix = ` (${number})`
+    free = name.slice(0, HIVE_NAME_LIMIT - suffix.length).trimEnd() + suffix
+  }
+  return free
 }

@@ -31,3 +31,8 @@ export const inspectionSchema = z.object({
 export type Inspection = z.infer<typeof inspectionSchema>
 export type QueenStatus = Inspection['queenStatus']
 export type QueenAnswer = z.infer<typeof queenAnswerField>
+
+/** The queen's status, with Quick Log's "unsure" told apart from "no". */
+export function queenFinding({ queenStatus, queenAnswer }: Inspection): QueenStatus | 'unsure' {
+  return queenStatus === 'not_seen' && queenAnswer === 'unsure' ? 'unsure' : queenStatus
+}

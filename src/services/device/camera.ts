@@ -4,6 +4,7 @@ import type { PhotoFiles } from '../storage/photoFiles'
 import { newId } from './random'
 
 const LONGEST_SIDE = 2048
+const PICKED_AT_ONCE = 10
 
 export interface KeptPhoto {
   id: string
@@ -19,6 +20,15 @@ const firstShot = (result: ImagePicker.ImagePickerResult): Shot => result.assets
 export async function takePicture(): Promise<Shot> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync()
   return granted ? firstShot(await ImagePicker.launchCameraAsync()) : 'denied'
+}
+
+/** The system's picker needs no permission. Empty if the keeper cancels. */
+export async function choosePictures(): Promise<Shot[]> {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    allowsMultipleSelection: true,
+    selectionLimit: PICKED_AT_ONCE,
+  })
+  return assets ?? []
 }
 
 /** Android may kill the app while the camera is open, and hands over the picture at next start. */

@@ -1,9 +1,16 @@
 import type { ApiaryValues } from '@/domain/apiaryForm'
-import type { NewHives } from '@/domain/hiveForm'
+import { freeHiveName, type NewHives } from '@/domain/hiveForm'
 import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tagCode'
-import type { ApiaryRecord, HiveRecord } from '@/domain/yards'
+import {
+  activeHives,
+  hivesForListing,
+  isActive,
+  type ApiaryRecord,
+  type HiveRecord,
+  type Yards,
+} from '@/domain/yards'
 import { randomBytes } from '../device/random'
-import { newRecord } from './recordWrites'
+import { editedRecord, newRecord } from './recordWrites'
 
 export function newApiary(values: ApiaryValues): ApiaryRecord {
   return newRecord('apiary', { ...values, createdAt: new Date().toISOString() })
@@ -21,4 +28,15 @@ export function newHives(apiaryId: string, { names, type, queenYear }: NewHives)
       createdAt: new Date().toISOString(),
     }),
   )
+}
+
+/** Moves every hive of one apiary to another, renaming an active one whose name is taken there. */
+export function movedHives(yards: Yards, fromId: string, apiaryId: string): HiveRecord[] {
+  const taken = activeHives(yards, apiaryId).map(({ data }) => data.name)
+  return hivesForListing(yards, fromId).map(hive => {
+    if (!isActive(hive)) return editedRecord(hive, { apiaryId })
+    const name = freeHiveName(hive.data.name, taken)
+    taken.push(name)
+    return editedRecord(hive, { apiaryId, name })
+  })
 }

@@ -1,10 +1,16 @@
 import { useState, type ReactElement } from 'react'
-import type { UseFormReturn } from 'react-hook-form'
+import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { NotesEntry, TextEntry } from '@/components/forms'
 import { Banner, Button } from '@/components/ui'
-import type { ApiaryTyped, ApiaryValues } from '@/domain/apiaryForm'
+import {
+  typedPosition,
+  type ApiaryTyped,
+  type ApiaryValues,
+  type Position,
+} from '@/domain/apiaryForm'
 import { findCurrentLocation } from '@/services/device/location'
+import { PinPicker } from './PinPicker'
 
 // About a metre.
 const COORDINATE_DIGITS = 5
@@ -16,9 +22,10 @@ interface ApiaryFieldsProps {
 export function ApiaryFields({ form }: ApiaryFieldsProps): ReactElement {
   const { t } = useTranslation()
   const { control, setValue, clearErrors } = form
+  const [lat, lon] = useWatch({ control, name: ['lat', 'lon'] })
   const [search, setSearch] = useState<'searching' | 'denied' | 'unavailable' | null>(null)
 
-  function place(position: { lat: number; lon: number }): void {
+  function place(position: Position): void {
     for (const axis of ['lat', 'lon'] as const) {
       setValue(axis, position[axis].toFixed(COORDINATE_DIGITS), { shouldDirty: true })
       clearErrors(axis)
@@ -45,6 +52,7 @@ export function ApiaryFields({ form }: ApiaryFieldsProps): ReactElement {
       {search && search !== 'searching' && (
         <Banner tone="warning" text={t(`apiary.location.${search}`)} />
       )}
+      <PinPicker position={typedPosition(lat, lon)} onChange={place} />
       {/* The decimal keypad has no minus sign. */}
       <TextEntry
         control={control}

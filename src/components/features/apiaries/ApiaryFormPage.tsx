@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
+import { RoundButton } from '@/components/ui'
 import { apiaryFormSchema, typedApiary, type ApiaryValues } from '@/domain/apiaryForm'
 import type { ApiaryRecord } from '@/domain/yards'
 import { usePlanGate } from '@/hooks/usePlanGate'
@@ -9,10 +10,12 @@ import { goBack } from '@/lib/navigation'
 import { editedRecord } from '@/services/storage/recordWrites'
 import { newApiary } from '@/services/storage/yardWrites'
 import { ApiaryFields } from './ApiaryFields'
+import { DeleteApiarySheet } from './DeleteApiarySheet'
 
 export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
+  const [deleting, setDeleting] = useState(false)
   const { mayAddApiary } = usePlanGate()
   const form = useSchemaForm(apiaryFormSchema, typedApiary(apiary?.data))
 
@@ -23,8 +26,24 @@ export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElem
   }
 
   return (
-    <FormPage title={t(apiary ? 'apiary.edit' : 'apiary.add')} form={form} onSubmit={submit}>
+    <FormPage
+      title={t(apiary ? 'apiary.edit' : 'apiary.add')}
+      form={form}
+      onSubmit={submit}
+      action={
+        apiary && (
+          <RoundButton
+            icon="delete-outline"
+            label={t('apiaryDetail.delete')}
+            onPress={() => setDeleting(true)}
+          />
+        )
+      }
+    >
       <ApiaryFields form={form} />
+      {apiary && deleting && (
+        <DeleteApiarySheet apiary={apiary} onClose={() => setDeleting(false)} />
+      )}
     </FormPage>
   )
 }

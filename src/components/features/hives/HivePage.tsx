@@ -1,48 +1,72 @@
-import type { ReactElement } from 'react'
+import { router } from 'expo-router'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Card, EmptyState, Page, PageList, SectionTitle, ShelfStatus } from '@/components/ui'
+import { EmptyState, Page, PageList, RoundButton, ShelfStatus } from '@/components/ui'
 import { timelineOf } from '@/domain/inspection/timeline'
-import type { HiveRecord } from '@/domain/yards'
+import { recordKey } from '@/domain/records/record'
+import { isActive, type HiveRecord } from '@/domain/yards'
 import { useHiveHistory } from '@/hooks/useShelf'
+import { HiveTrends } from '../charts/HiveTrends'
 import { LifetimeYield } from '../harvests/LifetimeYield'
 import { OpenQuickLogButton } from '../quickLog/OpenQuickLogButton'
-import { HiveStanding } from '../scores/HiveStanding'
 import { TreatmentBanner } from '../treatments/TreatmentBanner'
+import { DeleteHiveButton } from './DeleteHiveButton'
 import { HiveActions } from './HiveActions'
+import { HiveCard } from './HiveCard'
+import { InactiveBanner } from './InactiveBanner'
 import { TimelineRow } from './TimelineRow'
+import { ViewSwitch } from './ViewSwitch'
 
 export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
+  const [trends, setTrends] = useState(false)
+  const views = [
+    { value: false, label: t('hive.timeline') },
+    { value: true, label: t('trend.title') },
+  ]
+  const charted = trends && history.status === 'ready'
   return (
     <Page
       title={hive.data.name}
       parent={`/apiary/${hive.data.apiaryId}`}
-      footer={<OpenQuickLogButton hive={hive} />}
+      action={
+        <>
+          <DeleteHiveButton hive={hive} />
+          <RoundButton
+            icon="pencil-outline"
+            label={t('hiveDetail.edit')}
+            onPress={() => router.push(`/hive/${hive.id}/edit`)}
+          />
+        </>
+      }
+      footer={isActive(hive) && <OpenQuickLogButton hive={hive} />}
     >
       <PageList
-        items={timelineOf(history.records)}
-        keyOf={({ id }) => id}
+        items={charted ? [] : timelineOf(history.records)}
+        keyOf={recordKey}
         renderItem={entry => <TimelineRow entry={entry} history={history.records} />}
         header={
           <>
+            <InactiveBanner hive={hive} />
             <TreatmentBanner hiveId={hive.id} />
-            <Card title={t('score.title')}>
-              <HiveStanding hiveId={hive.id} />
-            </Card>
-            <HiveActions hiveId={hive.id} />
+            <HiveCard hive={hive} />
+            <HiveActions hive={hive} />
             <LifetimeYield hiveId={hive.id} />
-            <SectionTitle>{t('hive.timeline')}</SectionTitle>
+            <ViewSwitch options={views} value={trends} onChange={setTrends} />
+            {charted && <HiveTrends history={history.records} />}
           </>
         }
         empty={
-          <ShelfStatus shelf={history}>
-            <EmptyState
-              icon="clipboard-text-outline"
-              title={t('hive.noHistory')}
-              text={t('hive.noHistoryText')}
-            />
-          </ShelfStatus>
+          charted ? undefined : (
+            <ShelfStatus shelf={history}>
+              <EmptyState
+                icon="clipboard-text-outline"
+                title={t('hive.noHistory')}
+                text={t('hive.noHistoryText')}
+              />
+            </ShelfStatus>
+          )
         }
       />
     </Page>

@@ -2,17 +2,15 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText, Card, Row } from '@/components/ui'
+import { AppText, Card } from '@/components/ui'
 import { colors, radii, space } from '@/constants/theme'
-import { standingFlags } from '@/domain/inspection/flags'
-import { healthScore, mitesPer100 } from '@/domain/inspection/score'
+import { mitesPer100 } from '@/domain/inspection/score'
+import { queenFinding } from '@/domain/records/inspection'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import { useFormats } from '@/hooks/useFormats'
 import { PhotoStrip } from '../photos/PhotoStrip'
-import { FlagPills } from '../scores/FlagPills'
-import { ScoreChip } from '../scores/ScoreChip'
-import { SyncBadge } from '../sync/SyncBadge'
 import { InspectionWeather } from '../weather/InspectionWeather'
+import { InspectionStanding } from './InspectionStanding'
 
 interface InspectionRowProps {
   record: RecordOf<'inspection'>
@@ -24,9 +22,8 @@ export function InspectionRow({ record, history }: InspectionRowProps): ReactEle
   const formats = useFormats()
   const { data } = record
   const mites = mitesPer100(data)
-  const unsure = data.queenStatus === 'not_seen' && data.queenAnswer === 'unsure'
   const findings = [
-    t(`queenStatus.${unsure ? 'unsure' : data.queenStatus}`),
+    t(`queenStatus.${queenFinding(data)}`),
     `${t('rating.temperament.name')} ${data.temperament}`,
     `${t('rating.strength.name')} ${data.strength}`,
     mites !== null && t('mites.per100', { value: formats.number(mites, 2) }),
@@ -38,13 +35,9 @@ export function InspectionRow({ record, history }: InspectionRowProps): ReactEle
         onPress={() => router.push(`/hive/${data.hiveId}/inspection/${record.id}`)}
         style={styles.findings}
       >
-        <Row>
-          <ScoreChip score={healthScore(data)} />
-          <FlagPills flags={standingFlags([data])} />
-          <SyncBadge record={record} />
-        </Row>
+        <InspectionStanding record={record} />
         <AppText variant="caption">{findings.filter(Boolean).join(' · ')}</AppText>
-        {data.notes ? <AppText>{data.notes}</AppText> : null}
+        {data.notes ? <AppText numberOfLines={6}>{data.notes}</AppText> : null}
         <InspectionWeather inspection={record} history={history} />
       </Card>
       <View style={styles.photos}>

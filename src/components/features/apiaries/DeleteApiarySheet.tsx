@@ -1,0 +1,76 @@
+import { router } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText, Button, ConfirmSheet, Options } from '@/components/ui'
+import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/yards'
+import { useYards } from '@/hooks/useLogbook'
+import { useSave } from '@/hooks/useSave'
+import { deletedRecord, editedRecord } from '@/services/storage/recordWrites'
+import { movedHives } from '@/services/storage/yardWrites'
+import { notifyFailure } from '@/stores/noticeStore'
+
+interface DeleteApiarySheetProps {
+  apiary: ApiaryRecord
+  onClose: () => void
+}
+
+export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const yards = useYards()
+  const { name } = apiary.data
+  const hives = hivesForListing(yards, apiary.id)
+  const others = hives.length > 0 ? yards.apiaries.filter(({ id }) => id !== apiary.id) : []
+  // Moving is the default, because it loses nothing.
+  const [chosenId, setChosenId] = useState(others[0]?.id ?? null)
+  const fates = [
+    ...others.map(({ id, data }) => ({
+      value: id,
+      label: t('apiaryDetail.moveTo', { name: data.name }),
+    })),
+    { value: null, label: t('apiaryDetail.deleteHives') },
+  ]
+
+  async function remove(): Promise<void> {
+    // Hives that stay go with their apiary's tombstone, and need none of their own.
+    const moved = chosenId ? movedHives(yards, apiary.id, chosenId) : []
+    await save([...moved, deletedRecord(apiary)], t('hiveDetail.deleted', { name }))
+    router.dismissTo('/')
+  }
+  function archive(): void {
+    onClose()
+    const archived = hives.filter(isActive).map(hive => editedRecord(hive, { status: 'archived' }))
+    save(archived).catch(notifyFailure)
+  }
+
+  return (
+    <ConfirmSheet
+      title={t('hiveDetail.deleteTitle', { name })}
+      text={
+        hives.length > 0
+          ? t('apiaryDetail.holds', { count: hives.length })
+          : t('apiaryDetail.empty')
+      }
+      confirmLabel={t(chosenId ? 'apiaryDetail.moveAndDelete' : 'common.delete')}
+      onConfirm={remove}
+      onClose={onClose}
+    >
+      {others.length > 0 && (
+        <Options
+          label={t('apiaryDetail.itsHives')}
+          options={fates}
+          value={chosenId}
+          onChange={setChosenId}
+        />
+      )}
+      {hives.length > 0 && (
+        <AppText variant="caption">
+          {t(chosenId ? 'apiaryDetail.moveNote' : 'apiaryDetail.deleteNote')}
+        </AppText>
+      )}
+      {!chosenId && hives.some(isActive) && (
+        <Button label={t('apiaryDetail.archiveInstead')} onPress={archive} />
+      )}
+    </ConfirmSheet>
+  )
+}

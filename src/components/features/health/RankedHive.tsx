@@ -1,0 +1,19 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { LinkRow } from '@/components/ui'
+import type { HiveRecord } from '@/domain/yards'
+import { useYards } from '@/hooks/useLogbook'
+import { HiveStanding } from '../scores/HiveStanding'
+
+export function RankedHive({ hive: { id, data } }: { hive: HiveRecord }): ReactElement {
+  const apiary = useYards().apiaryById.get(data.apiaryId)
+  return (
+    <LinkRow
+      title={data.name}
+      detail={apiary?.data.name}
+      onPress={() => router.push(`/hive/${id}`)}
+    >
+      <HiveStanding hiveId={id} />
+    </LinkRow>
+  )
+}

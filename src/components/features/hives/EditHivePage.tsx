@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ChoiceEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { hiveEditSchema, typedHive, type HiveValues } from '@/domain/hiveForm'
+import { hiveSchema } from '@/domain/records/hive'
+import { isActive, type HiveRecord } from '@/domain/yards'
+import { useYards } from '@/hooks/useLogbook'
+import { usePlanGate } from '@/hooks/usePlanGate'
+import { useSave } from '@/hooks/useSave'
+import { goBack } from '@/lib/navigation'
+import { editedRecord } from '@/services/storage/recordWrites'
+
+export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const yards = useYards()
+  const { mayAddHives } = usePlanGate()
+  const form = useSchemaForm(hiveEditSchema(yards, hive.id), typedHive(hive.data))
+  const { control } = form
+
+  async function submit(values: HiveValues): Promise<void> {
+    if (values.status === 'active' && !isActive(hive) && !mayAddHives(1)) return
+    await save([editedRecord(hive, values)])
+    goBack(`/hive/${hive.id}`)
+  }
+
+  return (
+    <FormPage
+      title={t('hiveDetail.edit')}
+      parent={`/hive/${hive.id}`}
+      form={form}
+      onSubmit={submit}
+    >
+      <TextEntry control={control} name="name" label={t('hive.name')} autoCapitalize="words" />
+      <ChoiceEntry
+        control={control}
+        name="apiaryId"
+        label={t('hiveDetail.apiary')}
+        help={t('hiveDetail.apiaryHelp')}
+        options={yards.apiaries.map(({ id, data }) => ({ value: id, label: data.name }))}
+      />
+      <ChoiceEntry
+        control={control}
+        name="status"
+        label={t('hiveDetail.status')}
+        help={t('hiveDetail.statusHelp')}
+        options={hiveSchema.shape.status.options.map(value => ({
+          value,
+          label: t(`hive.status.${value}`),
+        }))}
+      />
+      <TextEntry control={control} name="type" label={t('hive.type')} help={t('hive.typeHelp')} />
+      <TextEntry
+        control={control}
+        name="queenYear"
+        label={t('hive.queenYear')}
+        inputMode="numeric"
+      />
+    </FormPage>
+  )
+}

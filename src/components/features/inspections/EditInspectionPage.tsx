@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormPage, useSchemaForm } from '@/components/forms'
+import {
+  inspectionFormSchema,
+  typedInspection,
+  type InspectionValues,
+} from '@/domain/inspection/form'
+import { STEPS } from '@/domain/inspection/steps'
+import { useSave } from '@/hooks/useSave'
+import { useSettings } from '@/hooks/useSettings'
+import { goBack } from '@/lib/navigation'
+import { editedInspection, photoRecordsOf } from '@/services/storage/inspectionWrites'
+import type { InspectionPageProps } from './RouteInspection'
+import { StepFields } from './StepFields'
+
+const DATE_FIRST = ['when', ...STEPS.filter(step => step !== 'when')] as const
+
+export function EditInspectionPage({
+  hive,
+  inspection,
+  history,
+}: InspectionPageProps): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const settings = useSettings()
+  // What the fields were filled from, whatever a sync brings while they are open.
+  const [{ data, units, photos }] = useState(() => ({
+    data: inspection.data,
+    units: settings.units,
+    photos: photoRecordsOf(inspection.id, history),
+  }))
+  const shown = photos.map(({ id, data: { width, height } }) => ({ id, width, height }))
+  const form = useSchemaForm(inspectionFormSchema(data, units), typedInspection(data, units, shown))
+  const parent = `/hive/${hive.id}/inspection/${inspection.id}` as const
+
+  async function submit(values: InspectionValues): Promise<void> {
+    await save(editedInspection(inspection, photos, values))
+    goBack(parent)
+  }
+
+  return (
+    <FormPage title={t('inspection.edit')} parent={parent} form={form} onSubmit={submit}>
+      {DATE_FIRST.map(step => (
+        <StepFields key={step} form={form} step={step} units={units} />
+      ))}
+    </FormPage>
+  )
+}

@@ -1,0 +1,28 @@
+import type { ComponentProps, ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GloveButton } from '@/components/glove'
+import { glove } from '@/constants/theme'
+
+interface GlovePairsProps {
+  label: string
+  role: 'radio' | 'checkbox'
+  buttons: ComponentProps<typeof GloveButton>[]
+}
+
+/** Answers too wordy for one row, two abreast. */
+export function GlovePairs({ label, role, buttons }: GlovePairsProps): ReactElement {
+  return (
+    <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.grid}>
+      {buttons.map(button => (
+        <View key={button.label} style={styles.cell}>
+          <GloveButton role={role} size={16} lines={2} {...button} />
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: glove.gap },
+  cell: { flexDirection: 'row', flexGrow: 1, flexBasis: '40%' },
+})

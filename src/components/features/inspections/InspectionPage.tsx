@@ -1,0 +1,77 @@
+import { router } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  ConfirmSheet,
+  Page,
+  PageScroll,
+  RoundButton,
+} from '@/components/ui'
+import { mayBeNotifiable } from '@/domain/inspection/diseases'
+import { useFormats } from '@/hooks/useFormats'
+import { useSave } from '@/hooks/useSave'
+import { goBack } from '@/lib/navigation'
+import { deletedInspection } from '@/services/storage/inspectionWrites'
+import { PhotoStrip } from '../photos/PhotoStrip'
+import { InspectionWeather } from '../weather/InspectionWeather'
+import { InspectionFacts } from './InspectionFacts'
+import { InspectionStanding } from './InspectionStanding'
+import type { InspectionPageProps } from './RouteInspection'
+
+export function InspectionPage({ hive, inspection, history }: InspectionPageProps): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const save = useSave()
+  const [deleting, setDeleting] = useState(false)
+  const { id, data } = inspection
+
+  async function remove(): Promise<void> {
+    await save(deletedInspection(inspection, history), t('inspection.deleted'))
+    goBack(`/hive/${hive.id}`)
+  }
+
+  return (
+    <Page
+      title={t('inspection.of', { hive: hive.data.name })}
+      parent={`/hive/${hive.id}`}
+      action={
+        <RoundButton
+          icon="pencil-outline"
+          label={t('inspection.edit')}
+          onPress={() => router.push(`/hive/${hive.id}/inspection/${id}/edit`)}
+        />
+      }
+    >
+      <PageScroll>
+        {mayBeNotifiable(data.diseaseSigns) && (
+          <Banner tone="bad" text={t('inspection.foulbrood')} />
+        )}
+        <Card title={formats.moment(data.at)}>
+          <InspectionStanding record={inspection} />
+          <InspectionWeather inspection={inspection} history={history} />
+          <PhotoStrip inspection={inspection} history={history} />
+        </Card>
+        <InspectionFacts data={data} />
+        {data.notes ? (
+          <Card title={t('common.notes')}>
+            <AppText selectable>{data.notes}</AppText>
+          </Card>
+        ) : null}
+        <Button look="danger" label={t('inspection.delete')} onPress={() => setDeleting(true)} />
+      </PageScroll>
+      {deleting && (
+        <ConfirmSheet
+          title={t('inspection.delete')}
+          text={t('inspection.deleteText')}
+          confirmLabel={t('common.delete')}
+          onConfirm={remove}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react'
+import { Row } from '@/components/ui'
+import { standingFlags } from '@/domain/inspection/flags'
+import { healthScore } from '@/domain/inspection/score'
+import type { RecordOf } from '@/domain/records/record'
+import { FlagPills } from '../scores/FlagPills'
+import { ScoreChip } from '../scores/ScoreChip'
+import { SyncBadge } from '../sync/SyncBadge'
+
+export function InspectionStanding({ record }: { record: RecordOf<'inspection'> }): ReactElement {
+  return (
+    <Row>
+      <ScoreChip score={healthScore(record.data)} />
+      <FlagPills flags={standingFlags([record.data])} />
+      <SyncBadge record={record} />
+    </Row>
+  )
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { AppText, Banner, Page, PageScroll, RoundButton, Row } from '@/components/ui'
+import type { InspectionValues } from '@/domain/inspection/form'
+import { firstStepAsking, STEP_FIELDS, STEPS } from '@/domain/inspection/steps'
+import type { HiveRecord } from '@/domain/yards'
+import { useAttempt } from '@/hooks/useAttempt'
+import { useSave } from '@/hooks/useSave'
+import { useSession } from '@/hooks/useSession'
+import { goBack } from '@/lib/navigation'
+import { newInspection } from '@/services/storage/inspectionWrites'
+import type { OpenDraft } from '@/stores/inspectionDraft'
+import { raiseShield } from '@/stores/shieldStore'
+import { DraftNotice } from './DraftNotice'
+import { StepButtons } from './StepButtons'
+import { StepFields } from './StepFields'
+import { useDraftForm } from './useDraftForm'
+
+interface InspectionStepsProps {
+  hive: HiveRecord
+  opened: OpenDraft
+  onDiscarded: () => void
+}
+
+export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsProps): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const { photos } = useSession()
+  const { attempt, failure } = useAttempt()
+  const { form, step, goTo } = useDraftForm(opened)
+  const [hints, setHints] = useState(opened.firstTime)
+  const index = STEPS.indexOf(step)
+  const previous = STEPS[index - 1]
+  const next = STEPS[index + 1]
+
+  // Checked as a submit is, so that an error clears as soon as it is put right.
+  const check = form.handleSubmit(
+    () => goTo(next ?? step),
+    errors => {
+      const mine = STEP_FIELDS[step].some(field => field in errors)
+      form.clearErrors(STEPS.flatMap(other => (other === step ? [] : STEP_FIELDS[other])))
+      if (!mine) goTo(next ?? step)
+    },
+  )
+
+  async function store(values: InspectionValues): Promise<void> {
+    await save(newInspection(opened.draft.inspectionId, hive.id, values))
+    await opened.close('saved')
+    raiseShield()
+    goBack(`/hive/${hive.id}`)
+  }
+  const submit = form.handleSubmit(store, errors =>
+    goTo(firstStepAsking(Object.keys(errors)) ?? step),
+  )
+
+  async function discard(): Promise<void> {
+    await opened.close('discarded')
+    await Promise.allSettled(form.getValues('photos').map(({ id }) => photos.remove(id)))
+    onDiscarded()
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Page
+        white
+        title={t('inspection.of', { hive: hive.data.name })}
+        parent={`/hive/${hive.id}`}
+        action={
+          <RoundButton
+            icon={hints ? 'lightbulb-off-outline' : 'lightbulb-outline'}
+            label={t(hints ? 'inspection.hideHints' : 'inspection.showHints')}
+            onPress={() => setHints(!hints)}
+          />
+        }
+        footer={
+          <>
+            {failure && <Banner tone="bad" text={failure} />}
+            <StepButtons
+              onPrevious={previous && (() => goTo(previous))}
+              onNext={next && (() => check())}
+              onSave={() => attempt(submit)}
+            />
+          </>
+        }
+      >
+        <PageScroll key={step}>
+          {step === opened.draft.step && <DraftNotice opened={opened} onDiscard={discard} />}
+          <Row spread>
+            <AppText role="heading" aria-level={2} variant="sheetTitle" style={styles.fill}>
+              {t(`inspection.step.${step}`)}
+            </AppText>
+            <AppText variant="caption">
+              {t('round.place', { position: index + 1, total: STEPS.length })}
+            </AppText>
+          </Row>
+          <StepFields form={form} step={step} units={opened.draft.units} />
+          {hints && <Banner tone="hint" text={t(`inspection.hint.${step}`)} />}
+        </PageScroll>
+      </Page>
+    </KeyboardAvoidingView>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -1,0 +1,82 @@
+import { Image } from 'expo-image'
+import type { ReactElement } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { GloveButton, GloveRow } from '@/components/glove'
+import { FieldMessage, RoundButton, Row } from '@/components/ui'
+import { colors, radii, space } from '@/constants/theme'
+import { usePhotoUri } from '@/hooks/usePhotoUri'
+import { useSession } from '@/hooks/useSession'
+import { choosePictures, takePicture } from '@/services/device/camera'
+import { attachPhotos } from './attachPhotos'
+import type { InspectionEntryProps } from './inspectionForm'
+
+interface ThumbnailProps {
+  id: string
+  number: number
+  onRemove: () => void
+}
+
+function Thumbnail({ id, number, onRemove }: ThumbnailProps): ReactElement {
+  const { t } = useTranslation()
+  const uri = usePhotoUri(id)
+  return (
+    <View>
+      <Image source={uri} alt={t('inspection.photo', { number })} style={styles.picture} />
+      <View style={styles.remove}>
+        <RoundButton
+          icon="close"
+          label={t('inspection.removePhoto', { number })}
+          onPress={onRemove}
+        />
+      </View>
+    </View>
+  )
+}
+
+export function PhotosEntry({ form }: InspectionEntryProps): ReactElement {
+  const { t } = useTranslation()
+  const { photos: files } = useSession()
+  const { control } = form
+  const { field } = useController({ control, name: 'photos' })
+  const work = useController({ control, name: 'photoWork' })
+  const keeping = work.field.value === 'keeping'
+  return (
+    <>
+      <GloveRow>
+        <GloveButton
+          icon="camera"
+          label={t('inspection.takePhoto')}
+          disabled={keeping}
+          onPress={() => attachPhotos(form, files, takePicture)}
+        />
+        <GloveButton
+          icon="image-multiple"
+          label={t('inspection.choosePhotos')}
+          disabled={keeping}
+          onPress={() => attachPhotos(form, files, choosePictures)}
+        />
+      </GloveRow>
+      <FieldMessage
+        error={work.fieldState.error?.message}
+        help={keeping ? t('invalid.photoPending') : undefined}
+      />
+      <Row>
+        {field.value.map(({ id }, index) => (
+          <Thumbnail
+            key={id}
+            id={id}
+            number={index + 1}
+            onRemove={() => field.onChange(field.value.filter(photo => photo.id !== id))}
+          />
+        ))}
+      </Row>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  picture: { width: 104, height: 104, borderRadius: radii.card, backgroundColor: colors.border },
+  remove: { position: 'absolute', top: space.xs, right: space.xs },
+})

@@ -1,0 +1,37 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ComponentType, ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { MissingPage, Page, ShelfStatus } from '@/components/ui'
+import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
+import type { HiveRecord } from '@/domain/yards'
+import { useRouteHive } from '@/hooks/useRouteRecords'
+import { useHiveHistory } from '@/hooks/useShelf'
+
+export interface InspectionPageProps {
+  hive: HiveRecord
+  inspection: RecordOf<'inspection'>
+  history: readonly AnyRecord[]
+}
+
+/** Shows the page once the inspection that the address names has been read. */
+export function RouteInspection({
+  page: Shown,
+}: {
+  page: ComponentType<InspectionPageProps>
+}): ReactElement {
+  const { t } = useTranslation()
+  const { hiveId, inspectionId } = useLocalSearchParams<{ hiveId: string; inspectionId: string }>()
+  const hive = useRouteHive()
+  const history = useHiveHistory(hiveId)
+  const inspection = liveOfType(history.records, 'inspection').find(({ id }) => id === inspectionId)
+  if (hive && inspection)
+    return <Shown hive={hive} inspection={inspection} history={history.records} />
+  if (!hive || history.status === 'ready') return <MissingPage />
+  return (
+    <Page title={t('inspection.of', { hive: hive.data.name })} parent={`/hive/${hiveId}`}>
+      <ShelfStatus shelf={history}>
+        <></>
+      </ShelfStatus>
+    </Page>
+  )
+}

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react'
+import { useController } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { DayEntry, NotesEntry, TextEntry } from '@/components/forms'
+import { OptionRow } from '@/components/ui'
+import { glove, space } from '@/constants/theme'
+import type { Step } from '@/domain/inspection/steps'
+import type { Units } from '@/domain/records/settings'
+import { unitSymbol } from '@/domain/units'
+import { DiseaseEntry } from './DiseaseEntry'
+import type { InspectionEntryProps } from './inspectionForm'
+import { PhotosEntry } from './PhotosEntry'
+import { QueenEntry } from './QueenEntry'
+import { RatingEntry } from './RatingEntry'
+
+interface StepFieldsProps extends InspectionEntryProps {
+  step: Step
+  units: Units
+}
+
+function CheckNextVisitEntry({ form: { control } }: InspectionEntryProps): ReactElement {
+  const { t } = useTranslation()
+  const { value, onChange } = useController({ control, name: 'checkNextVisit' }).field
+  return (
+    <OptionRow
+      role="checkbox"
+      label={t('flag.checkNextVisit')}
+      checked={value}
+      onPress={() => onChange(!value)}
+    />
+  )
+}
+
+/** One step's fields, for the stepped form and the edit form alike. */
+export function StepFields({ form, step, units }: StepFieldsProps): ReactElement {
+  const { t } = useTranslation()
+  const { control } = form
+  const help = t('inspection.optional')
+  const count = { control, inputMode: 'numeric' } as const
+  const fields: Record<Step, ReactElement> = {
+    queen: <QueenEntry form={form} />,
+    broodPattern: <RatingEntry form={form} scale="broodPattern" optional />,
+    temperament: <RatingEntry form={form} scale="temperament" />,
+    bees: (
+      <>
+        <RatingEntry form={form} scale="strength" />
+        <TextEntry {...count} name="framesBees" label={t('inspection.framesBees')} help={help} />
+      </>
+    ),
+    broodFrames: (
+      <TextEntry
+        {...count}
+        name="broodFrames"
+        label={t('inspection.step.broodFrames')}
+        help={help}
+      />
+    ),
+    stores: (
+      <TextEntry
+        control={control}
+        name="storesKg"
+        inputMode="decimal"
+        label={t('inspection.storesIn', { unit: unitSymbol('weight', units) })}
+        help={help}
+      />
+    ),
+    mites: (
+      <>
+        <TextEntry {...count} name="miteCount" label={t('mites.count')} help={help} />
+        <TextEntry {...count} name="sampleBees" label={t('mites.sample')} />
+      </>
+    ),
+    disease: <DiseaseEntry form={form} />,
+    notes: (
+      <>
+        <NotesEntry
+          control={control}
+          name="notes"
+          label={t('common.notes')}
+          help={t('inspection.dictate')}
+        />
+        <CheckNextVisitEntry form={form} />
+      </>
+    ),
+    photos: <PhotosEntry form={form} />,
+    when: (
+      <>
+        <DayEntry control={control} name="day" label={t('common.date')} />
+        <TextEntry
+          control={control}
+          name="time"
+          label={t('inspection.time')}
+          keyboardType="numbers-and-punctuation"
+        />
+      </>
+    ),
+  }
+  // Keyed, so that no field carries its state into the next step's.
+  return (
+    <View key={step} style={styles.step}>
+      {fields[step]}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  // Five gloved targets need more of a small phone than the page's gutters leave.
+  step: { gap: space.sm, marginHorizontal: glove.margin - space.lg },
+})

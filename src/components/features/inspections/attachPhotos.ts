@@ -1,0 +1,28 @@
+import { i18n } from '@/lib/i18n'
+import { keepPicture, type Shot } from '@/services/device/camera'
+import type { PhotoFiles } from '@/services/storage/photoFiles'
+import { notify } from '@/stores/noticeStore'
+import type { InspectionForm } from './inspectionForm'
+
+/** Adds what the camera or the library gives to the form, once each picture is safe on the device. */
+export async function attachPhotos(
+  form: InspectionForm,
+  files: PhotoFiles,
+  getShots: () => Promise<Shot | Shot[]>,
+): Promise<void> {
+  // The draft keeps this, because Android may kill the app while the camera is open.
+  form.setValue('photoWork', 'choosing')
+  try {
+    const shots = [await getShots()].flat()
+    form.setValue('photoWork', 'keeping')
+    for (const shot of shots) {
+      if (shot === 'denied') notify({ failed: true, text: i18n.t('quickLog.failure.cameraDenied') })
+      if (typeof shot === 'string') continue
+      const photo = await keepPicture(files, shot.uri)
+      form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true })
+    }
+  } catch {
+    notify({ failed: true, text: i18n.t('quickLog.failure.photo') })
+  }
+  form.setValue('photoWork', 'idle', { shouldValidate: true })
+}

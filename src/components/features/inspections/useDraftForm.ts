@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react'
+import { useSchemaForm } from '@/components/forms'
+import { inspectionFormSchema } from '@/domain/inspection/form'
+import type { Step } from '@/domain/inspection/steps'
+import { useSession } from '@/hooks/useSession'
+import { recoverPicture } from '@/services/device/camera'
+import type { OpenDraft } from '@/stores/inspectionDraft'
+import { attachPhotos } from './attachPhotos'
+import type { InspectionForm } from './inspectionForm'
+
+interface DraftForm {
+  form: InspectionForm
+  step: Step
+  goTo: (step: Step) => void
+}
+
+/** A form whose every change, and the step it is on, is kept in the draft. */
+export function useDraftForm(opened: OpenDraft): DraftForm {
+  const { photos } = useSession()
+  const { startedAt, units, typed } = opened.draft
+  const form = useSchemaForm(inspectionFormSchema({ at: startedAt }, units), typed)
+  const [step, setStep] = useState(opened.draft.step)
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          if (name) opened.keep({ step, typed: values })
+        },
+      }),
+    [form, opened, step],
+  )
+  useEffect(() => {
+    if (typed.photoWork !== 'idle') void attachPhotos(form, photos, recoverPicture)
+  }, [form, photos, typed])
+
+  function goTo(next: Step): void {
+    setStep(next)
+    opened.keep({ step: next, typed: form.getValues() })
+  }
+  return { form, step, goTo }
+}

@@ -1,0 +1,21 @@
+export const DISEASE_SIGNS = [
+  'foulbrood',
+  'chalkbrood',
+  'sacbrood',
+  'deformedWings',
+  'dysentery',
+  'other',
+] as const
+
+/** Signs were seen but not named, as in a Quick Log. */
+export const UNNAMED_SIGN = 'unspecified'
+
+export function withSignToggled(signs: readonly string[], sign: string): string[] {
+  const others = signs.filter(other => other !== sign && other !== UNNAMED_SIGN)
+  if (!signs.includes(sign)) return [...others, sign]
+  return others.length > 0 ? others : [UNNAMED_SIGN]
+}
+
+export function mayBeNotifiable(signs: readonly string[] | null | undefined): boolean {
+  return !!signs?.includes('foulbrood')
+}

@@ -1,0 +1,24 @@
+import type { InspectionTyped } from './form'
+
+/** The full inspection's steps in order, with the fields that each asks. */
+export const STEP_FIELDS = {
+  queen: ['queenStatus', 'swarmCells'],
+  broodPattern: ['broodPattern'],
+  temperament: ['temperament'],
+  bees: ['strength', 'framesBees'],
+  broodFrames: ['broodFrames'],
+  stores: ['storesKg'],
+  mites: ['miteCount', 'sampleBees'],
+  disease: ['diseaseSigns'],
+  notes: ['notes', 'checkNextVisit'],
+  photos: ['photos', 'photoWork'],
+  when: ['day', 'time'],
+} satisfies Record<string, (keyof InspectionTyped)[]>
+
+export type Step = keyof typeof STEP_FIELDS
+
+export const STEPS = Object.keys(STEP_FIELDS) as Step[]
+
+export function firstStepAsking(fields: readonly string[]): Step | undefined {
+  return STEPS.find(step => STEP_FIELDS[step].some(field => fields.includes(field)))
+}

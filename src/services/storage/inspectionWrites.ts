@@ -1,0 +1,47 @@
+import type { FormPhoto, InspectionValues } from '@/domain/inspection/form'
+import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
+import { deletedRecord, editedRecord, newRecord } from './recordWrites'
+
+type InspectionRecord = RecordOf<'inspection'>
+type PhotoRecord = RecordOf<'photo'>
+
+export function photoRecordsOf(inspectionId: string, history: readonly AnyRecord[]): PhotoRecord[] {
+  return liveOfType(history, 'photo').filter(({ data }) => data.inspectionId === inspectionId)
+}
+
+function newPhotos(inspection: InspectionRecord, photos: readonly FormPhoto[]): PhotoRecord[] {
+  const owner = { hiveId: inspection.data.hiveId, inspectionId: inspection.id }
+  return photos.map(({ id, ...size }) => newRecord('photo', { ...owner, ...size }, { id }))
+}
+
+export function newInspection(
+  id: string,
+  hiveId: string,
+  { findings, photos }: InspectionValues,
+): AnyRecord[] {
+  const inspection = newRecord('inspection', { ...findings, hiveId, mode: 'full' }, { id })
+  return [inspection, ...newPhotos(inspection, photos)]
+}
+
+/** `shown` are the photos that the form began with: one that synced in since is left alone. */
+export function editedInspection(
+  inspection: InspectionRecord,
+  shown: readonly PhotoRecord[],
+  { findings, photos }: InspectionValues,
+): AnyRecord[] {
+  const added = photos.filter(({ id }) => !shown.some(photo => photo.id === id))
+  const removed = shown.filter(({ id }) => !photos.some(photo => photo.id === id))
+  return [
+    editedRecord(inspection, findings),
+    ...newPhotos(inspection, added),
+    ...removed.map(photo => deletedRecord(photo)),
+  ]
+}
+
+export function deletedInspection(
+  inspection: InspectionRecord,
+  history: readonly AnyRecord[],
+): AnyRecord[] {
+  const photos = photoRecordsOf(inspection.id, history)
+  return [deletedRecord(inspection), ...photos.map(photo => deletedRecord(photo))]
+}

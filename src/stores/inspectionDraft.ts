@@ -1,0 +1,72 @@
+import { typedInspection, type InspectionTyped } from '@/domain/inspection/form'
+import type { Step } from '@/domain/inspection/steps'
+import type { Units } from '@/domain/records/settings'
+import { newId } from '@/services/device/random'
+import { keepLatest } from '@/services/storage/keptValue'
+import { readJson, writeJson } from '@/services/storage/keyValue'
+import type { Logbook } from '@/services/storage/logbook'
+import { hiveShelf } from '@/services/storage/shelfNames'
+
+const GUIDED_KEY = 'inspection-guided'
+
+export interface InspectionDraft {
+  /** Fixed from the start, so that saving twice makes one record. */
+  inspectionId: string
+  startedAt: string
+  /** What its weight was typed in, whatever the settings say by now. */
+  units: Units
+  step: Step
+  typed: InspectionTyped
+}
+
+export interface OpenDraft {
+  draft: InspectionDraft
+  origin: 'new' | 'resumed' | 'unreadable'
+  /** No full inspection has been saved on this device yet. */
+  firstTime: boolean
+  keep(progress: Pick<InspectionDraft, 'step' | 'typed'>): void
+  /** Forgets the draft, and keeps nothing more. */
+  close(outcome: 'saved' | 'discarded'): Promise<void>
+}
+
+function blankDraft(units: Units): InspectionDraft {
+  const at = new Date().toISOString()
+  const typed = typedInspection({ at }, units)
+  return { inspectionId: newId(), startedAt: at, units, step: 'queen', typed }
+}
+
+/** The hive's unfinished full inspection, or a blank one. Never rejects. */
+export async function openInspectionDraft(
+  logbook: Logbook,
+  hiveId: string,
+  units: Units,
+): Promise<OpenDraft> {
+  const storage = logbook.deviceOnly
+  const key = `inspection-draft:${hiveId}`
+  const [stored, guided] = await Promise.all([
+    readJson<InspectionDraft>(storage, key).catch(() => undefined),
+    readJson<boolean>(storage, GUIDED_KEY).catch(() => false),
+  ])
+  // A kill between the save and the clearing of its draft leaves a finished draft behind.
+  const history = stored ? await logbook.read([hiveShelf(hiveId)]).catch(() => []) : []
+  const unfinished = history.some(({ id }) => id === stored?.inspectionId) ? null : stored
+  const draft = unfinished ?? blankDraft(units)
+  const write = keepLatest<InspectionDraft | null>(storage, key)
+  let closed = false
+  return {
+    draft,
+    origin: unfinished ? 'resumed' : stored === undefined ? 'unreadable' : 'new',
+    firstTime: !guided,
+    keep(progress) {
+      // The answers stay on screen, and Save reports a storage fault if it lasts.
+      if (!closed) write({ ...draft, ...progress }).catch(() => {})
+    },
+    async close(outcome) {
+      closed = true
+      await Promise.allSettled([
+        write(null),
+        outcome === 'saved' && writeJson(storage, GUIDED_KEY, true),
+      ])
+    },
+  }
+}
