@@ -1,0 +1,23 @@
+import { aHive, anApiary } from '@test/support/records'
+import { freeHiveName, hiveEditSchema, typedHive } from './hiveForm'
+import { indexYards } from './yards'
+
+test('a hive cannot be moved or reactivated into a name that is in use', () => {
+  const [home, away] = [anApiary(), anApiary()]
+  const hive = aHive(home)
+  const schema = hiveEditSchema(
+    indexYards([home, away, hive, aHive(away, { name: 'hive 1' })]),
+    hive.id,
+  )
+  const accepts = changes => schema.safeParse({ ...typedHive(hive.data), ...changes }).success
+  expect(accepts({})).toBe(true)
+  expect(accepts({ apiaryId: away.id })).toBe(false)
+  expect(accepts({ apiaryId: away.id, status: 'dead' })).toBe(true)
+  expect(accepts({ apiaryId: 'gone' })).toBe(false)
+})
+
+test('a name that is taken gets a number, within the limit', () => {
+  expect(freeHiveName('Hive 1', ['Hive 2'])).toBe('Hive 1')
+  expect(freeHiveName('Hive 1', ['hive 1', 'Hive 1 (2)'])).toBe('Hive 1 (3)')
+  expect(freeHiveName('x'.repeat(40), ['x'.repeat(40)])).toBe(`${'x'.repeat(36)} (2)`)
+})
