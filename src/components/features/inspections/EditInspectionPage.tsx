@@ -7,7 +7,7 @@ import {
   type InspectionValues,
 } from '@/domain/inspection/form'
 import { STEPS } from '@/domain/inspection/steps'
-import { useSave } from '@/hooks/useSave'
+import { useSaveInspection } from '@/hooks/useSaveInspection'
 import { useSettings } from '@/hooks/useSettings'
 import { goBack } from '@/lib/navigation'
 import { editedInspection, photoRecordsOf } from '@/services/storage/inspectionWrites'
@@ -22,7 +22,7 @@ export function EditInspectionPage({
   history,
 }: InspectionPageProps): ReactElement {
   const { t } = useTranslation()
-  const save = useSave()
+  const save = useSaveInspection()
   const settings = useSettings()
   // What the fields were filled from, whatever a sync brings while they are open.
   const [{ data, units, photos }] = useState(() => ({

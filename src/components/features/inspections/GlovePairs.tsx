@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GloveButton } from '@/components/glove'
-import { glove } from '@/constants/theme'
+import { glove, space } from '@/constants/theme'
 
 interface GlovePairsProps {
   label: string
@@ -15,7 +15,7 @@ export function GlovePairs({ label, role, buttons }: GlovePairsProps): ReactElem
     <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.grid}>
       {buttons.map(button => (
         <View key={button.label} style={styles.cell}>
-          <GloveButton role={role} size={16} lines={2} {...button} />
+          <GloveButton role={role} size={16} lines={2} style={styles.button} {...button} />
         </View>
       ))}
     </View>
@@ -24,5 +24,6 @@ export function GlovePairs({ label, role, buttons }: GlovePairsProps): ReactElem
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: glove.gap },
+  button: { paddingHorizontal: space.sm },
   cell: { flexDirection: 'row', flexGrow: 1, flexBasis: '40%' },
 })

@@ -13,7 +13,7 @@ import {
 } from '@/components/ui'
 import { mayBeNotifiable } from '@/domain/inspection/diseases'
 import { useFormats } from '@/hooks/useFormats'
-import { useSave } from '@/hooks/useSave'
+import { useSaveInspection } from '@/hooks/useSaveInspection'
 import { goBack } from '@/lib/navigation'
 import { deletedInspection } from '@/services/storage/inspectionWrites'
 import { PhotoStrip } from '../photos/PhotoStrip'
@@ -25,7 +25,7 @@ import type { InspectionPageProps } from './RouteInspection'
 export function InspectionPage({ hive, inspection, history }: InspectionPageProps): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
-  const save = useSave()
+  const save = useSaveInspection()
   const [deleting, setDeleting] = useState(false)
   const { id, data } = inspection
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { DayEntry, NotesEntry, TextEntry } from '@/components/forms'
 import { OptionRow } from '@/components/ui'
-import { glove, space } from '@/constants/theme'
+import { space } from '@/constants/theme'
 import type { Step } from '@/domain/inspection/steps'
 import type { Units } from '@/domain/records/settings'
 import { unitSymbol } from '@/domain/units'
@@ -104,7 +104,4 @@ export function StepFields({ form, step, units }: StepFieldsProps): ReactElement
   )
 }
 
-const styles = StyleSheet.create({
-  // Five gloved targets need more of a small phone than the page's gutters leave.
-  step: { gap: space.sm, marginHorizontal: glove.margin - space.lg },
-})
+const styles = StyleSheet.create({ step: { gap: space.sm } })

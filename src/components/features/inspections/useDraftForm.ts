@@ -5,6 +5,7 @@ import type { Step } from '@/domain/inspection/steps'
 import { useSession } from '@/hooks/useSession'
 import { recoverPicture } from '@/services/device/camera'
 import type { OpenDraft } from '@/stores/inspectionDraft'
+import { raiseShield } from '@/stores/shieldStore'
 import { attachPhotos } from './attachPhotos'
 import type { InspectionForm } from './inspectionForm'
 
@@ -36,6 +37,7 @@ export function useDraftForm(opened: OpenDraft): DraftForm {
   }, [form, photos, typed])
 
   function goTo(next: Step): void {
+    raiseShield()
     setStep(next)
     opened.keep({ step: next, typed: form.getValues() })
   }
