@@ -48,7 +48,7 @@ test('check 11: a photo saved offline is pending, and online its findings appear
   await expect(shown(page, 'Forecast unavailable here')).toBeVisible()
   await row(page, 'Hive 1').click()
   await goOffline(page)
-  await button(page, 'Quick Log').click()
+  await button(page, 'Quick Log: Hive 1').click()
   await answer(page, 'Yes', 4, 3)
   const chooser = page.waitForEvent('filechooser')
   await button(page, 'Photo').click()

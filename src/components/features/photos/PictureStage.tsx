@@ -1,3 +1,4 @@
+import { Image } from 'expo-image'
 import { lazy, Suspense, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -6,8 +7,17 @@ import { AppText, RoundButton } from '@/components/ui'
 import { colors, sizes, space } from '@/constants/theme'
 import type { PhotoRecord } from '@/domain/attachments/photos'
 import { usePicture } from '@/hooks/usePhotoUri'
+import type { ZoomablePictureProps } from './ZoomablePicture'
 
-const ZoomablePicture = lazy(() => import('./ZoomablePicture'))
+function StillPicture({ uri, label, zoom }: ZoomablePictureProps): ReactElement {
+  const style = [StyleSheet.absoluteFill, { transform: [{ scale: zoom }] }]
+  return <Image source={uri} accessibilityLabel={label} contentFit="contain" style={style} />
+}
+
+// A browser that lost its signal before it had stored the whole app still has the buttons.
+const ZoomablePicture = lazy(() =>
+  import('./ZoomablePicture').catch(() => ({ default: StillPicture })),
+)
 
 const BUTTON_ZOOM = 3
 

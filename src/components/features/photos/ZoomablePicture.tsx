@@ -14,7 +14,7 @@ const MOST_ZOOM = 8
 const DOUBLE_TAP_ZOOM = 3
 const SWIPE_DISTANCE = 60
 
-interface ZoomablePictureProps {
+export interface ZoomablePictureProps {
   uri: string
   label: string
   /** Width over height. */
