@@ -2,9 +2,10 @@ import pLimit from 'p-limit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { recordKey, type AnyRecord } from '@/domain/records/record'
 import { toBatches } from '@/domain/sync/batches'
-import type { PushResult } from '@/domain/sync/wire'
+import type { PullReply, PushResult } from '@/domain/sync/wire'
+import { downloadAfter } from './download'
 import { withPrefix, writeJson, type KeyValue } from './keyValue'
-import type { LogbookState, StoredRecord } from './logbookState'
+import { toWire, type LogbookState, type StoredRecord } from './logbookState'
 import { META_KEY, readMeta, type Bookmark, type Meta } from './meta'
 import { Outbox, type Op } from './outbox'
 import { PageFiles } from './pageFiles'
@@ -40,6 +41,9 @@ export class Logbook {
   private readonly commitLane = pLimit(1)
   private readonly filingLane = pLimit(1)
 
+  /** Unfiled ops that the server already has. They are sent once more when filed. */
+  private readonly delivered = new Set<number>()
+
   private constructor(
     readonly state: StoreApi<LogbookState>,
     private readonly parts: Parts,
@@ -57,8 +61,10 @@ export class Logbook {
       summaries: new Map(),
       hiveOps: new Map(),
       waiting: new Map(outbox.counts),
+      stuck: 0,
       rejections: new Map(),
       hasPulled: meta.cursor !== null,
+      download: meta.download,
     }))
     const shelves = new Shelves(files, state)
     const [core, summaries, rejections] = await Promise.all([
@@ -144,7 +150,11 @@ export class Logbook {
   }
 
   nextBatch(after: number): Promise<Op[]> {
-    return this.parts.outbox.nextBatch(after)
+    const { outbox } = this.parts
+    return outbox.nextBatch(after, async number => {
+      if (this.delivered.has(number)) return null
+      return outbox.read(number).catch(() => this.recall(number).catch(() => null))
+    })
   }
 
   /** Takes the server's answer to a push of `sent`, and drops the `ops` that it came from. */
@@ -159,26 +169,47 @@ export class Logbook {
           rejections.settle([record], true)
           continue
         }
-        const [shelf] = await shelves.open([shelfOf(record)])
+        const [shelf] = await shelves.open([shelfOf(record)]).catch(error => {
+          // Its op is unfiled, so it stays, and the refusal is noted when it is sent again.
+          if (this.holdsUnfiled(ops, record)) return []
+          throw error
+        })
         if (shelf?.get(recordKey(record))?.writeId === record.writeId) {
           rejections.add({ record, reason: verdict.reason ?? 'rejected' })
         }
       }
-      await this.flush()
+      await this.flush([])
       await this.writeMeta({})
       const numbers = ops.map(({ number }) => number)
-      await outbox.remove(numbers.filter(number => !this.meta.unfiled.includes(number)))
+      const { unfiled } = this.meta
+      numbers.filter(number => unfiled.includes(number)).forEach(it => this.delivered.add(it))
+      await outbox.remove(numbers.filter(number => !unfiled.includes(number)))
       this.publishWaiting()
     })
   }
 
   /** Stores a pulled page. The cursor goes last, so that a kill repeats the page. */
-  receive(records: readonly AnyRecord[], cursor: string): Promise<void> {
+  receive(
+    records: readonly AnyRecord[],
+    cursor: string,
+    page: Pick<PullReply, 'more' | 'total'> = { more: false },
+  ): Promise<void> {
     return this.inTurn(async () => {
-      await this.shelve(records, true)
-      if (cursor !== this.meta.cursor) await this.writeMeta({ cursor })
-      if (!this.state.getState().hasPulled) this.state.setState({ hasPulled: true })
+      await this.shelve(await this.setAsideUnshelvable(records), true)
+      const download = downloadAfter(this.meta.download, records.length, page)
+      const moved = cursor !== this.meta.cursor || download !== this.meta.download
+      if (!moved) return
+      await this.writeMeta({ cursor, download })
+      this.state.setState({ hasPulled: true, download })
     })
+  }
+
+  /** For a server that has lost data: all that is held goes up again, and is then pulled afresh. */
+  startOver(): Promise<void> {
+    this.delivered.clear()
+    return this.inTurn(() =>
+      this.writeMeta({ cursor: null, seen: null, resend: this.shelfNames() }),
+    )
   }
 
   moveBookmark(change: Partial<Bookmark>): Promise<void> {
@@ -207,15 +238,46 @@ export class Logbook {
         false,
       )
       await this.writeMeta({ filedThrough, unfiled })
+      this.delivered.delete(number)
     } catch {
       this.meta = { ...this.meta, filedThrough, unfiled: [...unfiled, number] }
     }
+    const { counts } = this.parts.outbox
+    const stuck = this.meta.unfiled.reduce((sum, other) => sum + (counts.get(other) ?? 0), 0)
+    if (stuck !== this.state.getState().stuck) this.state.setState({ stuck })
+  }
+
+  private holdsUnfiled(ops: readonly Op[], record: AnyRecord): boolean {
+    return ops.some(op => this.meta.unfiled.includes(op.number) && op.records.includes(record))
+  }
+
+  /** Makes an unreadable op again from the shelves that it was filed on. */
+  private recall(number: number): Promise<Op | null> {
+    return this.inTurn(async () => {
+      if (this.meta.unfiled.includes(number)) return null
+      const { summaries, hiveOps } = this.state.getState()
+      const writtenSince = this.shelfNames().filter(name => {
+        const hiveId = hiveOfShelf(name)
+        return !hiveId || !summaries.has(hiveId) || (hiveOps.get(hiveId) ?? 0) >= number
+      })
+      const held = (await this.parts.shelves.open(writtenSince)).flatMap(shelf => shelf.values())
+      return { number, records: held.filter(({ op }) => op === number).map(toWire) }
+    })
+  }
+
+  /** Pulled records whose shelf cannot be read wait as an op, so that they stop no download. */
+  private async setAsideUnshelvable(records: readonly AnyRecord[]): Promise<AnyRecord[]> {
+    const names = new Set(records.map(shelfOf))
+    for (const { name } of await this.parts.shelves.openReadable([...names])) names.delete(name)
+    for (const name of names) await this.commit(records.filter(it => shelfOf(it) === name))
+    return records.filter(record => !names.has(shelfOf(record)))
   }
 
   private async shelve(records: readonly StoredRecord[], fromServer: boolean): Promise<void> {
-    this.summarize(await this.parts.shelves.merge(records))
+    const touched = await this.parts.shelves.merge(records)
+    this.summarize(touched)
     this.parts.rejections.settle(records, fromServer)
-    await this.flush()
+    await this.flush(touched)
   }
 
   private summarize(touched: readonly Shelf[]): void {
@@ -226,9 +288,10 @@ export class Logbook {
     this.parts.summaries.update(new Map(histories))
   }
 
-  private flush(): Promise<void> {
-    const { files, shelves, summaries, rejections } = this.parts
-    return files.save([...shelves.inMemory(), summaries.pages, rejections.pages])
+  /** Only the shelves at hand, so that one which cannot be written holds up no other. */
+  private flush(touched: readonly Shelf[]): Promise<void> {
+    const { files, summaries, rejections } = this.parts
+    return files.save([...touched, summaries.pages, rejections.pages])
   }
 
   private async writeMeta(change: Partial<Meta>): Promise<void> {
@@ -251,11 +314,8 @@ export class Logbook {
     while (stale.length > 0) {
       const step = stale.splice(0, HIVES_PER_REBUILD_STEP)
       await this.inTurn(async () => {
-        const opened = await Promise.allSettled(step.map(name => this.parts.shelves.open([name])))
-        this.summarize(
-          opened.flatMap(result => (result.status === 'fulfilled' ? result.value : [])),
-        )
-        await this.flush()
+        this.summarize(await this.parts.shelves.openReadable(step))
+        await this.flush([])
       }).catch(() => {})
     }
   }

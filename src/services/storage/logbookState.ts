@@ -1,5 +1,6 @@
 import { recordKey, type AnyRecord } from '@/domain/records/record'
 import type { HiveSummaries } from '@/domain/summary'
+import type { Download } from './download'
 
 /** `op` is the save on this device that wrote this version. It never leaves the device. */
 export interface StoredRecord extends AnyRecord {
@@ -20,10 +21,13 @@ export interface LogbookState {
   hiveOps: ReadonlyMap<string, number>
   /** Saves that the server has not acknowledged, with how many records each holds. */
   waiting: ReadonlyMap<number, number>
+  /** How many waiting records a storage fault keeps off their shelves. */
+  stuck: number
   /** By record key. */
   rejections: ReadonlyMap<string, Rejection>
   /** False until the server has sent its first page. */
   hasPulled: boolean
+  download: Download | null
 }
 
 export type SyncState = 'local' | 'synced' | 'error'

@@ -1,3 +1,4 @@
+import type { Download } from './download'
 import { readJson, type KeyValue } from './keyValue'
 
 export const META_KEY = 'meta'
@@ -10,8 +11,8 @@ export interface Bookmark {
   cursor: string | null
   /** The server's newest head that this device knows of. */
   seen: string | null
-  /** The server has lost data, so everything held here is to be sent again. */
-  resending: boolean
+  /** The shelves still to be sent again to a server that has lost data. */
+  resend: readonly string[]
 }
 
 export interface Meta extends Bookmark {
@@ -19,6 +20,7 @@ export interface Meta extends Bookmark {
   /** Ops up to this one are on their shelves, except those in `unfiled`. */
   filedThrough: number
   unfiled: number[]
+  download: Download | null
 }
 
 export async function readMeta(storage: KeyValue): Promise<Meta> {
@@ -31,7 +33,8 @@ export async function readMeta(storage: KeyValue): Promise<Meta> {
       unfiled: [],
       cursor: null,
       seen: null,
-      resending: false,
+      resend: [],
+      download: null,
     }
   )
 }

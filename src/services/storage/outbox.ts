@@ -43,14 +43,14 @@ export class Outbox {
     return { number, records }
   }
 
-  /** The oldest ops after `after` that fit one push. One that cannot be read holds up no other. */
-  async nextBatch(after: number): Promise<Op[]> {
+  /** The oldest ops after `after` that fit one push, less those for which `read` gives null. */
+  async nextBatch(after: number, read: (number: number) => Promise<Op | null>): Promise<Op[]> {
     const ops: Op[] = []
     let count = 0
     for (const [number, size] of this.counts) {
       if (number <= after) continue
       if (count + size > PUSH_LIMIT) break
-      const op = await this.read(number).catch(() => null)
+      const op = await read(number)
       if (!op) continue
       ops.push(op)
       count += size

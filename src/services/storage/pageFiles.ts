@@ -30,6 +30,11 @@ export class PageFiles {
     return new Pages(name, keyOf, stored)
   }
 
+  /** An empty collection in place of one that can be made again. No old page outlives its save. */
+  blank<T>(name: string, keyOf: (entry: T) => string): Pages<T> {
+    return new Pages(name, keyOf).overwrite([...(this.numbers.get(name) ?? [])])
+  }
+
   async save(collections: readonly Savable[]): Promise<void> {
     const entries = collections.flatMap(pages => pages.unsaved())
     if (entries.length === 0) return

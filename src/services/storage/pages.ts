@@ -74,6 +74,15 @@ export class Pages<T> {
     this.changed.add(home)
   }
 
+  /** Makes the next save overwrite these stored pages, whatever they hold. */
+  overwrite(numbers: readonly number[]): this {
+    numbers.forEach(number => {
+      this.page(number)
+      this.changed.add(number)
+    })
+    return this
+  }
+
   /** Highest page first, so that a moved entry is in its new page before it leaves the old. */
   unsaved(): Entry[] {
     return [...this.changed]

@@ -21,10 +21,6 @@ export class Shelves {
     return [...new Set([...this.files.names().filter(isShelf), ...this.held.keys()])]
   }
 
-  inMemory(): Shelf[] {
-    return [...this.held.values()]
-  }
-
   /** Opens all or none, so that a failure leaves no read still running. */
   async open(names: readonly string[]): Promise<Shelf[]> {
     const shelves = await Promise.all(
@@ -32,6 +28,11 @@ export class Shelves {
     )
     shelves.forEach(shelf => this.held.set(shelf.name, shelf))
     return shelves
+  }
+
+  /** Opens those that can be read. */
+  async openReadable(names: readonly string[]): Promise<Shelf[]> {
+    return (await Promise.all(names.map(name => this.open([name]).catch(() => [])))).flat()
   }
 
   /** Puts each record on its shelf unless a later version is there. Gives the shelves touched. */

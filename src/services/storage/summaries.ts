@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla'
 import { SUMMARY_VERSION, summarizeHive, type HiveSummary } from '@/domain/summary'
 import type { LogbookState, StoredRecord } from './logbookState'
 import type { PageFiles } from './pageFiles'
-import { Pages } from './pages'
+import type { Pages } from './pages'
 
 interface SummaryEntry {
   hiveId: string
@@ -23,7 +23,7 @@ export class Summaries {
 
   static async open(files: PageFiles, state: StoreApi<LogbookState>): Promise<Summaries> {
     // Unlike records, summaries can be made again, so an unreadable page is only a delay.
-    const pages = await files.load(NAME, keyOf).catch(() => new Pages(NAME, keyOf))
+    const pages = await files.load(NAME, keyOf).catch(() => files.blank(NAME, keyOf))
     const summaries = new Summaries(pages, state)
     summaries.publish(pages.values().filter(({ version }) => version === SUMMARY_VERSION))
     return summaries

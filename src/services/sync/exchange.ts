@@ -1,17 +1,40 @@
+import pLimit from 'p-limit'
 import type { AnyRecord } from '@/domain/records/record'
 import { toBatches } from '@/domain/sync/batches'
-import type { PullReply } from '@/domain/sync/wire'
+import type { PullReply, PushResult } from '@/domain/sync/wire'
 import { ApiFailure } from '../api/http'
 import type { SyncApi } from '../api/sync'
 import type { Logbook } from '../storage/logbook'
 import { toWire } from '../storage/logbookState'
 import type { Op } from '../storage/outbox'
 
-const SHELVES_PER_READ = 20
+const SHELVES_PER_STEP = 20
+// Our server's verdicts on what a push holds: sending the same again would never help.
+const REFUSED_CONTENT = [400, 413, 422]
+
+// Signing in again starts a new loop while the old one's request may still be out.
+const lanes = new WeakMap<Logbook, pLimit.Limit>()
 
 /** Stored before anything that rests on it, so that a server restored later is always noticed. */
 async function noteHead(logbook: Logbook, head: string): Promise<void> {
   if (head !== logbook.bookmark.seen) await logbook.moveBookmark({ seen: head })
+}
+
+/** A push refused as a whole is halved until the records at fault stand alone. */
+async function push(logbook: Logbook, api: SyncApi, records: AnyRecord[]): Promise<PushResult[]> {
+  try {
+    const { results, head } = await api.push({ records, seen: logbook.bookmark.seen ?? undefined })
+    await noteHead(logbook, head)
+    return results
+  } catch (error) {
+    if (!(error instanceof ApiFailure && REFUSED_CONTENT.includes(error.status ?? 0))) throw error
+    if (records.length <= 1) {
+      return records.map(({ writeId }) => ({ writeId, status: 'rejected', reason: error.code }))
+    }
+    const half = Math.ceil(records.length / 2)
+    const first = await push(logbook, api, records.slice(0, half))
+    return [...first, ...(await push(logbook, api, records.slice(half)))]
+  }
 }
 
 async function send(
@@ -20,9 +43,7 @@ async function send(
   records: AnyRecord[],
   ops: Op[],
 ): Promise<void> {
-  const { results, head } = await api.push({ records, seen: logbook.bookmark.seen ?? undefined })
-  await noteHead(logbook, head)
-  await logbook.acknowledge(records, results, ops)
+  await logbook.acknowledge(records, await push(logbook, api, records), ops)
 }
 
 async function pushQueue(logbook: Logbook, api: SyncApi): Promise<void> {
@@ -34,37 +55,47 @@ async function pushQueue(logbook: Logbook, api: SyncApi): Promise<void> {
   }
 }
 
-async function pushEverything(logbook: Logbook, api: SyncApi): Promise<void> {
-  const shelves = logbook.shelfNames()
-  while (shelves.length > 0) {
-    const records = await logbook.read(shelves.splice(0, SHELVES_PER_READ))
-    for (const batch of toBatches(records.map(toWire))) await send(logbook, api, batch, [])
+/** Each step is noted, so a lost signal repeats little. An unreadable shelf waits for next time. */
+async function resendShelves(logbook: Logbook, api: SyncApi): Promise<void> {
+  const ahead = [...logbook.bookmark.resend]
+  while (ahead.length > 0) {
+    const step = ahead.splice(0, SHELVES_PER_STEP)
+    const held = await Promise.all(step.map(name => logbook.read([name]).catch(() => null)))
+    const records = held.flatMap(shelf => shelf ?? []).map(toWire)
+    for (const batch of toBatches(records)) await send(logbook, api, batch, [])
+    const sent = new Set(step.filter((_, index) => held[index]))
+    await logbook.moveBookmark({ resend: logbook.bookmark.resend.filter(it => !sent.has(it)) })
   }
-  await logbook.moveBookmark({ resending: false })
 }
 
 async function pullPage(logbook: Logbook, api: SyncApi): Promise<PullReply> {
   const { cursor, seen } = logbook.bookmark
   const page = await api.pull({ since: cursor ?? undefined, seen: seen ?? undefined })
   await noteHead(logbook, page.head)
-  await logbook.receive(page.records, page.next)
+  await logbook.receive(page.records, page.next, page)
   return page
 }
 
-/**
- * Sends all that waits, then pulls one page. Call it again while the page says `more`: saves made
- * during a long download then go up between its pages. Only one call may run at a time.
- */
-export async function exchange(logbook: Logbook, api: SyncApi): Promise<PullReply> {
+async function pushThenPull(logbook: Logbook, api: SyncApi): Promise<PullReply> {
   await logbook.fileLeftovers()
   try {
-    if (logbook.bookmark.resending) await pushEverything(logbook, api)
+    await resendShelves(logbook, api)
     await pushQueue(logbook, api)
     return await pullPage(logbook, api)
   } catch (error) {
     const serverLostData = error instanceof ApiFailure && error.code === 'unknown_head'
     if (!serverLostData) throw error
-    await logbook.moveBookmark({ cursor: null, seen: null, resending: true })
-    return exchange(logbook, api)
+    await logbook.startOver()
+    return pushThenPull(logbook, api)
   }
+}
+
+/**
+ * Sends all that waits, then pulls one page. Call it again while the page says `more`: saves made
+ * during a long download then go up between its pages.
+ */
+export function exchange(logbook: Logbook, api: SyncApi): Promise<PullReply> {
+  const lane = lanes.get(logbook) ?? pLimit(1)
+  lanes.set(logbook, lane)
+  return lane(() => pushThenPull(logbook, api))
 }

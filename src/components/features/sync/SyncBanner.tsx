@@ -2,16 +2,21 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
-import { useSyncStore } from '@/stores/syncStore'
+import { useLogbook } from '@/hooks/useLogbook'
+import { SyncNotices } from './SyncNotices'
 
-/** Speaks up only when syncing needs the keeper. */
-export function SyncBanner(): ReactElement | null {
+/** Speaks up only during a first download, or when syncing needs the keeper. */
+export function SyncBanner(): ReactElement {
   const { t } = useTranslation()
-  const signedOut = useSyncStore(({ outcome }) => outcome === 'signedOut')
-  if (!signedOut) return null
+  const refused = useLogbook(({ rejections }) => rejections.size)
   return (
-    <Banner tone="warning" text={t('auth.expired')}>
-      <Button label={t('auth.signIn')} onPress={() => router.push('/sign-in-again')} />
-    </Banner>
+    <>
+      <SyncNotices />
+      {refused > 0 && (
+        <Banner tone="warning" text={t('sync.refused', { count: refused })}>
+          <Button label={t('sync.review')} onPress={() => router.push('/sync-status')} />
+        </Banner>
+      )}
+    </>
   )
 }

@@ -1,0 +1,1 @@
+export { SyncStatusPage as default } from '@/components/features/sync/SyncStatusPage'
