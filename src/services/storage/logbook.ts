@@ -85,6 +85,7 @@ export class Logbook {
         ),
       },
     )
+    if (rejections.wereLost) await logbook.moveBookmark({ resend: shelves.names() })
     await logbook.fileLeftovers()
     void logbook.rebuildSummaries()
     return logbook

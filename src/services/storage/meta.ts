@@ -11,7 +11,7 @@ export interface Bookmark {
   cursor: string | null
   /** The server's newest head that this device knows of. */
   seen: string | null
-  /** The shelves still to be sent again to a server that has lost data. */
+  /** The shelves still to be sent again, as when the server has lost data. */
   resend: readonly string[]
 }
 

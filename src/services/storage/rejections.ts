@@ -4,6 +4,7 @@ import type { LogbookState, Rejection } from './logbookState'
 import type { PageFiles } from './pageFiles'
 import type { Pages } from './pages'
 
+const NAME = 'rejected'
 const keyOf = ({ record }: Rejection): string => recordKey(record)
 
 /** The records that the server refused, each until a later version replaces it. */
@@ -11,12 +12,15 @@ export class Rejections {
   private constructor(
     readonly pages: Pages<Rejection>,
     private readonly state: StoreApi<LogbookState>,
+    /** The stored list could not be read, so only the server can say again what it refuses. */
+    readonly wereLost: boolean,
   ) {
     this.publish()
   }
 
   static async open(files: PageFiles, state: StoreApi<LogbookState>): Promise<Rejections> {
-    return new Rejections(await files.load('rejected', keyOf), state)
+    const stored = await files.load(NAME, keyOf).catch(() => null)
+    return new Rejections(stored ?? files.blank(NAME, keyOf), state, !stored)
   }
 
   add(rejection: Rejection): void {

@@ -1,0 +1,70 @@
+import { createPhoneStorage } from '@test/faults/phoneStorage'
+import { anInspection, aYard } from '@test/support/records'
+import { deviceStorage } from './deviceStorage'
+import { Logbook } from './logbook'
+import { countWaiting } from './logbookState'
+import { hiveShelf } from './shelfNames'
+
+let mockPhone
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  __esModule: true,
+  get default() {
+    return mockPhone
+  },
+}))
+
+const { records, hives } = aYard(1)
+const [hive] = hives
+const open = () => Logbook.open(deviceStorage)
+const history = async () => (await open()).read([hiveShelf(hive.id)])
+const longVisits = count =>
+  Array.from({ length: count }, () => anInspection(hive, { notes: '蜂'.repeat(4000) }))
+
+beforeEach(async () => {
+  mockPhone = createPhoneStorage()
+  await (await open()).receive(records, '1')
+})
+
+test('Android’s default size would run out, and the raised one holds a 12 MB history', async () => {
+  const visits = longVisits(1000)
+  await expect((await open()).receive(visits, '2')).rejects.toThrow('full')
+  mockPhone.capacity = 1024 * 1024 * 1024
+  await (await open()).receive(visits, '2')
+  await (await open()).save(longVisits(300))
+  expect(await history()).toHaveLength(1300)
+  const largest = Math.max(...[...mockPhone.values.values()].map(it => Buffer.byteLength(it)))
+  expect(largest).toBeLessThan(1_000_000)
+})
+
+test('no value lands in iOS’s shared file, and no read asks for over 200 keys', async () => {
+  await (await open()).save([anInspection(hive)])
+  const entries = Array.from({ length: 450 }, (_, n) => [`other-${n}`, String(n)])
+  await deviceStorage.set(entries)
+  const read = await deviceStorage.get(entries.map(([key]) => key))
+  expect(read.map(text => text.trim())).toEqual(entries.map(([, value]) => value))
+  expect(mockPhone.mostKeysInOneRead).toBe(200)
+  expect(mockPhone.valuesInSharedFile()).toEqual([])
+})
+
+test('wherever the disk fills, a save is either refused or kept', async () => {
+  const outcomes = new Set()
+  let kept = 0
+  for (let room = 0; room < 30_000; room += 2500) {
+    const logbook = await open()
+    mockPhone.capacity = mockPhone.usedBytes() + room
+    const saved = await logbook.save(longVisits(1)).then(Boolean, () => false)
+    outcomes.add(!saved ? 'refused' : logbook.state.getState().stuck ? 'unfiled' : 'filed')
+    if (saved) kept++
+    mockPhone.capacity = Infinity
+    expect(await history()).toHaveLength(kept)
+    expect(countWaiting((await open()).state.getState())).toBe(kept)
+  }
+  expect([...outcomes]).toEqual(['refused', 'unfiled', 'filed'])
+})
+
+test.each(['meta', 'core/0'])('a read of %s that throws is not taken for empty', async failing => {
+  const before = new Map(mockPhone.values)
+  mockPhone.failsToRead = key => key === failing
+  await expect(open()).rejects.toThrow('disk I/O error')
+  expect(mockPhone.values).toEqual(before)
+})

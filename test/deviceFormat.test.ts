@@ -1,0 +1,55 @@
+import { findFault } from '@/domain/records/validate'
+import { yardsOf } from '@/services/storage/coreRecords'
+import { Logbook } from '@/services/storage/logbook'
+import { syncStateOf } from '@/services/storage/logbookState'
+import { createMemoryStorage } from '@/services/storage/memoryStorage'
+import { openQuickLog } from '@/stores/quickLog/quickLogStore'
+import formatOne from './fixtures/device-format-1.json'
+
+// The fixture is one user's keys as a phone held them. Never change it: add one for a new format.
+const storageOf = stored =>
+  createMemoryStorage(new Map(Object.entries(stored).map(([key, it]) => [key, JSON.stringify(it)])))
+
+test('a device store of format 1 opens whole', async () => {
+  const logbook = await Logbook.open(storageOf(formatOne))
+  const held = await logbook.read(logbook.shelfNames())
+  const state = logbook.state.getState()
+
+  expect(Object.fromEntries(held.map(it => [it.id, syncStateOf(state, it)]))).toEqual({
+    settings: 'synced',
+    orchard: 'synced',
+    'hive-1': 'synced',
+    'hive-2': 'synced',
+    frames: 'synced',
+    synced: 'synced',
+    refused: 'error',
+    waiting: 'local',
+    unfiled: 'local',
+  })
+  expect(held.flatMap(it => findFault(it) ?? [])).toEqual([])
+  expect(yardsOf(state).hivesByApiary.get('orchard')).toMatchObject([{ id: 'hive-1' }])
+  expect(state.summaries.get('hive-1')).toMatchObject({
+    inspectionCount: 4,
+    latest: { score: 100 },
+    lastNote: 'Über ruhig 🐝',
+  })
+  expect(logbook.bookmark).toMatchObject({
+    cursor: formatOne.meta.cursor,
+    seen: formatOne.meta.seen,
+  })
+  expect(await logbook.nextBatch(0)).toEqual([
+    { number: 2, records: formatOne['op/2-1'] },
+    { number: 3, records: formatOne['op/3-1'] },
+  ])
+
+  const quickLog = await openQuickLog(logbook, null)
+  expect(quickLog.state.getState()).toMatchObject({
+    ...formatOne['device/quick-log'],
+    failure: null,
+  })
+})
+
+test('a store written by a newer release is refused, not overwritten', async () => {
+  const newer = storageOf({ ...formatOne, meta: { ...formatOne.meta, format: 2 } })
+  await expect(Logbook.open(newer)).rejects.toThrow('newer release')
+})

@@ -1,0 +1,38 @@
+/** Each breaks one sync rule by changing `from` to `to` in a bundled copy of `file`. */
+export const BREAKAGES = [
+  {
+    rule: '`since` is the server’s own stamp of receipt',
+    file: 'server/sync/ledger.ts',
+    from: 'stamp: firstStamp + index',
+    to: 'stamp: Date.parse(record.updatedAt) * 1000',
+  },
+  {
+    rule: 'An edit is stamped after the version that it edits',
+    file: 'src/domain/records/record.ts',
+    from: 'Math.max(now, Date.parse(previous.updatedAt) + 1)',
+    to: 'now',
+  },
+  {
+    rule: 'A save is acknowledged by its write id, not its record’s id',
+    file: 'src/services/storage/logbook.ts',
+    from: 'const numbers = ops.map(({ number }) => number)',
+    to: `const numbers = (await Promise.all([...outbox.counts.keys()].map(n => outbox.read(n))))
+      .filter(op => op.records.every(record => sent.some(({ id }) => id === record.id)))
+      .map(({ number }) => number)`,
+  },
+  {
+    rule: 'One invalid record does not fail the others',
+    file: 'server/sync/push.ts',
+    from: 'const accepted: AnyRecord[] = []',
+    to: `if (records.some(record => record && findFault(record))) {
+      return request.records.map(({ writeId }) => ({ writeId, status: 'rejected' }))
+    }
+    const accepted: AnyRecord[] = []`,
+  },
+  {
+    rule: 'A restored server refuses a head that it does not know',
+    file: 'server/sync/heads.ts',
+    from: 'if (!known)',
+    to: 'if (false)',
+  },
+]

@@ -1,0 +1,52 @@
+import { Logbook } from '@/services/storage/logbook'
+import { exchange } from '@/services/sync/exchange'
+import { faultyStorage } from './faultyStorage'
+import { apiOver, deliver } from './network'
+
+/** A phone that runs the app's real logbook and exchange, and whose storage outlives the app. */
+export class Device {
+  values = new Map()
+  /** Every record whose save this phone confirmed. */
+  confirmed = []
+  /** The next storage fault: `{ kind, after }`, counted in accesses. */
+  fault = null
+
+  constructor(server, token, clockOffset) {
+    Object.assign(this, { server, token, clockOffset })
+  }
+
+  /** Ends the app at once, mid-write or not, and starts it again. False if it could not start. */
+  async restart() {
+    if (this.life) this.life.over = true
+    const life = { over: false }
+    this.life = life
+    const storage = faultyStorage(this.values, access => life.over || this.strikes(access, life))
+    this.logbook = await Logbook.open(storage).catch(() => null)
+    life.over ||= !this.logbook
+    return !life.over
+  }
+
+  strikes(access, life) {
+    const { fault } = this
+    if (!fault || (fault.kind === 'failedRead') !== (access === 'read')) return false
+    if (fault.after-- > 0) return false
+    life.over = fault.kind === 'kill'
+    // A full disk stays full for a few more writes.
+    if (fault.kind !== 'fullDisk' || fault.after < -8) this.fault = null
+    return true
+  }
+
+  /** One exchange. `meddle(request, pass)` stands between the phone and the server. */
+  sync(meddle = (request, pass) => pass(request)) {
+    const { life } = this
+    const pass = request => deliver(this.server, request)
+    const carry = request => (life.over ? Promise.reject(new Error('Dead')) : meddle(request, pass))
+    return exchange(this.logbook, apiOver(carry, this.token))
+  }
+
+  /** All that the phone holds, deleted records included. */
+  async records() {
+    await this.logbook.settled()
+    return this.logbook.read(this.logbook.shelfNames())
+  }
+}
