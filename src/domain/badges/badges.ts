@@ -25,6 +25,8 @@ const BADGES = [
   { code: 'growing', goal: 3, measure: (_, yards) => activeHives(yards).length },
   { code: 'miteCount', goal: 1, measure: total(({ lastMites }) => !!lastMites) },
   { code: 'thriving', goal: 90, measure: bestUnflaggedScore },
+  { code: 'firstTreatment', goal: 1, measure: total(({ treatments }) => treatments.length) },
+  { code: 'firstHarvest', goal: 1, measure: total(({ harvests }) => !!harvests) },
 ] as const satisfies readonly { code: string; goal: number; measure: Measure }[]
 
 export type BadgeCode = (typeof BADGES)[number]['code']

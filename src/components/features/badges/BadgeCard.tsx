@@ -14,6 +14,8 @@ const ICONS: Record<BadgeCode, IconName> = {
   growing: 'beehive-outline',
   miteCount: 'magnify',
   thriving: 'heart-outline',
+  firstTreatment: 'medical-bag',
+  firstHarvest: 'water-outline',
 }
 
 export function BadgeCard({ standing }: { standing: BadgeStanding }): ReactElement {
