@@ -1,26 +1,18 @@
 import { screen, waitFor } from 'expo-router/testing-library'
-import { phone, resetPhone } from './support/nativeReminders'
+import { phone } from './support/nativeReminders'
 import { openApp, tap } from './support/phoneApp'
 import { aYard } from './support/records'
 import { aJuneTreatment } from './support/treatments'
-
-let mockTap = null
 
 jest.mock('../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
   __esModule: true,
   default: jest.requireActual('./support/nativeReminders').calendarModule,
 }))
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
-  ...jest.requireActual('./support/nativeReminders').permissionsModule,
-  getLastNotificationResponse: () => mockTap,
-  clearLastNotificationResponse: () => (mockTap = null),
-}))
+jest.mock('@react-native-community/datetimepicker', () => ({}))
 
 test('a notification that starts the app opens its hive, whose calendar toggle obeys the permission', async () => {
-  resetPhone()
   const { hives, records } = aYard(1)
-  mockTap = { notification: { request: { content: { data: { hiveId: hives[0].id } } } } }
+  phone.tapped = { content: { data: { hiveId: hives[0].id } } }
   await openApp([...records, aJuneTreatment(hives[0], new Date().getFullYear() + 1)])
   await screen.findByText(/Apivar is planned/)
 

@@ -17,14 +17,6 @@ jest.mock('../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
   __esModule: true,
   default: jest.requireActual('./support/nativeReminders').calendarModule,
 }))
-jest.mock('../node_modules/expo-notifications/build/NotificationScheduler', () => ({
-  __esModule: true,
-  default: jest.requireActual('./support/nativeReminders').schedulerModule,
-}))
-jest.mock('../node_modules/expo-notifications/build/NotificationPermissionsModule', () => ({
-  __esModule: true,
-  default: jest.requireActual('./support/nativeReminders').permissionsModule,
-}))
 
 beforeEach(() => {
   resetPhone()

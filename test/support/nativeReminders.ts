@@ -24,8 +24,12 @@ export function resetPhone() {
     events: new Map(),
     pending: new Map(),
     lastId: 0,
+    /** The notification that was tapped to start the app. */
+    tapped: null,
   })
 }
+
+resetPhone()
 
 export const calendarModule = {
   getCalendarPermissionsAsync: async () => answer(phone.calendarAccess),
@@ -71,6 +75,13 @@ export const schedulerModule = {
 export const permissionsModule = {
   getPermissionsAsync: async () => answer(phone.notificationAccess),
   requestPermissionsAsync: async () => answer((phone.notificationAccess = phone.reply)),
+}
+
+export const emitterModule = {
+  addListener: () => ({ remove() {} }),
+  removeListeners() {},
+  getLastNotificationResponse: () => phone.tapped && { notification: { request: phone.tapped } },
+  clearLastNotificationResponse: () => void (phone.tapped = null),
 }
 
 // Jest gives tests a copy of the environment, and only the real one sets the zone.

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications'
+import { Platform } from 'react-native'
 import type { Destination } from '@/domain/reminders/reminders'
 import { i18n } from '@/lib/i18n'
 import { accessOf, type DeviceAccess } from './deviceAccess'
@@ -31,8 +32,9 @@ export interface Notifier {
   listen(listener: NotifierListener): () => void
 }
 
-// Android 13 shows no permission prompt until a channel exists. On iOS this does nothing.
+// Android 13 shows no permission prompt until a channel exists.
 async function openChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: i18n.t('reminders.title'),
     importance: Notifications.AndroidImportance.DEFAULT,
@@ -92,9 +94,11 @@ export const notifier: Notifier = {
         shouldSetBadge: false,
       }),
     })
-    open(Notifications.getLastNotificationResponse())
+    // After start-up has reopened any interrupted Quick Log, so that the tap has the last word.
+    const launch = setTimeout(() => open(Notifications.getLastNotificationResponse()))
     const taps = Notifications.addNotificationResponseReceivedListener(open)
     return () => {
+      clearTimeout(launch)
       taps.remove()
       Notifications.setNotificationHandler(null)
     }

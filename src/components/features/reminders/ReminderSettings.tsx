@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui'
+import { useSession } from '@/hooks/useSession'
 import { CalendarOffer } from './CalendarOffer'
 import { NotificationAccess } from './NotificationAccess'
 
-export function ReminderSettings(): ReactElement {
+export function ReminderSettings(): ReactElement | null {
   const { t } = useTranslation()
+  if (useSession().logbook.readOnly) return null
   return (
     <Card title={t('reminders.settings')}>
       <NotificationAccess />
