@@ -42,7 +42,7 @@ export function ScanPage(): ReactElement {
   }
 
   return (
-    <Page kind="tab" title={t('tabs.scan')}>
+    <Page kind="tab" white title={t('tabs.scan')}>
       <FormScroll>
         <RoundNote />
         <TagCamera
