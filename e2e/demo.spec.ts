@@ -1,5 +1,5 @@
 import { aSettings } from '@test/support/records'
-import { answer, button, goOffline, heading, row, screenshot, shown } from './support/app'
+import { answer, button, field, goOffline, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 
 test('the demo opens offline, changes nothing, calls no server and leaves nothing behind', async ({
@@ -32,6 +32,9 @@ test('the demo opens offline, changes nothing, calls no server and leaves nothin
   await button(page, 'Back').click()
   await button(page, 'Back').click()
 
+  await page.getByRole('tab', { name: 'Health' }).click()
+  await expect(shown(page, 'Hive 5').first()).toBeVisible()
+  await screenshot(page, 'demo-health')
   await page.getByRole('tab', { name: 'More' }).click()
   for (const [place, sample] of [
     ['Harvests and batches', /\d{4}-001/],
@@ -44,6 +47,15 @@ test('the demo opens offline, changes nothing, calls no server and leaves nothin
     await screenshot(page, `demo-${place}`)
     await button(page, 'Back').click()
   }
+  await row(page, 'Harvests and batches').click()
+  await shown(page, /\d{4}-001/)
+    .first()
+    .click()
+  await screenshot(page, 'demo-batch')
+  await page.getByRole('button', { name: /label/i }).click()
+  await expect(field(page, 'Product name')).toHaveValue('Honey')
+  await screenshot(page, 'demo-label')
+  for (let step = 0; step < 3; step++) await button(page, 'Back').click()
   await row(page, 'Winter prep').click()
   await row(page, 'Demo apiary').click()
   await page.getByRole('checkbox', { name: 'Buy fondant' }).click()
