@@ -1,6 +1,14 @@
 import path from 'node:path'
 import Sqlite from 'better-sqlite3'
-import { SqliteAdapter, SqliteDialect, type Dialect, type DialectAdapter } from 'kysely'
+import {
+  SqliteAdapter,
+  SqliteDialect,
+  type Dialect,
+  type DialectAdapter,
+  type SqliteDatabase,
+} from 'kysely'
+
+const KEPT_STATEMENTS = 200
 
 export const sqliteFile = (folder: string): string => path.join(folder, 'beekeeping-log.sqlite')
 
@@ -17,6 +25,20 @@ class AtomicDialect extends SqliteDialect {
   }
 }
 
+/** Kysely prepares each query anew, which is a tenth of the cost of a sync. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>()
+  return {
+    close: () => database.close(),
+    prepare(query) {
+      if (statements.size > KEPT_STATEMENTS) statements.clear()
+      const statement = statements.get(query) ?? database.prepare(query)
+      statements.set(query, statement)
+      return statement
+    },
+  }
+}
+
 export function sqliteDialect(file: string): Dialect {
   const database = new Sqlite(file)
   database.pragma('journal_mode = WAL')
@@ -25,5 +47,5 @@ export function sqliteDialect(file: string): Dialect {
   database.pragma('foreign_keys = ON')
   // A deleted account must not linger in the file's free pages.
   database.pragma('secure_delete = ON')
-  return new AtomicDialect({ database })
+  return new AtomicDialect({ database: reusingStatements(database) })
 }
