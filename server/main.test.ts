@@ -82,6 +82,15 @@ test('the operator’s code resets a password while the server runs', async () =
   expect((await stop()).status).toBe(0)
 })
 
+test('the stand-in has weather, and keeps nothing', async () => {
+  const first = await command.serve(settings, 'stand-in')
+  const { token, call } = await createAccount(first.url)
+  expect((await call('GET', '/weather?lat=51.5&lon=-1.2')).status).toBe(200)
+  expect((await first.stop()).output).toContain('Data is kept in memory')
+  const { url } = await command.serve(settings, 'stand-in')
+  expect((await apiClient(url, token).call('GET', '/sync')).status).toBe(401)
+})
+
 test('killing the server in mid-push loses no acknowledged record, and stores no half push', async () => {
   let server = await command.serve(settings)
   const { token } = await createAccount(server.url)

@@ -4,6 +4,7 @@ import { backUp, restore } from './commands/backup'
 import { resetCode } from './commands/resetCode'
 import { serve } from './commands/serve'
 import type { Environment } from './config'
+import { withStandIn } from './standIn/environment'
 
 interface Command {
   operand?: string
@@ -20,6 +21,10 @@ const COMMANDS: Record<string, Command> = {
     operand: 'EMAIL',
     summary: 'Print a one-time code for a forgotten password',
     run: resetCode,
+  },
+  'stand-in': {
+    summary: 'Serve from memory, with sample weather and photo findings',
+    run: async environment => serve(await withStandIn(environment)),
   },
 }
 

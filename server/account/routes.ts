@@ -5,12 +5,10 @@ import { hashPassword, isPasswordOf, storePassword } from '../auth/passwords'
 import { requireUser, revokeOtherTokens } from '../auth/tokens'
 import type { Routes } from '../context'
 import { Refusal } from '../errors'
-import { removeUserPictures } from '../photos/pictureStore'
 import { sendJsonText } from '../web/sendJsonText'
 import { accountData } from './accountData'
 
-export const accountRoutes: Routes = async (app, context) => {
-  const { db } = context
+export const accountRoutes: Routes = async (app, { db }) => {
   app.addHook('onRequest', requireUser(db))
 
   app.post(
@@ -39,8 +37,7 @@ export const accountRoutes: Routes = async (app, context) => {
   )
 
   app.delete('/account', { schema: { response: { 204: z.null() } } }, async ({ userId }, reply) => {
-    await removeUserPictures(context, userId)
-    // Every other table of the user's is an `ownedTable`, and goes with this row.
+    // Every other table of the user's is an `ownedTable`, pictures too, and goes with this row.
     await db.deleteFrom('users').where('id', '=', userId).execute()
     return reply.status(204).send(null)
   })

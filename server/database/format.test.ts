@@ -58,6 +58,19 @@ test.each(fixtures)('%s opens whole', async name => {
   expect((await keeper.post('/sync', { records: [anApiary()] })).body.results[0].status).toBe('ok')
 })
 
+test('deleting the only account leaves nothing of it in a table or in the file', async () => {
+  const file = path.join(FOLDER, fixtures.at(-1))
+  const { email, password, data } = JSON.parse(readFileSync(file.replace(/sqlite$/, 'json')))
+  const copy = sqliteFile(store.settings.DATA_DIR)
+  copyFileSync(file, copy)
+  server = await serveFolder()
+  const { token } = (await apiClient(server.url).post('/auth/sign-in', { email, password })).body
+  expect(readFileSync(copy).includes(data.user.id)).toBe(true)
+  await apiClient(server.url, token).call('DELETE', '/account')
+  await server.app.close()
+  expect(readFileSync(copy).includes(data.user.id)).toBe(false)
+})
+
 test('a database from a newer version is refused', async () => {
   const config = readConfig(store.settings)
   const db = await openDatabase(config)

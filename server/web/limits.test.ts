@@ -84,6 +84,8 @@ test.each(
     '/%',
     '/%00',
     '/nowhere',
+    '/photos/%00',
+    '/weather?lat=NaN&lon=1e999',
     `/${'x'.repeat(5000)}`,
   ].map(address => [address.slice(0, 40), address]),
 )('GET %s gets a 4xx with a code', async (_, address) => {
