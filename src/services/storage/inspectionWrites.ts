@@ -1,13 +1,9 @@
+import { photosOf, type PhotoRecord } from '@/domain/attachments/photos'
 import type { FormPhoto, InspectionValues } from '@/domain/inspection/form'
-import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
+import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import { deletedRecord, editedRecord, newRecord } from './recordWrites'
 
 type InspectionRecord = RecordOf<'inspection'>
-type PhotoRecord = RecordOf<'photo'>
-
-export function photoRecordsOf(inspectionId: string, history: readonly AnyRecord[]): PhotoRecord[] {
-  return liveOfType(history, 'photo').filter(({ data }) => data.inspectionId === inspectionId)
-}
 
 function newPhotos(inspection: InspectionRecord, photos: readonly FormPhoto[]): PhotoRecord[] {
   const owner = { hiveId: inspection.data.hiveId, inspectionId: inspection.id }
@@ -42,6 +38,6 @@ export function deletedInspection(
   inspection: InspectionRecord,
   history: readonly AnyRecord[],
 ): AnyRecord[] {
-  const photos = photoRecordsOf(inspection.id, history)
+  const photos = photosOf(inspection.id, history)
   return [deletedRecord(inspection), ...photos.map(photo => deletedRecord(photo))]
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
+import { photosOf } from '@/domain/attachments/photos'
 import {
   inspectionFormSchema,
   typedInspection,
@@ -10,7 +11,7 @@ import { STEPS } from '@/domain/inspection/steps'
 import { useSaveInspection } from '@/hooks/useSaveInspection'
 import { useSettings } from '@/hooks/useSettings'
 import { goBack } from '@/lib/navigation'
-import { editedInspection, photoRecordsOf } from '@/services/storage/inspectionWrites'
+import { editedInspection } from '@/services/storage/inspectionWrites'
 import type { InspectionPageProps } from './RouteInspection'
 import { StepFields } from './StepFields'
 
@@ -28,7 +29,7 @@ export function EditInspectionPage({
   const [{ data, units, photos }] = useState(() => ({
     data: inspection.data,
     units: settings.units,
-    photos: photoRecordsOf(inspection.id, history),
+    photos: photosOf(inspection.id, history),
   }))
   const shown = photos.map(({ id, data: { width, height } }) => ({ id, width, height }))
   const form = useSchemaForm(inspectionFormSchema(data, units), typedInspection(data, units, shown))

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveRow } from '@/components/glove'
 import { FieldMessage, RoundButton, Row } from '@/components/ui'
 import { colors, radii, space } from '@/constants/theme'
-import { usePhotoUri } from '@/hooks/usePhotoUri'
+import { usePicture } from '@/hooks/usePhotoUri'
 import { useSession } from '@/hooks/useSession'
 import { choosePictures, takePicture } from '@/services/device/camera'
 import { attachPhotos } from './attachPhotos'
@@ -20,7 +20,8 @@ interface ThumbnailProps {
 
 function Thumbnail({ id, number, onRemove }: ThumbnailProps): ReactElement {
   const { t } = useTranslation()
-  const uri = usePhotoUri(id)
+  // A picture that is not on this device came from another, so the server is asked for it.
+  const { uri } = usePicture(id, 'thumbnail', true)
   return (
     <View>
       <Image source={uri} alt={t('inspection.photo', { number })} style={styles.picture} />
