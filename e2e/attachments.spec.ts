@@ -1,4 +1,6 @@
-import { aPhoto, comb, upload } from '@test/support/photos'
+import path from 'node:path'
+import Sqlite from 'better-sqlite3'
+import { aPhoto, comb, download, upload } from '@test/support/photos'
 import { noCoverage, startVisionDouble, startWeatherDouble } from '@test/support/providers'
 import { createAccount } from '@test/support/account'
 import { anInspection, aSettings, aYard, daysAgo } from '@test/support/records'
@@ -76,6 +78,24 @@ test('check 11: a photo saved offline is pending, and online its findings appear
   await expect(shown(other, 'The photo looks blurred')).toBeVisible()
 })
 
+test('a server restored from an older backup gets its picture back', async ({ page, server }) => {
+  const account = await accountWithPhotos(server, 1)
+  const [{ id }] = await account.pull('photo')
+  await signIn(page, account)
+  await openHive(page)
+  await button(page, 'Photo 1 of 1').click()
+  await expect(picture(page)).toBeVisible()
+  await expect(shown(page, 'No blur, darkness or glare found.')).toBeVisible()
+
+  const database = new Sqlite(path.join(server.dataFolder, 'beekeeping-log.sqlite'))
+  database.exec(
+    'delete from pictures; delete from analyses; delete from records; delete from heads',
+  )
+  database.close()
+  const status = async () => (await download(server.url, account, id)).status
+  await expect.poll(status, { timeout: 60_000 }).toBe(200)
+})
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true })
 
@@ -117,6 +137,7 @@ test.describe('on a touch screen', () => {
 })
 
 const withProviders = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright needs the pattern
   providers: async ({}, provide) => {
     const providers = { weather: await startWeatherDouble(), vision: await startVisionDouble() }
     await provide(providers)
