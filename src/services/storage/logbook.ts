@@ -91,8 +91,8 @@ export class Logbook {
     return logbook
   }
 
-  get bookmark(): Bookmark {
-    return this.meta
+  get bookmark(): Bookmark & { resending: boolean } {
+    return { ...this.meta, resending: this.meta.resend.length > 0 }
   }
 
   /** Resolves with the op's number once the records would survive a kill. */
