@@ -61,3 +61,8 @@ test('text that does not fit is refused, not shrunk', () => {
   expect(faults({ bestBefore: '', country: ' ' })).toEqual(['bestBefore', 'country'])
   expect(faults({ bestBefore: '', country: '', market: 'us' })).toBeUndefined()
 })
+
+test('a name grows only while its words stay whole', () => {
+  const { lines } = layoutOf({ sheet: 'L7165', productName: 'Цветочный мёд' })
+  expect(lines.slice(0, 2).map(({ text }) => text)).toEqual(['Цветочный', 'мёд'])
+})

@@ -103,10 +103,10 @@ function arrange({ template, sheet }: Design, text: LabelText, scale: number): L
 
 /** Text grows where there is room. It never goes under the legal size: it fails to fit instead. */
 export function layOutLabel(design: Design, text: LabelText): LabelLayout {
-  const nameLines = ({ lines }: LabelLayout): number => lines.filter(({ bold }) => bold).length
-  const smallest = arrange(design, text, 1)
+  function keepsNameWhole({ lines }: LabelLayout): boolean {
+    const name = lines.slice(0, -1).flatMap(line => (line.bold ? line.text : []))
+    return name.length <= 2 && name.join(' ') === text.name.trim().replace(/\s+/g, ' ')
+  }
   const larger = [2, 1.75, 1.5, 1.25].map(scale => arrange(design, text, scale))
-  const words = text.name.trim().split(/\s+/).length
-  // Growing must not break a word of the name; one bold line is the weight.
-  return larger.find(one => one.fits && nameLines(one) - 1 <= Math.min(words, 2)) ?? smallest
+  return larger.find(one => one.fits && keepsNameWhole(one)) ?? arrange(design, text, 1)
 }
