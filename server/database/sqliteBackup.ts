@@ -7,6 +7,8 @@ import { sqliteFile } from './sqlite'
 /** One consistent, flushed file, whatever is being written meanwhile. */
 function copyDatabase(source: Sqlite.Database, target: string): void {
   source.pragma('synchronous = FULL')
+  // Or the copy's pages would keep stray bytes of rows, which outlive a deleted account.
+  source.pragma('secure_delete = ON')
   source.prepare('VACUUM INTO ?').run(target)
 }
 

@@ -1,18 +1,25 @@
 import type { FastifyError, FastifyRequest, FastifyServerOptions } from 'fastify'
 import type { Config } from '../config'
 
-// Addresses carry coordinates and public tokens, and an error's message and fields can quote a
-// stored value or a provider's address with its key. So only what is listed here is logged.
+const withoutPlaces = (text: string): string =>
+  text.replace(/\?\S+/g, '').replace(/(?<![\d.])\d+\.\d+(?!\.?\d)/g, '…')
+
+/** Parsers, drivers and HTTP clients give their errors a name or a code. */
+const isOwn = (error: FastifyError): boolean => error?.name === 'Error' && !error.code
+
+// Addresses carry coordinates and public tokens, and a library error's message and fields can quote
+// a stored value or a provider's address with its key. So only what is listed here is logged.
 const serializers = {
   req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions?.url }),
   err: (error: FastifyError) => ({
     type: error?.name,
-    message: '',
+    // What follows a colon is a provider's reply, which may repeat its key.
+    message: isOwn(error) ? withoutPlaces(error.message.replace(/: [^]*/, '')) : '',
     code: error?.code,
     stack: (error?.stack?.replace(error.message, '').match(/^ +at .*$/gm) ?? []).join('\n'),
   }),
   // Fastify's own warnings quote the address.
-  msg: (text: unknown) => String(text).replace(/\?\S+/g, ''),
+  msg: (text: unknown) => withoutPlaces(String(text)),
 }
 
 export function loggerOptions({ LOG_LEVEL }: Config): FastifyServerOptions['logger'] {
