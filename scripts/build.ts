@@ -19,6 +19,7 @@ const WEB_SOURCES = [
   'scripts',
   'package.json',
   'babel.config.js',
+  'metro.config.js',
 ]
 
 function filesUnder(place: string): string[] {

@@ -2,7 +2,7 @@ import { existsSync, statSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { sql } from 'kysely'
 import { createAccount, PASSWORD } from '@test/support/account'
-import { apiClient, refusal } from '@test/support/apiClient'
+import { callerOf, refusal } from '@test/support/caller'
 import { anApiary } from '@test/support/records'
 import { createTestStore, onPostgres } from '@test/support/server'
 import { buildCommand } from '@test/support/serverCommand'
@@ -72,7 +72,7 @@ test('the operator’s code resets a password while the server runs', async () =
   const [, code] = /: (\d{5} \d{5})$/m.exec(output)
   expect(
     (
-      await apiClient(url).post('/auth/reset-password', {
+      await callerOf(url).post('/auth/reset-password', {
         email,
         code,
         newPassword: 'fresh foundation',
@@ -88,7 +88,7 @@ test('the stand-in has weather, and keeps nothing', async () => {
   expect((await call('GET', '/weather?lat=51.5&lon=-1.2')).status).toBe(200)
   expect((await first.stop()).output).toContain('Data is kept in memory')
   const { url } = await command.serve(settings, 'stand-in')
-  expect((await apiClient(url, token).call('GET', '/sync')).status).toBe(401)
+  expect((await callerOf(url, token).call('GET', '/sync')).status).toBe(401)
 })
 
 test('killing the server in mid-push loses no acknowledged record, and stores no half push', async () => {
@@ -97,7 +97,7 @@ test('killing the server in mid-push loses no acknowledged record, and stores no
   const acknowledged = []
   for (const killAt of [50, 120, 300]) {
     const { url, stop } = server
-    const clients = Array(6).fill(apiClient(url, token))
+    const clients = Array(6).fill(callerOf(url, token))
     acknowledged.push(
       ...(await keepPushing(clients, count => {
         if (count >= killAt) void stop('SIGKILL')
@@ -106,7 +106,7 @@ test('killing the server in mid-push loses no acknowledged record, and stores no
     )
     server = await command.serve(settings)
   }
-  const stored = new Set(ids(await apiClient(server.url, token).download()))
+  const stored = new Set(ids(await callerOf(server.url, token).download()))
   expect(acknowledged.length).toBeGreaterThanOrEqual(470)
   expect(acknowledged.filter(({ id }) => !stored.has(id))).toEqual([])
   expect(stored.size % 10).toBe(0)
@@ -116,7 +116,7 @@ test('a backup made under load restores, and phones that are ahead of it get 409
   const first = await command.serve(settings)
   const before = apiaries(50)
   const { token, email } = await createAccount(first.url, before)
-  const client = apiClient(first.url, token)
+  const client = callerOf(first.url, token)
   const file = path.join(settings.DATA_DIR, 'nightly backup')
   let backedUp = null
   await Promise.all([
@@ -141,7 +141,7 @@ test('a backup made under load restores, and phones that are ahead of it get 409
     output: expect.stringContaining('Restored'),
   })
 
-  const restored = apiClient((await command.serve(target)).url, token)
+  const restored = callerOf((await command.serve(target)).url, token)
   const stored = ids(await restored.download())
   expect(stored).toEqual(expect.arrayContaining(ids(before)))
   expect(stored).not.toContain(later.id)
@@ -155,7 +155,7 @@ test('logs hold no token, password or coordinate, even of a request that fails',
   const account = await createAccount(server.url, [anApiary(place)])
   await account.call('GET', `/weather?lat=${place.lat}&lon=${place.lon}`)
   await account.call('GET', `/nowhere/${account.token}?lat=${place.lat}`)
-  await apiClient(server.url).post('/auth/sign-in', `{"password": ${PASSWORD}`)
+  await callerOf(server.url).post('/auth/sign-in', `{"password": ${PASSWORD}`)
   // The parser's error quotes the text that it could not read.
   const db = await openDatabase(readConfig(settings))
   await sql`update records set body = 'x51.98765'`.execute(db)
@@ -179,7 +179,7 @@ if (onPostgres) {
   test('processes that start together migrate once, and a pull among their pushes skips nothing', async () => {
     const servers = await Promise.all([1, 2, 3, 4].map(() => command.serve(settings)))
     const { token } = await createAccount(servers[0].url)
-    const clients = servers.map(({ url }) => apiClient(url, token))
+    const clients = servers.map(({ url }) => callerOf(url, token))
     let [{ next }] = await clients[0].pages()
     let sent = null
     const pushing = keepPushing([...clients, ...clients], count => count < 2000).then(

@@ -8,7 +8,6 @@ jest.mock('../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
   __esModule: true,
   default: jest.requireActual('./support/nativeReminders').calendarModule,
 }))
-jest.mock('@react-native-community/datetimepicker', () => ({}))
 
 test('a notification that starts the app opens its hive, whose calendar toggle obeys the permission', async () => {
   const { hives, records } = aYard(1)

@@ -1,6 +1,6 @@
 import { sql } from 'kysely'
 import { createAccount, PASSWORD } from '@test/support/account'
-import { apiClient, refusal } from '@test/support/apiClient'
+import { callerOf, refusal } from '@test/support/caller'
 import { anInspection, aYard, daysAgo } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 import { issueResetCode } from '../auth/resetCodes'
@@ -11,13 +11,13 @@ let server
 beforeAll(async () => (server = await startTestServer()))
 afterAll(() => server.stop())
 
-const signIn = (email, password) => apiClient(server.url).post('/auth/sign-in', { email, password })
+const signIn = (email, password) => callerOf(server.url).post('/auth/sign-in', { email, password })
 const edited = of => ({ ...of, updatedAt: daysAgo(-1), writeId: `edit-${of.writeId}` })
 const writes = records => records.map(({ writeId }) => writeId).sort()
 
 test('changing the password needs the old one, and signs the other devices out', async () => {
   const phone = await createAccount(server.url)
-  const tablet = apiClient(server.url, (await signIn(phone.email, PASSWORD)).body.token)
+  const tablet = callerOf(server.url, (await signIn(phone.email, PASSWORD)).body.token)
   const change = currentPassword =>
     phone.call('POST', '/account/password', { currentPassword, newPassword })
 
@@ -75,15 +75,15 @@ test('deleting leaves no row of the user in any table, and all of everyone elseâ
     ]),
   )
 
-  expect(await apiClient(server.url).call('DELETE', '/account')).toEqual(refusal(401, 'signed_out'))
+  expect(await callerOf(server.url).call('DELETE', '/account')).toEqual(refusal(401, 'signed_out'))
   expect((await ann.call('DELETE', '/account')).status).toBe(204)
   expect(await tablesNaming(ann)).toEqual([])
   expect((await ann.call('GET', '/sync')).status).toBe(401)
   expect(await bob.pull('hive')).toHaveLength(2)
 
-  const again = await apiClient(server.url).post('/auth/sign-up', {
+  const again = await callerOf(server.url).post('/auth/sign-up', {
     email: ann.email,
     password: PASSWORD,
   })
-  expect(await apiClient(server.url, again.body.token).download()).toEqual([])
+  expect(await callerOf(server.url, again.body.token).download()).toEqual([])
 })

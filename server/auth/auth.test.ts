@@ -1,5 +1,5 @@
 import { createAccount, PASSWORD } from '@test/support/account'
-import { apiClient, refusal } from '@test/support/apiClient'
+import { callerOf, refusal } from '@test/support/caller'
 import { startMailServer } from '@test/support/mailServer'
 import { startTestServer } from '@test/support/server'
 import { issueResetCode } from './resetCodes'
@@ -12,7 +12,7 @@ const times = (count, call) => Promise.all(Array.from({ length: count }, (_, n) 
 let server, stranger
 beforeAll(async () => {
   server = await startTestServer({ TRUST_PROXY: 'loopback' })
-  stranger = apiClient(server.url)
+  stranger = callerOf(server.url)
 })
 afterAll(() => server.stop())
 
@@ -68,7 +68,7 @@ describe('signing in', () => {
     const { token } = (await signIn(phone.email, PASSWORD)).body
     expect((await phone.call('POST', '/auth/sign-out')).status).toBe(204)
     expect(await phone.call('GET', '/sync')).toEqual(refusal(401, 'signed_out'))
-    expect((await apiClient(server.url, token).call('GET', '/sync')).status).toBe(200)
+    expect((await callerOf(server.url, token).call('GET', '/sync')).status).toBe(200)
     expect(
       JSON.stringify(await server.db.selectFrom('tokens').selectAll().execute()),
     ).not.toContain(token)
@@ -76,7 +76,7 @@ describe('signing in', () => {
 })
 
 describe('rate limits', () => {
-  const from = (url, address) => apiClient(url, undefined, { 'x-forwarded-for': address })
+  const from = (url, address) => callerOf(url, undefined, { 'x-forwarded-for': address })
   const nobody = { email: 'nobody@example.org', password: PASSWORD }
 
   test('an account takes ten guesses in 15 minutes, from however many addresses', async () => {
@@ -113,7 +113,7 @@ describe('rate limits', () => {
     const forwarded = await times(101, n =>
       from(plain.url, `192.0.2.${n}`).post('/auth/sign-in', nobody),
     )
-    const local = await times(101, () => apiClient(plain.url).post('/auth/sign-in', nobody))
+    const local = await times(101, () => callerOf(plain.url).post('/auth/sign-in', nobody))
     await plain.stop()
     expect(statuses(forwarded).at(-1)).toBe(429)
     expect(statuses(local).at(-1)).toBe(401)
@@ -166,7 +166,7 @@ describe('a forgotten password', () => {
       LOG_LEVEL: 'silent',
     })
     try {
-      const { post } = apiClient(mailing.url)
+      const { post } = callerOf(mailing.url)
       const { email } = await createAccount(mailing.url)
       const known = await post('/auth/reset-code', { email })
       expect(known.body).toEqual({ delivery: 'email' })

@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer'
 import { z } from 'zod'
-import { english } from '@/locales/english'
+import type { Texts } from '@/locales/texts'
 import { readSettings, type Environment } from '../config'
 
 // Under the app's own deadline, so that it hears why no mail came.
@@ -13,7 +13,7 @@ const mailSettings = z
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, 'SMTP_URL needs MAIL_FROM')
 
-type SendCode = (to: string, code: string) => Promise<void>
+type SendCode = (to: string, code: string, texts: Texts) => Promise<void>
 
 /** Null unless the operator has named a mail server. */
 export function openResetMail(environment: Environment): SendCode | null {
@@ -25,8 +25,7 @@ export function openResetMail(environment: Environment): SendCode | null {
     greetingTimeout: DEADLINE_MS,
     socketTimeout: DEADLINE_MS,
   })
-  return async (to, code) => {
-    const { subject, text } = english.resetMail
+  return async (to, code, { resetMail: { subject, text } }) => {
     await transport.sendMail({ from: MAIL_FROM, to, subject, text: text.replace('{{code}}', code) })
   }
 }

@@ -11,6 +11,7 @@ import {
 } from '@/domain/account'
 import type { Routes } from '../context'
 import { Refusal } from '../errors'
+import { languageOf } from '../language'
 import { entitlementOf } from '../plans/entitlement'
 import { countAttempt, limitByAddress } from './attempts'
 import { issueResetCode, resetPassword } from './resetCodes'
@@ -57,15 +58,19 @@ export const authRoutes: Routes = async (app, { db, environment }) => {
   app.post(
     '/auth/reset-code',
     { schema: { body: codeRequestSchema, response: { 200: codeDeliverySchema } } },
-    async ({ body, log }): Promise<CodeDelivery> => {
+    async (request): Promise<CodeDelivery> => {
+      const { body, log } = request
       if (!sendCode) return { delivery: 'operator' }
       const userId = await findUserId(db, body.email)
       if (userId) {
         await countAttempt(db, userId, 'mail')
-        await sendCode(body.email, await issueResetCode(db, userId)).catch((err: unknown) => {
-          log.error({ err }, 'the reset code could not be mailed')
-          throw new Refusal(503, 'mail_failed', 'The mail could not be sent.')
-        })
+        const { texts } = await languageOf(request)
+        await sendCode(body.email, await issueResetCode(db, userId), texts).catch(
+          (err: unknown) => {
+            log.error({ err }, 'the reset code could not be mailed')
+            throw new Refusal(503, 'mail_failed', 'The mail could not be sent.')
+          },
+        )
       }
       return { delivery: 'email' }
     },

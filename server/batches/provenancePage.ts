@@ -1,7 +1,7 @@
 import { Markup, markup } from '@/domain/documents/html'
 import { formatMonth } from '@/domain/harvests/months'
+import type { Spoken } from '../language'
 import type { Provenance } from './findProvenance'
-import type { PageLanguage } from './pageLanguage'
 
 const STYLE = new Markup(`
   body { margin: 0; background: #F9FAFB; color: #111827; font: 1rem/1.5 Inter, system-ui, sans-serif }
@@ -18,7 +18,7 @@ function page(language: string, title: string, content: Markup): string {
 
 export function provenancePage(
   batch: Provenance | null,
-  { language, words }: PageLanguage,
+  { language, texts: { provenance: words } }: Spoken,
 ): string {
   if (!batch) return page(language, words.unknownTitle, markup`<p>${words.unknownText}</p>`)
   const facts = [

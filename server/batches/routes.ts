@@ -1,8 +1,8 @@
 import { z } from 'zod'
 import { PUBLIC_ADDRESS_PATH, publicAddressSchema } from '@/domain/harvests/provenance'
 import type { Routes } from '../context'
+import { languageOf } from '../language'
 import { findProvenance } from './findProvenance'
-import { pageLanguage } from './pageLanguage'
 import { provenancePage } from './provenancePage'
 
 const NOTHING_BUT_STYLE = "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'"
@@ -16,8 +16,8 @@ export const batchRoutes: Routes = async (app, { db, config }) => {
   app.get(
     '/honey/:token',
     { schema: { params: z.object({ token: z.string() }) } },
-    async ({ params, headers }, reply) => {
-      const batch = await findProvenance(db, params.token)
+    async (request, reply) => {
+      const batch = await findProvenance(db, request.params.token)
       return reply
         .status(batch ? 200 : 404)
         .type('text/html; charset=utf-8')
@@ -26,7 +26,7 @@ export const batchRoutes: Routes = async (app, { db, config }) => {
           'content-security-policy': NOTHING_BUT_STYLE,
           vary: 'accept-language',
         })
-        .send(provenancePage(batch, pageLanguage(headers['accept-language'])))
+        .send(provenancePage(batch, await languageOf(request)))
     },
   )
 }

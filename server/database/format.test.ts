@@ -1,7 +1,7 @@
 import { copyFileSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { sql } from 'kysely'
-import { apiClient } from '@test/support/apiClient'
+import { callerOf } from '@test/support/caller'
 import { anApiary } from '@test/support/records'
 import { createTestStore, startTestServer } from '@test/support/server'
 import { readConfig } from '../config'
@@ -38,8 +38,8 @@ test.each(fixtures)('%s opens whole', async name => {
   expect(await schemaOf(server.db)).toEqual(await schemaOf(fresh))
   await fresh.destroy()
 
-  const { token } = (await apiClient(server.url).post('/auth/sign-in', { email, password })).body
-  const keeper = apiClient(server.url, token)
+  const { token } = (await callerOf(server.url).post('/auth/sign-in', { email, password })).body
+  const keeper = callerOf(server.url, token)
   const { user, records, olderVersions } = data
   expect((await keeper.call('GET', '/account/data')).body).toMatchObject({
     user,
@@ -64,9 +64,9 @@ test('deleting the only account leaves nothing of it in a table or in the file',
   const copy = sqliteFile(store.settings.DATA_DIR)
   copyFileSync(file, copy)
   server = await serveFolder()
-  const { token } = (await apiClient(server.url).post('/auth/sign-in', { email, password })).body
+  const { token } = (await callerOf(server.url).post('/auth/sign-in', { email, password })).body
   expect(readFileSync(copy).includes(data.user.id)).toBe(true)
-  await apiClient(server.url, token).call('DELETE', '/account')
+  await callerOf(server.url, token).call('DELETE', '/account')
   await server.app.close()
   expect(readFileSync(copy).includes(data.user.id)).toBe(false)
 })

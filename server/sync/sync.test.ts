@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { createAccount } from '@test/support/account'
-import { apiClient, refusal } from '@test/support/apiClient'
+import { callerOf, refusal } from '@test/support/caller'
 import { aHive, anApiary, anInspection, aYard, daysAgo, record } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 
@@ -10,7 +10,7 @@ afterAll(() => server.stop())
 
 async function keeper(records = []) {
   const account = await createAccount(server.url, records)
-  return { ...account, ...apiClient(server.url, account.token) }
+  return { ...account, ...callerOf(server.url, account.token) }
 }
 
 const version = (of, updatedAt, data = {}, writeId = randomUUID()) => ({
@@ -39,7 +39,7 @@ test('the wire format, with fields that only a newer app knows', async () => {
     plan: { plan: 'free', proSource: null, proExpiresAt: null },
     usage: { month: expect.stringMatching(/^\d{4}-\d\d$/), aiAnalyses: 0 },
   })
-  expect(await apiClient(server.url).call('GET', '/sync')).toEqual(refusal(401, 'signed_out'))
+  expect(await callerOf(server.url).call('GET', '/sync')).toEqual(refusal(401, 'signed_out'))
 })
 
 test('each record has its own result, and the valid ones are stored', async () => {

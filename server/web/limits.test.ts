@@ -7,7 +7,7 @@ import { json } from 'node:stream/consumers'
 import fc from 'fast-check'
 import { recordSchemas } from '@/domain/records/registry'
 import { createAccount } from '@test/support/account'
-import { apiClient, refusal } from '@test/support/apiClient'
+import { callerOf, refusal } from '@test/support/caller'
 import { anApiary, record } from '@test/support/records'
 import { createTestStore } from '@test/support/server'
 import { startServer } from '../app'
@@ -19,7 +19,7 @@ beforeAll(async () => {
   store = await createTestStore()
   server = await startServer(store.settings, webRoot)
   token = (await createAccount(server.url)).token
-  client = apiClient(server.url, token)
+  client = callerOf(server.url, token)
 })
 afterAll(async () => {
   await server.app.close()
@@ -71,7 +71,7 @@ test('the largest push allowed is taken, and larger bodies get 413', async () =>
 })
 
 test('a body that is not JSON gets 415', async () => {
-  const xml = apiClient(server.url, token, { 'content-type': 'application/xml' })
+  const xml = callerOf(server.url, token, { 'content-type': 'application/xml' })
   expect(await xml.post('/sync', '<records/>')).toEqual(refusal(415, 'invalid_request'))
 })
 

@@ -1,8 +1,9 @@
 import './pluralRules'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
-import { english } from '@/locales/english'
-import { loadTexts, pickLanguage } from '@/locales/languages'
+import english from '@/locales/en.json'
+import { pickLanguage } from '@/locales/languages'
+import { loadTexts } from '@/locales/texts'
 
 declare module 'i18next' {
   interface CustomTypeOptions {

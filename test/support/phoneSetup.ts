@@ -9,6 +9,8 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 )
+// On Android it needs its native module at import.
+jest.mock('@react-native-community/datetimepicker', () => ({}))
 jest.mock('expo-crypto', () => jest.requireActual('./crypto'))
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = height => () => ({ x: 0, y: 0, width: 360, height })

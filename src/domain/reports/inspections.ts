@@ -1,6 +1,7 @@
 import dayjs from 'dayjs'
+import { weatherOf } from '../attachments/weather'
 import { healthScore, mitesPer100 } from '../inspection/score'
-import { liveOfType, type AnyRecord } from '../records/record'
+import { allOfType, liveOfType, type AnyRecord } from '../records/record'
 import { fromMetric } from '../units'
 import { findLiveHive } from '../yards'
 import { inRange, oldestFirst, placeOf, type ReportContext } from './request'
@@ -8,11 +9,13 @@ import { rounded, tabulate, type Table } from './table'
 
 export function inspectionsTable(records: readonly AnyRecord[], context: ReportContext): Table {
   const { words, units, yards } = context
+  const readings = new Map(allOfType(records, 'weather').map(reading => [reading.id, [reading]]))
   const rows = liveOfType(records, 'inspection')
-    .map(({ data }) => ({
-      ...data,
-      ...placeOf(context, data),
-      local: dayjs(data.at).format('YYYY-MM-DDTHH:mm'),
+    .map(record => ({
+      ...record.data,
+      ...placeOf(context, record.data),
+      weather: weatherOf(record, readings.get(record.id) ?? [])?.data,
+      local: dayjs(record.data.at).format('YYYY-MM-DDTHH:mm'),
     }))
     .filter(
       ({ hiveId, local }) => findLiveHive(yards, hiveId) && inRange(context, local.slice(0, 10)),
@@ -43,6 +46,11 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
         key: 'disease',
         value: ({ diseaseSigns: signs }) =>
           signs && (signs.map(sign => words(`diseaseSign.${sign}`)).join(', ') || yesNo(false)),
+      },
+      {
+        key: 'temperature',
+        value: ({ weather }) => rounded(weather && fromMetric('temperature', weather.tempC, units)),
+        csvOnly: true,
       },
       { key: 'notes', value: row => row.notes },
     ],

@@ -21,7 +21,7 @@ const MEDICINE: Pick<Report, 'ofHives' | 'others'> = {
 }
 
 export const REPORTS: Record<ReportKind, Report> = {
-  inspections: { ofHives: ['inspection'], others: [], table: inspectionsTable },
+  inspections: { ofHives: ['inspection', 'weather'], others: [], table: inspectionsTable },
   register: { ...MEDICINE, table: registerTable, appendix: 'medicines' },
   medicines: { ...MEDICINE, table: medicinesTable },
   harvests: { ofHives: ['harvest', 'treatment'], others: ['batchNumber'], table: harvestsTable },

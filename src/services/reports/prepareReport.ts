@@ -41,7 +41,10 @@ export async function prepareReport(
   const { kind, from, to, format } = request
   const { logbook, settings, formats, onProgress } = sources
   const { units, keeperName, keeperAddress } = settings
-  const words = rememberedWords({ unit: unitSymbol('weight', units) })
+  const words = rememberedWords({
+    unit: unitSymbol('weight', units),
+    degrees: unitSymbol('temperature', units),
+  })
   const context: ReportContext = {
     from,
     to,

@@ -54,13 +54,15 @@ export function withoutDraft({ drafts }: KeptQuickLog, hiveId: string): KeptQuic
 export function afterSave(
   kept: KeptQuickLog,
   hiveId: string,
-): Pick<KeptQuickLog, 'drafts' | 'round'> {
+): Pick<KeptQuickLog, 'drafts' | 'round' | 'place'> {
   const { round } = kept
   // A hive logged on its own counts toward a round under way, but does not revive yesterday's.
   const inRound = kept.place !== null && 'apiaryId' in kept.place
   const counts = round && (inRound || isResumable(round, round.apiaryId, Date.now()))
   return {
     drafts: withoutDraft(kept, hiveId),
+    // Saving one hive closes its screen, so a kill from here on must not reopen it.
+    place: inRound ? kept.place : null,
     round: counts ? { ...markSaved(round, hiveId), touchedAt: Date.now() } : round,
   }
 }

@@ -9,6 +9,7 @@ import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { editedRecord } from '@/services/storage/recordWrites'
 import { newApiary } from '@/services/storage/yardWrites'
+import { CapMeter } from '../plans/CapMeter'
 import { ApiaryFields } from './ApiaryFields'
 import { DeleteApiarySheet } from './DeleteApiarySheet'
 
@@ -40,6 +41,7 @@ export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElem
         )
       }
     >
+      {!apiary && <CapMeter cap="apiaries" />}
       <ApiaryFields form={form} />
       {apiary && deleting && (
         <DeleteApiarySheet apiary={apiary} onClose={() => setDeleting(false)} />

@@ -7,6 +7,7 @@ import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { ActionRow } from '../hives/ActionRow'
 import { HiveRow } from '../hives/HiveRow'
+import { CapMeter } from '../plans/CapMeter'
 import { StartRoundButton } from '../quickLog/StartRoundButton'
 import { PrintTagsButton } from '../scan/PrintTagsButton'
 import { ApiaryWeather } from '../weather/ApiaryWeather'
@@ -41,6 +42,7 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
         renderItem={hive => <HiveRow hive={hive} />}
         header={
           <>
+            <CapMeter cap="hives" />
             <ApiaryWeather apiary={apiary} />
             {data.notes ? (
               <Card>

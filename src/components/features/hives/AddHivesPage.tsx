@@ -10,6 +10,7 @@ import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { newHives } from '@/services/storage/yardWrites'
+import { CapMeter } from '../plans/CapMeter'
 
 export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
   const { t } = useTranslation()
@@ -34,6 +35,7 @@ export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
 
   return (
     <FormPage title={t('hive.add')} parent={`/apiary/${apiaryId}`} form={form} onSubmit={submit}>
+      <CapMeter cap="hives" />
       <TextEntry control={control} name="name" label={t('hive.name')} autoCapitalize="words" />
       <TextEntry
         control={control}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { AppText, Banner, Page, PageScroll, RoundButton, Row } from '@/components/ui'
 import type { InspectionValues } from '@/domain/inspection/form'
 import { firstStepAsking, STEP_FIELDS, STEPS } from '@/domain/inspection/steps'

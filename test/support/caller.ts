@@ -1,5 +1,5 @@
 /** Calls a server as the holder of `token`, or as a stranger. A string body is sent as it is. */
-export function apiClient(url, token = undefined, headers = {}) {
+export function callerOf(url, token = undefined, headers = {}) {
   async function call(method, path, body = undefined) {
     const response = await fetch(url + path, {
       method,
