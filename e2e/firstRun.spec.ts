@@ -93,3 +93,19 @@ test('a second tab takes over, and the first says so', async ({ page, context, k
   await expect(row(second, 'Orchard')).toBeVisible()
   await expect(shown(page, 'Open in another tab')).toBeVisible()
 })
+
+test('an unknown address says so, also while a save is being confirmed', async ({
+  page,
+  keeper,
+}) => {
+  await keeper(aYard(1).records)
+  await row(page, 'Orchard').click()
+  await button(page, 'Edit apiary').click()
+  await button(page, 'Save').click()
+  await expect(page.getByRole('status')).toBeVisible()
+  await page.evaluate(() => {
+    history.pushState(null, '', '/no/such/screen')
+    dispatchEvent(new PopStateEvent('popstate'))
+  })
+  await expect(heading(page, 'Not found')).toBeVisible()
+})

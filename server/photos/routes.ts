@@ -56,7 +56,13 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
 
   app.post(
     '/photos',
-    { schema: { body: uploadSchema, response: { 200: uploadReplySchema } } },
+    {
+      schema: {
+        consumes: ['multipart/form-data'],
+        body: uploadSchema,
+        response: { 200: uploadReplySchema },
+      },
+    },
     async ({ userId, body }) => {
       const photo = await requirePhoto(db, userId, body.id)
       const picture = await cleanPicture(body.file)

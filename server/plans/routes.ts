@@ -27,7 +27,7 @@ export const planRoutes: Routes = async (app, { db, config, environment }) => {
   const storeNames = storeField.options.filter(store => stores[store])
   const response = { 200: entitlementSchema }
   // Only the message: an HTTP error also carries the request, with its credentials.
-  const logFailure = (error: unknown): void => app.log.warn(`Store check failed: ${String(error)}`)
+  const logFailure = (err: unknown): void => app.log.warn({ err }, 'the store check failed')
 
   if (storeNames.length > 0) {
     const recheck = (): void => void recheckDuePurchases(db, stores, logFailure).catch(logFailure)

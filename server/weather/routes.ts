@@ -12,9 +12,6 @@ import { cached } from './cached'
 import { openMeteo } from './openMeteo'
 import type { WeatherProvider } from './provider'
 
-const NO_PROVIDER =
-  'Weather is off. To turn it on, set WEATHER_URL to a server that speaks the Open-Meteo protocol (see docs/photos-and-weather.md).\n'
-
 const settingsSchema = z.object({
   WEATHER_URL: z.url({ protocol: /^https?$/ }).optional(),
   WEATHER_KEY: z.string().optional(),
@@ -30,7 +27,7 @@ const querySchema = z.object({
   at: instantField.optional(),
 })
 
-function chooseProvider(environment: Environment): WeatherProvider | null {
+export function chooseProvider(environment: Environment): WeatherProvider | null {
   if (isStandIn(environment)) return sampleWeather
   const settings = readSettings(settingsSchema, environment)
   const { WEATHER_URL: url, WEATHER_KEY: key, WEATHER_TIMEOUT_MS: timeoutMs } = settings
@@ -39,7 +36,6 @@ function chooseProvider(environment: Environment): WeatherProvider | null {
 
 export const weatherRoutes: Routes = async (app, { db, environment }) => {
   const provider = chooseProvider(environment)
-  if (!provider) process.stdout.write(NO_PROVIDER)
 
   app.get(
     '/weather',

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 export const emailField = z.string().trim().toLowerCase().max(254).pipe(z.email())
-export const newPasswordField = z.string().min(8).max(200)
+const newPasswordField = z.string().min(8).max(200)
 
 const passwordField = z.string().min(1).max(200)
 
@@ -40,7 +40,7 @@ export const entitlementSchema = z.object({
 
 export const usageSchema = z.object({ month: z.string(), aiAnalyses: z.number() })
 
-export const userSchema = entitlementSchema.extend({ id: z.string(), email: z.string() })
+const userSchema = entitlementSchema.extend({ id: z.string(), email: z.string() })
 
 export const signedInSchema = z.object({ token: z.string(), user: userSchema })
 

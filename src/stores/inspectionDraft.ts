@@ -9,7 +9,7 @@ import { hiveShelf } from '@/services/storage/shelfNames'
 
 const GUIDED_KEY = 'inspection-guided'
 
-export interface InspectionDraft {
+interface InspectionDraft {
   /** Fixed from the start, so that saving twice makes one record. */
   inspectionId: string
   startedAt: string

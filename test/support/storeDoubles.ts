@@ -5,7 +5,7 @@ import path from 'node:path'
 import Fastify from 'fastify'
 import { jwtVerify, SignJWT } from 'jose'
 
-export const APP_ID = 'org.example.bees'
+const APP_ID = 'org.example.bees'
 
 const pem = key => key.export({ type: 'pkcs8', format: 'pem' })
 

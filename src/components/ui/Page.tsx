@@ -1,9 +1,10 @@
 import { useIsFocused, type Href } from 'expo-router'
-import type { ReactElement, ReactNode } from 'react'
+import { use, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, sizes, space } from '@/constants/theme'
+import { SessionContext } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'
 import { AppText } from './AppText'
 import { NoticeBar } from './NoticeBar'
@@ -24,7 +25,9 @@ export interface PageProps {
 }
 
 function FocusedNotice(): ReactElement | null {
-  return useIsFocused() ? <NoticeBar /> : null
+  // A notice follows its save through the session, which an unknown address lies outside.
+  const inSession = use(SessionContext) !== null
+  return useIsFocused() && inSession ? <NoticeBar /> : null
 }
 
 /** The frame of every screen. Its child is a `PageScroll` or a `PageList`. */

@@ -4,7 +4,7 @@ import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 export type PhotoRecord = RecordOf<'photo'>
 export type PictureSize = 'full' | 'thumbnail'
 
-export const FINDINGS = ['clear', 'blurry', 'dark', 'glare'] as const
+const FINDINGS = ['clear', 'blurry', 'dark', 'glare'] as const
 export type Finding = (typeof FINDINGS)[number]
 
 /** In the same order on every device. */

@@ -35,10 +35,6 @@ export function withSpeech(tapped: QuickAnswers, spoken: SpokenAnswers): QuickAn
   }
 }
 
-export function isBlank(answers: QuickAnswers): boolean {
-  return Object.values(answers).every(answer => answer === undefined || answer === '')
-}
-
 export function countExceptions(answers: QuickAnswers): number {
   const { eggsSeen, queenless, swarmCells, disease, miteCount, checkNextVisit } = answers
   const given = [eggsSeen, queenless, swarmCells, disease, miteCount, checkNextVisit]

@@ -39,7 +39,7 @@ export const batchSchema = z.object({
 })
 
 /** Written by the server, under its batch's id. */
-export const batchNumberSchema = z.object({
+const batchNumberSchema = z.object({
   number: z.string().regex(/^\d{4}-\d{3,}$/),
   publicToken: z.string().min(20).max(100),
   issuedAt: instantField.nullish(),

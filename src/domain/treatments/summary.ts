@@ -7,7 +7,7 @@ const RECENT_DAYS = 31
 // Kept whatever their age, so that one record from a phone with a wrong clock hides nothing.
 const ALWAYS_KEPT = 2
 
-export interface TreatmentWindow extends Pick<
+interface TreatmentWindow extends Pick<
   Treatment,
   'product' | 'startAt' | 'endAt' | 'withdrawalDays'
 > {

@@ -6,7 +6,7 @@ import { accessOf, type DeviceAccess } from './deviceAccess'
 
 const CHANNEL = 'reminders'
 
-export interface ReminderNotification {
+interface ReminderNotification {
   id: string
   dueAt: number
   title: string

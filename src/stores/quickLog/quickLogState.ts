@@ -33,7 +33,7 @@ export interface QuickSave extends Receipt {
   draft: Draft
 }
 
-export type QuickFailure = 'save' | 'readOnly' | 'undo' | 'photo' | 'cameraDenied' | 'draft'
+type QuickFailure = 'save' | 'readOnly' | 'undo' | 'photo' | 'cameraDenied' | 'draft'
 
 export interface QuickLogState extends KeptQuickLog {
   lastSave: QuickSave | null
