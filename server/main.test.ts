@@ -204,3 +204,8 @@ if (onPostgres) {
     expect(await account.pull('apiary')).toHaveLength(1)
   })
 }
+
+test('with no weather provider, start-up says how to set one', async () => {
+  const server = await command.serve(settings)
+  expect((await server.stop()).output).toContain('set WEATHER_URL')
+})
