@@ -1,10 +1,11 @@
 import { useNavigation } from 'expo-router'
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
-import { useRef, useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button, ConfirmSheet, Page, type PageProps } from '@/components/ui'
 import { useAttempt } from '@/hooks/useAttempt'
+import { dismissNotice } from '@/stores/noticeStore'
 import { raiseShield } from '@/stores/shieldStore'
 import { FormScroll } from './FormScroll'
 
@@ -31,6 +32,9 @@ export function FormPage<Typed extends FieldValues, Values>({
   const [leaving, setLeaving] = useState<NavigationAction | null>(null)
   // The form as it was submitted: leaving that behind loses nothing.
   const submitted = useRef<string | null>(null)
+
+  // The last save's "Saved locally" would seem to be about this form.
+  useEffect(dismissNotice, [])
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (submitted.current === JSON.stringify(form.getValues())) navigation.dispatch(action)

@@ -1,3 +1,4 @@
+import { UNNAMED_SIGN } from '../inspection/diseases'
 import { NOTES_LIMIT } from '../records/fields'
 import type { Inspection, QueenAnswer, QueenStatus } from '../records/inspection'
 import { cleanNotes } from '../typing/notes'
@@ -74,7 +75,7 @@ export function toInspection(
       miteCount,
       sampleBees: miteCount === undefined ? undefined : answers.sampleBees,
       swarmCells: answers.swarmCells,
-      diseaseSigns: disease === undefined ? undefined : disease ? ['unspecified'] : [],
+      diseaseSigns: disease === undefined ? undefined : disease ? [UNNAMED_SIGN] : [],
       checkNextVisit: answers.checkNextVisit,
       notes: cleanNotes(answers.notes ?? ''),
     },

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs'
 import { weatherOf } from '../attachments/weather'
+import { namedSigns } from '../inspection/diseases'
 import { healthScore, mitesPer100 } from '../inspection/score'
 import { allOfType, liveOfType, type AnyRecord } from '../records/record'
 import { fromMetric } from '../units'
@@ -45,7 +46,11 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
       {
         key: 'disease',
         value: ({ diseaseSigns: signs }) =>
-          signs && (signs.map(sign => words(`diseaseSign.${sign}`)).join(', ') || yesNo(false)),
+          signs &&
+          (namedSigns(signs)
+            .map(sign => words(`diseaseSign.${sign}`))
+            .join(', ') ||
+            yesNo(signs.length > 0)),
       },
       {
         key: 'temperature',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText, Card, Row } from '@/components/ui'
 import { colors } from '@/constants/theme'
-import { DISEASE_SIGNS } from '@/domain/inspection/diseases'
+import { namedSigns } from '@/domain/inspection/diseases'
 import { mitesPer100 } from '@/domain/inspection/score'
 import { DEFAULT_SAMPLE_BEES, queenFinding, type Inspection } from '@/domain/records/inspection'
 import { useFormats } from '@/hooks/useFormats'
@@ -17,9 +17,7 @@ export function InspectionFacts({ data }: { data: Inspection }): ReactElement {
   const yesNo = (yes: boolean): string => t(yes ? 'common.yes' : 'common.no')
   const rated = (rating?: number | null): string | null =>
     rating ? t('inspection.outOfFive', { rating }) : null
-  const named = DISEASE_SIGNS.filter(sign => signs?.includes(sign)).map(sign =>
-    t(`diseaseSign.${sign}`),
-  )
+  const named = namedSigns(signs ?? []).map(sign => t(`diseaseSign.${sign}`))
   const facts: [string, string | number | null | undefined][] = [
     [t('inspection.step.queen'), t(`queenStatus.${queenFinding(data)}`)],
     [t('flag.swarmCells'), swarmCells == null ? null : yesNo(swarmCells)],

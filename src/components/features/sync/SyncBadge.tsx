@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pill } from '@/components/ui'
 import { useLogbook } from '@/hooks/useLogbook'
+import { useSession } from '@/hooks/useSession'
 import { syncStateOf, type StoredRecord } from '@/services/storage/logbookState'
 
 const LOOKS = {
@@ -10,9 +11,11 @@ const LOOKS = {
   error: { tone: 'bad', icon: 'cloud-alert-outline' },
 } as const
 
-export function SyncBadge({ record }: { record: StoredRecord }): ReactElement {
+export function SyncBadge({ record }: { record: StoredRecord }): ReactElement | null {
   const { t } = useTranslation()
   const syncState = useLogbook(state => syncStateOf(state, record))
+  // The demo's records are on no server.
+  if (useSession().logbook.readOnly) return null
   return <Pill label={t(`syncBadge.${syncState}`)} {...LOOKS[syncState]} />
 }
 
