@@ -1,5 +1,4 @@
 import { withheldThrough } from '../treatments/summary'
-import { withdrawalEndsAt } from '../treatments/withdrawal'
 import { sortByName } from '../naturalOrder'
 import type { ApiaryRecord, HiveRecord } from '../yards'
 import { groupsOf, type Group } from './grouping'
@@ -32,7 +31,7 @@ export function withdrawalDays({ yards, summaries }: Holding): Group<WithdrawalE
     sortByName(yards.hivesByApiary.get(apiary.id) ?? []).flatMap(hive => {
       const windows = summaries.get(hive.id)?.treatments ?? []
       return windows.map(window => {
-        const day = withdrawalEndsAt(window)
+        const day = window.lastDay
         const heldThrough = withheldThrough(windows, day) ?? day
         return { day, apiary, hive, product: window.product, heldThrough }
       })

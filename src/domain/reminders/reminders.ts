@@ -3,7 +3,6 @@ import type { Settings } from '../records/settings'
 import { hemisphereOf } from '../seasons'
 import type { HiveSummaries } from '../summary'
 import { withheldThrough, type TreatmentSummary } from '../treatments/summary'
-import { withdrawalEndsAt } from '../treatments/withdrawal'
 import { winterCountdown } from '../winter/countdown'
 import { activeHives, isActive, type ApiaryRecord, type HiveRecord, type Yards } from '../yards'
 import { groupsOf, type Group } from './grouping'
@@ -35,8 +34,7 @@ const byDay = (a: Reminder, b: Reminder): number => (a.day < b.day ? -1 : a.day 
 
 function stepsOf(windows: TreatmentSummary, from: string): Step[] {
   return windows.flatMap(window => {
-    const { product, startAt, endAt, applyOn } = window
-    const end = withdrawalEndsAt(window)
+    const { product, startAt, endAt, applyOn, lastDay: end } = window
     if (end < from) return []
     const steps: Step[] = applyOn.map(day => ({ topic: 'application', day, product }))
     if (endAt > startAt) steps.push({ topic: 'treatmentEnd', day: endAt, product })

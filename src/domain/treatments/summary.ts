@@ -12,6 +12,8 @@ interface TreatmentWindow extends Pick<
   'product' | 'startAt' | 'endAt' | 'withdrawalDays'
 > {
   id: string
+  /** The withdrawal's end, worked out once: lists compare it for every hive. */
+  lastDay: string
   /** Applications to be reminded of: the repeats, and the first if it was entered beforehand. */
   applyOn: string[]
 }
@@ -23,7 +25,7 @@ function windowOf({ id, updatedAt, data }: RecordOf<'treatment'>): TreatmentWind
   const { product, startAt, endAt, withdrawalDays, applications } = data
   const repeats = (applications ?? []).map(({ at }) => at)
   const applyOn = [...new Set(startAt > dayOf(updatedAt) ? [startAt, ...repeats] : repeats)].sort()
-  return { id, product, startAt, endAt, withdrawalDays, applyOn }
+  return { id, product, startAt, endAt, withdrawalDays, lastDay: withdrawalEndsAt(data), applyOn }
 }
 
 /** Today is no earlier than the newest write, so what ended well before that write is over. */
@@ -52,8 +54,8 @@ export function phaseOn(
 
 /** The last day of the unbroken run of windows that covers `day`; null if none does. */
 export function withheldThrough(windows: TreatmentSummary, day: string): string | null {
-  const covering = windows.find(window => isInWithdrawal(window, day))
+  const covering = windows.find(({ startAt, lastDay }) => startAt <= day && day <= lastDay)
   if (!covering) return null
-  const end = withdrawalEndsAt(covering)
-  return withheldThrough(windows, addDays(end, 1)) ?? end
+  if (covering === windows[0]) return covering.lastDay
+  return withheldThrough(windows, addDays(covering.lastDay, 1)) ?? covering.lastDay
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui'
 import { phaseOn } from '@/domain/treatments/summary'
-import { withdrawalEndsAt } from '@/domain/treatments/withdrawal'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useToday } from '@/hooks/useToday'
@@ -20,7 +19,7 @@ export function TreatmentBanner({ hiveId }: { hiveId: string }): ReactElement | 
       product: window.product,
       start: formats.day(window.startAt),
       end: formats.day(window.endAt),
-      day: formats.day(withdrawalEndsAt(window)),
+      day: formats.day(window.lastDay),
     })
     return <Banner key={window.id} tone={phase === 'planned' ? 'info' : 'warning'} text={text} />
   })
