@@ -13,11 +13,13 @@ const database = openDB(NAME, 1, { upgrade: created => created.createObjectStore
 
 /** Only the tab opened last may write: another tab's cached pages would overwrite its records. */
 async function write(change: (store: Writer) => Promise<unknown>[]): Promise<void> {
-  const { store, done } = (await database).transaction(VALUES, 'readwrite', {
-    durability: 'strict',
-  })
-  if ((await store.get(OWNER_KEY)) !== thisTab) throw new Error('Another tab has the storage')
-  await Promise.all([done, ...change(store)])
+  const transaction = (await database).transaction(VALUES, 'readwrite', { durability: 'strict' })
+  const { store, done } = transaction
+  // The check travels with the writes, which saves a save two trips to the storage process.
+  const checked = store
+    .get(OWNER_KEY)
+    .then(owner => (owner === thisTab ? transaction.commit() : transaction.abort()))
+  await Promise.all([done, checked, ...change(store)])
 }
 
 export const deviceStorage: KeyValue = {
