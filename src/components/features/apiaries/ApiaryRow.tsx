@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useShallow } from 'zustand/react/shallow'
 import { AppText, LinkRow, Row } from '@/components/ui'
 import { FLAGS } from '@/domain/inspection/flags'
 import { activeHives, worstVisit, type ApiaryRecord } from '@/domain/yards'
-import { useLogbook, useYards } from '@/hooks/useLogbook'
+import { useFocusedSummaries } from '@/hooks/useFocusedSummaries'
+import { useYards } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { FlagPills } from '../scores/FlagPills'
 import { ScoreChip } from '../scores/ScoreChip'
@@ -14,11 +14,10 @@ export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const age = useAge()
   const hives = activeHives(useYards(), apiary.id)
-  const worst = useLogbook(({ summaries }) => worstVisit(hives, summaries))
-  const flags = useLogbook(
-    useShallow(({ summaries }) =>
-      FLAGS.filter(flag => hives.some(({ id }) => summaries.get(id)?.flags.includes(flag))),
-    ),
+  const summaries = useFocusedSummaries()
+  const worst = worstVisit(hives, summaries)
+  const flags = FLAGS.filter(flag =>
+    hives.some(({ id }) => summaries.get(id)?.flags.includes(flag)),
   )
   return (
     <LinkRow
