@@ -9,6 +9,7 @@ import {
   RoundButton,
   SectionTitle,
   ShelfStatus,
+  DeleteButton,
 } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import { useBatchContents } from '@/hooks/useBatches'
@@ -17,7 +18,6 @@ import { useYards } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord } from '@/services/storage/recordWrites'
-import { DeleteButton } from '../harvests/DeleteButton'
 import { HarvestRow } from '../harvests/HarvestRow'
 import { BatchFacts } from './BatchFacts'
 
@@ -70,7 +70,11 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
           }
           empty={
             <EmptyState icon="water-off-outline" title={t('batch.empty')}>
-              <DeleteButton kind="batch" onConfirm={remove} />
+              <DeleteButton
+                title={t('batch.deleteTitle')}
+                text={t('batch.deleteText')}
+                onConfirm={remove}
+              />
             </EmptyState>
           }
         />

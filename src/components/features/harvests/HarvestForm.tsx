@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
-import { AppText, Banner, Button } from '@/components/ui'
+import { AppText, Banner, Button, DeleteButton } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import {
   confirmationOf,
@@ -25,7 +25,6 @@ import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
 import { deletedHarvest, savedHarvest } from '@/services/storage/harvestWrites'
 import { ProGate } from '../plans/ProGate'
-import { DeleteButton } from './DeleteButton'
 import { WithdrawalCheck } from './WithdrawalCheck'
 
 interface HarvestFormProps {
@@ -132,7 +131,13 @@ export function HarvestForm({ hive, harvest, history, batches }: HarvestFormProp
             onPress={() => router.push(`/batch/${batch.record.id}`)}
           />
         )}
-        {harvest && <DeleteButton kind="harvest" onConfirm={() => remove(harvest)} />}
+        {harvest && (
+          <DeleteButton
+            title={t('harvest.deleteTitle')}
+            text={t('harvest.deleteText')}
+            onConfirm={() => remove(harvest)}
+          />
+        )}
       </ProGate>
     </FormPage>
   )

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { DeleteButton } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import type { Sale } from '@/domain/records/harvests'
 import type { SaleRecord } from '@/domain/sales/periods'
@@ -12,7 +13,6 @@ import { useSave } from '@/hooks/useSave'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recordWrites'
-import { DeleteButton } from '../harvests/DeleteButton'
 import { ProGate } from '../plans/ProGate'
 
 const KINDS = ['sale', 'cost'] as const
@@ -91,7 +91,13 @@ export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactEleme
           label={t('batch.name')}
           options={[{ value: '', label: t('batch.none') }, ...batchOptions]}
         />
-        {sale && <DeleteButton kind="sales" onConfirm={() => store(deletedRecord(sale))} />}
+        {sale && (
+          <DeleteButton
+            title={t('sales.deleteTitle')}
+            text={t('sales.deleteText')}
+            onConfirm={() => store(deletedRecord(sale))}
+          />
+        )}
       </ProGate>
     </FormPage>
   )

@@ -1,7 +1,6 @@
 import type { Href } from 'expo-router'
-import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Button, ConfirmSheet } from '@/components/ui'
+import type { ReactElement } from 'react'
+import { DeleteButton } from '@/components/ui'
 import type { RecordOf } from '@/domain/records/record'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
@@ -20,25 +19,10 @@ export function DeleteRecordButton({
   warning,
   parent,
 }: DeleteRecordButtonProps): ReactElement {
-  const { t } = useTranslation()
   const save = useSave()
-  const [asking, setAsking] = useState(false)
   async function remove(): Promise<void> {
     await save([deletedRecord(record)])
     goBack(parent)
   }
-  return (
-    <>
-      <Button look="danger" label={label} onPress={() => setAsking(true)} />
-      {asking && (
-        <ConfirmSheet
-          title={label}
-          text={warning}
-          confirmLabel={t('common.delete')}
-          onConfirm={remove}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  )
+  return <DeleteButton label={label} title={label} text={warning} onConfirm={remove} />
 }

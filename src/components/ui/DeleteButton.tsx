@@ -1,24 +1,26 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, ConfirmSheet } from '@/components/ui'
+import { Button } from './Button'
+import { ConfirmSheet } from './ConfirmSheet'
 
 interface DeleteButtonProps {
-  kind: 'harvest' | 'batch' | 'sales'
+  label?: string
+  /** The question, and what deleting will do. */
+  title: string
+  text: string
   onConfirm: () => Promise<void>
 }
 
-export function DeleteButton({ kind, onConfirm }: DeleteButtonProps): ReactElement {
+export function DeleteButton({ label, ...question }: DeleteButtonProps): ReactElement {
   const { t } = useTranslation()
   const [asking, setAsking] = useState(false)
   return (
     <>
-      <Button look="danger" label={t('common.delete')} onPress={() => setAsking(true)} />
+      <Button look="danger" label={label ?? t('common.delete')} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
-          title={t(`${kind}.deleteTitle`)}
-          text={t(`${kind}.deleteText`)}
+          {...question}
           confirmLabel={t('common.delete')}
-          onConfirm={onConfirm}
           onClose={() => setAsking(false)}
         />
       )}
