@@ -43,6 +43,7 @@ const QUEEN_ANSWERS: Partial<Record<Meaning, QueenAnswer>> = {
   queenUnsure: 'unsure',
 }
 const CLAUSE_BREAKS: Meaning[] = ['pause', 'question', 'joiner', 'correction']
+const HEDGES: Meaning[] = ['negation', 'voidsNext']
 const RATINGS: Meaning[] = ['one', 'two', 'three', 'four', 'five']
 
 // "3.5", "3-4" and "3rd" stay one token, so that they never read as 3.
@@ -57,19 +58,20 @@ function tokenize(text: string): string[] {
     .replace(/[’ʼ]/g, "'")
     .replace(/\b([1-5])\s*\/\s*5\b/g, '$1')
     .replace(/(\d)\s*[/–-]\s*(?=\d)/g, '$1-')
-  return folded.match(TOKEN) ?? []
+  return (folded.match(TOKEN) ?? []).map(token => token.replace(/^[,!\n]$/, '.'))
 }
 
 function meaningOfToken(token: string): Meaning {
   if (token === '?') return 'question'
-  if (/^[.,;!\n]$/.test(token)) return 'pause'
+  if (token === '.' || token === ';') return 'pause'
   if (/^[1-5]$/.test(token)) return RATINGS[Number(token) - 1] ?? 'other'
   return /^\d/.test(token) ? 'otherNumber' : 'other'
 }
 
 /** One meaning for each stretch of the text, taking the longest phrase that fits. */
 function toMeanings(text: string, phrases: Map<string, Meaning>, longest: number): Meaning[] {
-  const tokens = tokenize(text)
+  // A phrase that ends in a full stop fits only at the end of a clause, or of the text.
+  const tokens = tokenize(`${text} .`)
   const meanings: Meaning[] = []
   for (let start = 0; start < tokens.length;) {
     const phraseOf = (length: number): Meaning | undefined =>
@@ -90,6 +92,9 @@ function skip(meanings: Meaning[], from: number, ...kinds: Meaning[]): number {
 
 const isVoided = (next: Meaning | undefined): boolean =>
   next === 'voidsPrevious' || next === 'voidsBoth' || next === 'question'
+
+const isScale = (meaning: Meaning | undefined): meaning is 'temperament' | 'strength' =>
+  meaning === 'temperament' || meaning === 'strength'
 
 /** The number said from `from` on, after its corrections. */
 function readRating(meanings: Meaning[], from: number): { rating?: number; end: number } {
@@ -120,9 +125,11 @@ function readAnswers(meanings: Meaning[]): SpokenAnswers {
     const meaning = meanings[index] ?? 'other'
     const queen = QUEEN_ANSWERS[meaning]
     if (queen) {
-      if (!doubted && !(negated && queen === 'yes') && !isVoided(meanings[index + 1]))
+      // "Queen seen no strength 3" could be either answer, unlike "queen seen no eggs".
+      const torn = HEDGES.includes(meanings[index + 1] ?? 'other') && isScale(meanings[index + 2])
+      if (!doubted && !((negated || torn) && queen === 'yes') && !isVoided(meanings[index + 1]))
         answers.queen = queen
-    } else if (meaning === 'temperament' || meaning === 'strength') {
+    } else if (isScale(meaning)) {
       const { rating, end } = readRating(meanings, index + 1)
       if (rating && !doubted) answers[meaning] = rating
       index = end - 1
@@ -136,10 +143,13 @@ function readAnswers(meanings: Meaning[]): SpokenAnswers {
 /** Builds the reader for one language. It is strict: a wrong answer is worse than none. */
 export function createVoiceReader(words: VoiceWords): (text: string) => SpokenAnswers {
   const phrases = new Map<string, Meaning>()
+  const yeses = words.queenYes.split('|')
   let longest = 1
   for (const meaning of Object.keys(words) as (keyof VoiceWords)[]) {
     for (const phrase of words[meaning].split('|')) {
-      const tokens = tokenize(phrase)
+      // "Queen seen, no" is an answer only where the clause ends: not in "queen seen no eggs".
+      const amendsYes = meaning !== 'queenYes' && yeses.some(yes => phrase.startsWith(`${yes} `))
+      const tokens = tokenize(amendsYes ? phrase.replace(/[.,]?$/, '.') : phrase)
       const key = tokens.join(' ')
       const voidsBoth = [phrases.get(key), meaning].every(one => one?.startsWith('voids'))
       phrases.set(key, voidsBoth ? 'voidsBoth' : meaning)
