@@ -24,6 +24,8 @@ test.each([
   ['I could not find the queen', no],
   ["haven't seen the queen", no],
   ['queen seen: no', no],
+  ['queen seen, no', no],
+  ['queen seen, no eggs', yes],
   ['queen seen no, strength 3', { ...no, strength: 3 }],
   ['queen seen no strength 3', { strength: 3 }],
   ['queen seen no eggs', yes],

@@ -117,6 +117,12 @@ function readRating(meanings: Meaning[], from: number): { rating?: number; end: 
   return { rating: (!unclear && ratingAt(at)) || undefined, end }
 }
 
+/** A bare "no" follows: "queen seen, no". */
+function isTakenBack(meanings: Meaning[], from: number): boolean {
+  const next = skip(meanings, from, 'pause', 'correction')
+  return meanings[next] === 'negation' && meanings[next + 1] === 'pause'
+}
+
 function readAnswers(meanings: Meaning[]): SpokenAnswers {
   const answers: SpokenAnswers = {}
   let doubted = false
@@ -128,7 +134,7 @@ function readAnswers(meanings: Meaning[]): SpokenAnswers {
       // "Queen seen no strength 3" could be either answer, unlike "queen seen no eggs".
       const torn = HEDGES.includes(meanings[index + 1] ?? 'other') && isScale(meanings[index + 2])
       if (!doubted && !((negated || torn) && queen === 'yes') && !isVoided(meanings[index + 1]))
-        answers.queen = queen
+        answers.queen = queen === 'yes' && isTakenBack(meanings, index + 1) ? 'no' : queen
     } else if (isScale(meaning)) {
       const { rating, end } = readRating(meanings, index + 1)
       if (rating && !doubted) answers[meaning] = rating
