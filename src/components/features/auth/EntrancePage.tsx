@@ -16,12 +16,6 @@ export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement
       <FormScroll>
         <AppText color={colors.muted}>{t(isNew ? 'auth.signUpIntro' : 'auth.tagline')}</AppText>
         <CredentialsForm entrance={entrance} />
-        <Button
-          look="secondary"
-          label={t(isNew ? 'auth.haveAccount' : 'auth.newHere')}
-          onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
-        />
-        <DemoButton />
         {!isNew && (
           <Button
             look="link"
@@ -29,6 +23,12 @@ export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement
             onPress={() => router.push('/forgot-password')}
           />
         )}
+        <Button
+          look="secondary"
+          label={t(isNew ? 'auth.haveAccount' : 'auth.newHere')}
+          onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
+        />
+        <DemoButton />
       </FormScroll>
     </Page>
   )

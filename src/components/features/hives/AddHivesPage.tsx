@@ -11,6 +11,7 @@ import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { newHives } from '@/services/storage/yardWrites'
 import { CapMeter } from '../plans/CapMeter'
+import { HiveDetailEntries } from './HiveDetailEntries'
 
 export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
   const { t } = useTranslation()
@@ -48,13 +49,7 @@ export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
             : t('hive.countHelp')
         }
       />
-      <TextEntry control={control} name="type" label={t('hive.type')} help={t('hive.typeHelp')} />
-      <TextEntry
-        control={control}
-        name="queenYear"
-        label={t('hive.queenYear')}
-        inputMode="numeric"
-      />
+      <HiveDetailEntries control={control} />
     </FormPage>
   )
 }

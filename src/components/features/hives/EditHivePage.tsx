@@ -9,6 +9,7 @@ import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { editedRecord } from '@/services/storage/recordWrites'
+import { HiveDetailEntries } from './HiveDetailEntries'
 
 export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
@@ -49,13 +50,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
           label: t(`hive.status.${value}`),
         }))}
       />
-      <TextEntry control={control} name="type" label={t('hive.type')} help={t('hive.typeHelp')} />
-      <TextEntry
-        control={control}
-        name="queenYear"
-        label={t('hive.queenYear')}
-        inputMode="numeric"
-      />
+      <HiveDetailEntries control={control} />
     </FormPage>
   )
 }
