@@ -1,6 +1,16 @@
 import sharp from 'sharp'
 import { anInspection, aSettings, aYard, daysAgo } from '@test/support/records'
-import { button, field, goOffline, heading, option, row, screenshot, shown } from './support/app'
+import {
+  answer,
+  button,
+  field,
+  goOffline,
+  heading,
+  option,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 
 const score = (page, value) => page.getByRole('img', { name: `Score ${value}`, exact: true })
@@ -28,6 +38,15 @@ async function choosePhotos(page, count) {
   await (await chooser).setFiles(files)
   await button(page, `Remove photo ${count}`).waitFor()
 }
+
+const storedPictures = page =>
+  page.evaluate(async () => {
+    const result = request =>
+      new Promise(resolve => (request.onsuccess = () => resolve(request.result)))
+    const { name } = (await indexedDB.databases()).find(it => it.name.startsWith('photos-'))
+    const database = await result(indexedDB.open(name))
+    return result(database.transaction('pictures').objectStore('pictures').count())
+  })
 
 test('check 4: queen seen, brood, strength and temperament 5, and 0.5 mites per 100 score 100', async ({
   page,
@@ -117,6 +136,7 @@ test('an unfinished inspection and its photos survive a restart offline, and are
   await choosePhotos(page, 3)
   await button(page, 'Remove photo 1').click()
   await expect(button(page, 'Remove photo 3')).toHaveCount(0)
+  await expect.poll(() => storedPictures(page)).toBe(2)
 
   await page.reload()
   await expect(shown(page, 'Unsaved answers from')).toBeVisible()
@@ -183,4 +203,58 @@ test('a Quick Log is corrected and back-dated, and what was not touched stays ex
   expect(await account.pull('photo')).toEqual([])
   await button(page, 'Back').click()
   await expect(score(page, 73)).toHaveCount(2)
+})
+
+test('a discarded edit frees the pictures it added and keeps the saved one', async ({
+  page,
+  keeper,
+}) => {
+  const { hives, records } = aYard(1)
+  await keeper([...records, anInspection(hives[0])])
+  await goOffline(page)
+  await openHive(page)
+  await shown(page, / · Temperament /).click()
+  await button(page, 'Edit inspection').click()
+  await choosePhotos(page, 1)
+  await button(page, 'Save').click()
+
+  await button(page, 'Edit inspection').click()
+  await button(page, 'Remove photo 1').click()
+  await choosePhotos(page, 2)
+  expect(await storedPictures(page)).toBe(3)
+  await button(page, 'Back').click()
+  await button(page, 'Discard').click()
+  await expect.poll(() => storedPictures(page)).toBe(1)
+  await page.reload()
+  await expect(button(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 80)
+})
+
+test('every row of the edit form starts at the same edge', async ({ page, keeper }) => {
+  const { hives, records } = aYard(1)
+  await keeper([...records, anInspection(hives[0])])
+  await openHive(page)
+  await shown(page, / · Temperament /).click()
+  await button(page, 'Edit inspection').click()
+  await option(page, 'Strength', 5).waitFor()
+  const edges = await page
+    .getByRole('radiogroup')
+    .or(button(page, 'Take photo'))
+    .evaluateAll(all => all.map(it => it.getBoundingClientRect().left))
+  expect(new Set(edges)).toEqual(new Set([8]))
+})
+
+test('the last Quick Log’s Undo does not follow into a full inspection', async ({
+  page,
+  keeper,
+}) => {
+  await keeper(aYard(1).records)
+  await openHive(page)
+  await button(page, 'Quick Log: Hive 1').click()
+  await answer(page, 'Yes', 4, 4)
+  await button(page, 'Save').click()
+  await button(page, 'Undo').waitFor()
+  await button(page, 'Inspect').click()
+  await button(page, 'Next').waitFor()
+  // Sooner than the notice would go by itself.
+  await expect(button(page, 'Undo')).toHaveCount(0, { timeout: 3000 })
 })

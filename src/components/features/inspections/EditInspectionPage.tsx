@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
+import { space } from '@/constants/theme'
 import { photosOf } from '@/domain/attachments/photos'
 import {
   inspectionFormSchema,
@@ -12,8 +13,10 @@ import { useSaveInspection } from '@/hooks/useSaveInspection'
 import { useSettings } from '@/hooks/useSettings'
 import { goBack } from '@/lib/navigation'
 import { editedInspection } from '@/services/storage/inspectionWrites'
+import { GloveGutters } from './GloveGutters'
 import type { InspectionPageProps } from './RouteInspection'
 import { StepFields } from './StepFields'
+import { useAddedPhotos } from './useAddedPhotos'
 
 const DATE_FIRST = ['when', ...STEPS.filter(step => step !== 'when')] as const
 
@@ -35,16 +38,27 @@ export function EditInspectionPage({
   const form = useSchemaForm(inspectionFormSchema(data, units), typedInspection(data, units, shown))
   const parent = `/hive/${hive.id}/inspection/${inspection.id}` as const
 
+  const freePhotos = useAddedPhotos(form, photos)
+  // Set before the write, so that leaving in mid-save frees no picture that it is storing.
+  const submitted = useRef(false)
+  const onLeave = useEffectEvent(() => {
+    if (!submitted.current) void freePhotos()
+  })
+  useEffect(() => () => onLeave(), [])
+
   async function submit(values: InspectionValues): Promise<void> {
+    submitted.current = true
     await save(editedInspection(inspection, photos, values))
     goBack(parent)
   }
 
   return (
     <FormPage title={t('inspection.edit')} parent={parent} form={form} onSubmit={submit}>
-      {DATE_FIRST.map(step => (
-        <StepFields key={step} form={form} step={step} units={units} />
-      ))}
+      <GloveGutters gap={space.md}>
+        {DATE_FIRST.map(step => (
+          <StepFields key={step} form={form} step={step} units={units} />
+        ))}
+      </GloveGutters>
     </FormPage>
   )
 }

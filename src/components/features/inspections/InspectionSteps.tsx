@@ -1,21 +1,24 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { AppText, Banner, Page, PageScroll, RoundButton, Row } from '@/components/ui'
+import { space } from '@/constants/theme'
 import type { InspectionValues } from '@/domain/inspection/form'
 import { firstStepAsking, STEP_FIELDS, STEPS } from '@/domain/inspection/steps'
 import type { HiveRecord } from '@/domain/yards'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useSave } from '@/hooks/useSave'
-import { useSession } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'
 import { newInspection } from '@/services/storage/inspectionWrites'
 import type { OpenDraft } from '@/stores/inspectionDraft'
+import { dismissNotice } from '@/stores/noticeStore'
 import { raiseShield } from '@/stores/shieldStore'
 import { DraftNotice } from './DraftNotice'
+import { GloveGutters } from './GloveGutters'
 import { StepButtons } from './StepButtons'
 import { StepFields } from './StepFields'
+import { useAddedPhotos } from './useAddedPhotos'
 import { useDraftForm } from './useDraftForm'
 
 interface InspectionStepsProps {
@@ -27,13 +30,16 @@ interface InspectionStepsProps {
 export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsProps): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const { photos } = useSession()
   const { attempt, failure } = useAttempt()
   const { form, step, goTo } = useDraftForm(opened)
+  const freePhotos = useAddedPhotos(form)
   const [hints, setHints] = useState(opened.firstTime)
   const index = STEPS.indexOf(step)
   const previous = STEPS[index - 1]
   const next = STEPS[index + 1]
+
+  // The last Quick Log's Undo would lie just above Next, and seem to be about this inspection.
+  useEffect(dismissNotice, [])
 
   // Checked as a submit is, so that an error clears as soon as it is put right.
   const check = form.handleSubmit(
@@ -57,7 +63,7 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
 
   async function discard(): Promise<void> {
     await opened.close('discarded')
-    await Promise.allSettled(form.getValues('photos').map(({ id }) => photos.remove(id)))
+    await freePhotos()
     onDiscarded()
   }
 
@@ -86,17 +92,19 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
         }
       >
         <PageScroll key={step}>
-          {step === opened.draft.step && <DraftNotice opened={opened} onDiscard={discard} />}
-          <Row spread>
-            <AppText role="heading" aria-level={2} variant="sheetTitle" style={styles.fill}>
-              {t(`inspection.step.${step}`)}
-            </AppText>
-            <AppText variant="caption">
-              {t('round.place', { position: index + 1, total: STEPS.length })}
-            </AppText>
-          </Row>
-          <StepFields form={form} step={step} units={opened.draft.units} />
-          {hints && <Banner tone="hint" text={t(`inspection.hint.${step}`)} />}
+          <GloveGutters gap={space.sm}>
+            {step === opened.draft.step && <DraftNotice opened={opened} onDiscard={discard} />}
+            <Row spread>
+              <AppText role="heading" aria-level={2} variant="sheetTitle" style={styles.fill}>
+                {t(`inspection.step.${step}`)}
+              </AppText>
+              <AppText variant="caption">
+                {t('round.place', { position: index + 1, total: STEPS.length })}
+              </AppText>
+            </Row>
+            <StepFields form={form} step={step} units={opened.draft.units} />
+            {hints && <Banner tone="hint" text={t(`inspection.hint.${step}`)} />}
+          </GloveGutters>
         </PageScroll>
       </Page>
     </KeyboardAvoidingView>

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveRow, RatingChoice } from '@/components/glove'
-import { glove, space } from '@/constants/theme'
 import type { InspectionEntryProps } from './inspectionForm'
 
 interface RatingEntryProps extends InspectionEntryProps {
@@ -16,14 +14,13 @@ export function RatingEntry({ form, scale, optional }: RatingEntryProps): ReactE
   const { field, fieldState } = useController({ control: form.control, name: scale })
   return (
     <>
-      <View style={styles.wide}>
-        <RatingChoice
-          scale={scale}
-          value={field.value}
-          onChange={field.onChange}
-          problem={fieldState.invalid ? t('quickLog.chooseOne') : undefined}
-        />
-      </View>
+      <RatingChoice
+        scale={scale}
+        value={field.value}
+        onChange={field.onChange}
+        problem={fieldState.invalid ? t('quickLog.chooseOne') : undefined}
+      />
+
       {optional && (
         <GloveRow>
           <GloveButton
@@ -38,6 +35,3 @@ export function RatingEntry({ form, scale, optional }: RatingEntryProps): ReactE
     </>
   )
 }
-
-// Five gloved targets need more of a small phone than the page's gutters leave.
-const styles = StyleSheet.create({ wide: { marginHorizontal: glove.margin - space.lg } })
