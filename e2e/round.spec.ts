@@ -179,3 +179,31 @@ test('dictated notes and an upright photo without GPS tags survive a reload and 
     { data: { notes: said, queenStatus: 'seen', temperament: 4, strength: 3 } },
   ])
 })
+
+test('a round closed after only a Skip offers to resume, not to start', async ({
+  page,
+  keeper,
+}) => {
+  await keeper(aYard(2).records)
+  await startRound(page)
+  await button(page, 'Skip').click()
+  await button(page, 'Close').click()
+  await button(page, 'Resume round').click()
+  await expect(heading(page, 'Hive 2')).toBeVisible()
+})
+
+test('a round left open last week is not reopened, and the next leaves no hive out', async ({
+  page,
+  keeper,
+}) => {
+  await keeper(aYard(2).records)
+  await goOffline(page)
+  await startRound(page)
+  await answer(page, 'Yes', 4, 4)
+  await button(page, 'Save').click()
+  await option(page, 'Queen seen', 'Yes').hover()
+  await page.clock.setSystemTime(daysAgo(-7))
+  await page.goto('/')
+  await startRound(page)
+  await expect(heading(page, 'Hive 1')).toBeVisible()
+})

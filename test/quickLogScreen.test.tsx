@@ -2,6 +2,7 @@ import { openApp, tap } from '@test/support/phoneApp'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as Haptics from 'expo-haptics'
 import { act, fireEvent, screen, within } from 'expo-router/testing-library'
+import { AccessibilityInfo } from 'react-native'
 import { aYard } from '@test/support/records'
 import { hiveShelf } from '@/services/storage/shelfNames'
 
@@ -47,6 +48,9 @@ test('Save with an answer missing points at that row and stores nothing', async 
   await choose('Strength', /^2/)
   await tap('button', 'Save')
   expect(screen.getByRole('alert', { name: 'Temperament: Choose one' })).toBeOnTheScreen()
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Temperament: Choose one',
+  )
   expect(await stored()).toEqual([])
 })
 

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
+import { isResumable } from '@/domain/quickLog/round'
 import { keepLatest } from '@/services/storage/keptValue'
 import { readJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/storage/logbook'
@@ -41,9 +42,16 @@ async function withoutFinishedDrafts(
   return kept
 }
 
+/** Reopening last week's round would pass over the hives that were logged then. */
+function withoutStalePlace(kept: KeptQuickLog): KeptQuickLog {
+  const { place, round } = kept
+  const stale = place && 'apiaryId' in place && !isResumable(round, place.apiaryId, Date.now())
+  return stale ? { ...kept, place: null } : kept
+}
+
 export async function openQuickLog(logbook: Logbook, photos: PhotoFiles): Promise<QuickLog> {
   const stored = await readJson<KeptQuickLog>(logbook.deviceOnly, KEY).catch(() => undefined)
-  const kept = await withoutFinishedDrafts(logbook, stored ?? NOTHING_KEPT)
+  const kept = await withoutFinishedDrafts(logbook, withoutStalePlace(stored ?? NOTHING_KEPT))
   const state = createStore<QuickLogState>(() => ({
     ...kept,
     lastSave: null,

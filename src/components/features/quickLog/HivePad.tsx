@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo } from 'react-native'
 import { GloveButton, GloveRow } from '@/components/glove'
 import type { HiveRecord } from '@/domain/yards'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
@@ -57,6 +58,12 @@ export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement
     }
     haptics.failure()
     const { problems, failure } = quickLog.state.getState()
+    const missing = problems.find(problem => problem !== 'notes')
+    if (missing && !failure) {
+      // A phone's screen reader does not speak an alert that merely appears.
+      const row = t(missing === 'queen' ? 'quickLog.queenSeen' : `rating.${missing}.name`)
+      AccessibilityInfo.announceForAccessibility(`${row}: ${t('quickLog.chooseOne')}`)
+    }
     const needed = problems.includes('notes') ? 'notes' : 'answers'
     if (!failure && needed !== panel) show(needed)
   }

@@ -19,7 +19,8 @@ export function StartRoundButton({ apiaryId, inPlace }: StartRoundButtonProps): 
   const { quickLog } = useSession()
   const { attempt } = useAttempt()
   const underWay = useQuickLog(
-    ({ round }) => isResumable(round, apiaryId, Date.now()) && !!round?.done.length,
+    ({ round }) =>
+      isResumable(round, apiaryId, Date.now()) && !!(round?.done.length || round?.skipped.length),
   )
   async function start(): Promise<void> {
     await enterRound(quickLog, apiaryId)
