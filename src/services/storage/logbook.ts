@@ -150,12 +150,15 @@ export class Logbook {
     }
   }
 
-  nextBatch(after: number): Promise<Op[]> {
+  async nextBatch(after: number): Promise<Op[]> {
     const { outbox } = this.parts
-    return outbox.nextBatch(after, async number => {
+    const ops = await outbox.nextBatch(after, async number => {
       if (this.delivered.has(number)) return null
       return outbox.read(number).catch(() => this.recall(number).catch(() => null))
     })
+    // Reading them may have shown that some are versions of one record.
+    if (ops.length > 1) this.publishWaiting()
+    return ops
   }
 
   /** Takes the server's answer to a push of `sent`, and drops the `ops` that it came from. */
@@ -302,7 +305,7 @@ export class Logbook {
   }
 
   private publishWaiting(): void {
-    this.state.setState({ waiting: new Map(this.parts.outbox.counts) })
+    this.state.setState({ waiting: this.parts.outbox.distinctCounts() })
   }
 
   /** In small steps, so that the app stays usable. A step that fails is tried at the next start. */

@@ -1,4 +1,4 @@
-import type { AnyRecord } from '@/domain/records/record'
+import { recordKey, type AnyRecord } from '@/domain/records/record'
 import { toBatches } from '@/domain/sync/batches'
 import { PUSH_LIMIT } from '@/domain/sync/wire'
 import { readJson, writeJson, type KeyValue } from './keyValue'
@@ -13,6 +13,8 @@ export interface Op {
 export class Outbox {
   readonly counts = new Map<number, number>()
   private newest: number
+  /** The record keys of the ops that have been written or read since start-up. */
+  private readonly known = new Map<number, string[]>()
 
   /** `floor` is the highest number ever used, which the keys alone may no longer show. */
   constructor(
@@ -34,12 +36,14 @@ export class Outbox {
     const number = ++this.newest
     await writeJson(this.storage, `op/${number}-${records.length}`, records)
     this.counts.set(number, records.length)
+    this.known.set(number, records.map(recordKey))
     return { number, records }
   }
 
   async read(number: number): Promise<Op> {
     const records = await readJson<AnyRecord[]>(this.storage, this.keyOf(number))
     if (!records) throw new Error(`Op ${number} is listed but cannot be read`)
+    this.known.set(number, records.map(recordKey))
     return { number, records }
   }
 
@@ -60,7 +64,22 @@ export class Outbox {
 
   async remove(numbers: readonly number[]): Promise<void> {
     await this.storage.remove(numbers.map(number => this.keyOf(number)))
-    numbers.forEach(number => this.counts.delete(number))
+    for (const number of numbers) {
+      this.counts.delete(number)
+      this.known.delete(number)
+    }
+  }
+
+  /** Like `counts`, but a record that several known ops wrote (saved, undone, saved) counts once. */
+  distinctCounts(): Map<number, number> {
+    const seen = new Set<string>()
+    const distinct = new Map(this.counts)
+    for (const [number, keys] of this.known) {
+      const before = seen.size
+      keys.forEach(key => seen.add(key))
+      if (distinct.has(number)) distinct.set(number, seen.size - before)
+    }
+    return distinct
   }
 
   private keyOf(number: number): string {

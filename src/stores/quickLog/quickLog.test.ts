@@ -1,6 +1,7 @@
 import { aYard } from '@test/support/records'
 import { liveOfType } from '@/domain/records/record'
 import { Logbook } from '@/services/storage/logbook'
+import { countWaiting } from '@/services/storage/logbookState'
 import { createMemoryStorage } from '@/services/storage/memoryStorage'
 import { hiveShelf } from '@/services/storage/shelfNames'
 import { recoverPicture, takePicture } from '@/services/device/camera'
@@ -67,6 +68,17 @@ test('a kill at any write of Save, Undo and Save again leaves the record or its 
     outcomes.add(length)
   }
   expect(outcomes).toEqual(new Set([0, 1]))
+})
+
+test('a hive saved, undone and saved again is one record waiting, also after a restart', async () => {
+  const { logbook, quickLog, kills } = await atFirstHive()
+  await undoSave(quickLog, await saveDraft(quickLog, first, noSpeech))
+  await saveDraft(quickLog, first, noSpeech)
+  await idle()
+  expect(countWaiting(logbook.state.getState())).toBe(1)
+  const restarted = await startPhone(kills.at(-1))
+  await restarted.logbook.nextBatch(0)
+  expect(countWaiting(restarted.logbook.state.getState())).toBe(1)
 })
 
 test('Save tapped three times makes one record', async () => {
