@@ -29,7 +29,8 @@ export function useStartup(): boolean {
   const ready = opened && translated && (fontsLoaded || fontError !== null)
 
   useEffect(() => {
-    void resumeSession()
+    // The router mounts the root again around its "not found" screen.
+    if (useSessionStore.getState().status === 'starting') void resumeSession()
     keepAppOffline()
     return followCalendar()
   }, [])

@@ -38,7 +38,8 @@ export const deviceStorage: KeyValue = {
 export async function claimStorage(onLost: () => void): Promise<void> {
   await (await database).put(VALUES, thisTab, OWNER_KEY)
   const tabs = new BroadcastChannel(NAME)
-  tabs.onmessage = onLost
+  // A second claim from this tab, as after "Try again", reaches its own earlier channel.
+  tabs.onmessage = ({ data }) => data !== thisTab && onLost()
   tabs.postMessage(thisTab)
   // Without this a browser short of space may clear the site. Plain-HTTP pages lack the API.
   void navigator.storage?.persist()
