@@ -42,7 +42,10 @@ test('a device store of format 1 opens whole', async () => {
     { number: 3, records: formatOne['op/3-1'] },
   ])
 
+  // On the day of the round: an older one is kept, but not reopened.
+  const now = jest.spyOn(Date, 'now').mockReturnValue(formatOne['device/quick-log'].round.touchedAt)
   const quickLog = await openQuickLog(logbook, null)
+  now.mockRestore()
   expect(quickLog.state.getState()).toMatchObject({
     ...formatOne['device/quick-log'],
     failure: null,

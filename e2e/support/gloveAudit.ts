@@ -44,6 +44,13 @@ function findFaults() {
     // The brief may cut its note short, and an icon's glyph may overhang its line.
     if (element.closest('[aria-hidden], [data-testid="brief"]')) continue
     const box = element.getBoundingClientRect()
+    const text = element.firstChild
+    for (const { 0: word, index } of text.data?.matchAll(/\p{L}+/gu) ?? []) {
+      const range = new Range()
+      range.setStart(text, index)
+      range.setEnd(text, index + word.length)
+      if (range.getClientRects().length > 1) faults.push(`word broken: ${word}`)
+    }
     const own = element.closest('button, [role=radio], [role=checkbox], [role=status]')
     const cut =
       element.scrollWidth > element.clientWidth + 1 ||
