@@ -10,3 +10,4 @@ export const notesField = z.string().max(NOTES_LIMIT)
 export const ratingField = z.number().int().min(1).max(5)
 
 export const nameField = (limit: number): z.ZodString => z.string().trim().min(1).max(limit)
+export const textField = (limit: number): z.ZodString => z.string().trim().max(limit)

@@ -1,17 +1,16 @@
 import { z } from 'zod'
-import { dayField, idField, instantField, nameField } from './fields'
+import { dayField, idField, instantField, nameField, textField } from './fields'
 
-const text = (limit: number): z.ZodString => z.string().trim().max(limit)
 const minorUnits = z.number().int().min(0).max(1e11)
 
 export const harvestSchema = z.object({
   hiveId: idField,
   /** The names at the time, which reports keep whatever becomes of the hive. */
-  hiveName: text(40).nullish(),
-  apiaryName: text(60).nullish(),
+  hiveName: textField(40).nullish(),
+  apiaryName: textField(60).nullish(),
   at: dayField,
   weightKg: z.number().positive().max(500),
-  honeyType: text(60),
+  honeyType: textField(60),
   moisturePct: z.number().min(5).max(40).nullish(),
   batchId: idField,
 })
@@ -23,8 +22,8 @@ export const CONFIRMED_WARNINGS_LIMIT = 40
 const warningSchema = z.object({
   harvestId: idField,
   treatmentId: idField,
-  hiveName: text(40),
-  product: text(80),
+  hiveName: textField(40),
+  product: textField(80),
   at: dayField,
   withdrawalEndsAt: dayField,
 })
@@ -33,7 +32,7 @@ export const batchSchema = z.object({
   jarsFilled: z.number().int().min(0).max(1_000_000),
   /** Those of the harvest that began it, so that lists can name it without reading any hive. */
   at: dayField.nullish(),
-  honeyType: text(60).nullish(),
+  honeyType: textField(60).nullish(),
   /** The warnings that the keeper confirmed. */
   warnings: z.array(warningSchema).max(CONFIRMED_WARNINGS_LIMIT).nullish(),
 })
@@ -56,8 +55,8 @@ export const labelSchema = z.object({
   bestBefore: dayField.nullish(),
   producerName: nameField(120),
   producerAddress: nameField(300),
-  country: text(80),
-  region: text(80),
+  country: textField(80),
+  region: textField(80),
 })
 
 /** Money is in minor units of `currency`. A cost alone has quantity 0. */
@@ -68,8 +67,8 @@ export const saleSchema = z.object({
   unitPrice: minorUnits,
   cost: minorUnits,
   currency: z.string().regex(/^[A-Z]{3}$/),
-  customer: text(120).nullish(),
-  description: text(200).nullish(),
+  customer: textField(120).nullish(),
+  description: textField(200).nullish(),
 })
 
 export const harvestSchemas = {
