@@ -11,9 +11,10 @@ const BROWN = '#7A4A0B'
 
 /** An 18 mm code with its quiet zone. */
 const QR_SIDE = 23
-// The least that Helvetica, Arial and Roboto give, in ems.
+// In ems, a little under the least that Helvetica, Arial, Liberation Sans and Roboto give, because
+// a printer's dots can shave a figure and the sizes are legal minimums.
 const X_HEIGHT = 0.51
-const FIGURE_HEIGHT = 0.69
+const FIGURE_HEIGHT = 0.67
 const DESCENT = 0.22
 const LINE = 1.17
 const DETAIL_SIZE = 1.2 / X_HEIGHT
