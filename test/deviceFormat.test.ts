@@ -33,11 +33,11 @@ test('a device store of format 1 opens whole', async () => {
     latest: { score: 100 },
     lastNote: 'Über ruhig 🐝',
   })
-  expect(logbook.bookmark).toMatchObject({
+  expect(logbook.sync.bookmark).toMatchObject({
     cursor: formatOne.meta.cursor,
     seen: formatOne.meta.seen,
   })
-  expect(await logbook.nextBatch(0)).toEqual([
+  expect(await logbook.sync.nextBatch(0)).toEqual([
     { number: 2, records: formatOne['op/2-1'] },
     { number: 3, records: formatOne['op/3-1'] },
   ])

@@ -8,7 +8,7 @@ import {
   refreshReminders,
   useReminderStore,
 } from '@/stores/reminders/reminderStore'
-import { openSession, useSessionStore } from '@/stores/sessionStore'
+import { deleteAccount, openSession, useSessionStore } from '@/stores/sessionStore'
 import { phone, resetPhone, travelTo } from './support/nativeReminders'
 import { anInspection, aYard } from './support/records'
 import { aJuneTreatment } from './support/treatments'
@@ -29,7 +29,7 @@ afterEach(() => {
 
 async function signedIn(records) {
   const session = await openSession('keeper', createMemoryStorage(), null)
-  await session.logbook.receive(records, '1')
+  await session.logbook.sync.receive(records, '1')
   useSessionStore.setState({ session })
   return session
 }
@@ -135,6 +135,15 @@ test('a second device on the same calendar doubles nothing, and turning it off c
   expect(events()).toEqual([])
 })
 
+test('deleting the account takes its events out of the calendar', async () => {
+  const session = await treated()
+  await chooseCalendarSync(session.logbook, true)
+  expect(events()).toHaveLength(1)
+  const http = { request: async () => ({ status: 204 }) }
+  await deleteAccount({ ...session, http }, () => chooseCalendarSync(session.logbook, false))
+  expect(events()).toEqual([])
+})
+
 test('an id that now belongs to another event is left alone', async () => {
   const { logbook, treatments, save } = await treated()
   await chooseCalendarSync(logbook, true)
@@ -201,7 +210,7 @@ test('a sync reschedules, but not during Quick Log; closing keeps reminders and 
   expect(titled('Prepare for winter')).toHaveLength(2)
 
   await session.quickLog.change({ place: { hiveId: hives[0].id } })
-  await session.logbook.receive([aJuneTreatment(hives[0], 2024)], '2')
+  await session.logbook.sync.receive([aJuneTreatment(hives[0], 2024)], '2')
   await pause()
   expect(titled('Last day')).toHaveLength(0)
   await session.quickLog.change({ place: null })

@@ -11,6 +11,7 @@ export const colors = {
   page: '#F9FAFB',
   white: '#FFFFFF',
   error: '#DC2828',
+  amber: '#D97706',
   slate: '#0F172A',
   scrim: 'rgba(0, 0, 0, 0.4)',
   onSlateTint: 'rgba(255, 255, 255, 0.14)',

@@ -3,7 +3,7 @@ import type { Formats } from '@/domain/formats'
 import { sortByName } from '@/domain/naturalOrder'
 import type { Bundle } from '@/domain/reminders/bundles'
 import { referenceOf, type AllDayEvent, type WithdrawalEnd } from '@/domain/reminders/calendarDays'
-import type { Group } from '@/domain/reminders/grouping'
+import type { Group } from '@/domain/grouping'
 import { destinationOf, hivesOf, toRows, type Reminder } from '@/domain/reminders/reminders'
 import type { ApiaryRecord, HiveRecord } from '@/domain/yards'
 

@@ -156,13 +156,20 @@ export async function signOut(): Promise<void> {
   if (session) revokeToken(session.http).catch(() => {})
 }
 
-/** Nothing on the device is touched until the server has deleted the account. */
-export async function deleteAccount({ http, userId }: Session): Promise<void> {
+/**
+ * Nothing on the device is touched until the server has deleted the account. `withdraw` then
+ * removes what the app has put elsewhere, while the records that list it can still be read.
+ */
+export async function deleteAccount(
+  { http, userId }: Session,
+  withdraw: () => Promise<void>,
+): Promise<void> {
   await eraseAccount(http)
   stopSyncing()
   const { account } = useSessionStore.getState()
   // With this mark, the next start finishes an erasure that was cut short. A full disk can refuse
   // it, and must not stop the erasure.
   await writeJson(deviceStorage, ACCOUNT_KEY, { ...account, deleted: true }).catch(() => {})
+  await withdraw().catch(() => {})
   await eraseFromDevice(userId).finally(leave)
 }

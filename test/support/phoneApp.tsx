@@ -24,7 +24,7 @@ export async function openApp(records, url = '/', plan = 'free') {
     proExpiresAt: null,
   }
   const seeded = await Logbook.open(withPrefix(deviceStorage, `${user.id}/`))
-  await seeded.receive(records, '1')
+  await seeded.sync.receive(records, '1')
   await writeJson(deviceStorage, 'account', { user, usage: null })
   useSessionStore.setState(useSessionStore.getInitialState())
   renderRouter('./app', { initialUrl: url })

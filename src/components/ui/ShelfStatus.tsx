@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import type { ShelfView } from '@/hooks/useShelf'
+import type { Reading } from '@/hooks/useShelf'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
 
 interface ShelfStatusProps {
-  shelf: Pick<ShelfView, 'status' | 'retry'>
+  shelf: Reading
   /** Shown once the shelf has been read. */
   children: ReactElement
 }

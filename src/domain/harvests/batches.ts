@@ -21,12 +21,9 @@ const orderOf = ({ issued }: NumberedBatch): number =>
   issued ? Number(issued.number.slice(0, 4)) * 1e9 + Number(issued.number.slice(5)) : 1e14
 
 /** Those that wait for a number, then the highest number first. Includes deleted batches. */
-export function withNumbers(
-  batches: readonly AnyRecord[],
-  numbers: readonly AnyRecord[],
-): NumberedBatch[] {
-  const byId = new Map(liveOfType(numbers, 'batchNumber').map(({ id, data }) => [id, data]))
-  return allOfType(batches, 'batch')
+export function withNumbers(records: readonly AnyRecord[]): NumberedBatch[] {
+  const byId = new Map(liveOfType(records, 'batchNumber').map(({ id, data }) => [id, data]))
+  return allOfType(records, 'batch')
     .map(record => ({ record, issued: byId.get(record.id) }))
     .sort((a, b) => orderOf(b) - orderOf(a) || (a.record.updatedAt < b.record.updatedAt ? 1 : -1))
 }

@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { batchSchema, harvestSchema, type Harvest } from '../records/harvests'
 import type { AnyRecord } from '../records/record'
 import type { Units } from '../records/settings'
-import { optionalNumber, problem, requiredNumber } from '../typing/formFields'
+import { optionalNumber, problem, requiredNumber, typedDay } from '../typing/formFields'
 import { optionalWeight, typedWeight } from '../typing/measures'
 import { readNumber } from '../typing/numbers'
 import { treatmentsCovering } from './warnings'
@@ -42,7 +42,7 @@ export function harvestFormSchema(
 ): z.ZodType<HarvestValues, HarvestTyped> {
   return z
     .object({
-      at: shape.at,
+      at: typedDay,
       weightKg: optionalWeight(shape.weightKg, units, stored?.weightKg).pipe(z.number()),
       honeyType: shape.honeyType,
       moisturePct: typedMoisture,

@@ -1,10 +1,10 @@
 import { z } from 'zod'
 import { dayOf } from '../days'
-import { dayField, ratingField } from '../records/fields'
+import { ratingField } from '../records/fields'
 import { DEFAULT_SAMPLE_BEES, inspectionSchema, type Inspection } from '../records/inspection'
 import { photoSchema } from '../records/photo'
 import type { Units } from '../records/settings'
-import { optionalNumber, problem, typedNotes } from '../typing/formFields'
+import { optionalNumber, problem, typedDay, typedNotes } from '../typing/formFields'
 import { optionalWeight, typedWeight } from '../typing/measures'
 import { clockOf, readClock } from './clock'
 
@@ -33,7 +33,7 @@ const fields = z.object({
   photoWork: z
     .enum(['idle', 'choosing', 'keeping'])
     .refine(work => work !== 'keeping', problem('photoPending')),
-  day: dayField,
+  day: typedDay,
   time: z.string().refine(time => readClock(time) !== null, problem('notATime')),
 })
 

@@ -1,8 +1,7 @@
 import { z } from 'zod'
-import { dayField } from '../records/fields'
 import { labelSchema, type Label } from '../records/harvests'
 import type { Settings } from '../records/settings'
-import { optionalNumber, problem, requiredNumber } from '../typing/formFields'
+import { optionalNumber, problem, requiredNumber, typedDay } from '../typing/formFields'
 import type { LabelDraft } from './wording'
 
 const COPIES_LIMIT = 200
@@ -12,7 +11,7 @@ const fields = labelSchema.extend({
   bestBefore: z
     .string()
     .transform(day => day || null)
-    .pipe(dayField.nullable()),
+    .pipe(typedDay.nullable()),
   copies: optionalNumber(z.number().int().min(1).max(COPIES_LIMIT)),
 })
 
@@ -38,6 +37,13 @@ export function labelFormSchema(
 /** What the preview shows of a form that may not be complete. */
 export function draftOf(typed: LabelTyped): LabelDraft {
   return { ...typed, netWeight: fields.shape.netWeight.safeParse(typed.netWeight).data ?? null }
+}
+
+/** "Waldhonig" and "çam balı" say honey. "Honeydew" and "miellat" do not. */
+export function saysHoney(honeyType: string, honey: string): boolean {
+  const stem = honey.toLowerCase()
+  const words = honeyType.toLowerCase().split(/[\s,.()/-]+/)
+  return words.some(word => word.endsWith(stem) || word.slice(0, -1) === stem)
 }
 
 interface Sources {

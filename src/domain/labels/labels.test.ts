@@ -1,7 +1,7 @@
 import { labelData } from '@test/support/honey'
 import { SHEETS } from '../documents/sheets'
 import { labelSchema } from '../records/harvests'
-import { labelFormSchema } from './labelForm'
+import { labelFormSchema, saysHoney } from './labelForm'
 import { layOutLabel } from './layout'
 import { labelText } from './wording'
 
@@ -65,4 +65,14 @@ test('text that does not fit is refused, not shrunk', () => {
 test('a name grows only while its words stay whole', () => {
   const { lines } = layoutOf({ sheet: 'L7165', productName: 'Цветочный мёд' })
   expect(lines.slice(0, 2).map(({ text }) => text)).toEqual(['Цветочный', 'мёд'])
+})
+
+test.each([
+  ['Wildflower honey', 'Honey', true],
+  ['Waldhonig', 'Honig', true],
+  ['Çam balı', 'Bal', true],
+  ['Honeydew', 'Honey', false],
+  ['Miellat', 'Miel', false],
+])('the type %s already says %s: %s', (type, honey, says) => {
+  expect(saysHoney(type, honey)).toBe(says)
 })

@@ -13,6 +13,8 @@ export const hiveSchema = z.object({
   queenYear: queenYearField.nullish(),
   status: z.enum(['active', 'archived', 'dead']),
   createdAt: instantField.nullish(),
+  /** When it came to this apiary from another. Earlier inspections get none of its weather. */
+  movedAt: instantField.nullish(),
 })
 
 export type Hive = z.infer<typeof hiveSchema>

@@ -1,5 +1,5 @@
 import { addDays, dayOf } from '../days'
-import { groupsOf, type Group } from './grouping'
+import { groupsOf, type Group } from '../grouping'
 import type { Reminder } from './reminders'
 
 /** iOS keeps 64 pending notifications, and drops the rest without a word. */

@@ -1,7 +1,7 @@
 import { withheldThrough } from '../treatments/summary'
 import { sortByName } from '../naturalOrder'
 import type { ApiaryRecord, HiveRecord } from '../yards'
-import { groupsOf, type Group } from './grouping'
+import { groupsOf, type Group } from '../grouping'
 import type { Holding } from './reminders'
 
 export interface WithdrawalEnd {

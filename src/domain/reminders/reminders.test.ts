@@ -5,7 +5,7 @@ import { summarizeHive } from '../summary'
 import { indexYards } from '../yards'
 import { bundleReminders } from './bundles'
 import { withdrawalDays } from './calendarDays'
-import { groupsOf } from './grouping'
+import { groupsOf } from '../grouping'
 import { toIcs } from './ics'
 import {
   destinationOf,

@@ -5,7 +5,7 @@ import type { HiveSummaries } from '../summary'
 import { withheldThrough, type TreatmentSummary } from '../treatments/summary'
 import { winterCountdown } from '../winter/countdown'
 import { activeHives, isActive, type ApiaryRecord, type HiveRecord, type Yards } from '../yards'
-import { groupsOf, type Group } from './grouping'
+import { groupsOf, type Group } from '../grouping'
 import { firstPeakDay, nextSwarmAlert } from './swarm'
 
 const WINTER_NOTICE_DAYS = [30, 7]

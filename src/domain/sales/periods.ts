@@ -1,3 +1,4 @@
+import { groupsOf } from '../grouping'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import { saleTotals, type Totals } from './money'
 
@@ -17,14 +18,8 @@ export function salesNewestFirst(records: readonly AnyRecord[]): SaleRecord[] {
 
 /** Keeps the order of `sales`. */
 export function byPeriod(sales: readonly SaleRecord[], length: 'year' | 'month'): Period[] {
-  const periods = new Map<string, Period>()
-  for (const sale of sales) {
-    const key = sale.data.at.slice(0, length === 'year' ? 4 : 7)
-    const period = periods.get(key) ?? { key, sales: [] }
-    period.sales.push(sale)
-    periods.set(key, period)
-  }
-  return [...periods.values()]
+  const keyOf = ({ data }: SaleRecord): string => data.at.slice(0, length === 'year' ? 4 : 7)
+  return groupsOf(sales, keyOf).map(group => ({ key: keyOf(group[0]), sales: group }))
 }
 
 /** Currencies are never added to each other. */

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { saleSchema, type Sale } from '../records/harvests'
-import { optionalNumber, problem, requiredNumber } from '../typing/formFields'
+import { optionalNumber, problem, requiredNumber, typedDay } from '../typing/formFields'
 import { currencyDigits } from './money'
 
 const { shape } = saleSchema
@@ -8,7 +8,7 @@ const { shape } = saleSchema
 const amount = z.number().min(0).max(1e8)
 
 const common = z.object({
-  at: shape.at,
+  at: typedDay,
   currency: z
     .string()
     .trim()

@@ -1,8 +1,7 @@
 import { z } from 'zod'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import { medicinePurchaseSchema, type MedicinePurchase } from '../records/treatments'
-import { problem } from '../typing/formFields'
-import { typedDay } from './treatmentForm'
+import { problem, typedDay } from '../typing/formFields'
 
 const disposalSchema = medicinePurchaseSchema.shape.disposal.unwrap().unwrap()
 

@@ -1,14 +1,8 @@
 import { z } from 'zod'
-import { dayField, idField } from '../records/fields'
+import { idField } from '../records/fields'
 import { applicationSchema, treatmentSchema, type Treatment } from '../records/treatments'
-import { problem, requiredNumber, typedNotes } from '../typing/formFields'
+import { problem, requiredNumber, typedDay, typedNotes } from '../typing/formFields'
 import { withdrawalEndsAt } from './withdrawal'
-
-/** A browser's date field takes "27" as the year 0027, which would put the window in the past. */
-export const typedDay = dayField.refine(
-  day => !day || (day >= '2000' && day < '2100'),
-  problem('unlikelyYear'),
-)
 
 const { shape } = treatmentSchema
 

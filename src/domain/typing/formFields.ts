@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { notesField } from '../records/fields'
+import { dayField, notesField } from '../records/fields'
 import { cleanNotes } from './notes'
 import { readNumber, type NumberReading } from './numbers'
 
@@ -35,3 +35,9 @@ export function requiredNumber(
 }
 
 export const typedNotes = z.string().transform(cleanNotes).pipe(notesField)
+
+/** A browser's date field takes "27" as the year 0027, which would miss every withdrawal window. */
+export const typedDay = dayField.refine(
+  day => !day || (day >= '1950' && day < '2100'),
+  problem('unlikelyYear'),
+)

@@ -1,4 +1,10 @@
 import { z } from 'zod'
+import { harvestFormSchema } from '../harvests/harvestForm'
+import { inspectionFormSchema } from '../inspection/form'
+import { labelFormSchema } from '../labels/labelForm'
+import { saleFormSchema } from '../sales/saleForm'
+import { treatmentFormSchema } from '../treatments/treatmentForm'
+import { winterDateFormSchema } from '../winter/forms'
 import { readCoordinate } from './coordinates'
 import { optionalWeight, typedWeight } from './measures'
 import { readNumber } from './numbers'
@@ -50,4 +56,21 @@ test('an unedited weight is not written back from its rounded display', () => {
   expect(weight.parse(typedWeight(10, 'imperial'))).toBe(10)
   expect(weight.parse('22')).toBeCloseTo(9.979, 3)
   expect(weight.parse(' ')).toBeNull()
+})
+
+test.each([
+  ['at', harvestFormSchema('metric', [])],
+  ['at', saleFormSchema],
+  ['startAt', treatmentFormSchema],
+  ['day', inspectionFormSchema({ at: '2027-06-10T10:00:00Z' }, 'metric')],
+  ['bestBefore', labelFormSchema(() => true)],
+  ['winterDate', winterDateFormSchema],
+])('the year 0027 is questioned in the field %s', (name, schema) => {
+  const keysFor = day =>
+    schema
+      .safeParse({ kind: 'sale', [name]: day })
+      .error?.issues.filter(({ path }) => path[0] === name)
+      .map(issue => issue.params?.key) ?? []
+  expect(keysFor('0027-06-10')).toEqual(['unlikelyYear'])
+  expect(keysFor('2027-06-10')).toEqual([])
 })

@@ -1,3 +1,4 @@
+import { groupsOf } from '../grouping'
 import { allOfType, type AnyRecord, type RecordOf } from '../records/record'
 
 /** In the order in which they are usually done. These codes are part of record ids. */
@@ -39,12 +40,8 @@ export function standardTaskId(apiaryId: string, task: StandardTask): string {
 
 /** Includes deleted records. */
 export function checklistsByApiary(records: readonly AnyRecord[]): Map<string, ChecklistRecord[]> {
-  const byApiary = new Map<string, ChecklistRecord[]>()
-  for (const record of allOfType(records, 'checklistItem')) {
-    const { apiaryId } = record.data
-    byApiary.set(apiaryId, [...(byApiary.get(apiaryId) ?? []), record])
-  }
-  return byApiary
+  const groups = groupsOf(allOfType(records, 'checklistItem'), ({ data }) => data.apiaryId)
+  return new Map(groups.map(group => [group[0].data.apiaryId, group]))
 }
 
 /** The standard tasks, then the keeper's own. `records` are this apiary's. */

@@ -1,7 +1,7 @@
 import { z } from 'zod'
-import { dayField } from '../records/fields'
 import { taskLabelField } from '../records/supplies'
+import { typedDay } from '../typing/formFields'
 
 export const taskFormSchema = z.object({ label: taskLabelField })
 
-export const winterDateFormSchema = z.object({ winterDate: dayField })
+export const winterDateFormSchema = z.object({ winterDate: typedDay })

@@ -12,6 +12,7 @@ import { createMemoryStorage } from '../storage/memoryStorage'
 import type { PhotoFiles } from '../storage/photoFiles'
 import { editedRecord } from '../storage/recordWrites'
 import { hiveShelf } from '../storage/shelfNames'
+import { editedHive } from '../storage/yardWrites'
 import { exchange } from '../sync/exchange'
 import { Uploader } from './uploader'
 import { WeatherAttacher } from './weatherAttacher'
@@ -69,6 +70,17 @@ describe('weather', () => {
     await device.sync()
     expect(await device.account.pull('weather')).toMatchObject([{ id: visit.id }])
     expect(await device.account.pull('inspection')).toEqual([backDated])
+  })
+
+  test('a hive moved while offline does not give its earlier visit the new yard’s weather', async () => {
+    const [from, to] = [aYard(1), aYard(0, { lat: 44, lon: 5 })]
+    const before = anInspection(from.hives[0], { at: daysAgo(2) })
+    const moved = editedHive(from.hives[0] as never, { apiaryId: to.apiary.id })
+    const after = anInspection(moved, { at: new Date().toISOString() })
+    const device = await aDevice([...from.records, ...to.records, before, moved, after])
+    await device.newAttacher().run(no)
+    expect(await device.weatherOf(before)).toBeUndefined()
+    expect((await device.weatherOf(after)).tempC).toBe(temperatureAt(after.data.at))
   })
 
   test('a round shares one call, and nothing is written while Quick Log is open', async () => {

@@ -23,3 +23,8 @@ export async function findPicture(
   await files.write(name, await (size === 'full' ? download() : thumbnailTurns(download)))
   return files.uriOf(name)
 }
+
+/** Never rejects: a leftover file costs only space. */
+export async function forgetPicture(files: PhotoFiles, photoId: string): Promise<void> {
+  await Promise.allSettled([files.remove(photoId), files.remove(thumbnailName(photoId))])
+}

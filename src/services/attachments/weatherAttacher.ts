@@ -15,6 +15,8 @@ interface Task {
   hiveId: string
   place: Place
   newest: number
+  /** Inspections before this time are out of the provider's reach, or were made elsewhere. */
+  from: number
   /** Changes with the hive's place and with which inspections lack weather. */
   mark: string
 }
@@ -50,22 +52,25 @@ export class WeatherAttacher {
     const tasks: Task[] = []
     for (const [hiveId, { attachments }] of state.summaries) {
       const backlog = attachments.weather
-      if (!backlog || backlog.newest < oldest) continue
-      const apiary = yards.apiaryById.get(findLiveHive(yards, hiveId)?.data.apiaryId ?? '')
+      const hive = backlog && findLiveHive(yards, hiveId)?.data
+      if (!hive) continue
+      const from = Math.max(oldest, hive.movedAt ? Date.parse(hive.movedAt) : 0)
+      if (backlog.newest < from) continue
+      const apiary = yards.apiaryById.get(hive.apiaryId)
       const place = apiary && placeOfApiary(apiary.data)
       if (!place) continue
       const mark = `${backlog.mark}@${placeKey(place)}`
       if (mark === this.exhausted.get(hiveId)) continue
-      tasks.push({ hiveId, place, newest: backlog.newest, mark })
+      tasks.push({ hiveId, place, newest: backlog.newest, from, mark })
     }
     return tasks.sort((a, b) => b.newest - a.newest).slice(0, HIVES_PER_PASS)
   }
 
   /** Adds the hive's new weather records to `found`. False if the rest must wait. */
-  private async collect({ hiveId, place, mark }: Task, found: AnyRecord[]): Promise<boolean> {
+  private async collect({ hiveId, place, from, mark }: Task, found: AnyRecord[]): Promise<boolean> {
     const history = await this.logbook.read([hiveShelf(hiveId)]).catch(() => [])
     const gaps = weatherGaps(history)
-      .filter(({ time }) => time >= Date.now() - WEATHER_REACH_MS)
+      .filter(({ time }) => time >= from)
       .sort((a, b) => b.time - a.time)
     const before = found.length
     for (const { inspectionId, time, outdated } of gaps) {

@@ -22,14 +22,14 @@ const longVisits = count =>
 
 beforeEach(async () => {
   mockPhone = createPhoneStorage()
-  await (await open()).receive(records, '1')
+  await (await open()).sync.receive(records, '1')
 })
 
 test('Android’s default size would run out, and the raised one holds a 12 MB history', async () => {
   const visits = longVisits(1000)
-  await expect((await open()).receive(visits, '2')).rejects.toThrow('full')
+  await expect((await open()).sync.receive(visits, '2')).rejects.toThrow('full')
   mockPhone.capacity = 1024 * 1024 * 1024
-  await (await open()).receive(visits, '2')
+  await (await open()).sync.receive(visits, '2')
   await (await open()).save(longVisits(300))
   expect(await history()).toHaveLength(1300)
   const largest = Math.max(...[...mockPhone.values.values()].map(it => Buffer.byteLength(it)))

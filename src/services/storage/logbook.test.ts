@@ -17,7 +17,9 @@ async function storedSeasons(seasons, hiveCount = 30) {
       anInspection(hive, { at: daysAgo(n + 1) }),
     ),
   )
-  await (await Logbook.open(createMemoryStorage(values))).receive([...records, ...history], '1')
+  await (
+    await Logbook.open(createMemoryStorage(values))
+  ).sync.receive([...records, ...history], '1')
   return { values, hives }
 }
 
@@ -58,12 +60,12 @@ test('two users of one device see nothing of each other, even under the same ids
   await (await open('ann')).save([apiary])
   const other = await open('ann2')
   expect(other.state.getState().shelves.core).toEqual([])
-  expect(await other.nextBatch(0)).toEqual([])
+  expect(await other.sync.nextBatch(0)).toEqual([])
   await other.save([editedRecord(apiary, { name: 'Moor' })])
 
   const again = await open('ann')
   expect(again.state.getState().shelves.core).toMatchObject([apiary])
-  expect(await again.nextBatch(0)).toEqual([{ number: 1, records: [apiary] }])
+  expect(await again.sync.nextBatch(0)).toEqual([{ number: 1, records: [apiary] }])
 })
 
 test('types and fields from a newer app are kept, also through an edit', async () => {
@@ -72,7 +74,7 @@ test('types and fields from a newer app are kept, also through an edit', async (
   const inspection = anInspection(hive, { pollen: { colour: 'blue' } })
   const [feeding, van] = [record('feeding', { hiveId: hive.id }), record('van', { seats: 2 })]
   const logbook = await Logbook.open(storage)
-  await logbook.receive([hive, inspection, feeding, van], '1')
+  await logbook.sync.receive([hive, inspection, feeding, van], '1')
   await logbook.save([editedRecord(inspection, { strength: 5 })])
 
   const held = await (await Logbook.open(storage)).read([hiveShelf(hive.id), typeShelf('van')])
@@ -109,7 +111,7 @@ test('an unreadable history is shown as such, never as empty', async () => {
   const name = hiveShelf(hives[0].id)
   values.set(`${name}/0`, '[{"type":"insp')
   const logbook = await Logbook.open(createMemoryStorage(values))
-  logbook.watch(name)
+  logbook.watch([name])
   await logbook.save([anInspection(hives[0])])
   expect(logbook.state.getState().shelves[name]).toBe('unreadable')
   expect(values.get(`${name}/0`)).toBe('[{"type":"insp')

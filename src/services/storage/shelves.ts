@@ -46,32 +46,43 @@ export class Shelves {
       shelf.put(record)
       changed.add(shelf)
     }
-    changed.forEach(shelf => this.show(shelf))
+    this.show([...changed])
     return shelves
   }
 
-  countWatcher(name: string, change: 1 | -1): void {
-    const count = (this.watchers.get(name) ?? 0) + change
-    if (count > 0) this.watchers.set(name, count)
-    else this.watchers.delete(name)
+  countWatchers(names: readonly string[], change: 1 | -1): void {
+    for (const name of names) {
+      const count = (this.watchers.get(name) ?? 0) + change
+      if (count > 0) this.watchers.set(name, count)
+      else this.watchers.delete(name)
+    }
   }
 
-  show(shelf: Shelf): void {
-    if (this.isWanted(shelf.name)) this.publish(shelf.name, shelf.values())
+  async openAndShow(names: readonly string[]): Promise<void> {
+    const opened = new Map((await this.openReadable(names)).map(shelf => [shelf.name, shelf]))
+    this.publish(names.map(name => [name, opened.get(name)?.values() ?? 'unreadable']))
   }
 
-  publish(name: string, content: LogbookState['shelves'][string]): void {
-    const { [name]: _old, ...others } = this.state.getState().shelves
-    this.state.setState({ shelves: content ? { ...others, [name]: content } : others })
+  show(shelves: readonly Shelf[]): void {
+    const wanted = shelves.filter(({ name }) => this.isWanted(name))
+    this.publish(wanted.map(shelf => [shelf.name, shelf.values()]))
   }
 
   release(): void {
     for (const [name, shelf] of this.held) {
       if (!this.isWanted(name) && shelf.isSaved) this.held.delete(name)
     }
-    for (const name of Object.keys(this.state.getState().shelves)) {
-      if (!this.isWanted(name)) this.publish(name, undefined)
-    }
+    const shown = Object.entries(this.state.getState().shelves)
+    const kept = shown.filter(([name]) => this.isWanted(name))
+    if (kept.length < shown.length) this.state.setState({ shelves: Object.fromEntries(kept) })
+  }
+
+  /** As one change, so that a screen that watches many shelves is drawn once. */
+  private publish(entries: readonly [string, LogbookState['shelves'][string]][]): void {
+    if (entries.length === 0) return
+    this.state.setState(({ shelves }) => ({
+      shelves: { ...shelves, ...Object.fromEntries(entries) },
+    }))
   }
 
   private isWanted(name: string): boolean {

@@ -1,5 +1,6 @@
 import type { ApiaryValues } from '@/domain/apiaryForm'
 import { freeHiveName, type NewHives } from '@/domain/hiveForm'
+import type { Hive } from '@/domain/records/hive'
 import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tagCode'
 import {
   activeHives,
@@ -30,13 +31,18 @@ export function newHives(apiaryId: string, { names, type, queenYear }: NewHives)
   )
 }
 
+export function editedHive(hive: HiveRecord, changes: Partial<Hive>): HiveRecord {
+  const moved = changes.apiaryId && changes.apiaryId !== hive.data.apiaryId
+  return editedRecord(hive, moved ? { ...changes, movedAt: new Date().toISOString() } : changes)
+}
+
 /** Moves every hive of one apiary to another, renaming an active one whose name is taken there. */
 export function movedHives(yards: Yards, fromId: string, apiaryId: string): HiveRecord[] {
   const taken = activeHives(yards, apiaryId).map(({ data }) => data.name)
   return hivesForListing(yards, fromId).map(hive => {
-    if (!isActive(hive)) return editedRecord(hive, { apiaryId })
+    if (!isActive(hive)) return editedHive(hive, { apiaryId })
     const name = freeHiveName(hive.data.name, taken)
     taken.push(name)
-    return editedRecord(hive, { apiaryId, name })
+    return editedHive(hive, { apiaryId, name })
   })
 }

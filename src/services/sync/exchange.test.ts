@@ -122,11 +122,11 @@ test('resending to a restored server resumes, and goes round an unreadable histo
     await phone.sync(weakSignal).catch(() => phone.restart())
   }
   expect(await onServer()).toEqual(ids(saved.slice(1)))
-  expect(phone.logbook.bookmark.resending).toBe(true)
+  expect(phone.logbook.sync.bookmark.resend).not.toEqual([])
   mend()
   await phone.sync()
   expect(await onServer()).toEqual(ids(saved))
-  expect(phone.logbook.bookmark.resending).toBe(false)
+  expect(phone.logbook.sync.bookmark.resend).toEqual([])
 })
 
 test('a first download brings hives first, counts its progress and survives a kill', async () => {

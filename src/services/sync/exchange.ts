@@ -17,13 +17,16 @@ const lanes = new WeakMap<Logbook, pLimit.Limit>()
 
 /** Stored before anything that rests on it, so that a server restored later is always noticed. */
 async function noteHead(logbook: Logbook, head: string): Promise<void> {
-  if (head !== logbook.bookmark.seen) await logbook.moveBookmark({ seen: head })
+  if (head !== logbook.sync.bookmark.seen) await logbook.sync.moveBookmark({ seen: head })
 }
 
 /** A push refused as a whole is halved until the records at fault stand alone. */
 async function push(logbook: Logbook, api: SyncApi, records: AnyRecord[]): Promise<PushResult[]> {
   try {
-    const { results, head } = await api.push({ records, seen: logbook.bookmark.seen ?? undefined })
+    const { results, head } = await api.push({
+      records,
+      seen: logbook.sync.bookmark.seen ?? undefined,
+    })
     await noteHead(logbook, head)
     return results
   } catch (error) {
@@ -43,36 +46,38 @@ async function send(
   records: AnyRecord[],
   ops: Op[],
 ): Promise<void> {
-  await logbook.acknowledge(records, await push(logbook, api, records), ops)
+  await logbook.sync.acknowledge(records, await push(logbook, api, records), ops)
 }
 
 async function pushQueue(logbook: Logbook, api: SyncApi): Promise<void> {
-  let ops = await logbook.nextBatch(0)
+  let ops = await logbook.sync.nextBatch(0)
   while (ops.length > 0) {
     const records = ops.flatMap(op => op.records)
     await send(logbook, api, records, ops)
-    ops = await logbook.nextBatch(ops.at(-1)?.number ?? Infinity)
+    ops = await logbook.sync.nextBatch(ops.at(-1)?.number ?? Infinity)
   }
 }
 
 /** Each step is noted, so a lost signal repeats little. An unreadable shelf waits for next time. */
 async function resendShelves(logbook: Logbook, api: SyncApi): Promise<void> {
-  const ahead = [...logbook.bookmark.resend]
+  const ahead = [...logbook.sync.bookmark.resend]
   while (ahead.length > 0) {
     const step = ahead.splice(0, SHELVES_PER_STEP)
     const held = await Promise.all(step.map(name => logbook.read([name]).catch(() => null)))
     const records = held.flatMap(shelf => shelf ?? []).map(toWire)
     for (const batch of toBatches(records)) await send(logbook, api, batch, [])
     const sent = new Set(step.filter((_, index) => held[index]))
-    await logbook.moveBookmark({ resend: logbook.bookmark.resend.filter(it => !sent.has(it)) })
+    await logbook.sync.moveBookmark({
+      resend: logbook.sync.bookmark.resend.filter(it => !sent.has(it)),
+    })
   }
 }
 
 async function pullPage(logbook: Logbook, api: SyncApi): Promise<PullReply> {
-  const { cursor, seen } = logbook.bookmark
+  const { cursor, seen } = logbook.sync.bookmark
   const page = await api.pull({ since: cursor ?? undefined, seen: seen ?? undefined })
   await noteHead(logbook, page.head)
-  await logbook.receive(page.records, page.next, page)
+  await logbook.sync.receive(page.records, page.next, page)
   return page
 }
 
@@ -85,7 +90,7 @@ async function pushThenPull(logbook: Logbook, api: SyncApi): Promise<PullReply> 
   } catch (error) {
     const serverLostData = error instanceof ApiFailure && error.code === 'unknown_head'
     if (!serverLostData) throw error
-    await logbook.startOver()
+    await logbook.sync.startOver()
     return pushThenPull(logbook, api)
   }
 }

@@ -1,4 +1,5 @@
 import { withAnswer, type QuickAnswers } from '@/domain/quickLog/answers'
+import { forgetPicture } from '@/services/attachments/pictures'
 import { keepPicture, recoverPicture, takePicture, type Shot } from '@/services/device/camera'
 import { newId } from '@/services/device/random'
 import { NO_PROBLEMS, withoutDraft, type Draft } from './quickLogState'
@@ -31,8 +32,7 @@ async function replacePhoto(
 ): Promise<void> {
   const old = quickLog.state.getState().drafts[hiveId]?.photo
   await reviseDraft(quickLog, hiveId, () => ({ photo }))
-  // A leftover file costs only space.
-  if (old) await quickLog.photos.remove(old.id).catch(() => {})
+  if (old) await forgetPicture(quickLog.photos, old.id)
 }
 
 export function removePhoto(quickLog: QuickLog, hiveId: string): Promise<void> {

@@ -40,7 +40,7 @@ async function startPhone(values = new Map()) {
 
 async function atFirstHive() {
   const phone = await startPhone()
-  await phone.logbook.receive(records, '1')
+  await phone.logbook.sync.receive(records, '1')
   await enterRound(phone.quickLog, apiary.id)
   answer(phone.quickLog, first, ANSWERS)
   await idle()
@@ -77,7 +77,7 @@ test('a hive saved, undone and saved again is one record waiting, also after a r
   await idle()
   expect(countWaiting(logbook.state.getState())).toBe(1)
   const restarted = await startPhone(kills.at(-1))
-  await restarted.logbook.nextBatch(0)
+  await restarted.logbook.sync.nextBatch(0)
   expect(countWaiting(restarted.logbook.state.getState())).toBe(1)
 })
 

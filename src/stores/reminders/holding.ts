@@ -13,7 +13,7 @@ export function holdingOf(state: LogbookState): Holding {
 }
 
 /** Settings share a shelf with the yards, so a change of either makes new yards. */
-export function isSameHolding(a: Holding, b: Holding): boolean {
+function isSameHolding(a: Holding, b: Holding): boolean {
   return a.yards === b.yards && a.summaries === b.summaries
 }
 

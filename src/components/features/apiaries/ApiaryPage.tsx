@@ -1,11 +1,19 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, Button, Card, EmptyState, Page, PageList, RoundButton } from '@/components/ui'
+import {
+  ActionRow,
+  AppText,
+  Button,
+  Card,
+  EmptyState,
+  Page,
+  PageList,
+  RoundButton,
+} from '@/components/ui'
 import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
-import { ActionRow } from '../hives/ActionRow'
 import { HiveRow } from '../hives/HiveRow'
 import { CapMeter } from '../plans/CapMeter'
 import { StartRoundButton } from '../quickLog/StartRoundButton'

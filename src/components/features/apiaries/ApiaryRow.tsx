@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { AppText, LinkRow, Row } from '@/components/ui'
 import { FLAGS } from '@/domain/inspection/flags'
 import { activeHives, worstVisit, type ApiaryRecord } from '@/domain/yards'
-import { useFocusedSummaries } from '@/hooks/useFocusedSummaries'
+import { useSummaries } from '@/hooks/useSummaries'
 import { useYards } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { FlagPills } from '../scores/FlagPills'
@@ -14,7 +14,7 @@ export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const age = useAge()
   const hives = activeHives(useYards(), apiary.id)
-  const summaries = useFocusedSummaries()
+  const summaries = useSummaries()
   const worst = worstVisit(hives, summaries)
   const flags = FLAGS.filter(flag =>
     hives.some(({ id }) => summaries.get(id)?.flags.includes(flag)),

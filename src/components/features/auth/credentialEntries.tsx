@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { TextEntry } from '@/components/forms'
-import type { EntryProps } from '@/components/forms/entryProps'
+import { TextEntry, type EntryProps } from '@/components/forms'
 
 export function EmailEntry<Typed extends FieldValues, Values>(
   props: Omit<EntryProps<Typed, Values>, 'label'>,

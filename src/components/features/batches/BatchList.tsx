@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { LinkRow, PageList, Pill, Row } from '@/components/ui'
 import { warnedBatchIds, type NumberedBatch } from '@/domain/harvests/batches'
 import { useBatchNames } from '@/hooks/useBatchNames'
-import { useLogbook } from '@/hooks/useLogbook'
+import { useSummaries } from '@/hooks/useSummaries'
 
 interface BatchListProps {
   batches: readonly NumberedBatch[]
@@ -14,7 +14,7 @@ interface BatchListProps {
 export function BatchList({ batches, header }: BatchListProps): ReactElement {
   const { t } = useTranslation()
   const names = useBatchNames()
-  const warned = warnedBatchIds(useLogbook(state => state.summaries))
+  const warned = warnedBatchIds(useSummaries())
   return (
     <PageList
       items={batches}

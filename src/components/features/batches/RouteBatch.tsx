@@ -1,10 +1,9 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
-import { MissingPage } from '@/components/ui'
+import { AbsentPage } from '@/components/ui'
 import { hivesOfBatch, type NumberedBatch } from '@/domain/harvests/batches'
 import { useBatches } from '@/hooks/useBatches'
-import { useLogbook } from '@/hooks/useLogbook'
-import { UnreadPage } from '../harvests/UnreadPage'
+import { useSummaries } from '@/hooks/useSummaries'
 
 interface RouteBatchProps {
   title: string
@@ -15,10 +14,9 @@ interface RouteBatchProps {
 export function RouteBatch({ title, children }: RouteBatchProps): ReactElement {
   const { batchId } = useLocalSearchParams<{ batchId: string }>()
   const shelf = useBatches()
-  const summaries = useLogbook(state => state.summaries)
-  if (shelf.status !== 'ready') return <UnreadPage title={title} reading={shelf} />
+  const summaries = useSummaries()
   const batch = shelf.batches.find(({ record }) => record.id === batchId)
   // One device may add a harvest to an empty batch while another deletes it.
   const gone = !!batch?.record.deletedAt && hivesOfBatch(summaries, batchId).length === 0
-  return batch && !gone ? children(batch) : <MissingPage />
+  return batch && !gone ? children(batch) : <AbsentPage title={title} shelf={shelf} />
 }

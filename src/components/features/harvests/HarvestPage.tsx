@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { MissingPage } from '@/components/ui'
+import { AbsentPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
 import type { HiveRecord } from '@/domain/yards'
-import { together, useBatches } from '@/hooks/useBatches'
+import { useBatches } from '@/hooks/useBatches'
 import { useHiveHistory } from '@/hooks/useShelf'
 import { HarvestForm } from './HarvestForm'
-import { UnreadPage } from './UnreadPage'
 
 interface HarvestPageProps {
   hive: HiveRecord
@@ -18,12 +17,12 @@ export function HarvestPage({ hive, harvestId }: HarvestPageProps): ReactElement
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
   const batches = useBatches()
-  const reading = together(history, batches)
-  if (reading.status !== 'ready') {
-    return <UnreadPage title={t(harvestId ? 'harvest.edit' : 'harvest.add')} reading={reading} />
-  }
   const harvest = liveOfType(history.records, 'harvest').find(({ id }) => id === harvestId)
-  if (harvestId && !harvest) return <MissingPage />
+  const unread = [history, batches].find(({ status }) => status !== 'ready')
+  if (unread || (harvestId && !harvest)) {
+    const title = t(harvestId ? 'harvest.edit' : 'harvest.add')
+    return <AbsentPage title={title} shelf={unread ?? history} />
+  }
   return (
     <HarvestForm
       hive={hive}

@@ -1,15 +1,23 @@
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, Card, Choice, EmptyState, Page, PageScroll, ShelfStatus } from '@/components/ui'
+import {
+  Button,
+  Card,
+  Choice,
+  EmptyState,
+  Figure,
+  Page,
+  PageScroll,
+  ShelfStatus,
+} from '@/components/ui'
 import { lifetimeKg } from '@/domain/harvests/yields'
 import { useBatches } from '@/hooks/useBatches'
 import { useFormats } from '@/hooks/useFormats'
-import { useLogbook } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
+import { useSummaries } from '@/hooks/useSummaries'
 import { BatchList } from '../batches/BatchList'
 import { ProGate } from '../plans/ProGate'
-import { Figure } from './Figure'
 import { YieldList } from './YieldList'
 
 const VIEWS = ['batches', 'season', 'apiary', 'hive'] as const
@@ -21,7 +29,7 @@ export function HarvestsPage(): ReactElement {
   const [view, setView] = useState<(typeof VIEWS)[number]>('batches')
   const shelf = useBatches()
   const batches = shelf.batches.filter(({ record }) => !record.deletedAt)
-  const summaries = useLogbook(state => state.summaries)
+  const summaries = useSummaries()
   const kg = [...summaries.values()].reduce((sum, { harvests }) => sum + lifetimeKg(harvests), 0)
 
   function add(): void {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Card } from '@/components/ui'
+import { Card, Figure } from '@/components/ui'
 import { lifetimeKg } from '@/domain/harvests/yields'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveSummary } from '@/hooks/useLogbook'
-import { Figure } from './Figure'
 
 export function LifetimeYield({ hiveId }: { hiveId: string }): ReactElement | null {
   const { t } = useTranslation()

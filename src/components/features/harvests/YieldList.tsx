@@ -1,17 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Card, Choice, PageList } from '@/components/ui'
+import { Card, Choice, Figure, PageList } from '@/components/ui'
 import { listYields, totalYields, type Grouping } from '@/domain/harvests/yields'
 import { useFormats } from '@/hooks/useFormats'
-import { useLogbook, useYards } from '@/hooks/useLogbook'
+import { useYards } from '@/hooks/useLogbook'
 import { useSettings } from '@/hooks/useSettings'
-import { Figure } from './Figure'
+import { useSummaries } from '@/hooks/useSummaries'
 
 export function YieldList({ by, header }: { by: Grouping; header: ReactNode }): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
   const yards = useYards()
-  const summaries = useLogbook(state => state.summaries)
+  const summaries = useSummaries()
   const yields = listYields(summaries, yards, useSettings())
   const [season, setSeason] = useState('')
   const seasons = totalYields(yields, 'season')

@@ -6,7 +6,7 @@ import { healthBoard } from '@/domain/inspection/board'
 import { MITE_ALERT_PER_100 } from '@/domain/inspection/score'
 import { sortByName } from '@/domain/naturalOrder'
 import { activeHives } from '@/domain/yards'
-import { useFocusedSummaries } from '@/hooks/useFocusedSummaries'
+import { useSummaries } from '@/hooks/useSummaries'
 import { useYards } from '@/hooks/useLogbook'
 import { VarroaChart } from '../charts/VarroaChart'
 import { SwarmAlerts } from '../reminders/SwarmAlerts'
@@ -17,7 +17,7 @@ import { RankedHive } from './RankedHive'
 export function HealthPage(): ReactElement {
   const { t } = useTranslation()
   const yards = useYards()
-  const summaries = useFocusedSummaries()
+  const summaries = useSummaries()
   const hives = yards.apiaries.flatMap(({ id }) => sortByName(activeHives(yards, id)))
   const { ranked, attention, mites, miteAlerts } = healthBoard(hives, summaries)
   return (

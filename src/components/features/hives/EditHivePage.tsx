@@ -8,7 +8,7 @@ import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
-import { editedRecord } from '@/services/storage/recordWrites'
+import { editedHive } from '@/services/storage/yardWrites'
 import { HiveDetailEntries } from './HiveDetailEntries'
 
 export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
@@ -21,7 +21,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
 
   async function submit(values: HiveValues): Promise<void> {
     if (values.status === 'active' && !isActive(hive) && !mayAddHives(1)) return
-    await save([editedRecord(hive, values)])
+    await save([editedHive(hive, values)])
     goBack(`/hive/${hive.id}`)
   }
 

@@ -1,10 +1,9 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/ui'
+import { ActionRow, Button } from '@/components/ui'
 import { isActive, type HiveRecord } from '@/domain/yards'
 import { usePlanGate } from '@/hooks/usePlanGate'
-import { ActionRow } from './ActionRow'
 
 export function HiveActions({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()

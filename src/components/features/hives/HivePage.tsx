@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState, Page, PageList, RoundButton, ShelfStatus } from '@/components/ui'
+import { EmptyState, Page, PageList, RoundButton, ShelfStatus, ViewSwitch } from '@/components/ui'
 import { timelineOf } from '@/domain/inspection/timeline'
 import { recordKey } from '@/domain/records/record'
 import { isActive, type HiveRecord } from '@/domain/yards'
@@ -15,7 +15,6 @@ import { HiveActions } from './HiveActions'
 import { HiveCard } from './HiveCard'
 import { InactiveBanner } from './InactiveBanner'
 import { TimelineRow } from './TimelineRow'
-import { ViewSwitch } from './ViewSwitch'
 
 export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()

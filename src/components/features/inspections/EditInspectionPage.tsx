@@ -9,7 +9,7 @@ import {
   type InspectionValues,
 } from '@/domain/inspection/form'
 import { STEPS } from '@/domain/inspection/steps'
-import { useSaveInspection } from '@/hooks/useSaveInspection'
+import { useSave } from '@/hooks/useSave'
 import { useSettings } from '@/hooks/useSettings'
 import { goBack } from '@/lib/navigation'
 import { editedInspection } from '@/services/storage/inspectionWrites'
@@ -26,7 +26,7 @@ export function EditInspectionPage({
   history,
 }: InspectionPageProps): ReactElement {
   const { t } = useTranslation()
-  const save = useSaveInspection()
+  const save = useSave()
   const settings = useSettings()
   // What the fields were filled from, whatever a sync brings while they are open.
   const [{ data, units, photos }] = useState(() => ({

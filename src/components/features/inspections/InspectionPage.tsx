@@ -1,19 +1,10 @@
 import { router } from 'expo-router'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  AppText,
-  Banner,
-  Button,
-  Card,
-  ConfirmSheet,
-  Page,
-  PageScroll,
-  RoundButton,
-} from '@/components/ui'
+import { AppText, Banner, Card, DeleteButton, Page, PageScroll, RoundButton } from '@/components/ui'
 import { mayBeNotifiable } from '@/domain/inspection/diseases'
 import { useFormats } from '@/hooks/useFormats'
-import { useSaveInspection } from '@/hooks/useSaveInspection'
+import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { deletedInspection } from '@/services/storage/inspectionWrites'
 import { PhotoStrip } from '../photos/PhotoStrip'
@@ -25,8 +16,7 @@ import type { InspectionPageProps } from './RouteInspection'
 export function InspectionPage({ hive, inspection, history }: InspectionPageProps): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
-  const save = useSaveInspection()
-  const [deleting, setDeleting] = useState(false)
+  const save = useSave()
   const { id, data } = inspection
 
   async function remove(): Promise<void> {
@@ -61,17 +51,13 @@ export function InspectionPage({ hive, inspection, history }: InspectionPageProp
             <AppText selectable>{data.notes}</AppText>
           </Card>
         ) : null}
-        <Button look="danger" label={t('inspection.delete')} onPress={() => setDeleting(true)} />
-      </PageScroll>
-      {deleting && (
-        <ConfirmSheet
+        <DeleteButton
+          label={t('inspection.delete')}
           title={t('inspection.delete')}
           text={t('inspection.deleteText')}
-          confirmLabel={t('common.delete')}
           onConfirm={remove}
-          onClose={() => setDeleting(false)}
         />
-      )}
+      </PageScroll>
     </Page>
   )
 }

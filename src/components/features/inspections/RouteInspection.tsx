@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ComponentType, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { MissingPage, Page, ShelfStatus } from '@/components/ui'
+import { AbsentPage, MissingPage } from '@/components/ui'
 import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
 import type { HiveRecord } from '@/domain/yards'
 import { useRouteHive } from '@/hooks/useRouteRecords'
@@ -24,14 +24,9 @@ export function RouteInspection({
   const hive = useRouteHive()
   const history = useHiveHistory(hiveId)
   const inspection = liveOfType(history.records, 'inspection').find(({ id }) => id === inspectionId)
-  if (hive && inspection)
-    return <Shown hive={hive} inspection={inspection} history={history.records} />
-  if (!hive || history.status === 'ready') return <MissingPage />
-  return (
-    <Page title={t('inspection.of', { hive: hive.data.name })} parent={`/hive/${hiveId}`}>
-      <ShelfStatus shelf={history}>
-        <></>
-      </ShelfStatus>
-    </Page>
-  )
+  if (!hive) return <MissingPage />
+  if (!inspection) {
+    return <AbsentPage title={t('inspection.of', { hive: hive.data.name })} shelf={history} />
+  }
+  return <Shown hive={hive} inspection={inspection} history={history.records} />
 }

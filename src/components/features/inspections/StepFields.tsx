@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react'
-import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { DayEntry, NotesEntry, TextEntry } from '@/components/forms'
-import { OptionRow } from '@/components/ui'
+import { CheckEntry, DayEntry, NotesEntry, TextEntry } from '@/components/forms'
 import { space } from '@/constants/theme'
 import type { Step } from '@/domain/inspection/steps'
 import type { Units } from '@/domain/records/settings'
@@ -17,19 +15,6 @@ import { RatingEntry } from './RatingEntry'
 interface StepFieldsProps extends InspectionEntryProps {
   step: Step
   units: Units
-}
-
-function CheckNextVisitEntry({ form: { control } }: InspectionEntryProps): ReactElement {
-  const { t } = useTranslation()
-  const { value, onChange } = useController({ control, name: 'checkNextVisit' }).field
-  return (
-    <OptionRow
-      role="checkbox"
-      label={t('flag.checkNextVisit')}
-      checked={value}
-      onPress={() => onChange(!value)}
-    />
-  )
 }
 
 /** One step's fields, for the stepped form and the edit form alike. */
@@ -80,7 +65,7 @@ export function StepFields({ form, step, units }: StepFieldsProps): ReactElement
           label={t('common.notes')}
           help={t('inspection.dictate')}
         />
-        <CheckNextVisitEntry form={form} />
+        <CheckEntry control={control} name="checkNextVisit" label={t('flag.checkNextVisit')} />
       </>
     ),
     photos: <PhotosEntry form={form} />,

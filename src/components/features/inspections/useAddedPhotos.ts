@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import type { FormPhoto } from '@/domain/inspection/form'
 import { useSession } from '@/hooks/useSession'
+import { forgetPicture } from '@/services/attachments/pictures'
 import type { InspectionForm } from './inspectionForm'
 
 /**
@@ -15,8 +16,7 @@ export function useAddedPhotos(
 
   async function free(photos: readonly FormPhoto[]): Promise<void> {
     const added = photos.filter(({ id }) => !saved.some(photo => photo.id === id))
-    // A leftover file costs only space.
-    await Promise.allSettled(added.map(({ id }) => files.remove(id)))
+    await Promise.all(added.map(({ id }) => forgetPicture(files, id)))
   }
   const onDropped = useEffectEvent(free)
 

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
-import { Button, ConfirmSheet } from '@/components/ui'
+import { DeleteButton } from '@/components/ui'
 import { itemFormSchema, typedItem } from '@/domain/inventory/itemForm'
 import type { InventoryRecord } from '@/domain/inventory/stock'
 import { useSave } from '@/hooks/useSave'
@@ -11,7 +11,6 @@ import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recor
 export function ItemFormPage({ item }: { item?: InventoryRecord }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const [deleting, setDeleting] = useState(false)
   const form = useSchemaForm(itemFormSchema, typedItem(item?.data))
   const { control } = form
 
@@ -47,15 +46,10 @@ export function ItemFormPage({ item }: { item?: InventoryRecord }): ReactElement
       />
       <TextEntry control={control} name="category" label={t('inventory.category')} />
       {item && (
-        <Button look="danger" label={t('common.delete')} onPress={() => setDeleting(true)} />
-      )}
-      {item && deleting && (
-        <ConfirmSheet
+        <DeleteButton
           title={t('inventory.deleteTitle')}
           text={item.data.name}
-          confirmLabel={t('common.delete')}
           onConfirm={() => keep(deletedRecord(item))}
-          onClose={() => setDeleting(false)}
         />
       )}
     </FormPage>

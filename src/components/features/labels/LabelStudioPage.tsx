@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AbsentPage } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
-import { typedLabel } from '@/domain/labels/labelForm'
+import { saysHoney, typedLabel } from '@/domain/labels/labelForm'
 import { liveOfType } from '@/domain/records/record'
 import { useSettings } from '@/hooks/useSettings'
 import { useTypeShelf } from '@/hooks/useShelf'
 import { inUnitedStates } from '@/services/device/region'
-import { UnreadPage } from '../harvests/UnreadPage'
 import { LabelForm } from './LabelForm'
 
 export function LabelStudioPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const { t } = useTranslation()
   const settings = useSettings()
   const shelf = useTypeShelf('label')
-  if (shelf.status !== 'ready') return <UnreadPage title={t('label.studio')} reading={shelf} />
+  if (shelf.status !== 'ready') return <AbsentPage title={t('label.studio')} shelf={shelf} />
 
   const labels = liveOfType(shelf.records, 'label').sort((a, b) =>
     a.updatedAt < b.updatedAt ? 1 : -1,
@@ -21,8 +21,11 @@ export function LabelStudioPage({ batch }: { batch: NumberedBatch }): ReactEleme
   const stored = labels.find(({ id }) => id === batch.record.id)
   const type = batch.record.data.honeyType
   const honey = t('label.honey')
-  const saysHoney = type?.toLowerCase().includes(honey.toLowerCase())
-  const productName = !type ? honey : saysHoney ? type : t('label.honeyOfType', { type })
+  const productName = !type
+    ? honey
+    : saysHoney(type, honey)
+      ? type
+      : t('label.honeyOfType', { type })
   const start = typedLabel({
     own: stored?.data,
     last: labels[0]?.data,

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
-import { OptionRow } from '@/components/ui'
+import { CheckEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
 import type { RecordOf } from '@/domain/records/record'
 import type { MedicinePurchase } from '@/domain/records/treatments'
 import { purchaseFormSchema, typedPurchase } from '@/domain/treatments/purchaseForm'
@@ -11,8 +10,7 @@ import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
 import { editedRecord, newRecord } from '@/services/storage/recordWrites'
 import { DeleteRecordButton } from '../treatments/DeleteRecordButton'
-import { ProductSuggestions } from '../treatments/ProductSuggestions'
-import { AS_TYPED } from '../treatments/treatmentFormProps'
+import { ProductEntry } from '../treatments/ProductEntry'
 
 export function PurchaseFormPage({
   record,
@@ -24,7 +22,7 @@ export function PurchaseFormPage({
   const today = useToday()
   const form = useSchemaForm(purchaseFormSchema, typedPurchase(today, record?.data))
   const { control } = form
-  const [product, disposed] = useWatch({ control, name: ['product', 'disposed'] })
+  const disposed = useWatch({ control, name: 'disposed' })
 
   async function submit(values: MedicinePurchase): Promise<void> {
     await save([record ? editedRecord(record, values) : newRecord('medicinePurchase', values)])
@@ -38,16 +36,7 @@ export function PurchaseFormPage({
       form={form}
       onSubmit={submit}
     >
-      <TextEntry
-        control={control}
-        name="product"
-        label={t('treatment.product')}
-        autoCorrect={false}
-      />
-      <ProductSuggestions
-        typed={product}
-        onChoose={name => form.setValue('product', name, AS_TYPED)}
-      />
+      <ProductEntry control={control} name="product" />
       <TextEntry
         control={control}
         name="batchOfProduct"
@@ -59,12 +48,7 @@ export function PurchaseFormPage({
       <TextEntry control={control} name="supplierName" label={t('medicines.supplier')} />
       <TextEntry control={control} name="supplierAddress" label={t('medicines.supplierAddress')} />
       <TextEntry control={control} name="receipt" label={t('medicines.receipt')} />
-      <OptionRow
-        role="checkbox"
-        label={t('medicines.disposed')}
-        checked={disposed}
-        onPress={() => form.setValue('disposed', !disposed, AS_TYPED)}
-      />
+      <CheckEntry control={control} name="disposed" label={t('medicines.disposed')} />
       {disposed && (
         <>
           <DayEntry control={control} name="disposal.at" label={t('medicines.disposalDate')} />

@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { ConfirmSheet, MissingPage, Page, RoundButton, ShelfStatus } from '@/components/ui'
+import { ScrollView, StyleSheet } from 'react-native'
+import { AbsentPage, DeleteButton, Page } from '@/components/ui'
 import { space } from '@/constants/theme'
 import { analysisOf, photosOf } from '@/domain/attachments/photos'
-import { allOfType } from '@/domain/records/record'
+import { liveOfType } from '@/domain/records/record'
 import { useSave } from '@/hooks/useSave'
 import { useHiveHistory } from '@/hooks/useShelf'
 import { goBack } from '@/lib/navigation'
@@ -22,21 +22,10 @@ export function PhotoViewerPage({ hiveId, photoId }: PhotoViewerPageProps): Reac
   const { t } = useTranslation()
   const save = useSave()
   const history = useHiveHistory(hiveId)
-  const [deleting, setDeleting] = useState(false)
   const parent = `/hive/${hiveId}` as const
 
-  if (history.status !== 'ready') {
-    return (
-      <Page title={t('quickLog.photo')} parent={parent} white>
-        <ShelfStatus shelf={history}>
-          <View />
-        </ShelfStatus>
-      </Page>
-    )
-  }
-  const photo = allOfType(history.records, 'photo').find(({ id }) => id === photoId)
-  // While the sheet is open, the photo may be one that it has just deleted.
-  if (!photo || (photo.deletedAt && !deleting)) return <MissingPage />
+  const photo = liveOfType(history.records, 'photo').find(({ id }) => id === photoId)
+  if (!photo) return <AbsentPage title={t('quickLog.photo')} shelf={history} />
 
   const photos = photosOf(photo.data.inspectionId, history.records)
   const index = photos.findIndex(({ id }) => id === photoId)
@@ -56,10 +45,12 @@ export function PhotoViewerPage({ hiveId, photoId }: PhotoViewerPageProps): Reac
       parent={parent}
       white
       action={
-        <RoundButton
-          icon="delete-outline"
+        <DeleteButton
+          round
           label={t('photoViewer.delete')}
-          onPress={() => setDeleting(true)}
+          title={t('photoViewer.delete')}
+          text={t('photoViewer.deleteText')}
+          onConfirm={remove}
         />
       }
     >
@@ -72,15 +63,6 @@ export function PhotoViewerPage({ hiveId, photoId }: PhotoViewerPageProps): Reac
       <ScrollView tabIndex={0} style={styles.findings} contentContainerStyle={styles.content}>
         <AnalysisPanel key={photoId} photoId={photoId} analysis={analysis} />
       </ScrollView>
-      {deleting && (
-        <ConfirmSheet
-          title={t('photoViewer.delete')}
-          text={t('photoViewer.deleteText')}
-          confirmLabel={t('common.delete')}
-          onConfirm={remove}
-          onClose={() => setDeleting(false)}
-        />
-      )}
     </Page>
   )
 }

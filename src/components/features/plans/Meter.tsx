@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Pill, Row } from '@/components/ui'
-import { colors, radii, space, tones } from '@/constants/theme'
+import { colors, radii, space } from '@/constants/theme'
 import { isNearCap, PLANS, type Cap } from '@/domain/plans'
 import { useFormats } from '@/hooks/useFormats'
 import { useCapUsed, usePlan } from '@/hooks/usePlan'
@@ -54,12 +54,7 @@ const styles = StyleSheet.create({
   meter: { gap: space.xs },
   label: { flex: 1 },
   blue: { backgroundColor: colors.primary },
-  amber: {
-    backgroundColor: tones.warning.ground,
-    borderColor: tones.warning.text,
-    borderWidth: 1,
-    borderRadius: radii.round,
-  },
+  amber: { backgroundColor: colors.amber },
   track: {
     flexDirection: 'row',
     height: space.sm,

@@ -3,7 +3,7 @@ import { useDeferredValue, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LinkRow } from '@/components/ui'
 import { dueReminders, toRows, type Holding } from '@/domain/reminders/reminders'
-import { useHolding } from '@/hooks/useHolding'
+import { useHolding } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 
 export function DueReminders(): ReactElement | null {

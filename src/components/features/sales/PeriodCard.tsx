@@ -1,10 +1,9 @@
 import { Fragment, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, Card } from '@/components/ui'
+import { AppText, Card, Figure } from '@/components/ui'
 import { formatMoney } from '@/domain/sales/money'
 import { totalsByCurrency, type SaleRecord } from '@/domain/sales/periods'
 import { useFormats } from '@/hooks/useFormats'
-import { Figure } from '../harvests/Figure'
 
 export function PeriodCard({
   title,

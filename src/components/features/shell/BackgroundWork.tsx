@@ -1,21 +1,30 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { useQuickLogRecovery } from '@/hooks/useQuickLogRecovery'
 import { useSession } from '@/hooks/useSession'
-import { AttachmentWork } from '../photos/AttachmentWork'
-import { PlanWork } from '../plans/PlanWork'
-import { ReminderWork } from '../reminders/ReminderWork'
-import { SettingsWork } from '../settings/SettingsWork'
+import { notifier } from '@/services/device/notifier'
+import { startAttachmentWork } from '@/stores/attachmentWork'
+import { keepEarnedBadges } from '@/stores/badgeKeeper'
+import { followPurchases } from '@/stores/planStore'
+import { followReminders } from '@/stores/reminders/reminderStore'
+import { UpgradeHost } from '../plans/UpgradeHost'
+import { openDestination } from '../reminders/openDestination'
 
-/** What runs for as long as a session is open, whichever screen shows. The demo runs none of it. */
-export function BackgroundWork(): ReactElement | null {
+/** What runs for as long as a session is open, whichever screen shows. Not for the demo. */
+export function BackgroundWork(): ReactElement {
+  const session = useSession()
+  const { logbook, quickLog } = session
   useQuickLogRecovery()
-  if (useSession().logbook.readOnly) return null
-  return (
-    <>
-      <AttachmentWork />
-      <ReminderWork />
-      <PlanWork />
-      <SettingsWork />
-    </>
+  useEffect(() => startAttachmentWork(session), [session])
+  useEffect(() => keepEarnedBadges(session), [session])
+  useEffect(() => followPurchases(session), [session])
+  useEffect(() => followReminders({ logbook, quickLog }), [logbook, quickLog])
+  useEffect(
+    () =>
+      notifier.listen({
+        onOpen: openDestination,
+        mayInterrupt: () => quickLog.state.getState().place === null,
+      }),
+    [quickLog],
   )
+  return <UpgradeHost />
 }

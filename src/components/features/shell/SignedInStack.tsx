@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useNeedsOnboarding } from '@/hooks/useNeedsOnboarding'
+import { useSession } from '@/hooks/useSession'
 import { Onboarding } from '../onboarding/Onboarding'
 import { BackgroundWork } from './BackgroundWork'
 
@@ -12,6 +13,7 @@ const GLOVED = { animation: 'none', gestureEnabled: false } as const
 
 export function SignedInStack(): ReactElement {
   const { t } = useTranslation()
+  const { logbook } = useSession()
   const needsOnboarding = useNeedsOnboarding()
   if (needsOnboarding === null) {
     return <ActivityIndicator aria-label={t('common.loading')} style={styles.waiting} />
@@ -24,7 +26,7 @@ export function SignedInStack(): ReactElement {
         <Stack.Screen name="quick-log/[hiveId]" options={GLOVED} />
         <Stack.Screen name="round/[apiaryId]" options={GLOVED} />
       </Stack>
-      <BackgroundWork />
+      {!logbook.readOnly && <BackgroundWork />}
     </>
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
-import { AppText } from '@/components/ui'
+import { AbsentPage, AppText } from '@/components/ui'
 import { liveOfType, type RecordOf } from '@/domain/records/record'
 import {
   treatmentFormSchema,
@@ -14,7 +14,6 @@ import { useHiveHistory } from '@/hooks/useShelf'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
 import { editedRecord } from '@/services/storage/recordWrites'
-import { AbsentRecordPage } from './AbsentRecordPage'
 import { DeleteRecordButton } from './DeleteRecordButton'
 import { TreatmentFields } from './TreatmentFields'
 
@@ -60,6 +59,6 @@ export function EditTreatmentPage({
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
   const record = liveOfType(history.records, 'treatment').find(({ id }) => id === treatmentId)
-  if (!record) return <AbsentRecordPage title={t('treatment.edit')} shelf={history} />
+  if (!record) return <AbsentPage title={t('treatment.edit')} shelf={history} />
   return <EditForm hive={hive} record={record} />
 }

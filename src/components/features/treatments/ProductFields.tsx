@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { TextEntry } from '@/components/forms'
 import { findProduct } from '@/domain/treatments/products'
-import { ProductSuggestions } from './ProductSuggestions'
+import { ProductEntry } from './ProductEntry'
 import { AS_TYPED, type TreatmentFormProps } from './treatmentFormProps'
 
 export function ProductFields({ form }: TreatmentFormProps): ReactElement {
@@ -25,16 +25,7 @@ export function ProductFields({ form }: TreatmentFormProps): ReactElement {
 
   return (
     <>
-      <TextEntry
-        control={control}
-        name="product"
-        label={t('treatment.product')}
-        autoCorrect={false}
-      />
-      <ProductSuggestions
-        typed={product}
-        onChoose={name => form.setValue('product', name, AS_TYPED)}
-      />
+      <ProductEntry control={control} name="product" />
       <TextEntry
         control={control}
         name="activeIngredient"

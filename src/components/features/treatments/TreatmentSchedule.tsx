@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { treatmentReminders } from '@/domain/reminders/reminders'
-import { useHolding } from '@/hooks/useHolding'
+import { useHolding } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { ReminderSection } from '../reminders/ReminderSection'
 

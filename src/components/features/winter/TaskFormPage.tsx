@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
-import { Button, ConfirmSheet } from '@/components/ui'
+import { DeleteButton } from '@/components/ui'
 import type { WinterTask } from '@/domain/winter/checklist'
 import { taskFormSchema } from '@/domain/winter/forms'
 import { useSave } from '@/hooks/useSave'
@@ -17,7 +17,6 @@ interface TaskFormPageProps {
 export function TaskFormPage({ winter, task }: TaskFormPageProps): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const [removing, setRemoving] = useState(false)
   const form = useSchemaForm(taskFormSchema, { label: task?.label ?? '' })
   const parent = `/winter/${winter.apiaryId}` as const
 
@@ -45,15 +44,12 @@ export function TaskFormPage({ winter, task }: TaskFormPageProps): ReactElement 
         help={t('winter.taskHelp')}
       />
       {task && (
-        <Button look="danger" label={t('common.remove')} onPress={() => setRemoving(true)} />
-      )}
-      {task && removing && (
-        <ConfirmSheet
+        <DeleteButton
+          label={t('common.remove')}
+          confirmLabel={t('common.remove')}
           title={t('winter.removeTitle')}
           text={task.label}
-          confirmLabel={t('common.remove')}
           onConfirm={() => remove(task)}
-          onClose={() => setRemoving(false)}
         />
       )}
     </FormPage>

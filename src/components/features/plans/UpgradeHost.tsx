@@ -2,16 +2,15 @@ import { useEffect, type ReactElement } from 'react'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { usePlan } from '@/hooks/usePlan'
 import { useSession } from '@/hooks/useSession'
-import { closeUpgrade, followPurchases, useUpgradeStore } from '@/stores/planStore'
+import { closeUpgrade, useUpgradeStore } from '@/stores/planStore'
 import { UpgradeSheet } from './UpgradeSheet'
 
-/** Hosts the upgrade sheet, and hears of purchases that complete by themselves. */
-export function PlanWork(): ReactElement | null {
+/** Shows the upgrade sheet over any screen but Quick Log, and closes it once the plan is Pro. */
+export function UpgradeHost(): ReactElement | null {
   const session = useSession()
   const reason = useUpgradeStore(state => state.reason)
   const isFree = usePlan() === 'free'
   const unwanted = useQuickLog(({ place }) => reason !== null && place !== null) || !isFree
-  useEffect(() => followPurchases(session), [session])
   useEffect(() => closeUpgrade, [session])
   useEffect(() => {
     if (reason && unwanted) closeUpgrade()

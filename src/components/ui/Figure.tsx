@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText, Row } from '@/components/ui'
+import { AppText } from './AppText'
+import { Row } from './Row'
 
 interface FigureProps {
   name: string

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
-import { AppText, type Option } from '@/components/ui'
 import { colors, sizes } from '@/constants/theme'
+import { AppText } from './AppText'
+import type { Option } from './Options'
 
 interface ViewSwitchProps<T> {
   options: readonly Option<T>[]
