@@ -1,10 +1,11 @@
-import dayjs from 'dayjs'
-
+const MINUTE_MS = 60_000
 const DAY_MS = 86_400_000
 
 /** The calendar day, `YYYY-MM-DD`, on which an instant falls in the device's zone. */
 export function dayOf(instant: string | number | Date): string {
-  return dayjs(instant).format('YYYY-MM-DD')
+  // Not dayjs's format, which is too slow to run for every hive.
+  const date = new Date(instant)
+  return new Date(date.getTime() - date.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10)
 }
 
 // A bare date parses as UTC midnight, so no zone or clock change can shift these two.

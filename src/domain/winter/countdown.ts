@@ -1,5 +1,4 @@
-import dayjs from 'dayjs'
-import { daysBetween } from '../days'
+import { addDays, daysBetween } from '../days'
 import type { Settings } from '../records/settings'
 import { hemisphereOf } from '../seasons'
 import type { ApiaryRecord } from '../yards'
@@ -17,7 +16,9 @@ export interface WinterCountdown {
 }
 
 /** 29 February falls on the 28th in other years. */
-const inYear = (day: string, year: number): string => dayjs(day).year(year).format('YYYY-MM-DD')
+function inYear(day: string, year: number): string {
+  return day.endsWith('02-29') ? addDays(`${year}-03-01`, -1) : `${year}${day.slice(4)}`
+}
 
 export function winterCountdown(
   apiary: ApiaryRecord,
