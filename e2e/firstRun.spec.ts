@@ -14,6 +14,8 @@ test('check 1: a new account is empty, and then lists its one apiary', async ({
   await field(page, 'Email').fill(' Ann@Example.org ')
   await field(page, 'Password').fill(account.password)
   await button(page, 'Create account').click()
+  await button(page, 'Continue').waitFor()
+  await page.reload()
   await button(page, 'Continue').click()
   await screenshot(page, 'onboarding')
   await button(page, 'Skip').click()

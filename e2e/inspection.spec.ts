@@ -157,6 +157,25 @@ test('an unfinished inspection and its photos survive a restart offline, and are
   expect(await account.pull('inspection')).toEqual([])
 })
 
+test('answers that are left unsaved say so', async ({ page, keeper }) => {
+  await keeper(aYard(1).records)
+  await row(page, 'Orchard').click()
+  await button(page, 'Quick Log: Hive 1').click()
+  await option(page, 'Queen seen', 'Yes').click()
+  await button(page, 'Close').click()
+  await expect(row(page, 'Hive 1')).toContainText('Unsaved answers')
+
+  await row(page, 'Hive 1').click()
+  await button(page, 'About the score').click()
+  await screenshot(page, 'about-the-score')
+  await button(page, 'Close').click()
+  await button(page, 'Inspect').click()
+  await option(page, 'Queen status', 'Eggs seen').click()
+  await button(page, 'Back').click()
+  await expect(page.getByRole('status')).toContainText('not saved yet')
+  await screenshot(page, 'hive-unsaved')
+})
+
 test('a draft can be thrown away', async ({ page, keeper }) => {
   await keeper(aYard(1).records)
   await openHive(page)

@@ -26,6 +26,13 @@
       #root {
         display: flex;
       }
+      /* The router takes a covered screen's size away, and its list would then measure every row
+         as 0 high and draw them all. A phone keeps such a screen laid out, and so does this. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

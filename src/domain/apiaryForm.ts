@@ -1,20 +1,36 @@
 import { z } from 'zod'
+import { isNameTaken } from './hiveNames'
 import { apiarySchema, latitudeField, longitudeField, type Apiary } from './records/apiary'
 import { readCoordinate } from './typing/coordinates'
 import { optionalNumber, problem, typedNotes } from './typing/formFields'
 
-export const apiaryFormSchema = z
-  .object({
-    name: apiarySchema.shape.name,
-    lat: optionalNumber(latitudeField, text => readCoordinate(text, 'lat')),
-    lon: optionalNumber(longitudeField, text => readCoordinate(text, 'lon')),
-    notes: typedNotes,
-  })
-  .refine(({ lat, lon }) => lat !== null || lon === null, problem('halfCoordinates', 'lat'))
-  .refine(({ lat, lon }) => lon !== null || lat === null, problem('halfCoordinates', 'lon'))
+const fields = z.object({
+  name: apiarySchema.shape.name,
+  lat: optionalNumber(latitudeField, text => readCoordinate(text, 'lat')),
+  lon: optionalNumber(longitudeField, text => readCoordinate(text, 'lon')),
+  notes: typedNotes,
+})
 
-export type ApiaryTyped = z.input<typeof apiaryFormSchema>
-export type ApiaryValues = z.output<typeof apiaryFormSchema>
+export type ApiaryTyped = z.input<typeof fields>
+export type ApiaryValues = z.output<typeof fields>
+
+/** Maps copy a place as "51.61, -1.33", which gets pasted into the first field. */
+function withPairSplit(typed: ApiaryTyped): ApiaryTyped {
+  const [, lat, lon] =
+    /^\s*(\S*\d[.,]\d+\S*?)(?:[,;]\s*|\s+)(\S*\d[.,]\d+\S*)\s*$/.exec(typed.lat) ?? []
+  return lat && lon && !typed.lon.trim() ? { ...typed, lat, lon } : typed
+}
+
+/** `taken` holds the other apiaries' names. */
+export function apiaryFormSchema(taken: readonly string[]): z.ZodType<ApiaryValues, ApiaryTyped> {
+  return z
+    .custom<ApiaryTyped>()
+    .transform(withPairSplit)
+    .pipe(fields)
+    .refine(({ name }) => !isNameTaken(name, taken), problem('apiaryNameTaken', 'name'))
+    .refine(({ lat, lon }) => lat !== null || lon === null, problem('halfCoordinates', 'lat'))
+    .refine(({ lat, lon }) => lon !== null || lat === null, problem('halfCoordinates', 'lon'))
+}
 
 /** What the form starts with. Coordinates keep every digit, so saving again changes nothing. */
 export function typedApiary(apiary?: Apiary): ApiaryTyped {
@@ -33,7 +49,7 @@ export interface Position {
 
 /** Where the coordinate fields point; null while either is blank or wrong. */
 export function typedPosition(typedLat: string, typedLon: string): Position | null {
-  const lat = apiaryFormSchema.shape.lat.safeParse(typedLat).data
-  const lon = apiaryFormSchema.shape.lon.safeParse(typedLon).data
+  const lat = fields.shape.lat.safeParse(typedLat).data
+  const lon = fields.shape.lon.safeParse(typedLon).data
   return lat == null || lon == null ? null : { lat, lon }
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { HIVES_AT_ONCE_LIMIT, isNameTaken, numberedNames } from './hiveNames'
+import { idField } from './records/fields'
 import { HIVE_NAME_LIMIT, hiveSchema, queenYearField, type Hive } from './records/hive'
 import { optionalNumber, problem, requiredNumber } from './typing/formFields'
 import { activeHives, type Yards } from './yards'
@@ -63,6 +64,11 @@ export function hiveEditSchema(yards: Yards, hiveId: string): z.ZodType<HiveValu
     .refine(({ apiaryId }) => yards.hivesByApiary.has(apiaryId), problem('required', 'apiaryId'))
     .refine(values => !wouldClash(yards, hiveId, values), problem('nameTaken', 'name'))
 }
+
+export const moveFormSchema = z.object({
+  hiveIds: z.array(idField).min(1),
+  apiaryId: z.string().min(1),
+})
 
 /** The name, or "Name (2)" and so on where it is taken. */
 export function freeHiveName(name: string, taken: readonly string[]): string {

@@ -1,5 +1,13 @@
 import { aHive, anApiary } from '@test/support/records'
-import { analysesAllowed, analysesUsed, countInUse, hasRoom, isNearCap, planAt } from './plans'
+import {
+  analysesAllowed,
+  analysesUsed,
+  countInUse,
+  hasRoom,
+  isNearCap,
+  planAt,
+  planOnDevice,
+} from './plans'
 import { indexYards } from './yards'
 
 const END = Date.parse('2027-06-01T12:00:00Z')
@@ -7,6 +15,8 @@ const monthly = { plan: 'pro', proSource: 'monthly', proExpiresAt: new Date(END)
 
 test('Pro ends at its expiry, with no word from the server', () => {
   expect([planAt(monthly, END - 1), planAt(monthly, END)]).toEqual(['pro', 'free'])
+  const offlineAfter = days => planOnDevice(monthly, END + days * 86_400_000)
+  expect([6.9, 7].map(offlineAfter)).toEqual(['pro', 'free'])
   expect([analysesAllowed(monthly, END - 1), analysesAllowed(monthly, END)]).toEqual([Infinity, 10])
   expect(planAt({ plan: 'pro', proSource: 'lifetime', proExpiresAt: null }, END)).toBe('pro')
 })

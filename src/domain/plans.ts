@@ -15,10 +15,15 @@ export type PaidFeature = (typeof PAID_FEATURES)[number]
 export type Plan = Entitlement['plan']
 
 const NEAR_CAP = 0.8
+const OFFLINE_GRACE_MS = 7 * 86_400_000
 
-/** The plan in force, so that a subscription also ends on a phone that cannot ask the server. */
 export function planAt({ plan, proExpiresAt }: Entitlement, now: number): Plan {
   return proExpiresAt && Date.parse(proExpiresAt) <= now ? 'free' : plan
+}
+
+/** Gives a phone with no signal time to hear of a renewal. A sync after a lapse ends Pro at once. */
+export function planOnDevice(lastHeard: Entitlement, now: number): Plan {
+  return planAt(lastHeard, now - OFFLINE_GRACE_MS)
 }
 
 export function analysesAllowed(entitlement: Entitlement, now: number): number {

@@ -5,7 +5,7 @@ import type { AnyRecord } from './records/record'
 import { summarizeTreatments, type TreatmentSummary } from './treatments/summary'
 
 /** Raise this when a summary's shape or rules change: devices then rebuild theirs. */
-export const SUMMARY_VERSION = 1
+export const SUMMARY_VERSION = 2
 
 /** All that lists need of a hive, so that they never read its history. Keep it small. */
 export interface HiveSummary extends InspectionSummary {

@@ -18,7 +18,7 @@ export function useBatchNames(): BatchNames {
   const { t } = useTranslation()
   const formats = useFormats()
   const detail: BatchNames['detail'] = ({ record: { data } }) =>
-    [data.honeyType, data.at && formats.day(data.at)].filter(Boolean).join(' · ')
+    [data.honeyType, data.apiaryName, data.at && formats.day(data.at)].filter(Boolean).join(' · ')
   return {
     title: number => (number ? t('batch.numbered', { number }) : t('batch.pending')),
     detail,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { phaseOn, withheldThrough } from '@/domain/treatments/summary'
+import { standingPhase, withheldThrough } from '@/domain/treatments/summary'
 import { useFormats } from './useFormats'
 import { useHiveSummary } from './useLogbook'
 import { useToday } from './useToday'
@@ -10,9 +10,7 @@ export function useTreatmentNote(hiveId: string): string | null {
   const formats = useFormats()
   const today = useToday()
   const windows = useHiveSummary(hiveId)?.treatments ?? []
-  if (windows.some(window => phaseOn(window, today) === 'treating')) {
-    return t('treatment.phase.treating')
-  }
+  if (standingPhase(windows, today) === 'treating') return t('treatment.phase.treating')
   const lastDay = withheldThrough(windows, today)
   return lastDay && t('treatment.withdrawalThrough', { day: formats.day(lastDay) })
 }

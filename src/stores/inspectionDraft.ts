@@ -25,6 +25,8 @@ export interface OpenDraft {
   /** No full inspection has been saved on this device yet. */
   firstTime: boolean
   keep(progress: Pick<InspectionDraft, 'step' | 'typed'>): void
+  /** Holds answers that have been neither saved nor thrown away. */
+  isPending(): boolean
   /** Forgets the draft, and keeps nothing more. */
   close(outcome: 'saved' | 'discarded'): Promise<void>
 }
@@ -53,11 +55,14 @@ export async function openInspectionDraft(
   const draft = unfinished ?? blankDraft(units)
   const write = keepLatest<InspectionDraft | null>(storage, key)
   let closed = false
+  let touched = !!unfinished
   return {
     draft,
     origin: unfinished ? 'resumed' : stored === undefined ? 'unreadable' : 'new',
     firstTime: !guided,
+    isPending: () => touched && !closed,
     keep(progress) {
+      touched = true
       // The answers stay on screen, and Save reports a storage fault if it lasts.
       if (!closed) write({ ...draft, ...progress }).catch(() => {})
     },

@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import { planAt, type Plan } from '@/domain/plans'
+import { planOnDevice, type Plan } from '@/domain/plans'
 import { openBilling } from '@/services/billing/openBilling'
 import { deviceStore } from '@/services/device/appStore'
 import { whenIdleAfterSync } from './afterSync'
@@ -21,7 +21,7 @@ export function closeUpgrade(): void {
 
 export function currentPlan(): Plan {
   const { account } = useSessionStore.getState()
-  return account ? planAt(account.user, Date.now()) : 'free'
+  return account ? planOnDevice(account.user, Date.now()) : 'free'
 }
 
 /** Delivers purchases that complete outside the upgrade sheet. Gives the way to stop. */

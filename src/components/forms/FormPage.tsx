@@ -1,6 +1,6 @@
-import { useNavigation } from 'expo-router'
+import { useFocusEffect, useNavigation } from 'expo-router'
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button, ConfirmSheet, Page, type PageProps } from '@/components/ui'
@@ -11,6 +11,8 @@ import { FormScroll } from './FormScroll'
 
 interface FormPageProps<Typed extends FieldValues, Values> extends Omit<PageProps, 'white'> {
   form: UseFormReturn<Typed, unknown, Values>
+  /** Asked first. If the plan refuses, what was typed is still unsaved. */
+  allows?: (values: Values) => boolean
   /** Saves, then navigates. If it rejects, the form stays and says why. */
   onSubmit: (values: Values) => Promise<void>
   submitLabel?: string
@@ -19,6 +21,7 @@ interface FormPageProps<Typed extends FieldValues, Values> extends Omit<PageProp
 /** A form that saves once however often it is tapped, and asks before typed text is lost. */
 export function FormPage<Typed extends FieldValues, Values>({
   form,
+  allows,
   onSubmit,
   submitLabel,
   footer,
@@ -34,7 +37,7 @@ export function FormPage<Typed extends FieldValues, Values>({
   const submitted = useRef<string | null>(null)
 
   // The last save's "Saved locally" would seem to be about this form.
-  useEffect(dismissNotice, [])
+  useFocusEffect(dismissNotice)
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (submitted.current === JSON.stringify(form.getValues())) navigation.dispatch(action)
@@ -42,6 +45,7 @@ export function FormPage<Typed extends FieldValues, Values>({
   })
 
   async function submit(values: Values): Promise<void> {
+    if (allows && !allows(values)) return
     submitted.current = JSON.stringify(form.getValues())
     await onSubmit(values).catch((error: unknown) => {
       submitted.current = null

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { DictationInput, FieldFrame } from '@/components/ui'
 import { NOTES_LIMIT } from '@/domain/records/fields'
 import type { EntryProps } from './entryProps'
+import { Revealable } from './Revealable'
 
 const COUNTER_FROM = NOTES_LIMIT * 0.9
 
@@ -17,14 +18,16 @@ export function NotesEntry<Typed extends FieldValues, Values>({
   const text: string = field.value
   const counter = text.length > COUNTER_FROM ? `${text.length} / ${NOTES_LIMIT}` : help
   return (
-    <FieldFrame label={label} error={fieldState.error?.message} help={counter}>
-      <DictationInput
-        label={label}
-        initialText={text}
-        onChangeText={field.onChange}
-        style={styles.input}
-      />
-    </FieldFrame>
+    <Revealable field={field}>
+      <FieldFrame label={label} error={fieldState.error?.message} help={counter}>
+        <DictationInput
+          label={label}
+          initialText={text}
+          onChangeText={field.onChange}
+          style={styles.input}
+        />
+      </FieldFrame>
+    </Revealable>
   )
 }
 

@@ -1,13 +1,11 @@
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
-import { StyleSheet, View, type TextInputProps } from 'react-native'
-import { TextInput } from 'react-native-paper'
-import { FieldMessage } from '@/components/ui'
-import { colors, radii } from '@/constants/theme'
+import { View } from 'react-native'
+import { FieldMessage, TextField } from '@/components/ui'
 import type { EntryProps } from './entryProps'
 
-type Keyboard = Pick<
-  TextInputProps,
+type InputOptions = Pick<
+  ComponentProps<typeof TextField>,
   | 'keyboardType'
   | 'inputMode'
   | 'autoCapitalize'
@@ -15,6 +13,7 @@ type Keyboard = Pick<
   | 'autoCorrect'
   | 'secureTextEntry'
   | 'onSubmitEditing'
+  | 'right'
 >
 
 /** One line of text. For a number, pass `inputMode` and read it with `typing/formFields`. */
@@ -23,30 +22,24 @@ export function TextEntry<Typed extends FieldValues, Values>({
   name,
   label,
   help,
-  ...keyboard
-}: EntryProps<Typed, Values> & Keyboard): ReactElement {
+  ...input
+}: EntryProps<Typed, Values> & InputOptions): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name })
   return (
     <View>
-      <TextInput
+      <TextField
         ref={ref}
-        mode="outlined"
         label={label}
-        aria-label={label}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
         error={!!error}
-        outlineColor={colors.border}
-        outlineStyle={styles.outline}
-        {...keyboard}
+        {...input}
       />
       <FieldMessage error={error?.message} help={help} />
     </View>
   )
 }
-
-const styles = StyleSheet.create({ outline: { borderRadius: radii.card } })

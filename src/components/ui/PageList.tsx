@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/constants/theme'
-import { PausedWhileCovered } from './PausedWhileCovered'
 
 interface PageListProps<T> {
   items: readonly T[]
@@ -18,22 +17,19 @@ const KEEP_AT_TOP = { disabled: true }
 export function PageList<T>(props: PageListProps<T>): ReactElement {
   const { items, keyOf, renderItem, header, empty } = props
   return (
-    <PausedWhileCovered>
-      {' '}
-      <FlashList
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
-        ListHeaderComponent={
-          header ? <View style={[styles.row, styles.header]}>{header}</View> : null
-        }
-        ListEmptyComponent={empty}
-        // Otherwise a new first row would appear above the top, out of sight.
-        maintainVisibleContentPosition={KEEP_AT_TOP}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      />
-    </PausedWhileCovered>
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      ListHeaderComponent={
+        header ? <View style={[styles.row, styles.header]}>{header}</View> : null
+      }
+      ListEmptyComponent={empty}
+      // Otherwise a new first row would appear above the top, out of sight.
+      maintainVisibleContentPosition={KEEP_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    />
   )
 }
 

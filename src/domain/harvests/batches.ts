@@ -1,3 +1,4 @@
+import { compareNames } from '../naturalOrder'
 import {
   CONFIRMED_WARNINGS_LIMIT,
   type Batch,
@@ -48,6 +49,14 @@ export interface BatchContents {
   warnings: BatchWarning[]
 }
 
+function byDayThenPlace({ data: a }: HarvestRecord, { data: b }: HarvestRecord): number {
+  return (
+    compareNames(b.at, a.at) ||
+    compareNames(a.apiaryName ?? '', b.apiaryName ?? '') ||
+    compareNames(a.hiveName ?? '', b.hiveName ?? '')
+  )
+}
+
 /** Warnings are worked out afresh, so that a treatment that arrives late still raises its own. */
 export function contentsOf(
   batch: RecordOf<'batch'>,
@@ -59,7 +68,7 @@ export function contentsOf(
       .map(harvest => ({ harvest, warnings: warningsFor(harvest, history) })),
   )
   return {
-    harvests: found.map(({ harvest }) => harvest).sort((a, b) => (a.data.at < b.data.at ? 1 : -1)),
+    harvests: found.map(({ harvest }) => harvest).sort(byDayThenPlace),
     kg: found.reduce((sum, { harvest }) => sum + harvest.data.weightKg, 0),
     warnings: mergeWarnings(
       batch.data.warnings ?? [],
@@ -80,7 +89,7 @@ export function batchWith(
   confirmed: readonly BatchWarning[],
   previous?: HarvestRecord,
 ): Batch {
-  const { at, honeyType, batchId } = harvest.data
+  const { at, honeyType, apiaryName, batchId } = harvest.data
   // A confirmed warning outlives its treatment, and goes only if the date was a mistake.
   const kept = (batch.warnings ?? []).filter(one => one.harvestId !== harvest.id || one.at === at)
   const warnings = mergeWarnings(kept, confirmed).slice(0, CONFIRMED_WARNINGS_LIMIT)
@@ -89,7 +98,7 @@ export function batchWith(
     was?.batchId === batchId && was.at === batch.at && was.honeyType === batch.honeyType
   return {
     ...batch,
-    ...((namesIt || !batch.at) && { at, honeyType }),
+    ...((namesIt || !batch.at) && { at, honeyType, apiaryName }),
     ...((batch.warnings || warnings.length > 0) && { warnings }),
   }
 }
@@ -98,4 +107,10 @@ export function batchWith(
 export function honeyTypesOf(harvests: readonly HarvestRecord[]): string[] {
   const types = harvests.map(({ data }) => data.honeyType.trim()).filter(Boolean)
   return [...new Map(types.map(type => [type.toLowerCase(), type])).values()].sort()
+}
+
+/** A blend may not be sold under the name of one of its honeys. */
+export function soleHoneyType(harvests: readonly HarvestRecord[]): string | undefined {
+  const types = honeyTypesOf(harvests)
+  return types.length === 1 ? types[0] : undefined
 }

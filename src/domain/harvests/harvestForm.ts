@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { batchSchema, harvestSchema, type Harvest } from '../records/harvests'
-import type { AnyRecord } from '../records/record'
+import type { AnyRecord, RecordOf } from '../records/record'
 import type { Units } from '../records/settings'
 import { optionalNumber, problem, requiredNumber, typedDay } from '../typing/formFields'
 import { optionalWeight, typedWeight } from '../typing/measures'
@@ -58,8 +58,13 @@ export function harvestFormSchema(
     )
 }
 
+/** Another hive's harvest for this batch starts with the batch's date and honey. */
+export function startOfNext({ id, data }: RecordOf<'batch'>): Partial<Harvest> {
+  return { batchId: id, at: data.at ?? undefined, honeyType: data.honeyType ?? undefined }
+}
+
 export function typedHarvest(
-  harvest: Harvest | undefined,
+  harvest: Partial<Harvest> | undefined,
   units: Units,
   today: string,
 ): Omit<HarvestTyped, 'confirmed'> {

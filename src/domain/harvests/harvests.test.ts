@@ -2,7 +2,7 @@ import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
 import { aHive, anApiary } from '@test/support/records'
 import { summarizeHive } from '../summary'
 import { indexYards } from '../yards'
-import { batchWith, contentsOf, hivesOfBatch, warnedBatchIds } from './batches'
+import { batchWith, contentsOf, hivesOfBatch, soleHoneyType, warnedBatchIds } from './batches'
 import { confirmationOf, harvestFormSchema, isTooMoist, typedHarvest } from './harvestForm'
 import { isPrivateAddress } from './provenance'
 import { warningsFor } from './warnings'
@@ -82,6 +82,26 @@ test('seasons follow each apiary’s hemisphere', () => {
     { key: north.id, kg: 3 },
   ])
   expect(hivesOfBatch(summaries, batch.id)).toEqual([hive.id, southern.id])
+})
+
+test('a moved hive leaves its honey with the apiary that gave it', () => {
+  const history = [
+    aHarvest(hive, batch, { apiaryId: south.id, weightKg: 7 }),
+    aHarvest(hive, batch, { apiaryId: north.id, weightKg: 2 }),
+  ]
+  const summaries = new Map([[hive.id, summarizeHive(history)]])
+  const yields = listYields(summaries, indexYards([north, south, hive]), {})
+  expect(totalYields(yields, 'apiary')).toEqual([
+    { key: south.id, kg: 7 },
+    { key: north.id, kg: 2 },
+  ])
+  expect(totalYields(yields, 'hive')).toEqual([{ key: hive.id, kg: 9 }])
+})
+
+test('a blend has no one honey type', () => {
+  const typeOf = (...types) =>
+    soleHoneyType(types.map(honeyType => aHarvest(hive, batch, { honeyType })))
+  expect([typeOf('Lime', 'Lime'), typeOf('Lime', 'Heather')]).toEqual(['Lime', undefined])
 })
 
 test('a late treatment warns, and a confirmed warning outlives its treatment', () => {

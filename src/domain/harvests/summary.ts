@@ -5,8 +5,11 @@ const MARK_LENGTH = 4
 
 /** Null for a hive that was never harvested. A season adds about 25 characters. */
 export type HarvestSummary = {
-  /** By half year ("2027-01", "2027-07"), of which either hemisphere's seasons are made. */
-  kg: Record<string, number>
+  /**
+   * By apiary id ("" where a harvest names none), then by half year ("2027-01", "2027-07"), of
+   * which either hemisphere's seasons are made.
+   */
+  kg: Record<string, Record<string, number>>
   /** The `batchMark` of each batch that has honey from this hive. */
   marks: string
   /** The ids of those that took it inside a withdrawal window. */
@@ -24,12 +27,13 @@ export function summarizeHarvests(history: readonly AnyRecord[]): HarvestSummary
   const harvests = liveOfType(history, 'harvest')
   if (harvests.length === 0) return null
   const treatments = liveOfType(history, 'treatment')
-  const kg: Record<string, number> = {}
+  const kg: Record<string, Record<string, number>> = Object.create(null)
   const marks = new Set<string>()
   const warned = new Set<string>()
-  for (const { at, weightKg, batchId } of harvests.map(({ data }) => data)) {
+  for (const { at, weightKg, batchId, apiaryId } of harvests.map(({ data }) => data)) {
     const half = `${at.slice(0, 4)}-${at.slice(5, 7) < '07' ? '01' : '07'}`
-    kg[half] = Number(((kg[half] ?? 0) + weightKg).toFixed(4))
+    const halves = (kg[apiaryId ?? ''] ??= {})
+    halves[half] = Number(((halves[half] ?? 0) + weightKg).toFixed(4))
     marks.add(batchMark(batchId))
     if (treatmentsCovering(treatments, at).length > 0) warned.add(batchId)
   }

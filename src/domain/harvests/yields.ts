@@ -15,10 +15,11 @@ export interface YieldTotal {
 }
 
 export function lifetimeKg(summary: HarvestSummary | undefined): number {
-  return Object.values(summary?.kg ?? {}).reduce((sum, kg) => sum + kg, 0)
+  const weights = Object.values(summary?.kg ?? {}).flatMap(halves => Object.values(halves))
+  return weights.reduce((sum, kg) => sum + kg, 0)
 }
 
-/** Deleted hives count too. A hive's honey follows it to another apiary. */
+/** Deleted hives and apiaries count too. */
 export function listYields(
   summaries: HiveSummaries,
   { hiveById, apiaryById }: Yards,
@@ -27,10 +28,12 @@ export function listYields(
   const yields: Yield[] = []
   for (const [hive, { harvests }] of summaries) {
     if (!harvests) continue
-    const apiary = hiveById.get(hive)?.data.apiaryId ?? ''
-    const hemisphere = hemisphereOf(apiaryById.get(apiary)?.data, settings)
-    for (const [half, kg] of Object.entries(harvests.kg)) {
-      yields.push({ hive, apiary, season: seasonOf(half, hemisphere), kg })
+    for (const [takenAt, halves] of Object.entries(harvests.kg)) {
+      const apiary = takenAt || (hiveById.get(hive)?.data.apiaryId ?? '')
+      const hemisphere = hemisphereOf(apiaryById.get(apiary)?.data, settings)
+      for (const [half, kg] of Object.entries(halves)) {
+        yields.push({ hive, apiary, season: seasonOf(half, hemisphere), kg })
+      }
     }
   }
   return yields

@@ -7,6 +7,7 @@ import type { Units } from '../records/settings'
 import { optionalNumber, problem, typedDay, typedNotes } from '../typing/formFields'
 import { optionalWeight, typedWeight } from '../typing/measures'
 import { clockOf, readClock } from './clock'
+import { mitesPer100 } from './score'
 
 const { shape } = inspectionSchema
 const typedNumber = (
@@ -43,6 +44,14 @@ export type FormPhoto = z.infer<typeof formPhoto>
 export interface InspectionValues {
   findings: Omit<Inspection, 'hiveId' | 'mode'>
   photos: FormPhoto[]
+}
+
+const miteFields = fields.pick({ miteCount: true, sampleBees: true })
+
+/** Null while the half-filled form does not tell. */
+export function typedMitesPer100(typed: z.input<typeof miteFields>): number | null {
+  const { data } = miteFields.safeParse(typed)
+  return data ? mitesPer100(data) : null
 }
 
 /** The inspection being edited, or only the time at which a new one began. */

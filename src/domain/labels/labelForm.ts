@@ -6,6 +6,9 @@ import type { LabelDraft } from './wording'
 
 const COPIES_LIMIT = 200
 
+// Beside the other fields' errors, and not in a second round after them.
+const always = (): boolean => true
+
 const fields = labelSchema.extend({
   netWeight: requiredNumber(labelSchema.shape.netWeight),
   bestBefore: z
@@ -22,11 +25,14 @@ export function labelFormSchema(
   fits: (label: LabelDraft) => boolean,
 ): z.ZodType<LabelValues, LabelTyped> {
   return fields
-    .refine(
-      ({ market, bestBefore }) => market === 'us' || !!bestBefore,
-      problem('required', 'bestBefore'),
-    )
-    .refine(({ market, country }) => market === 'us' || !!country, problem('required', 'country'))
+    .refine(({ market, bestBefore }) => market === 'us' || !!bestBefore, {
+      ...problem('required', 'bestBefore'),
+      when: always,
+    })
+    .refine(({ market, country }) => market === 'us' || !!country, {
+      ...problem('required', 'country'),
+      when: always,
+    })
     .refine(
       ({ weightUnit, netWeight }) => weightUnit === 'oz' || Number.isInteger(netWeight),
       problem('notWhole', 'netWeight'),

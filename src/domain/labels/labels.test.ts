@@ -59,6 +59,7 @@ test('text that does not fit is refused, not shrunk', () => {
   expect(faults({ producerAddress })).toEqual(['sheet'])
   expect(faults({ producerAddress, sheet: 'L7165' })).toBeUndefined()
   expect(faults({ bestBefore: '', country: ' ' })).toEqual(['bestBefore', 'country'])
+  expect(faults({ netWeight: '', country: '' })).toEqual(['netWeight', 'country'])
   expect(faults({ bestBefore: '', country: '', market: 'us' })).toBeUndefined()
 })
 

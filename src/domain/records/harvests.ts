@@ -8,6 +8,8 @@ export const harvestSchema = z.object({
   /** The names at the time, which reports keep whatever becomes of the hive. */
   hiveName: textField(40).nullish(),
   apiaryName: textField(60).nullish(),
+  /** Where the hive stood, so that moving it later takes no honey from that apiary's yield. */
+  apiaryId: idField.nullish(),
   at: dayField,
   weightKg: z.number().positive().max(500),
   honeyType: textField(60),
@@ -33,6 +35,7 @@ export const batchSchema = z.object({
   /** Those of the harvest that began it, so that lists can name it without reading any hive. */
   at: dayField.nullish(),
   honeyType: textField(60).nullish(),
+  apiaryName: textField(60).nullish(),
   /** The warnings that the keeper confirmed. */
   warnings: z.array(warningSchema).max(CONFIRMED_WARNINGS_LIMIT).nullish(),
 })

@@ -1,4 +1,4 @@
-import { aHive, anApiary, anInspection } from '@test/support/records'
+import { aHive, anApiary, anInspection, aYard } from '@test/support/records'
 import { aJuneTreatment } from '@test/support/treatments'
 import { addDays } from '../days'
 import { summarizeHive } from '../summary'
@@ -140,6 +140,18 @@ describe('treatment and winter reminders', () => {
       true,
       false,
     ])
+  })
+
+  test('the end of a treatment stays due until a visit, for two weeks at most', () => {
+    const { hives, records } = aYard(1)
+    function due(day, ...visits) {
+      const history = visits.map(visit => anInspection(hives[0], { at: noon(visit) }))
+      const holding = holdingOf(records, [aJuneTreatment(hives[0], 2024), ...history])
+      return dueReminders(holding, day).some(({ topic }) => topic === 'treatmentEnd')
+    }
+    expect(due('2024-06-15', '2024-05-31')).toBe(true)
+    expect(due('2024-06-15', '2024-06-01')).toBe(false)
+    expect(due('2024-06-16')).toBe(false)
   })
 
   test('go with a deleted hive', () => {

@@ -1,4 +1,4 @@
-import { addDays } from '../days'
+import { addDays, dayOf } from '../days'
 import type { Settings } from '../records/settings'
 import { hemisphereOf } from '../seasons'
 import type { HiveSummaries } from '../summary'
@@ -11,6 +11,8 @@ import { firstPeakDay, nextSwarmAlert } from './swarm'
 const WINTER_NOTICE_DAYS = [30, 7]
 /** A reminder stays due in the app this much longer, for keepers who get no notifications. */
 const LINGER_DAYS = 2
+/** One that needs a visit waits this long for it, so that strips are not left in a far yard. */
+const VISIT_DAYS = 14
 
 /** What reminders are derived from. None is stored. */
 export interface Holding {
@@ -106,13 +108,27 @@ export function standingSwarmAlerts(holding: Holding, today: string): Reminder[]
   )
 }
 
+function awaitsVisit({ summaries }: Holding, { topic, hive, day }: Reminder): boolean {
+  const visitedAt = hive && summaries.get(hive.id)?.latest?.at
+  return topic !== 'withdrawal' && (!visitedAt || dayOf(visitedAt) < day)
+}
+
 export function dueReminders(holding: Holding, today: string): Reminder[] {
   const from = addDays(today, -LINGER_DAYS)
   return [
-    ...treatmentReminders(holding, from),
+    ...treatmentReminders(holding, addDays(today, -VISIT_DAYS)).filter(
+      reminder => reminder.day >= from || awaitsVisit(holding, reminder),
+    ),
     ...standingSwarmAlerts(holding, today),
     ...winterReminders(holding, from),
   ].filter(({ day }) => day <= today)
+}
+
+/** What is due, then what is planned. A swarm alert is listed only when it stands. */
+export function listedReminders(holding: Holding, today: string): Reminder[] {
+  const from = addDays(today, 1)
+  const planned = [...treatmentReminders(holding, from), ...winterReminders(holding, from)]
+  return [...dueReminders(holding, today), ...planned.sort(byDay)]
 }
 
 export function isSwarmAlert({ topic }: Reminder): boolean {

@@ -23,7 +23,7 @@ export const purchaseFormSchema: z.ZodType<MedicinePurchase, PurchaseTyped> = z
   .transform(({ disposed, ...typed }) => ({ ...typed, disposal: disposed ? typed.disposal : null }))
   .pipe(purchaseSchema)
 
-export function typedPurchase(today: string, saved?: MedicinePurchase): PurchaseTyped {
+export function typedPurchase(today: string, saved?: Partial<MedicinePurchase>): PurchaseTyped {
   return {
     product: saved?.product ?? '',
     batchOfProduct: saved?.batchOfProduct ?? '',

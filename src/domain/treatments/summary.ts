@@ -52,6 +52,15 @@ export function phaseOn(
   return isInWithdrawal(treatment, day) ? 'withdrawal' : 'over'
 }
 
+/** Null when no treatment holds the hive's honey back on `day`. */
+export function standingPhase(
+  windows: TreatmentSummary,
+  day: string,
+): 'treating' | 'withdrawal' | null {
+  const phases = windows.map(window => phaseOn(window, day))
+  return (['treating', 'withdrawal'] as const).find(phase => phases.includes(phase)) ?? null
+}
+
 /** The last day of the unbroken run of windows that covers `day`; null if none does. */
 export function withheldThrough(windows: TreatmentSummary, day: string): string | null {
   const covering = windows.find(({ startAt, lastDay }) => startAt <= day && day <= lastDay)

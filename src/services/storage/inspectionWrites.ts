@@ -7,7 +7,12 @@ type InspectionRecord = RecordOf<'inspection'>
 
 function newPhotos(inspection: InspectionRecord, photos: readonly FormPhoto[]): PhotoRecord[] {
   const owner = { hiveId: inspection.data.hiveId, inspectionId: inspection.id }
-  return photos.map(({ id, ...size }) => newRecord('photo', { ...owner, ...size }, { id }))
+  const records: PhotoRecord[] = []
+  // Photos are listed by their stamps, so each gets a later one than the one before.
+  for (const { id, ...size } of photos) {
+    records.push(newRecord('photo', { ...owner, ...size }, { id, after: records.at(-1) }))
+  }
+  return records
 }
 
 export function newInspection(

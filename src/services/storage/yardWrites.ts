@@ -4,7 +4,6 @@ import type { Hive } from '@/domain/records/hive'
 import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tagCode'
 import {
   activeHives,
-  hivesForListing,
   isActive,
   type ApiaryRecord,
   type HiveRecord,
@@ -36,10 +35,14 @@ export function editedHive(hive: HiveRecord, changes: Partial<Hive>): HiveRecord
   return editedRecord(hive, moved ? { ...changes, movedAt: new Date().toISOString() } : changes)
 }
 
-/** Moves every hive of one apiary to another, renaming an active one whose name is taken there. */
-export function movedHives(yards: Yards, fromId: string, apiaryId: string): HiveRecord[] {
+/** Moves hives to another apiary, renaming an active one whose name is taken there. */
+export function movedHives(
+  yards: Yards,
+  hives: readonly HiveRecord[],
+  apiaryId: string,
+): HiveRecord[] {
   const taken = activeHives(yards, apiaryId).map(({ data }) => data.name)
-  return hivesForListing(yards, fromId).map(hive => {
+  return hives.map(hive => {
     if (!isActive(hive)) return editedHive(hive, { apiaryId })
     const name = freeHiveName(hive.data.name, taken)
     taken.push(name)

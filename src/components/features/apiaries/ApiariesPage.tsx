@@ -21,7 +21,16 @@ export function ApiariesPage(): ReactElement {
       kind="tab"
       title={t('tabs.apiaries')}
       action={
-        apiaries.length > 0 && <RoundButton icon="plus" label={t('apiary.add')} onPress={add} />
+        <>
+          {apiaries.length > 1 && (
+            <RoundButton
+              icon="magnify"
+              label={t('hiveChoice.find')}
+              onPress={() => router.push('/find-hive')}
+            />
+          )}
+          {apiaries.length > 0 && <RoundButton icon="plus" label={t('apiary.add')} onPress={add} />}
+        </>
       }
     >
       <PageList

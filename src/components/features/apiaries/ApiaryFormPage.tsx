@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
 import { RoundButton } from '@/components/ui'
 import { apiaryFormSchema, typedApiary, type ApiaryValues } from '@/domain/apiaryForm'
+import { isNameTaken } from '@/domain/hiveNames'
 import type { ApiaryRecord } from '@/domain/yards'
+import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
@@ -18,10 +20,13 @@ export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElem
   const save = useSave()
   const [deleting, setDeleting] = useState(false)
   const { mayAddApiary } = usePlanGate()
-  const form = useSchemaForm(apiaryFormSchema, typedApiary(apiary?.data))
+  // Its own name is always allowed: two phones may have given it to two apiaries.
+  const taken = useYards()
+    .apiaries.map(({ data }) => data.name)
+    .filter(name => !apiary || !isNameTaken(name, [apiary.data.name]))
+  const form = useSchemaForm(apiaryFormSchema(taken), typedApiary(apiary?.data))
 
   async function submit(values: ApiaryValues): Promise<void> {
-    if (!apiary && !mayAddApiary()) return
     await save([apiary ? editedRecord(apiary, values) : newApiary(values)])
     goBack()
   }
@@ -30,6 +35,7 @@ export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElem
     <FormPage
       title={t(apiary ? 'apiary.edit' : 'apiary.add')}
       form={form}
+      allows={() => !!apiary || mayAddApiary()}
       onSubmit={submit}
       action={
         apiary && (

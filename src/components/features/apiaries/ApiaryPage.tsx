@@ -23,7 +23,8 @@ import { ApiaryWeather } from '../weather/ApiaryWeather'
 export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const { id, data } = apiary
-  const hives = hivesForListing(useYards(), id)
+  const yards = useYards()
+  const hives = hivesForListing(yards, id)
   const anyActive = hives.some(isActive)
   const { mayAddHives } = usePlanGate()
   function addHive(): void {
@@ -64,7 +65,14 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
                   label={t('apiaryDetail.treat')}
                   onPress={() => router.push(`/apiary/${id}/treat`)}
                 />
-                <PrintTagsButton apiary={apiary} />
+                {yards.apiaries.length > 1 && (
+                  <Button
+                    look="secondary"
+                    label={t('apiaryDetail.move')}
+                    onPress={() => router.push(`/apiary/${id}/move`)}
+                  />
+                )}
+                <PrintTagsButton apiary={apiary} hives={hives.filter(isActive)} />
               </ActionRow>
             )}
           </>

@@ -33,7 +33,7 @@ export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): 
 
   async function remove(): Promise<void> {
     // Hives that stay go with their apiary's tombstone, and need none of their own.
-    const moved = chosenId ? movedHives(yards, apiary.id, chosenId) : []
+    const moved = chosenId ? movedHives(yards, hives, chosenId) : []
     await save([...moved, deletedRecord(apiary)], t('hiveDetail.deleted', { name }))
     router.dismissTo('/')
   }

@@ -2,19 +2,21 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
+  ActionRow,
   Button,
+  DeleteButton,
   EmptyState,
   Page,
   PageList,
   RoundButton,
   SectionTitle,
   ShelfStatus,
-  DeleteButton,
 } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import { useBatchContents } from '@/hooks/useBatches'
 import { useBatchNames } from '@/hooks/useBatchNames'
 import { useYards } from '@/hooks/useLogbook'
+import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord } from '@/services/storage/recordWrites'
@@ -26,8 +28,13 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const save = useSave()
   const names = useBatchNames()
   const { hiveById } = useYards()
+  const { mayUsePro } = usePlanGate()
   const { record, issued } = batch
   const { contents, ...reading } = useBatchContents(record)
+
+  function addHarvest(): void {
+    if (mayUsePro()) router.push(`/harvests/add?batchId=${record.id}`)
+  }
 
   async function remove(): Promise<void> {
     await save([deletedRecord(record)])
@@ -46,11 +53,13 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
         />
       }
       footer={
-        <Button
-          icon="label-outline"
-          label={t('label.studio')}
-          onPress={() => router.push(`/batch/${record.id}/label`)}
-        />
+        <ActionRow>
+          <Button look="secondary" label={t('harvest.add')} onPress={addHarvest} />
+          <Button
+            label={t('label.studio')}
+            onPress={() => router.push(`/batch/${record.id}/label`)}
+          />
+        </ActionRow>
       }
     >
       <ShelfStatus shelf={reading}>

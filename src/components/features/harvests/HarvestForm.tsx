@@ -10,6 +10,7 @@ import {
   harvestFormSchema,
   isTooMoist,
   MOISTURE_LIMITS,
+  startOfNext,
   typedHarvest,
   type HarvestValues,
 } from '@/domain/harvests/harvestForm'
@@ -32,9 +33,11 @@ interface HarvestFormProps {
   harvest?: RecordOf<'harvest'>
   history: readonly AnyRecord[]
   batches: readonly NumberedBatch[]
+  joining?: RecordOf<'batch'>
 }
 
-export function HarvestForm({ hive, harvest, history, batches }: HarvestFormProps): ReactElement {
+export function HarvestForm(props: HarvestFormProps): ReactElement {
+  const { hive, harvest, history, batches, joining } = props
   const { t } = useTranslation()
   const save = useSave()
   const today = useToday()
@@ -47,7 +50,7 @@ export function HarvestForm({ hive, harvest, history, batches }: HarvestFormProp
   const parent = `/hive/${hive.id}` as const
 
   const form = useSchemaForm(harvestFormSchema(units, history, harvest?.data), {
-    ...typedHarvest(harvest?.data, units, today),
+    ...typedHarvest(harvest?.data ?? (joining && startOfNext(joining)), units, today),
     confirmed: (batch?.record.data.warnings ?? [])
       .filter(({ harvestId }) => harvestId === harvest?.id)
       .map(({ treatmentId, at }) => confirmationOf(treatmentId, at)),
@@ -56,18 +59,18 @@ export function HarvestForm({ hive, harvest, history, batches }: HarvestFormProp
   const [at, moisture, type] = useWatch({ control, name: ['at', 'moisturePct', 'honeyType'] })
 
   async function submit({ confirmed: _confirmed, ...values }: HarvestValues): Promise<void> {
-    if (!harvest && !mayUsePro()) return
     const data = {
       hiveId: hive.id,
       hiveName: hive.data.name,
       apiaryName,
+      apiaryId: hive.data.apiaryId,
       ...harvest?.data,
       ...values,
     }
     const saved = savedHarvest({ data, previous: harvest, history, batches: records })
     await save(saved)
     if (harvest) goBack(parent)
-    else router.replace(`/batch/${saved[0].data.batchId}`)
+    else router.dismissTo(`/batch/${saved[0].data.batchId}`)
   }
 
   async function remove(record: RecordOf<'harvest'>): Promise<void> {
@@ -80,6 +83,7 @@ export function HarvestForm({ hive, harvest, history, batches }: HarvestFormProp
       title={t(harvest ? 'harvest.edit' : 'harvest.add')}
       parent={parent}
       form={form}
+      allows={() => !!harvest || mayUsePro()}
       onSubmit={submit}
     >
       <ProGate feature="harvests" hasRecords={!!harvest}>
@@ -120,7 +124,7 @@ export function HarvestForm({ hive, harvest, history, batches }: HarvestFormProp
           label={t('batch.name')}
           options={[
             { value: '', label: t('batch.new') },
-            ...names.options(batches, batch?.record.id),
+            ...names.options(batches, batch?.record.id ?? joining?.id),
           ]}
         />
         {batch && (

@@ -10,10 +10,12 @@ import { HarvestForm } from './HarvestForm'
 interface HarvestPageProps {
   hive: HiveRecord
   harvestId?: string
+  /** The batch that a new harvest joins. */
+  batchId?: string
 }
 
 /** There is no form until the hive's history is read, so the withdrawal check cannot miss it. */
-export function HarvestPage({ hive, harvestId }: HarvestPageProps): ReactElement {
+export function HarvestPage({ hive, harvestId, batchId }: HarvestPageProps): ReactElement {
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
   const batches = useBatches()
@@ -29,6 +31,7 @@ export function HarvestPage({ hive, harvestId }: HarvestPageProps): ReactElement
       harvest={harvest}
       history={history.records}
       batches={batches.batches}
+      joining={batches.batches.find(({ record }) => record.id === batchId)?.record}
     />
   )
 }

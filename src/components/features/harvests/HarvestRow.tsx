@@ -19,12 +19,13 @@ export function HarvestRow({ record, hiveName }: HarvestRowProps): ReactElement 
   const { t } = useTranslation()
   const formats = useFormats()
   const names = useBatchNames()
-  const { hiveId, at, weightKg, honeyType, moisturePct, batchId } = record.data
+  const { hiveId, at, weightKg, honeyType, moisturePct, batchId, apiaryName } = record.data
   const numbers = useTypeShelf('batchNumber')
   const issued = liveOfType(numbers.records, 'batchNumber').find(({ id }) => id === batchId)
   const warned = treatmentsCovering(useHiveHistory(hiveId).records, at).length > 0
   const facts = [
     hiveName ?? (numbers.status === 'ready' && names.title(issued?.data.number)),
+    hiveName && apiaryName,
     formats.day(at),
     honeyType,
     moisturePct != null && t('harvest.moistureValue', { value: formats.number(moisturePct) }),

@@ -39,7 +39,11 @@ export function HarvestsPage(): ReactElement {
   const header = (
     <>
       <Card>
-        <Figure name={t('yields.total')} value={formats.measure('weight', kg)} />
+        <Figure
+          name={t('yields.total')}
+          detail={t('yields.allSeasons')}
+          value={formats.measure('weight', kg)}
+        />
       </Card>
       <Choice
         label={t('yields.show')}

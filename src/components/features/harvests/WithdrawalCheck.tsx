@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useController, useWatch, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { Revealable } from '@/components/forms'
 import { Banner, FieldMessage, OptionRow } from '@/components/ui'
 import {
   confirmationOf,
@@ -29,7 +30,7 @@ export function WithdrawalCheck({ control, history }: WithdrawalCheckProps): Rea
   const needed = treatments.map(({ id }) => confirmationOf(id, at))
   const checked = needed.every(one => field.value.includes(one))
   return (
-    <>
+    <Revealable field={field}>
       {treatments.map(({ id, data }) => (
         <Banner
           key={id}
@@ -47,6 +48,6 @@ export function WithdrawalCheck({ control, history }: WithdrawalCheckProps): Rea
         onPress={() => field.onChange(checked ? [] : needed)}
       />
       <FieldMessage error={fieldState.error?.message} />
-    </>
+    </Revealable>
   )
 }

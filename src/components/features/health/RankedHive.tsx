@@ -5,7 +5,8 @@ import type { HiveRecord } from '@/domain/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { HiveStanding } from '../scores/HiveStanding'
 
-export function RankedHive({ hive: { id, data } }: { hive: HiveRecord }): ReactElement {
+export function RankedHive({ hive }: { hive: HiveRecord }): ReactElement {
+  const { id, data } = hive
   const apiary = useYards().apiaryById.get(data.apiaryId)
   return (
     <LinkRow
@@ -13,7 +14,7 @@ export function RankedHive({ hive: { id, data } }: { hive: HiveRecord }): ReactE
       detail={apiary?.data.name}
       onPress={() => router.push(`/hive/${id}`)}
     >
-      <HiveStanding hiveId={id} />
+      <HiveStanding hive={hive} />
     </LinkRow>
   )
 }

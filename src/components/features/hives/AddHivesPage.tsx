@@ -29,13 +29,18 @@ export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
   const names = schema.safeParse(useWatch({ control })).data?.names ?? []
 
   async function submit(hives: NewHives): Promise<void> {
-    if (!mayAddHives(hives.names.length)) return
     await save(newHives(apiaryId, hives))
     goBack(`/apiary/${apiaryId}`)
   }
 
   return (
-    <FormPage title={t('hive.add')} parent={`/apiary/${apiaryId}`} form={form} onSubmit={submit}>
+    <FormPage
+      title={t('hive.add')}
+      parent={`/apiary/${apiaryId}`}
+      form={form}
+      allows={hives => mayAddHives(hives.names.length)}
+      onSubmit={submit}
+    >
       <CapMeter cap="hives" />
       <TextEntry control={control} name="name" label={t('hive.name')} autoCapitalize="words" />
       <TextEntry

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { Figure } from '@/components/ui'
 import { hiveEditSchema, typedHive, type HiveValues } from '@/domain/hiveForm'
 import { hiveSchema } from '@/domain/records/hive'
+import { printedTagCode } from '@/domain/tagCode'
 import { isActive, type HiveRecord } from '@/domain/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { editedHive } from '@/services/storage/yardWrites'
+import { PrintTagsButton } from '../scan/PrintTagsButton'
 import { HiveDetailEntries } from './HiveDetailEntries'
 
 export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
@@ -18,9 +21,9 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { mayAddHives } = usePlanGate()
   const form = useSchemaForm(hiveEditSchema(yards, hive.id), typedHive(hive.data))
   const { control } = form
+  const apiary = yards.apiaryById.get(hive.data.apiaryId)
 
   async function submit(values: HiveValues): Promise<void> {
-    if (values.status === 'active' && !isActive(hive) && !mayAddHives(1)) return
     await save([editedHive(hive, values)])
     goBack(`/hive/${hive.id}`)
   }
@@ -30,6 +33,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
       title={t('hiveDetail.edit')}
       parent={`/hive/${hive.id}`}
       form={form}
+      allows={({ status }) => status !== 'active' || isActive(hive) || mayAddHives(1)}
       onSubmit={submit}
     >
       <TextEntry control={control} name="name" label={t('hive.name')} autoCapitalize="words" />
@@ -51,6 +55,8 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
         }))}
       />
       <HiveDetailEntries control={control} />
+      <Figure name={t('hiveDetail.tagCode')} value={printedTagCode(hive.data.qrCode)} />
+      {apiary && <PrintTagsButton apiary={apiary} hives={[hive]} />}
     </FormPage>
   )
 }

@@ -1,18 +1,23 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionRow, Button } from '@/components/ui'
+import { ActionRow, Banner, Button } from '@/components/ui'
 import { isActive, type HiveRecord } from '@/domain/yards'
+import { useHiveSummary } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 
 export function HiveActions({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const { mayUsePro } = usePlanGate()
+  const inspected = !!useHiveSummary(hive.id)?.latest
   function addHarvest(): void {
     if (mayUsePro()) router.push(`/hive/${hive.id}/harvest/new`)
   }
   return (
     <>
+      {isActive(hive) && !inspected && (
+        <Banner tone="hint" text={t('hive.firstVisit', { inspect: t('hiveDetail.inspect') })} />
+      )}
       {isActive(hive) && (
         <Button
           look="secondary"

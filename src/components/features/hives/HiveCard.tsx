@@ -1,19 +1,37 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, Card } from '@/components/ui'
+import { StyleSheet, View } from 'react-native'
+import { AppText, Card, RoundButton, Row, Sheet } from '@/components/ui'
+import { space } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { HiveStanding } from '../scores/HiveStanding'
 
 export function HiveCard({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
+  const [explaining, setExplaining] = useState(false)
   const { apiaryId, type, queenYear: year } = hive.data
   const apiary = useYards().apiaryById.get(apiaryId)
   const details = [apiary?.data.name, type, year && t('hiveDetail.queenOf', { year })]
   return (
-    <Card title={t('score.title')}>
-      <HiveStanding hiveId={hive.id} />
+    <Card>
+      <Row spread>
+        <AppText variant="title">{t('score.title')}</AppText>
+        <View style={styles.help}>
+          <RoundButton icon="help" label={t('score.about')} onPress={() => setExplaining(true)} />
+        </View>
+      </Row>
+      <HiveStanding hive={hive} />
       <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
+      {explaining && (
+        <Sheet title={t('score.about')} onClose={() => setExplaining(false)}>
+          <AppText>{t('score.aboutParts')}</AppText>
+          <AppText>{t('score.aboutFlags')}</AppText>
+        </Sheet>
+      )}
     </Card>
   )
 }
+
+// The button is taller than the title beside it.
+const styles = StyleSheet.create({ help: { margin: -space.sm } })

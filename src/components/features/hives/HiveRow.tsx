@@ -1,22 +1,24 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Card, Pill } from '@/components/ui'
+import { Card } from '@/components/ui'
 import { colors, radii, space } from '@/constants/theme'
 import { isActive, type HiveRecord } from '@/domain/yards'
 import { OpenQuickLogButton } from '../quickLog/OpenQuickLogButton'
 import { HiveStanding } from '../scores/HiveStanding'
 import { HiveSyncBadge } from '../sync/SyncBadge'
+import { TreatmentPill } from '../treatments/TreatmentPill'
 
 export function HiveRow({ hive }: { hive: HiveRecord }): ReactElement {
-  const { t } = useTranslation()
-  const { name, status } = hive.data
   return (
     <View style={styles.row}>
-      <Card title={name} onPress={() => router.push(`/hive/${hive.id}`)} style={styles.details}>
-        <HiveStanding hiveId={hive.id}>
-          {status !== 'active' && <Pill tone="neutral" label={t(`hive.status.${status}`)} />}
+      <Card
+        title={hive.data.name}
+        onPress={() => router.push(`/hive/${hive.id}`)}
+        style={styles.details}
+      >
+        <HiveStanding hive={hive}>
+          <TreatmentPill hiveId={hive.id} />
           <HiveSyncBadge hiveId={hive.id} />
         </HiveStanding>
       </Card>

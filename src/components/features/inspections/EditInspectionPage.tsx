@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
+import { Fragment, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
+import { AppText } from '@/components/ui'
 import { space } from '@/constants/theme'
 import { photosOf } from '@/domain/attachments/photos'
 import {
@@ -56,7 +57,10 @@ export function EditInspectionPage({
     <FormPage title={t('inspection.edit')} parent={parent} form={form} onSubmit={submit}>
       <GloveGutters gap={space.md}>
         {DATE_FIRST.map(step => (
-          <StepFields key={step} form={form} step={step} units={units} />
+          <Fragment key={step}>
+            {step === 'queen' && <AppText variant="title">{t('inspection.step.queen')}</AppText>}
+            <StepFields form={form} step={step} units={units} />
+          </Fragment>
         ))}
       </GloveGutters>
     </FormPage>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from '@/lib/keyboard'
@@ -12,7 +12,7 @@ import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { newInspection } from '@/services/storage/inspectionWrites'
 import type { OpenDraft } from '@/stores/inspectionDraft'
-import { dismissNotice } from '@/stores/noticeStore'
+import { dismissNotice, notify } from '@/stores/noticeStore'
 import { raiseShield } from '@/stores/shieldStore'
 import { DraftNotice } from './DraftNotice'
 import { GloveGutters } from './GloveGutters'
@@ -40,6 +40,10 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
 
   // The last Quick Log's Undo would lie just above Next, and seem to be about this inspection.
   useEffect(dismissNotice, [])
+  const onLeave = useEffectEvent(() => {
+    if (opened.isPending()) notify({ failed: true, text: t('inspection.leftUnsaved') })
+  })
+  useEffect(() => () => onLeave(), [])
 
   // Checked as a submit is, so that an error clears as soon as it is put right.
   const check = form.handleSubmit(

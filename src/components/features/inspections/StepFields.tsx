@@ -8,6 +8,7 @@ import type { Units } from '@/domain/records/settings'
 import { unitSymbol } from '@/domain/units'
 import { DiseaseEntry } from './DiseaseEntry'
 import type { InspectionEntryProps } from './inspectionForm'
+import { MitesEntry } from './MitesEntry'
 import { PhotosEntry } from './PhotosEntry'
 import { QueenEntry } from './QueenEntry'
 import { RatingEntry } from './RatingEntry'
@@ -50,12 +51,7 @@ export function StepFields({ form, step, units }: StepFieldsProps): ReactElement
         help={help}
       />
     ),
-    mites: (
-      <>
-        <TextEntry {...count} name="miteCount" label={t('mites.count')} help={help} />
-        <TextEntry {...count} name="sampleBees" label={t('mites.sample')} />
-      </>
-    ),
+    mites: <MitesEntry form={form} />,
     disease: <DiseaseEntry form={form} />,
     notes: (
       <>

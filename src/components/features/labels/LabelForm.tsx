@@ -64,7 +64,6 @@ export function LabelForm({
   }
 
   async function submit(values: LabelValues): Promise<void> {
-    if (!stored && !mayUsePro()) return
     const { copies: _copies, ...label } = values
     await save([
       stored ? editedRecord(stored, label) : newRecord('label', label, { id: record.id }),
@@ -78,6 +77,7 @@ export function LabelForm({
       title={t('label.studio')}
       parent={`/batch/${record.id}`}
       form={form}
+      allows={() => !!stored || mayUsePro()}
       onSubmit={submit}
       submitLabel={url ? t('label.print') : undefined}
     >

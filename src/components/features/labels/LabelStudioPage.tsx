@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AbsentPage } from '@/components/ui'
-import type { NumberedBatch } from '@/domain/harvests/batches'
+import { soleHoneyType, type NumberedBatch } from '@/domain/harvests/batches'
 import { saysHoney, typedLabel } from '@/domain/labels/labelForm'
 import { liveOfType } from '@/domain/records/record'
+import { useBatchContents } from '@/hooks/useBatches'
 import { useSettings } from '@/hooks/useSettings'
 import { useTypeShelf } from '@/hooks/useShelf'
 import { inUnitedStates } from '@/services/device/region'
@@ -13,13 +14,16 @@ export function LabelStudioPage({ batch }: { batch: NumberedBatch }): ReactEleme
   const { t } = useTranslation()
   const settings = useSettings()
   const shelf = useTypeShelf('label')
-  if (shelf.status !== 'ready') return <AbsentPage title={t('label.studio')} shelf={shelf} />
+  const { contents, ...reading } = useBatchContents(batch.record)
+  if (shelf.status !== 'ready' || !contents) {
+    return <AbsentPage title={t('label.studio')} shelf={contents ? shelf : reading} />
+  }
 
   const labels = liveOfType(shelf.records, 'label').sort((a, b) =>
     a.updatedAt < b.updatedAt ? 1 : -1,
   )
   const stored = labels.find(({ id }) => id === batch.record.id)
-  const type = batch.record.data.honeyType
+  const type = soleHoneyType(contents.harvests)
   const honey = t('label.honey')
   const productName = !type
     ? honey

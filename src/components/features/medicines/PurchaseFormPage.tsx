@@ -1,15 +1,15 @@
+import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { CheckEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { DeleteButton } from '@/components/ui'
 import type { RecordOf } from '@/domain/records/record'
-import type { MedicinePurchase } from '@/domain/records/treatments'
 import { purchaseFormSchema, typedPurchase } from '@/domain/treatments/purchaseForm'
 import { useSave } from '@/hooks/useSave'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
-import { editedRecord, newRecord } from '@/services/storage/recordWrites'
-import { DeleteRecordButton } from '../treatments/DeleteRecordButton'
+import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recordWrites'
 import { ProductEntry } from '../treatments/ProductEntry'
 
 export function PurchaseFormPage({
@@ -20,12 +20,20 @@ export function PurchaseFormPage({
   const { t } = useTranslation()
   const save = useSave()
   const today = useToday()
-  const form = useSchemaForm(purchaseFormSchema, typedPurchase(today, record?.data))
+  // A treatment's form passes on what has been typed there.
+  const { product, batchOfProduct } = useLocalSearchParams<{
+    product?: string
+    batchOfProduct?: string
+  }>()
+  const form = useSchemaForm(
+    purchaseFormSchema,
+    typedPurchase(today, record?.data ?? { product, batchOfProduct }),
+  )
   const { control } = form
   const disposed = useWatch({ control, name: 'disposed' })
 
-  async function submit(values: MedicinePurchase): Promise<void> {
-    await save([record ? editedRecord(record, values) : newRecord('medicinePurchase', values)])
+  async function store(purchase: RecordOf<'medicinePurchase'>): Promise<void> {
+    await save([purchase])
     goBack('/medicines')
   }
 
@@ -34,7 +42,9 @@ export function PurchaseFormPage({
       title={t(record ? 'medicines.edit' : 'medicines.add')}
       parent="/medicines"
       form={form}
-      onSubmit={submit}
+      onSubmit={values =>
+        store(record ? editedRecord(record, values) : newRecord('medicinePurchase', values))
+      }
     >
       <ProductEntry control={control} name="product" />
       <TextEntry
@@ -61,11 +71,11 @@ export function PurchaseFormPage({
         </>
       )}
       {record && (
-        <DeleteRecordButton
-          record={record}
+        <DeleteButton
           label={t('medicines.delete')}
-          warning={t('medicines.deleteWarning')}
-          parent="/medicines"
+          title={t('medicines.delete')}
+          text={t('medicines.deleteWarning')}
+          onConfirm={() => store(deletedRecord(record))}
         />
       )}
     </FormPage>

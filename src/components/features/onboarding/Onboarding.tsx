@@ -19,7 +19,7 @@ export function Onboarding(): ReactElement {
   const revisedSettings = useRevisedSettings()
   const [settings, setSettings] = useState(useSettings())
   const [step, setStep] = useState<'preferences' | 'apiary'>('preferences')
-  const form = useSchemaForm(apiaryFormSchema, typedApiary())
+  const form = useSchemaForm(apiaryFormSchema([]), typedApiary())
   const { attempt, busy, failure } = useAttempt()
 
   const finish = (...records: AnyRecord[]): Promise<number> =>

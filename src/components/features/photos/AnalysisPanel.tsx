@@ -4,8 +4,10 @@ import { AppText, Banner, Button, Pill, Row } from '@/components/ui'
 import { knownFindings } from '@/domain/attachments/photos'
 import type { Analysis } from '@/domain/records/attachments'
 import { useAttempt } from '@/hooks/useAttempt'
+import { usePlan } from '@/hooks/usePlan'
 import { useSession } from '@/hooks/useSession'
 import { retryAnalysis } from '@/services/api/photos'
+import { openUpgrade } from '@/stores/planStore'
 import { syncNow, useSyncStore } from '@/stores/syncStore'
 
 const WATCH_MS = 3000
@@ -66,6 +68,7 @@ interface AnalysisPanelProps {
 export function AnalysisPanel({ photoId, analysis }: AnalysisPanelProps): ReactElement {
   const { t } = useTranslation()
   const { logbook } = useSession()
+  const isFree = usePlan() === 'free'
   const isOnline = useSyncStore(({ outcome }) => outcome === 'synced')
   const isUnderWay = isOnline && analysis?.state === 'pending'
   useEffect(() => {
@@ -81,6 +84,9 @@ export function AnalysisPanel({ photoId, analysis }: AnalysisPanelProps): ReactE
     <>
       <AppText variant="title">{t(`photoAnalysis.state.${state}`)}</AppText>
       <AppText variant="caption">{t(`photoAnalysis.detail.${state}`)}</AppText>
+      {state === 'limited' && isFree && (
+        <Button label={t('plan.seePro')} onPress={() => openUpgrade('offer')} />
+      )}
       {canRetry && <Retry photoId={photoId} />}
     </>
   )

@@ -1,12 +1,15 @@
 import { useEffect, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { usePlan } from '@/hooks/usePlan'
 import { useSession } from '@/hooks/useSession'
+import { notify } from '@/stores/noticeStore'
 import { closeUpgrade, useUpgradeStore } from '@/stores/planStore'
 import { UpgradeSheet } from './UpgradeSheet'
 
 /** Shows the upgrade sheet over any screen but Quick Log, and closes it once the plan is Pro. */
 export function UpgradeHost(): ReactElement | null {
+  const { t } = useTranslation()
   const session = useSession()
   const reason = useUpgradeStore(state => state.reason)
   const isFree = usePlan() === 'free'
@@ -14,6 +17,7 @@ export function UpgradeHost(): ReactElement | null {
   useEffect(() => closeUpgrade, [session])
   useEffect(() => {
     if (reason && unwanted) closeUpgrade()
-  }, [reason, unwanted])
+    if (reason && !isFree) notify({ text: t('billing.outcome.active') })
+  }, [reason, unwanted, isFree, t])
   return reason && !unwanted ? <UpgradeSheet reason={reason} /> : null
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { AppText, Banner, Icon, Row, Sheet } from '@/components/ui'
+import { Linking, StyleSheet } from 'react-native'
+import { AppText, Banner, Button, Icon, Row, Sheet } from '@/components/ui'
+import { LEGAL_LINKS } from '@/constants/legalLinks'
 import { colors } from '@/constants/theme'
 import { PAID_FEATURES, PLANS } from '@/domain/plans'
 import { closeUpgrade, type UpgradeReason } from '@/stores/planStore'
@@ -21,6 +22,17 @@ export function UpgradeSheet({ reason }: { reason: UpgradeReason }): ReactElemen
         </Row>
       ))}
       <Offers />
+      {(['terms', 'privacy'] as const).map(page => {
+        const url = LEGAL_LINKS[page]
+        return url ? (
+          <Button
+            key={page}
+            look="link"
+            label={t(`billing.link.${page}`)}
+            onPress={() => Linking.openURL(url)}
+          />
+        ) : null
+      })}
     </Sheet>
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState, Page, PageList } from '@/components/ui'
-import { dueReminders, rowKey, toRows, upcomingReminders } from '@/domain/reminders/reminders'
+import { listedReminders, rowKey, toRows } from '@/domain/reminders/reminders'
 import { useHolding } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { NotificationAccess } from './NotificationAccess'
@@ -11,11 +11,10 @@ export function RemindersPage(): ReactElement {
   const { t } = useTranslation()
   const holding = useHolding()
   const today = useToday()
-  const later = upcomingReminders(holding, today).filter(({ day }) => day > today)
   return (
     <Page title={t('reminders.title')} parent="/more">
       <PageList
-        items={toRows([...dueReminders(holding, today), ...later])}
+        items={toRows(listedReminders(holding, today))}
         keyOf={([first]) => rowKey(first)}
         renderItem={row => <ReminderRow row={row} />}
         header={<NotificationAccess />}

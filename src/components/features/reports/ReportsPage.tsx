@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ProgressBar } from 'react-native-paper'
 import { View } from 'react-native'
@@ -22,6 +23,7 @@ export function ReportsPage(): ReactElement {
     to: today,
     format: 'pdf',
   })
+  const isRegister = useWatch({ control, name: 'kind' }) === 'register'
   const footer = (
     <>
       {stage.name === 'stopped' && <Banner tone="bad" text={stage.reason} />}
@@ -54,7 +56,7 @@ export function ReportsPage(): ReactElement {
           label={t('reports.format')}
           options={format.options.map(value => ({ value, label: value.toUpperCase() }))}
         />
-        <AppText variant="caption">{t('reports.registerNote')}</AppText>
+        {isRegister && <AppText variant="caption">{t('reports.registerNote')}</AppText>}
       </FormScroll>
       {stage.name === 'gaps' && (
         <GapsSheet gaps={stage.report.gaps} onExport={() => share(stage.report)} onClose={cancel} />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
-import type { Sale } from '@/domain/records/harvests'
 import type { SaleRecord } from '@/domain/sales/periods'
 import { saleFormSchema, typedSale } from '@/domain/sales/saleForm'
 import { useBatchNames } from '@/hooks/useBatchNames'
@@ -37,17 +36,13 @@ export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactEleme
     goBack('/sales')
   }
 
-  async function submit(values: Sale): Promise<void> {
-    if (sale) await store(editedRecord(sale, values))
-    else if (mayUsePro()) await store(newRecord('sale', values))
-  }
-
   return (
     <FormPage
       title={t(sale ? 'sales.edit' : 'sales.add')}
       parent="/sales"
       form={form}
-      onSubmit={submit}
+      allows={() => !!sale || mayUsePro()}
+      onSubmit={values => store(sale ? editedRecord(sale, values) : newRecord('sale', values))}
     >
       <ProGate feature="sales" hasRecords={!!sale}>
         <ChoiceEntry

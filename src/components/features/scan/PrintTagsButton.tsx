@@ -1,15 +1,17 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui'
-import { activeHives, type ApiaryRecord } from '@/domain/yards'
-import { useYards } from '@/hooks/useLogbook'
+import type { ApiaryRecord, HiveRecord } from '@/domain/yards'
 import { PrintTagsSheet } from './PrintTagsSheet'
 
-export function PrintTagsButton({ apiary }: { apiary: ApiaryRecord }): ReactElement | null {
+interface PrintTagsButtonProps {
+  apiary: ApiaryRecord
+  hives: readonly HiveRecord[]
+}
+
+export function PrintTagsButton(tags: PrintTagsButtonProps): ReactElement {
   const { t } = useTranslation()
-  const hives = activeHives(useYards(), apiary.id)
   const [open, setOpen] = useState(false)
-  if (hives.length === 0) return null
   return (
     <>
       <Button
@@ -18,7 +20,7 @@ export function PrintTagsButton({ apiary }: { apiary: ApiaryRecord }): ReactElem
         label={t('tags.print')}
         onPress={() => setOpen(true)}
       />
-      {open && <PrintTagsSheet apiary={apiary} hives={hives} onClose={() => setOpen(false)} />}
+      {open && <PrintTagsSheet {...tags} onClose={() => setOpen(false)} />}
     </>
   )
 }

@@ -1,28 +1,33 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, Row } from '@/components/ui'
+import { AppText, Pill, Row } from '@/components/ui'
+import { isActive, type HiveRecord } from '@/domain/yards'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
+import { DraftPill } from './DraftPill'
 import { FlagPills } from './FlagPills'
 import { ScoreChip } from './ScoreChip'
 
 interface HiveStandingProps {
-  hiveId: string
+  hive: HiveRecord
   /** More pills for the same line. */
   children?: ReactNode
 }
 
 /** A hive's score, never without its age and its flags. */
-export function HiveStanding({ hiveId, children }: HiveStandingProps): ReactElement {
+export function HiveStanding({ hive, children }: HiveStandingProps): ReactElement {
   const { t } = useTranslation()
   const age = useAge()
-  const summary = useHiveSummary(hiveId)
+  const summary = useHiveSummary(hive.id)
   const latest = summary?.latest
+  const active = isActive(hive)
   return (
     <Row>
-      <ScoreChip score={latest?.score} />
+      {!active && <Pill tone="neutral" label={t(`hive.status.${hive.data.status}`)} />}
+      <ScoreChip score={latest?.score} muted={!active} />
       <AppText variant="caption">{latest ? age(latest.at) : t('age.never')}</AppText>
-      {summary && <FlagPills flags={summary.flags} />}
+      {active && summary && <FlagPills flags={summary.flags} />}
+      {active && <DraftPill hiveId={hive.id} />}
       {children}
     </Row>
   )

@@ -7,9 +7,16 @@ import { scoreBand } from '@/domain/inspection/score'
 
 const BAND_TONES = { good: tones.good, fair: tones.warning, poor: tones.bad }
 
-export function ScoreChip({ score }: { score: number | undefined }): ReactElement {
+interface ScoreChipProps {
+  score: number | undefined
+  /** The last score of a hive that is dead or archived. */
+  muted?: boolean
+}
+
+export function ScoreChip({ score, muted }: ScoreChipProps): ReactElement {
   const { t } = useTranslation()
-  const { ground, text } = score === undefined ? tones.neutral : BAND_TONES[scoreBand(score)]
+  const { ground, text } =
+    score === undefined || muted ? tones.neutral : BAND_TONES[scoreBand(score)]
   return (
     <View
       accessible

@@ -15,18 +15,20 @@ export function SignedInStack(): ReactElement {
   const { t } = useTranslation()
   const { logbook } = useSession()
   const needsOnboarding = useNeedsOnboarding()
-  if (needsOnboarding === null) {
-    return <ActivityIndicator aria-label={t('common.loading')} style={styles.waiting} />
-  }
-  if (needsOnboarding) return <Onboarding />
+  const waiting = <ActivityIndicator aria-label={t('common.loading')} style={styles.waiting} />
+  // The navigator stays mounted behind these. Without one, the router makes up an address.
+  const standIn = needsOnboarding === null ? waiting : needsOnboarding && <Onboarding />
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => standIn || children}
+      >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="quick-log/[hiveId]" options={GLOVED} />
         <Stack.Screen name="round/[apiaryId]" options={GLOVED} />
       </Stack>
-      {!logbook.readOnly && <BackgroundWork />}
+      {!standIn && !logbook.readOnly && <BackgroundWork />}
     </>
   )
 }

@@ -12,7 +12,7 @@ import type { HiveRecord } from '@/domain/yards'
 import { useToday } from '@/hooks/useToday'
 import { useTreatHives } from '@/hooks/useTreatHives'
 import { goBack } from '@/lib/navigation'
-import { HiveChecklist } from './HiveChecklist'
+import { HivesEntry } from '../hives/HivesEntry'
 import { TreatmentFields } from './TreatmentFields'
 
 interface NewTreatmentPageProps {
@@ -40,7 +40,7 @@ export function NewTreatmentPage({ hives, parent }: NewTreatmentPageProps): Reac
   return (
     <FormPage title={t('treatment.add')} parent={parent} form={form} onSubmit={submit}>
       {hives.length > 1 ? (
-        <HiveChecklist form={form} hives={hives} />
+        <HivesEntry control={form.control} name="hiveIds" hives={hives} />
       ) : (
         <AppText variant="title">{hives[0]?.data.name}</AppText>
       )}

@@ -1,5 +1,5 @@
-import { router } from 'expo-router'
-import type { ReactElement } from 'react'
+import { router, useIsFocused } from 'expo-router'
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button, Choice, ShelfStatus } from '@/components/ui'
@@ -23,6 +23,24 @@ export function PurchaseChoice({ form }: TreatmentFormProps): ReactElement {
     form.setValue('batchOfProduct', pack.batchOfProduct, AS_TYPED)
   }
 
+  // Set while the keeper is away adding one.
+  const before = useRef<Set<string> | null>(null)
+  const linkAdded = useEffectEvent(() => {
+    const added = before.current && purchases.find(({ id }) => !before.current?.has(id))
+    before.current = null
+    if (added) choose(added.id)
+  })
+  const focused = useIsFocused()
+  useEffect(() => {
+    if (focused) linkAdded()
+  }, [focused])
+
+  function add(): void {
+    before.current = new Set(purchases.map(({ id }) => id))
+    const [product, batchOfProduct] = form.getValues(['product', 'batchOfProduct'])
+    router.push({ pathname: '/medicines/new', params: { product, batchOfProduct } })
+  }
+
   const options = purchases.map(({ id, data }) => ({
     value: id,
     label: [data.product, data.batchOfProduct, formats.day(data.at)].filter(Boolean).join(' · '),
@@ -39,12 +57,7 @@ export function PurchaseChoice({ form }: TreatmentFormProps): ReactElement {
             onChange={choose}
           />
         )}
-        <Button
-          look="link"
-          icon="plus"
-          label={t('medicines.add')}
-          onPress={() => router.push('/medicines/new')}
-        />
+        <Button look="link" icon="plus" label={t('medicines.add')} onPress={add} />
       </>
     </ShelfStatus>
   )

@@ -9,6 +9,7 @@ import { nectarOutlook } from '@/domain/weather/nectar'
 import type { ApiaryRecord } from '@/domain/yards'
 import { useForecast } from '@/hooks/useForecast'
 import { useFormats } from '@/hooks/useFormats'
+import { useSettings } from '@/hooks/useSettings'
 import { useAge } from '@/hooks/useToday'
 import { WeatherLine } from './WeatherLine'
 
@@ -64,12 +65,16 @@ function PlaceForecast({ place }: { place: Place }): ReactElement {
 export function ApiaryWeather({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const place = placeOfApiary(apiary.data)
+  const guessed = (useSettings().hemisphere ?? 'auto') === 'auto'
   return (
     <Card>
       {place ? (
         <PlaceForecast place={place} />
       ) : (
-        <AppText variant="caption">{t('weather.noLocation')}</AppText>
+        <AppText variant="caption">
+          {t('weather.noLocation')}
+          {guessed && ` ${t('weather.northAssumed')}`}
+        </AppText>
       )}
     </Card>
   )

@@ -1,35 +1,37 @@
 import { useState, type ReactElement } from 'react'
-import { useController } from 'react-hook-form'
+import { useController, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { Revealable, type EntryProps } from '@/components/forms'
 import { Button, FieldMessage, OptionRow, Sheet } from '@/components/ui'
 import type { HiveRecord } from '@/domain/yards'
-import type { TreatmentFormProps } from './treatmentFormProps'
 
-export function HiveChecklist({
-  form,
+/** A field that holds the ids of some of `hives`. */
+export function HivesEntry<Typed extends FieldValues, Values>({
+  control,
+  name,
   hives,
-}: TreatmentFormProps & { hives: HiveRecord[] }): ReactElement {
+}: Omit<EntryProps<Typed, Values>, 'label'> & { hives: readonly HiveRecord[] }): ReactElement {
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
-  const { field, fieldState } = useController({ control: form.control, name: 'hiveIds' })
-  const chosen = new Set(field.value)
+  const { field, fieldState } = useController({ control, name })
+  const chosen = new Set<string>(field.value)
   const all = hives.every(({ id }) => chosen.has(id))
   const toggle = (id: string): void =>
-    field.onChange(chosen.has(id) ? field.value.filter(other => other !== id) : [...chosen, id])
+    field.onChange(chosen.has(id) ? [...chosen].filter(other => other !== id) : [...chosen, id])
   return (
-    <>
+    <Revealable field={field}>
       <Button
         look="secondary"
         icon="checkbox-multiple-marked-outline"
-        label={t('treatment.chosenHives', { chosen: chosen.size, total: hives.length })}
+        label={t('hiveChoice.chosen', { chosen: chosen.size, total: hives.length })}
         onPress={() => setOpen(true)}
       />
-      <FieldMessage error={fieldState.error && t('treatment.chooseAHive')} />
+      <FieldMessage error={fieldState.error && t('hiveChoice.atLeastOne')} />
       {open && (
-        <Sheet title={t('treatment.chooseHives')} onClose={() => setOpen(false)}>
+        <Sheet title={t('hiveChoice.several')} onClose={() => setOpen(false)}>
           <OptionRow
             role="checkbox"
-            label={t('treatment.allHives')}
+            label={t('hiveChoice.all')}
             checked={all}
             onPress={() => field.onChange(all ? [] : hives.map(({ id }) => id))}
           />
@@ -45,6 +47,6 @@ export function HiveChecklist({
           <Button label={t('common.done')} onPress={() => setOpen(false)} />
         </Sheet>
       )}
-    </>
+    </Revealable>
   )
 }

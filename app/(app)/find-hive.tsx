@@ -1,0 +1,1 @@
+export { FindHivePage as default } from '@/components/features/hives/FindHivePage'

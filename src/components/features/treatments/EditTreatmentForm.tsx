@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormPage, useSchemaForm } from '@/components/forms'
+import { AppText, DeleteButton, OptionRow } from '@/components/ui'
+import type { RecordOf } from '@/domain/records/record'
+import { changesTo } from '@/domain/treatments/siblings'
+import {
+  treatmentFormSchema,
+  typedTreatment,
+  type TreatmentValues,
+} from '@/domain/treatments/treatmentForm'
+import type { HiveRecord } from '@/domain/yards'
+import { useSave } from '@/hooks/useSave'
+import { useSiblingTreatments } from '@/hooks/useSiblingTreatments'
+import { useToday } from '@/hooks/useToday'
+import { goBack } from '@/lib/navigation'
+import { deletedRecord, editedRecord } from '@/services/storage/recordWrites'
+import { TreatmentFields } from './TreatmentFields'
+
+interface EditTreatmentFormProps {
+  hive: HiveRecord
+  record: RecordOf<'treatment'>
+}
+
+export function EditTreatmentForm({ hive, record }: EditTreatmentFormProps): ReactElement {
+  const { t } = useTranslation()
+  const save = useSave()
+  const today = useToday()
+  const form = useSchemaForm(treatmentFormSchema, typedTreatment([hive.id], today, record.data))
+  const siblings = useSiblingTreatments(record, hive.data.apiaryId)
+  const [together, setTogether] = useState(false)
+  const others = together ? siblings : []
+  const parent = `/hive/${hive.id}` as const
+
+  async function submit({ hiveIds: _fixed, ...edit }: TreatmentValues): Promise<void> {
+    const changes = changesTo(record.data, edit)
+    // This one goes last: a large save is written in parts, and a retry must find the same changes.
+    await save([...others.map(other => editedRecord(other, changes)), editedRecord(record, edit)])
+    goBack(parent)
+  }
+
+  async function remove(): Promise<void> {
+    await save([...others, record].map(deletedRecord))
+    goBack(parent)
+  }
+
+  const offer = siblings.length > 0 && (
+    <OptionRow
+      role="checkbox"
+      label={t('treatment.alsoOthers', { total: siblings.length })}
+      checked={together}
+      onPress={() => setTogether(!together)}
+    />
+  )
+  return (
+    <FormPage title={t('treatment.edit')} parent={parent} form={form} onSubmit={submit}>
+      <AppText variant="title">{hive.data.name}</AppText>
+      {offer}
+      <TreatmentFields form={form} />
+      <DeleteButton
+        label={t('treatment.delete')}
+        title={t('treatment.delete')}
+        text={t('treatment.deleteWarning')}
+        onConfirm={remove}
+      >
+        {offer}
+      </DeleteButton>
+    </FormPage>
+  )
+}

@@ -1,0 +1,20 @@
+import type { ComponentProps, ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { TextInput } from 'react-native-paper'
+import { colors, radii } from '@/constants/theme'
+
+type TextFieldProps = ComponentProps<typeof TextInput> & { label: string }
+
+export function TextField(props: TextFieldProps): ReactElement {
+  return (
+    <TextInput
+      mode="outlined"
+      aria-label={props.label}
+      outlineColor={colors.border}
+      outlineStyle={styles.outline}
+      {...props}
+    />
+  )
+}
+
+const styles = StyleSheet.create({ outline: { borderRadius: radii.card } })

@@ -1,0 +1,30 @@
+import { hivesForListing, type HiveRecord, type Yards } from './yards'
+
+const plain = (text: string): string =>
+  text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+
+/** "Hive 1" is a likelier aim of "1" than "Hive 12" is, so whole numbers come first. */
+function fitOf(names: string, words: readonly string[]): 'exact' | 'partial' | null {
+  if (!words.every(word => names.includes(word))) return null
+  const numbers = names.match(/\d+/g)?.map(Number) ?? []
+  const typed = words.flatMap(word => word.match(/\d+/g) ?? [])
+  return typed.every(number => numbers.includes(Number(number))) ? 'exact' : 'partial'
+}
+
+/** Hives that have every typed word in their own name or their apiary's. */
+export function searchHives(yards: Yards, typed: string): HiveRecord[] {
+  const words = plain(typed).split(/\s+/).filter(Boolean)
+  const found: Record<'exact' | 'partial', HiveRecord[]> = { exact: [], partial: [] }
+  for (const apiary of yards.apiaries) {
+    for (const hive of hivesForListing(yards, apiary.id)) {
+      const fit = words.length
+        ? fitOf(plain(`${hive.data.name} ${apiary.data.name}`), words)
+        : 'exact'
+      if (fit) found[fit].push(hive)
+    }
+  }
+  return [...found.exact, ...found.partial]
+}
