@@ -1,7 +1,7 @@
 import { honeyTypesOf } from '@/domain/harvests/batches'
-import { liveOfType, type AnyRecord } from '@/domain/records/record'
+import { liveOfType } from '@/domain/records/record'
 import type { Database } from '../database/tables'
-import { findRecords } from '../sync/ledger'
+import { findRecords, recordIn } from '../sync/records'
 import { TOKEN_PATTERN } from './publicTokens'
 
 /** All that a buyer may see of a batch. */
@@ -37,10 +37,7 @@ export async function findProvenance(db: Database, token: string): Promise<Prove
     .where('h.user_id', '=', user_id)
     .where('h.batch_id', '=', batch_id)
     .execute()
-  const harvests = liveOfType(
-    rows.map(({ body }) => JSON.parse(body) as AnyRecord),
-    'harvest',
-  )
+  const harvests = liveOfType(rows.map(recordIn), 'harvest')
   const own = [
     ...(await findRecords(db, user_id, [`batch/${batch_id}`, `label/${batch_id}`])).values(),
   ]

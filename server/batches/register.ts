@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import type { BatchNumber } from '@/domain/records/harvests'
-import { stampAfter } from '@/domain/records/record'
+import { stampAfter, type AnyRecord } from '@/domain/records/record'
 import type { Ledger } from '../sync/ledger'
+import { findRecord } from '../sync/records'
 import type { NumberRow } from './tables'
 
 const YEAR_2100 = Date.UTC(2100, 0)
@@ -75,7 +76,8 @@ export class Register {
   }
 
   private async publish(id: string, data: BatchNumber, issuedAt: string): Promise<void> {
-    const [current] = (await this.ledger.find([`batchNumber/${id}`])).values()
+    const { db, userId } = this.ledger
+    const current: AnyRecord | undefined = await findRecord(db, userId, 'batchNumber', id)
     const agrees = Object.entries(data).every(([name, value]) => current?.data[name] === value)
     if (agrees && !current?.deletedAt) return
     const updatedAt = current ? stampAfter(current, 0) : firstWinsStamp(issuedAt)

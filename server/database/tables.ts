@@ -31,7 +31,7 @@ interface RecordRow {
   body: string
 }
 
-/** Versions that lost to a later write. */
+/** Versions that lost to a later write. Under a key with no record, tombstones that wait for one. */
 interface VersionRow {
   user_id: string
   key: string

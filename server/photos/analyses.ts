@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto'
 import type { Analysis } from '@/domain/records/attachments'
-import { recordKey, stampAfter, type RecordOf } from '@/domain/records/record'
-import type { RecordType } from '@/domain/records/registry'
-import type { Database } from '../database/tables'
-import { findRecords, type Ledger } from '../sync/ledger'
+import { stampAfter } from '@/domain/records/record'
+import type { Ledger } from '../sync/ledger'
+import { findRecord } from '../sync/records'
 import type { Result } from './analyser'
 import type { AnalysisRow } from './tables'
 import { monthWithRoom } from './usage'
@@ -16,16 +15,6 @@ export interface PhotoRef {
 }
 
 export type Outcome = Result | 'failed' | 'limited'
-
-export async function findRecord<T extends RecordType>(
-  db: Database,
-  userId: string,
-  type: T,
-  id: string,
-): Promise<RecordOf<T> | undefined> {
-  const key = recordKey({ type, id })
-  return (await findRecords(db, userId, [key])).get(key) as RecordOf<T> | undefined
-}
 
 /** Tells the user's devices, through their next sync. */
 export async function publish(

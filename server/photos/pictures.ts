@@ -1,9 +1,9 @@
 import { sql } from 'kysely'
 import type { PictureSize } from '@/domain/attachments/photos'
-import type { AnyRecord } from '@/domain/records/record'
 import type { Database } from '../database/tables'
 import type { Ledger } from '../sync/ledger'
-import { enqueue, findRecord, publish, type PhotoRef } from './analyses'
+import { findRecord, recordIn } from '../sync/records'
+import { enqueue, publish, type PhotoRef } from './analyses'
 import type { CleanPicture } from './cleanPicture'
 
 export async function readPicture(
@@ -53,7 +53,5 @@ export async function missingPictures(db: Database, userId: string): Promise<str
         .where('pictures.user_id', '=', userId),
     )
     .execute()
-  return rows
-    .map(({ body }) => JSON.parse(body) as AnyRecord)
-    .flatMap(({ id, deletedAt }) => (deletedAt ? [] : id))
+  return rows.map(recordIn).flatMap(({ id, deletedAt }) => (deletedAt ? [] : id))
 }

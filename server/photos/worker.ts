@@ -2,8 +2,9 @@ import type { FastifyBaseLogger } from 'fastify'
 import { SETTINGS_ID } from '@/domain/records/settings'
 import type { Database } from '../database/tables'
 import { withLedger } from '../sync/ledger'
+import { findRecord } from '../sync/records'
 import type { Analyser } from './analyser'
-import { findRecord, finish, type Outcome } from './analyses'
+import { finish, type Outcome } from './analyses'
 import { readPicture } from './pictures'
 import type { AnalysisRow } from './tables'
 import { monthWithRoom } from './usage'
@@ -50,7 +51,7 @@ async function takeJob(db: Database, leaseMs: number): Promise<AnalysisRow | und
   return (await reschedule(db, job, Date.now() + leaseMs, job.attempts + 1)) ?? takeJob(db, leaseMs)
 }
 
-async function languageOf(db: Database, userId: string): Promise<string> {
+async function keeperLanguage(db: Database, userId: string): Promise<string> {
   const settings = await findRecord(db, userId, 'settings', SETTINGS_ID)
   return /^[a-z]{2}/i.exec(settings?.data.locale ?? '')?.[0] ?? 'en'
 }
@@ -69,7 +70,7 @@ export function startWorker(
   async function analyse({ user_id: userId, photo_id, attempts }: AnalysisRow): Promise<Outcome> {
     if (!(await monthWithRoom(db, userId))) return 'limited'
     const picture = await readPicture(db, userId, photo_id, 'full')
-    const language = await languageOf(db, userId)
+    const language = await keeperLanguage(db, userId)
     if (!picture || attempts > MOST_ATTEMPTS || stopped) return 'failed'
     current = new AbortController()
     const deadline = setTimeout(() => current?.abort(), analyser.timeoutMs)

@@ -2,14 +2,14 @@ import { hiveIdOf, isCoreType, isNewer, recordKey, type AnyRecord } from '@/doma
 import type { Database } from '../database/tables'
 import { Refusal } from '../errors'
 import { newHead, stampOfHead } from './heads'
+import { findRecords } from './records'
+import { keepVersions } from './versions'
 
 /** One user's records, inside a transaction that holds that user's lock. */
 export interface Ledger {
   userId: string
   /** The transaction. Use no other connection while the ledger is open. */
   db: Database
-  /** By `<type>/<id>`, deleted records included. */
-  find(keys: readonly string[]): Promise<Map<string, AnyRecord>>
   /** Applies last write wins, keeps each loser, and gives the records that won. */
   write(records: readonly AnyRecord[]): Promise<AnyRecord[]>
 }
@@ -20,21 +20,6 @@ function placeOf(record: AnyRecord): string {
   if (isCoreType(record.type)) return `${record.type === 'hive' ? 1 : 0}/${key}`
   const hiveId = hiveIdOf(record)
   return hiveId ? `2/${hiveId}/${key}` : `3/${key}`
-}
-
-export async function findRecords(
-  db: Database,
-  userId: string,
-  keys: readonly string[],
-): Promise<Map<string, AnyRecord>> {
-  if (keys.length === 0) return new Map()
-  const rows = await db
-    .selectFrom('records')
-    .select(['key', 'body'])
-    .where('user_id', '=', userId)
-    .where('key', 'in', keys)
-    .execute()
-  return new Map(rows.map(({ key, body }) => [key, JSON.parse(body) as AnyRecord]))
 }
 
 function settle(
@@ -52,21 +37,6 @@ function settle(
     } else if (record.writeId !== current.writeId) losers.push(record)
   }
   return { winners: [...winners.values()], losers }
-}
-
-async function keepLosers(db: Database, userId: string, losers: AnyRecord[]): Promise<void> {
-  if (losers.length === 0) return
-  const rows = losers.map(record => ({
-    user_id: userId,
-    key: recordKey(record),
-    write_id: record.writeId,
-    body: JSON.stringify(record),
-  }))
-  await db
-    .insertInto('versions')
-    .values(rows)
-    .onConflict(conflict => conflict.doNothing())
-    .execute()
 }
 
 async function storeWinners(
@@ -111,10 +81,10 @@ export function withLedger<T>(
 
     let stamp = stampOfHead(user.head)
     let changed = false
-    const find: Ledger['find'] = keys => findRecords(db, userId, keys)
     const write: Ledger['write'] = async records => {
-      const { winners, losers } = settle(records, await find(records.map(recordKey)))
-      await keepLosers(db, userId, losers)
+      const stored = await findRecords(db, userId, records.map(recordKey))
+      const { winners, losers } = settle(records, stored)
+      await keepVersions(db, userId, losers)
       if (winners.length === 0) return winners
       const firstStamp = Math.max(stamp + 1, Date.now() * 1000)
       stamp = firstStamp + winners.length - 1
@@ -123,7 +93,7 @@ export function withLedger<T>(
       return winners
     }
 
-    const result = await work({ userId, db, find, write })
+    const result = await work({ userId, db, write })
     if (!changed) return { result, head: user.head }
     const head = newHead(stamp)
     await db.insertInto('heads').values({ user_id: userId, head }).execute()

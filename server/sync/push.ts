@@ -10,37 +10,54 @@ import { numberBatches } from '../batches/numberBatches'
 import type { Database } from '../database/tables'
 import { requireKnownHead } from './heads'
 import { withLedger } from './ledger'
+import { findRecords } from './records'
+import { keepVersions, takeVersions } from './versions'
 
-type Verdict = { keep: AnyRecord[] } | { reason: string }
-
-function judge(record: AnyRecord | undefined, stored: ReadonlyMap<string, AnyRecord>): Verdict {
-  if (!record) return { reason: 'invalid_record' }
-  const current = stored.get(recordKey(record))
+function faultOf(record: AnyRecord, current: AnyRecord | undefined): string | null {
   const moved = current && hiveIdOf(current) !== hiveIdOf(record)
-  const reason = findFault(record) ?? (moved ? 'hive_changed' : null)
-  if (!reason) return { keep: [record] }
-  if (!record.deletedAt) return { reason }
-  // Deleting must work on a record that was refused. Its tombstone keeps the last valid data.
-  return { keep: current ? [{ ...record, data: current.data }] : [] }
+  return findFault(record) ?? (moved ? 'hive_changed' : null)
 }
 
-export async function push(db: Database, userId: string, request: PushRequest): Promise<PushReply> {
+/**
+ * Deleting must work on a record that was refused, so such a tombstone takes the newest valid data.
+ * Where there is none, it waits among the versions: after a restore, another phone may send some.
+ */
+export async function push(
+  database: Database,
+  userId: string,
+  request: PushRequest,
+): Promise<PushReply> {
   const records = request.records.map(sent => envelopeSchema.safeParse(sent).data)
-  const { result: results, head } = await withLedger(db, userId, async ledger => {
-    await requireKnownHead(ledger.db, userId, request.seen)
-    const stored = await ledger.find(records.flatMap(record => (record ? recordKey(record) : [])))
+  const keys = records.flatMap(record => (record ? recordKey(record) : []))
+  const { result: results, head } = await withLedger(database, userId, async ledger => {
+    const { db } = ledger
+    await requireKnownHead(db, userId, request.seen)
+    const newest = await findRecords(db, userId, keys)
+    const unknownKeys = keys.filter(key => !newest.has(key))
+    const bareTombstones = await takeVersions(db, userId, unknownKeys)
     const accepted: AnyRecord[] = []
+
     const verdicts = request.records.map(({ writeId }, index): PushResult => {
-      const verdict = judge(records[index], stored)
-      if ('reason' in verdict) return { writeId, status: 'rejected', reason: verdict.reason }
-      // A later record of this push is judged against the newest version so far.
-      for (const record of verdict.keep) {
-        const current = stored.get(recordKey(record))
-        if (!current || isNewer(record, current)) stored.set(recordKey(record), record)
+      const record = records[index]
+      if (!record) return { writeId, status: 'rejected', reason: 'invalid_record' }
+      const current = newest.get(recordKey(record))
+      const reason = faultOf(record, current)
+      if (reason && !record.deletedAt) return { writeId, status: 'rejected', reason }
+      if (reason) bareTombstones.push({ ...record, data: {} })
+      else {
+        accepted.push(record)
+        if (!current || isNewer(record, current)) newest.set(recordKey(record), record)
       }
-      accepted.push(...verdict.keep)
       return { writeId, status: 'ok' }
     })
+
+    const waiting: AnyRecord[] = []
+    for (const tombstone of bareTombstones) {
+      const data = newest.get(recordKey(tombstone))?.data
+      if (data) accepted.push({ ...tombstone, data })
+      else waiting.push(tombstone)
+    }
+    await keepVersions(db, userId, waiting)
     await numberBatches(ledger, await ledger.write(accepted))
     return verdicts
   })

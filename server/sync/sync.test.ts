@@ -112,6 +112,35 @@ test('deleting a refused edit keeps the newest valid data, also behind a stale w
   expect(await ann.download()).toEqual([{ ...tombstone, data: apiary.data }])
 })
 
+describe('a refused edit is deleted, and a restored server lacks the record', () => {
+  const apiary = anApiary({ name: 'Valid' })
+  const tombstone = { ...version(apiary, daysAgo(-1), { name: '' }), deletedAt: daysAgo(0) }
+
+  test('no phone is sent its invalid data', async () => {
+    expect(await (await keeper([tombstone])).download()).toEqual([])
+  })
+
+  test.each([
+    ['after it', [[tombstone], [tombstone], [apiary]]],
+    ['before it', [[apiary], [tombstone]]],
+    ['in the same push', [[tombstone, apiary]]],
+  ])('an older copy that comes %s does not bring the record back', async (_when, pushes) => {
+    const ann = await keeper()
+    for (const records of pushes) await ann.push(records)
+    expect((await ann.call('GET', '/account/data')).body).toMatchObject({
+      records: [{ ...tombstone, data: apiary.data }],
+      olderVersions: [apiary],
+    })
+  })
+
+  test('a later edit does', async () => {
+    const ann = await keeper([tombstone])
+    const later = version(apiary, daysAgo(-2))
+    await ann.push([later])
+    expect(await ann.download()).toEqual([later])
+  })
+})
+
 test('a first download gives hives first, then hive by hive, and misses no write made meanwhile', async () => {
   const { hives, records: core } = aYard(5)
   const history = many(2100, n => anInspection(hives[n % 5]))
