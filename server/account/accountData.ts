@@ -1,19 +1,19 @@
 import type { AccountData } from '@/domain/account'
+import { PAGE_ROWS, pagesOf } from '../database/pages'
 import type { Database } from '../database/tables'
 import { usageOf } from '../photos/usage'
 import { entitlementOf } from '../plans/entitlement'
 
 const FORMAT_VERSION = 1
-const PAGE_ROWS = 500
 
 /** The rows' bodies as the inside of a JSON array, a page at a time. */
 async function* listed<Row extends { body: string }>(
   pageAfter: (last: Row | undefined) => Promise<Row[]>,
 ): AsyncGenerator<string> {
-  let last: Row | undefined
-  for (let rows = await pageAfter(last); rows.length > 0; rows = await pageAfter(last)) {
-    yield (last ? ',' : '') + rows.map(({ body }) => body).join(',')
-    last = rows.at(-1)
+  let separator = ''
+  for await (const rows of pagesOf(pageAfter)) {
+    yield separator + rows.map(({ body }) => body).join(',')
+    separator = ','
   }
 }
 

@@ -11,13 +11,17 @@ import { requireUser } from '../auth/tokens'
 import type { Routes } from '../context'
 import type { Database } from '../database/tables'
 import { Refusal } from '../errors'
+import { repeatWhileServing } from '../repeatWhileServing'
 import { withLedger } from '../sync/ledger'
 import { findRecord } from '../sync/records'
 import { enqueue, queuedState, type PhotoRef } from './analyses'
 import { chooseAnalyser } from './chooseAnalyser'
 import { cleanPicture, MOST_BYTES } from './cleanPicture'
 import { missingPictures, readPicture, receivePicture } from './pictures'
+import { sweepDeletedPictures } from './sweep'
 import { startWorker, type AnalysisWorker } from './worker'
+
+const SWEEP_EVERY_MS = 86_400_000
 
 const params = z.object({ id: idField })
 const uploadSchema = params.extend({ file: z.custom<Buffer>(Buffer.isBuffer, 'Send a file.') })
@@ -40,6 +44,11 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
     worker = startWorker(db, analyser, app.log)
   })
   app.addHook('preClose', async () => worker?.stop())
+  repeatWhileServing(app, {
+    name: 'the sweep of deleted pictures',
+    pauseMs: SWEEP_EVERY_MS,
+    run: closing => sweepDeletedPictures(db, closing),
+  })
   app.addHook('onRequest', requireUser(db))
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store')

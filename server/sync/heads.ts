@@ -7,6 +7,9 @@ export const FIRST_HEAD = '0.0'
 
 const HEAD_SHAPE = /^\d+\.[0-9a-f]+$/
 
+/** A stamp is the time of receipt in microseconds, raised where needed to keep rising. */
+export const stampAt = (time: number): number => time * 1000
+
 export function newHead(stamp: number): string {
   return `${stamp}.${randomBytes(6).toString('hex')}`
 }

@@ -1,7 +1,7 @@
 import { hiveIdOf, isCoreType, isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
 import type { Database } from '../database/tables'
 import { Refusal } from '../errors'
-import { newHead, stampOfHead } from './heads'
+import { newHead, stampAt, stampOfHead } from './heads'
 import { findRecords } from './records'
 import { keepVersions } from './versions'
 
@@ -86,7 +86,7 @@ export function withLedger<T>(
       const { winners, losers } = settle(records, stored)
       await keepVersions(db, userId, losers)
       if (winners.length === 0) return winners
-      const firstStamp = Math.max(stamp + 1, Date.now() * 1000)
+      const firstStamp = Math.max(stamp + 1, stampAt(Date.now()))
       stamp = firstStamp + winners.length - 1
       changed = true
       await storeWinners(db, userId, winners, firstStamp)
