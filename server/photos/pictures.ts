@@ -46,11 +46,19 @@ export async function missingPictures(db: Database, userId: string): Promise<str
     .selectFrom('records')
     .select('body')
     .where('user_id', '=', userId)
+    // The range uses the index, which `like` cannot. It ends in a letter to hold in any collation.
+    .where('key', '>', 'photo')
+    .where('key', '<', 'photp')
     .where('key', 'like', 'photo/%')
-    .where('key', 'not in', ({ selectFrom }) =>
-      selectFrom('pictures')
-        .select(sql<string>`'photo/' || photo_id`.as('key'))
-        .where('pictures.user_id', '=', userId),
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('pictures')
+            .select('photo_id')
+            .where('pictures.user_id', '=', userId)
+            .where('photo_id', '=', sql<string>`replace(records.key, 'photo/', '')`),
+        ),
+      ),
     )
     .execute()
   return rows.map(recordIn).flatMap(({ id, deletedAt }) => (deletedAt ? [] : id))
