@@ -24,7 +24,7 @@ const COMMANDS: Record<string, Command> = {
   },
   'stand-in': {
     summary: 'Serve from memory, with sample weather and photo findings',
-    run: async environment => serve(await withStandIn(environment)),
+    run: environment => serve(withStandIn(environment)),
   },
 }
 

@@ -1,9 +1,12 @@
+import { setTimeout as delay } from 'node:timers/promises'
 import { sql } from 'kysely'
 import { createAccount, PASSWORD } from '@test/support/account'
 import { callerOf, refusal } from '@test/support/caller'
+import { aBatch } from '@test/support/honey'
 import { anInspection, aYard, daysAgo } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 import { issueResetCode } from '../auth/resetCodes'
+import { closeAccount } from './deletion'
 
 const newPassword = 'fresh foundation'
 
@@ -77,6 +80,7 @@ test('deleting leaves no row of the user in any table, and all of everyone elseâ
 
   expect(await callerOf(server.url).call('DELETE', '/account')).toEqual(refusal(401, 'signed_out'))
   expect((await ann.call('DELETE', '/account')).status).toBe(204)
+  while ((await tablesNaming(ann)).includes('users')) await delay(10)
   expect(await tablesNaming(ann)).toEqual([])
   expect((await ann.call('GET', '/sync')).status).toBe(401)
   expect(await bob.pull('hive')).toHaveLength(2)
@@ -86,4 +90,26 @@ test('deleting leaves no row of the user in any table, and all of everyone elseâ
     password: PASSWORD,
   })
   expect(await callerOf(server.url, again.body.token).download()).toEqual([])
+})
+
+test('an account is closed at once, and erased even if the server stopped in between', async () => {
+  const { hives, records } = aYard(1)
+  const history = Array.from({ length: 1100 }, () => anInspection(hives[0]))
+  const ann = await createAccount(server.url, [...records, ...history, aBatch()])
+  const [{ data: batch }] = await ann.pull('batchNumber')
+  const rowsLeft = () =>
+    server.db.selectFrom('records').select('key').where('user_id', '=', ann.userId).execute()
+
+  await closeAccount(server.db, ann.userId)
+  expect((await ann.call('GET', '/sync')).status).toBe(401)
+  expect((await signIn(ann.email, PASSWORD)).status).toBe(401)
+  expect((await fetch(`${server.url}/honey/${batch.publicToken}`)).status).toBe(404)
+  const signUp = { email: ann.email, password: PASSWORD }
+  expect((await callerOf(server.url).post('/auth/sign-up', signUp)).status).toBe(200)
+  expect(await rowsLeft()).toHaveLength(1105)
+
+  const { DATA_DIR, DATABASE_URL } = server.config
+  await (await startTestServer({ DATA_DIR, DATABASE_URL })).stop()
+  expect(await rowsLeft()).toEqual([])
+  expect((await signIn(ann.email, PASSWORD)).status).toBe(200)
 })

@@ -3,12 +3,19 @@ import { z } from 'zod'
 import { accountDataSchema, passwordChangeSchema } from '@/domain/account'
 import { hashPassword, isPasswordOf, storePassword } from '../auth/passwords'
 import { requireUser, revokeOtherTokens } from '../auth/tokens'
+import { DAY_MS, runWhileServing } from '../chores'
 import type { Routes } from '../context'
 import { Refusal } from '../errors'
 import { sendJsonText } from '../web/sendJsonText'
 import { accountData } from './accountData'
+import { closeAccount, eraseClosedAccounts } from './deletion'
 
 export const accountRoutes: Routes = async (app, { db }) => {
+  const eraseSoon = runWhileServing(app, {
+    name: 'erasing closed accounts',
+    pauseMs: DAY_MS,
+    run: () => eraseClosedAccounts(db),
+  })
   app.addHook('onRequest', requireUser(db))
 
   app.post(
@@ -37,8 +44,8 @@ export const accountRoutes: Routes = async (app, { db }) => {
   )
 
   app.delete('/account', { schema: { response: { 204: z.null() } } }, async ({ userId }, reply) => {
-    // Every other table of the user's is an `ownedTable`, pictures too, and goes with this row.
-    await db.deleteFrom('users').where('id', '=', userId).execute()
+    await closeAccount(db, userId)
+    eraseSoon()
     return reply.status(204).send(null)
   })
 }

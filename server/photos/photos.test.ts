@@ -6,9 +6,10 @@ import { aPhoto, comb, download, upload } from '@test/support/photos'
 import { completion, neverAnswers, startVisionDouble } from '@test/support/providers'
 import { anInspection, aSettings, aYard } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
+import { startChore } from '../chores'
 import { withStandIn } from '../standIn/environment'
 import { chooseAnalyser } from './chooseAnalyser'
-import { startWorker } from './worker'
+import { analysisWorker } from './worker'
 
 let jpeg
 let vision
@@ -128,8 +129,9 @@ test('four workers give a free account ten analyses between them, and store the 
   const released = new Promise(resolve => (release = resolve))
   vision.answer = request => released.then(() => vision.usual(request))
   const first = await start({ VISION_URL: vision.url })
+  const { log } = first.app
   const others = [1, 2, 3].map(() =>
-    startWorker(first.db, chooseAnalyser(first.environment), first.app.log),
+    startChore(analysisWorker(first.db, chooseAnalyser(first.environment), log), log),
   )
   const { account, photos } = await keeperWithPhotos(first, 17)
   const late = photos.pop()
@@ -233,7 +235,7 @@ test.each([
 })
 
 test('the stand-in marks its findings and week as samples, and dates no weather', async () => {
-  const server = await start(await withStandIn({ VISION_URL: vision.url }))
+  const server = await start(withStandIn({ VISION_URL: vision.url }))
   const { account, id, photos } = await keeperWithPhotos(server)
   await upload(server.url, account, id, jpeg)
   expect(await outcomeOf(account, id)).toMatchObject({ state: 'done', sample: true })

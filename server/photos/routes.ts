@@ -8,10 +8,10 @@ import {
 import type { Analysis } from '@/domain/records/attachments'
 import { idField } from '@/domain/records/fields'
 import { requireUser } from '../auth/tokens'
+import { DAY_MS, runWhileServing } from '../chores'
 import type { Routes } from '../context'
 import type { Database } from '../database/tables'
 import { Refusal } from '../errors'
-import { repeatWhileServing } from '../repeatWhileServing'
 import { withLedger } from '../sync/ledger'
 import { findRecord } from '../sync/records'
 import { enqueue, queuedState, type PhotoRef } from './analyses'
@@ -19,9 +19,7 @@ import { chooseAnalyser } from './chooseAnalyser'
 import { cleanPicture, MOST_BYTES } from './cleanPicture'
 import { missingPictures, readPicture, receivePicture } from './pictures'
 import { sweepDeletedPictures } from './sweep'
-import { startWorker, type AnalysisWorker } from './worker'
-
-const SWEEP_EVERY_MS = 86_400_000
+import { analysisWorker } from './worker'
 
 const params = z.object({ id: idField })
 const uploadSchema = params.extend({ file: z.custom<Buffer>(Buffer.isBuffer, 'Send a file.') })
@@ -38,16 +36,11 @@ async function requirePhoto(db: Database, userId: string, photoId: string): Prom
 const noPicture = (): Refusal => new Refusal(404, 'no_picture', 'The picture is not uploaded yet.')
 
 export const photoRoutes: Routes = async (app, { db, environment }) => {
-  const analyser = chooseAnalyser(environment)
-  let worker: AnalysisWorker | undefined
-  app.addHook('onListen', async () => {
-    worker = startWorker(db, analyser, app.log)
-  })
-  app.addHook('preClose', async () => worker?.stop())
-  repeatWhileServing(app, {
+  const wakeWorker = runWhileServing(app, analysisWorker(db, chooseAnalyser(environment), app.log))
+  runWhileServing(app, {
     name: 'the sweep of deleted pictures',
-    pauseMs: SWEEP_EVERY_MS,
-    run: closing => sweepDeletedPictures(db, closing),
+    pauseMs: DAY_MS,
+    run: stopping => sweepDeletedPictures(db, stopping),
   })
   app.addHook('onRequest', requireUser(db))
   app.addHook('onRequest', async (_request, reply) => {
@@ -80,7 +73,7 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
       if (!picture) {
         throw new Refusal(422, 'not_a_picture', 'Send a JPEG, PNG or WebP of up to 52 megapixels.')
       }
-      worker?.wake()
+      wakeWorker()
       return { remoteKey: body.id }
     },
   )
@@ -114,7 +107,7 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
       const state = await queuedState(ledger, id)
       if (state === 'failed' || state === 'limited') await enqueue(ledger, photo)
     })
-    worker?.wake()
+    wakeWorker()
     return analysisOf(userId, id)
   })
 }

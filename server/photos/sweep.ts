@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+import { DAY_MS } from '../chores'
 import { PAGE_ROWS, pagesOf } from '../database/pages'
 import type { Database } from '../database/tables'
 import { stampAt } from '../sync/heads'
@@ -6,7 +7,7 @@ import { withLedger } from '../sync/ledger'
 import { recordIn } from '../sync/records'
 
 // Undo, or an edit from a phone that had no signal, can bring a deleted photo back.
-const GRACE_MS = 30 * 86_400_000
+const GRACE_MS = 30 * DAY_MS
 
 interface PictureWithRecord {
   user_id: string
@@ -59,10 +60,10 @@ async function removePicture(database: Database, row: PictureWithRecord): Promis
 }
 
 /** The grace runs from when the server received the deletion: a phone's clock may be wrong. */
-export async function sweepDeletedPictures(db: Database, closing: AbortSignal): Promise<void> {
+export async function sweepDeletedPictures(db: Database, stopping: AbortSignal): Promise<void> {
   const receivedBy = stampAt(Date.now() - GRACE_MS)
   for await (const rows of pagesOf<PictureWithRecord>(last => pageAfter(db, last))) {
-    if (closing.aborted) return
+    if (stopping.aborted) return
     const expired = rows.filter(row => row.stamp < receivedBy && recordIn(row).deletedAt)
     for (const row of expired) await removePicture(db, row)
   }

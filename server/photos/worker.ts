@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify'
 import { SETTINGS_ID } from '@/domain/records/settings'
+import type { Chore } from '../chores'
 import type { Database } from '../database/tables'
 import { withLedger } from '../sync/ledger'
 import { findRecord } from '../sync/records'
@@ -14,11 +15,6 @@ const POLL_MS = 5000
 const LEASE_MARGIN_MS = 15_000
 // A picture that brings the process down must not do so for ever.
 const MOST_ATTEMPTS = 3
-
-export interface AnalysisWorker {
-  wake(): void
-  stop(): Promise<void>
-}
 
 /** Succeeds only if no other process has touched the row since it was read. */
 async function reschedule(
@@ -57,65 +53,40 @@ async function keeperLanguage(db: Database, userId: string): Promise<string> {
 }
 
 /** Works through the queue one photo at a time. Every server process runs one. */
-export function startWorker(
-  db: Database,
-  analyser: Analyser,
-  log: FastifyBaseLogger,
-): AnalysisWorker {
-  let stopped = false
-  let woken = false
-  let current: AbortController | undefined
-  let running: Promise<void> | null = null
-
-  async function analyse({ user_id: userId, photo_id, attempts }: AnalysisRow): Promise<Outcome> {
-    if (!(await monthWithRoom(db, userId))) return 'limited'
-    const picture = await readPicture(db, userId, photo_id, 'full')
-    const language = await keeperLanguage(db, userId)
-    if (!picture || attempts > MOST_ATTEMPTS || stopped) return 'failed'
-    current = new AbortController()
-    const deadline = setTimeout(() => current?.abort(), analyser.timeoutMs)
+export function analysisWorker(db: Database, analyser: Analyser, log: FastifyBaseLogger): Chore {
+  async function analyse(job: AnalysisRow, stopping: AbortSignal): Promise<Outcome> {
+    if (!(await monthWithRoom(db, job.user_id))) return 'limited'
+    const picture = await readPicture(db, job.user_id, job.photo_id, 'full')
+    const language = await keeperLanguage(db, job.user_id)
+    if (!picture || job.attempts > MOST_ATTEMPTS || stopping.aborted) return 'failed'
+    // Not `AbortSignal.any`: on Node 20 it lets a timeout be garbage-collected before it fires.
+    const cutShort = new AbortController()
+    const abort = (): void => cutShort.abort()
+    const deadline = setTimeout(abort, analyser.timeoutMs)
+    stopping.addEventListener('abort', abort)
     try {
-      return await analyser.analyse({ picture, language, signal: current.signal })
+      return await analyser.analyse({ picture, language, signal: cutShort.signal })
     } catch (error) {
-      if (!stopped) log.warn({ err: error }, 'a photo analysis failed')
+      if (!stopping.aborted) log.warn({ err: error }, 'a photo analysis failed')
       return 'failed'
     } finally {
       clearTimeout(deadline)
+      stopping.removeEventListener('abort', abort)
     }
   }
 
-  async function drain(): Promise<void> {
-    while (!stopped) {
-      woken = false
+  async function run(stopping: AbortSignal): Promise<void> {
+    while (!stopping.aborted) {
       const job = await takeJob(db, analyser.timeoutMs + LEASE_MARGIN_MS)
       if (!job) return
-      const outcome = await analyse(job)
+      const outcome = await analyse(job, stopping)
       const photo = { photoId: job.photo_id, hiveId: job.hive_id }
       // Cut short by a shutdown, it goes back for the next process to take at once.
-      if (stopped && outcome === 'failed') await reschedule(db, job, Date.now(), job.attempts - 1)
-      else await withLedger(db, job.user_id, ledger => finish(ledger, photo, outcome))
+      if (stopping.aborted && outcome === 'failed') {
+        await reschedule(db, job, Date.now(), job.attempts - 1)
+      } else await withLedger(db, job.user_id, ledger => finish(ledger, photo, outcome))
     }
   }
 
-  function wake(): void {
-    woken = true
-    running ??= drain()
-      .catch((error: unknown) => log.error({ err: error }, 'the analysis queue failed'))
-      .finally(() => {
-        running = null
-        if (woken && !stopped) wake()
-      })
-  }
-
-  const timer = setInterval(wake, POLL_MS).unref()
-  wake()
-  return {
-    wake,
-    async stop() {
-      stopped = true
-      clearInterval(timer)
-      current?.abort()
-      await running
-    },
-  }
+  return { name: 'the analysis queue', pauseMs: POLL_MS, run }
 }

@@ -1,12 +1,9 @@
 import type { PurchaseState, Store } from '@/domain/billing/wire'
+import { isOpenAccount } from '../account/deletion'
 import type { Database } from '../database/tables'
 import { belongsToAnother, dropPurchase, keepPurchase } from './purchases'
 import { standingOf } from './renewals'
 import type { Finding } from './stores/storeClient'
-
-async function accountExists(db: Database, id: string): Promise<boolean> {
-  return !!(await db.selectFrom('users').select('id').where('id', '=', id).executeTakeFirst())
-}
 
 /**
  * A purchase belongs to the account that bought it. If the store names none, or that account is
@@ -19,7 +16,7 @@ export async function claimPurchase(
   finding: Finding,
 ): Promise<PurchaseState> {
   const { reference, buyerId, replaces, endsAt } = finding
-  if (buyerId && buyerId !== userId && (await accountExists(db, buyerId))) throw belongsToAnother()
+  if (buyerId && buyerId !== userId && (await isOpenAccount(db, buyerId))) throw belongsToAnother()
   if (finding.pending) return 'pending'
   await db.transaction().execute(async transaction => {
     // Apple keeps the reference when someone subscribes again from another account of ours.

@@ -1,10 +1,10 @@
+import { DAY_MS } from '../chores'
 import type { Database } from '../database/tables'
 import type { Stores } from './stores/openStores'
 import type { Finding } from './stores/storeClient'
 import type { PurchaseRow } from './tables'
 
 const MINUTE_MS = 60_000
-const DAY_MS = 24 * 60 * MINUTE_MS
 // Both stores give up on a failed payment after 60 days.
 const RECOVERY_MS = 60 * DAY_MS
 const CHECKS_AT_A_TIME = 100
@@ -49,6 +49,7 @@ export async function recheckDuePurchases(
   db: Database,
   stores: Stores,
   onFailure: (error: unknown) => void,
+  stopping: AbortSignal,
 ): Promise<void> {
   const due = await db
     .selectFrom('purchases')
@@ -57,5 +58,8 @@ export async function recheckDuePurchases(
     .orderBy('check_at')
     .limit(CHECKS_AT_A_TIME)
     .execute()
-  for (const row of due) await recheck(db, stores, row).catch(onFailure)
+  for (const row of due) {
+    if (stopping.aborted) return
+    await recheck(db, stores, row).catch(onFailure)
+  }
 }

@@ -7,6 +7,7 @@ import {
   verdictSchema,
 } from '@/domain/billing/wire'
 import { requireUser } from '../auth/tokens'
+import { runWhileServing } from '../chores'
 import type { Routes } from '../context'
 import { Refusal } from '../errors'
 import { claimPurchase } from './claims'
@@ -26,13 +27,14 @@ export const planRoutes: Routes = async (app, { db, config, environment }) => {
   const stores = await openStores(settings)
   const storeNames = storeField.options.filter(store => stores[store])
   const response = { 200: entitlementSchema }
-  // Only the message: an HTTP error also carries the request, with its credentials.
   const logFailure = (err: unknown): void => app.log.warn({ err }, 'the store check failed')
 
   if (storeNames.length > 0) {
-    const recheck = (): void => void recheckDuePurchases(db, stores, logFailure).catch(logFailure)
-    const timer = setInterval(recheck, RECHECK_EVERY_MS).unref()
-    app.addHook('onClose', async () => clearInterval(timer))
+    runWhileServing(app, {
+      name: 'rechecking purchases',
+      pauseMs: RECHECK_EVERY_MS,
+      run: stopping => recheckDuePurchases(db, stores, logFailure, stopping),
+    })
   }
 
   app.addHook('onRequest', requireUser(db))

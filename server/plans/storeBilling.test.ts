@@ -47,7 +47,12 @@ async function whenDue() {
     .where('reference', '=', id)
     .execute()
   const clients = await openStores(readBillingSettings(doubles.environment))
-  await recheckDuePurchases(server.db, clients, error => failures.push(error))
+  await recheckDuePurchases(
+    server.db,
+    clients,
+    error => failures.push(error),
+    new AbortController().signal,
+  )
   return failures
 }
 
