@@ -12,11 +12,12 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
       root,
       preCompressed: true,
       cacheControl: false,
-      setHeaders: (response, file) =>
-        response.setHeader(
-          'cache-control',
-          HASHED_NAME.test(path.basename(file)) ? 'max-age=31536000, immutable' : 'no-cache',
-        ),
+      setHeaders(response, file) {
+        const lasts = HASHED_NAME.test(path.basename(file))
+        response.setHeader('cache-control', lasts ? 'max-age=31536000, immutable' : 'no-cache')
+        // Or a proxy's cache would give Brotli to a browser that did not ask for it.
+        response.setHeader('vary', 'accept-encoding')
+      },
     })
   }
   app.setNotFoundHandler((request, reply) => {
