@@ -9,3 +9,11 @@ test('the server’s own errors keep their words, less queries, coordinates and 
   expect(logged.message).toBe('http://127.0.0.1/v1 gave 400 for …, -…')
   expect(JSON.stringify(logged)).not.toMatch(/secret|51\.5/)
 })
+
+test('a failed call to a provider is logged with the code of its cause', () => {
+  const { err } = loggerOptions(readConfig({})).serializers
+  const cause = Object.assign(new Error('connect to ?apikey=secret'), { code: 'ECONNREFUSED' })
+  const logged = err(new TypeError('fetch failed', { cause }))
+  expect(logged.code).toBe('ECONNREFUSED')
+  expect(JSON.stringify(logged)).not.toContain('secret')
+})

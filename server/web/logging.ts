@@ -13,9 +13,10 @@ const serializers = {
   req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions?.url }),
   err: (error: FastifyError) => ({
     type: error?.name,
-    // What follows a colon is a provider's reply, which may repeat its key.
+    // What follows a colon may quote a reply, and with it a key.
     message: isOwn(error) ? withoutPlaces(error.message.replace(/: [^]*/, '')) : '',
-    code: error?.code,
+    // `fetch` says why it failed, such as ECONNREFUSED, only in its error's cause.
+    code: error?.code ?? (error?.cause as NodeJS.ErrnoException | undefined)?.code,
     stack: (error?.stack?.replace(error.message, '').match(/^ +at .*$/gm) ?? []).join('\n'),
   }),
   // Fastify's own warnings quote the address.
