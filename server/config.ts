@@ -3,6 +3,8 @@ import { z } from 'zod'
 
 export const IN_MEMORY = ':memory:'
 
+export const webAddress = z.url({ protocol: /^https?$/, abort: true })
+
 const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'Give the proxy’s IP address or range, or "loopback"',
 })
@@ -11,10 +13,7 @@ const settingsSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   /** Where buyers and phones reach this server, such as https://bees.example.org. */
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/ })
-    .transform(url => url.replace(/\/+$/, ''))
-    .optional(),
+  PUBLIC_URL: webAddress.transform(url => url.replace(/\/+$/, '')).optional(),
   DATA_DIR: z
     .string()
     .default('data')
@@ -40,15 +39,13 @@ const settingsSchema = z.object({
 export type Environment = Record<string, string | undefined>
 export type Config = z.infer<typeof settingsSchema>
 
-export class SettingsError extends Error {}
-
 /** Reads the settings that a schema names. One that is set but blank counts as not set. */
 export function readSettings<T>(schema: z.ZodType<T>, environment: Environment): T {
   const given = Object.entries(environment).flatMap(([name, value]) =>
     value?.trim() ? [[name, value.trim()]] : [],
   )
   const parsed = schema.safeParse(Object.fromEntries(given))
-  if (!parsed.success) throw new SettingsError(z.prettifyError(parsed.error))
+  if (!parsed.success) throw new Error(z.prettifyError(parsed.error))
   return parsed.data
 }
 

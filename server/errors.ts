@@ -14,6 +14,8 @@ export class Refusal extends Error {
   }
 }
 
+export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Sign in again.')
+
 const MESSAGE_LENGTH = 500
 
 const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large', 429: 'rate_limited' }

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto'
 import type { FastifyRequest } from 'fastify'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { signedOut } from '../errors'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -46,7 +46,7 @@ export function requireUser(db: Database): (request: FastifyRequest) => Promise<
       .select('user_id')
       .where('hash', '=', presentedHash(request))
       .executeTakeFirst()
-    if (!token) throw new Refusal(401, 'signed_out', 'Sign in again.')
+    if (!token) throw signedOut()
     request.userId = token.user_id
   }
 }

@@ -1,7 +1,7 @@
 import path from 'node:path'
 import { startServer } from '../app'
 import { IN_MEMORY, type Config, type Environment } from '../config'
-import { chooseProvider } from '../weather/routes'
+import { chooseProvider } from '../weather/chooseProvider'
 
 const NO_WEATHER =
   'Weather is off. To turn it on, set WEATHER_URL to a server that speaks the Open-Meteo protocol (see docs/photos-and-weather.md).'

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { readSettings, type Environment } from '../config'
+import { readSettings, webAddress, type Environment } from '../config'
 import { isStandIn } from '../standIn/environment'
 import { sampleAnalyser } from '../standIn/samples'
 import type { Analyser } from './analyser'
@@ -9,7 +9,7 @@ import { askVisionModel } from './vision'
 const MEASURING_TIMEOUT_MS = 15_000
 
 const settingsSchema = z.object({
-  VISION_URL: z.url({ protocol: /^https?$/ }).optional(),
+  VISION_URL: webAddress.optional(),
   VISION_MODEL: z.string().default('default'),
   VISION_KEY: z.string().optional(),
   VISION_TIMEOUT_MS: z.coerce.number().int().positive().default(120_000),

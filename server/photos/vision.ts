@@ -55,9 +55,7 @@ export async function askVisionModel(
     }),
   })
   const text = await response.text()
-  if (!response.ok) {
-    throw new Error(`The vision server answered ${response.status}: ${text.slice(0, 200)}`)
-  }
+  if (!response.ok) throw new Error(`The vision server answered ${response.status}`)
   const answer = completionSchema.parse(JSON.parse(text)).choices[0]?.message.content ?? ''
   // A server that does not enforce the schema lets a model wrap its JSON in a code fence.
   const json: unknown = JSON.parse(answer.trim().replace(/^```(json)?|```$/g, ''))

@@ -1,13 +1,14 @@
 import { readFile } from 'node:fs/promises'
 import { z } from 'zod'
-import { readSettings, SettingsError, type Environment } from '../config'
+import { readSettings, webAddress, type Environment } from '../config'
 
 export const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i
 
 /** A store's answer is trusted because of who sent it, so only this machine may skip TLS. */
-export const storeAddress = z
-  .url({ protocol: /^https?$/, abort: true })
-  .refine(url => url.startsWith('https:') || LOOPBACK.test(new URL(url).hostname), 'Use https://')
+export const storeAddress = webAddress.refine(
+  url => url.startsWith('https:') || LOOPBACK.test(new URL(url).hostname),
+  'Use https://',
+)
 
 const schema = z.object({
   /** Unset, it is on only in a local trial. */
@@ -40,7 +41,7 @@ export async function readKeyFile<T>(
     return await parse(await readFile(file, 'utf8'))
   } catch {
     // The cause is left out because a parser's message may quote the key.
-    throw new SettingsError(`${file} is not a readable store key.`)
+    throw new Error(`${file} is not a readable store key.`)
   }
 }
 
@@ -49,7 +50,7 @@ export function readBillingSettings(environment: Environment): BillingSettings {
   for (const names of CREDENTIALS) {
     const missing = names.filter(name => !settings[name])
     if (missing.length > 0 && missing.length < names.length) {
-      throw new SettingsError(`Store billing also needs ${missing.join(', ')}.`)
+      throw new Error(`Store billing also needs ${missing.join(', ')}.`)
     }
   }
   return settings

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { Refusal, signedOut } from '../errors'
 
 // A head is `<stamp>.<random>`. The random part keeps a restored server from reissuing a lost one.
 export const FIRST_HEAD = '0.0'
@@ -24,7 +24,7 @@ export async function currentHead(db: Database, userId: string): Promise<string>
     .select('head')
     .where('id', '=', userId)
     .executeTakeFirst()
-  if (!user) throw new Refusal(401, 'signed_out', 'Sign in again.')
+  if (!user) throw signedOut()
   return user.head
 }
 

@@ -1,6 +1,6 @@
 import { hiveIdOf, isCoreType, isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { signedOut } from '../errors'
 import { newHead, stampAt, stampOfHead } from './heads'
 import { findRecords } from './records'
 import { keepVersions } from './versions'
@@ -77,7 +77,7 @@ export function withLedger<T>(
       .where('id', '=', userId)
       .returning('head')
       .executeTakeFirst()
-    if (!user) throw new Refusal(401, 'signed_out', 'Sign in again.')
+    if (!user) throw signedOut()
 
     let stamp = stampOfHead(user.head)
     let changed = false

@@ -2,7 +2,7 @@ import { importPKCS8, SignJWT } from 'jose'
 import { z } from 'zod'
 import { productIdField } from '@/domain/billing/wire'
 import { readKeyFile, storeAddress, type BillingSettings } from '../settings'
-import { askStore, storeHttp, type Finding, type StoreClient } from './storeClient'
+import { askStore, callStore, type Finding, type StoreClient } from './storeClient'
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher'
 const GRANT = 'urn:ietf:params:oauth:grant-type:jwt-bearer'
@@ -81,8 +81,10 @@ export async function openPlayStore(settings: BillingSettings): Promise<StoreCli
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(account.key)
-    const form = new URLSearchParams({ grant_type: GRANT, assertion })
-    const reply = tokenReply.parse((await storeHttp.post<unknown>(account.token_uri, form)).data)
+    const body = new URLSearchParams({ grant_type: GRANT, assertion })
+    const granted = await callStore(account.token_uri, { method: 'POST', body })
+    if (!granted) throw new Error('Google refused GOOGLE_KEY_FILE')
+    const reply = tokenReply.parse(granted)
     access = { token: reply.access_token, until: Date.now() + (reply.expires_in - 60) * 1000 }
     return access.token
   }

@@ -1,4 +1,3 @@
-import { create, type AxiosInstance } from 'axios'
 import type { ProductId } from '@/domain/billing/wire'
 
 /** What a store says of a purchase now. */
@@ -19,15 +18,20 @@ export interface Finding {
 export type StoreClient = (reference: string, product: ProductId) => Promise<Finding | null>
 
 // The app waits 20 s for us, and one verification can take three calls.
-export const storeHttp: AxiosInstance = create({ timeout: 6000, maxRedirects: 0 })
-
+const CALL_MS = 6000
 const UNKNOWN_PURCHASE = [400, 404, 410]
 
-export async function askStore(baseURL: string, url: string, token: string): Promise<unknown> {
-  const { status, data } = await storeHttp.get<unknown>(url, {
-    baseURL,
-    headers: { Authorization: `Bearer ${token}` },
-    validateStatus: code => code === 200 || UNKNOWN_PURCHASE.includes(code),
-  })
-  return status === 200 ? data : null
+/** Gives the store's JSON, or null if it knows nothing of what was asked. */
+export async function callStore(url: string, request: RequestInit): Promise<unknown> {
+  const signal = AbortSignal.timeout(CALL_MS)
+  const response = await fetch(url, { ...request, signal, redirect: 'error' })
+  const text = await response.text()
+  if (UNKNOWN_PURCHASE.includes(response.status)) return null
+  if (!response.ok) throw new Error(`The store answered ${response.status}`)
+  return JSON.parse(text)
+}
+
+export function askStore(server: string, path: string, token: string): Promise<unknown> {
+  const headers = { authorization: `Bearer ${token}` }
+  return callStore(server.replace(/\/+$/, '') + path, { headers })
 }
