@@ -1,9 +1,9 @@
 import { sql } from 'kysely'
 import type { PictureSize } from '@/domain/attachments/photos'
-import type { AnyRecord } from '@/domain/records/record'
 import type { Database } from '../database/tables'
 import type { Ledger } from '../sync/ledger'
-import { enqueue, findRecord, publish, type PhotoRef } from './analyses'
+import { findRecord, recordIn } from '../sync/records'
+import { enqueue, publish, type PhotoRef } from './analyses'
 import type { CleanPicture } from './cleanPicture'
 
 export async function readPicture(
@@ -46,14 +46,20 @@ export async function missingPictures(db: Database, userId: string): Promise<str
     .selectFrom('records')
     .select('body')
     .where('user_id', '=', userId)
+    // The range uses the index, which `like` cannot. It ends in a letter to hold in any collation.
+    .where('key', '>', 'photo')
+    .where('key', '<', 'photp')
     .where('key', 'like', 'photo/%')
-    .where('key', 'not in', ({ selectFrom }) =>
-      selectFrom('pictures')
-        .select(sql<string>`'photo/' || photo_id`.as('key'))
-        .where('pictures.user_id', '=', userId),
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('pictures')
+            .select('photo_id')
+            .where('pictures.user_id', '=', userId)
+            .where('photo_id', '=', sql<string>`replace(records.key, 'photo/', '')`),
+        ),
+      ),
     )
     .execute()
-  return rows
-    .map(({ body }) => JSON.parse(body) as AnyRecord)
-    .flatMap(({ id, deletedAt }) => (deletedAt ? [] : id))
+  return rows.map(recordIn).flatMap(({ id, deletedAt }) => (deletedAt ? [] : id))
 }

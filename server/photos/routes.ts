@@ -8,15 +8,18 @@ import {
 import type { Analysis } from '@/domain/records/attachments'
 import { idField } from '@/domain/records/fields'
 import { requireUser } from '../auth/tokens'
+import { DAY_MS, runWhileServing } from '../chores'
 import type { Routes } from '../context'
 import type { Database } from '../database/tables'
 import { Refusal } from '../errors'
 import { withLedger } from '../sync/ledger'
-import { enqueue, findRecord, queuedState, type PhotoRef } from './analyses'
+import { findRecord } from '../sync/records'
+import { enqueue, queuedState, type PhotoRef } from './analyses'
 import { chooseAnalyser } from './chooseAnalyser'
 import { cleanPicture, MOST_BYTES } from './cleanPicture'
 import { missingPictures, readPicture, receivePicture } from './pictures'
-import { startWorker, type AnalysisWorker } from './worker'
+import { sweepDeletedPictures } from './sweep'
+import { analysisWorker } from './worker'
 
 const params = z.object({ id: idField })
 const uploadSchema = params.extend({ file: z.custom<Buffer>(Buffer.isBuffer, 'Send a file.') })
@@ -33,12 +36,12 @@ async function requirePhoto(db: Database, userId: string, photoId: string): Prom
 const noPicture = (): Refusal => new Refusal(404, 'no_picture', 'The picture is not uploaded yet.')
 
 export const photoRoutes: Routes = async (app, { db, environment }) => {
-  const analyser = chooseAnalyser(environment)
-  let worker: AnalysisWorker | undefined
-  app.addHook('onListen', async () => {
-    worker = startWorker(db, analyser, app.log)
+  const wakeWorker = runWhileServing(app, analysisWorker(db, chooseAnalyser(environment), app.log))
+  runWhileServing(app, {
+    name: 'the sweep of deleted pictures',
+    pauseMs: DAY_MS,
+    run: stopping => sweepDeletedPictures(db, stopping),
   })
-  app.addHook('preClose', async () => worker?.stop())
   app.addHook('onRequest', requireUser(db))
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store')
@@ -70,7 +73,7 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
       if (!picture) {
         throw new Refusal(422, 'not_a_picture', 'Send a JPEG, PNG or WebP of up to 52 megapixels.')
       }
-      worker?.wake()
+      wakeWorker()
       return { remoteKey: body.id }
     },
   )
@@ -104,7 +107,7 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
       const state = await queuedState(ledger, id)
       if (state === 'failed' || state === 'limited') await enqueue(ledger, photo)
     })
-    worker?.wake()
+    wakeWorker()
     return analysisOf(userId, id)
   })
 }

@@ -1,11 +1,14 @@
 import { randomBytes } from 'node:crypto'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { Refusal, signedOut } from '../errors'
 
 // A head is `<stamp>.<random>`. The random part keeps a restored server from reissuing a lost one.
 export const FIRST_HEAD = '0.0'
 
 const HEAD_SHAPE = /^\d+\.[0-9a-f]+$/
+
+/** A stamp is the time of receipt in microseconds, raised where needed to keep rising. */
+export const stampAt = (time: number): number => time * 1000
 
 export function newHead(stamp: number): string {
   return `${stamp}.${randomBytes(6).toString('hex')}`
@@ -21,7 +24,7 @@ export async function currentHead(db: Database, userId: string): Promise<string>
     .select('head')
     .where('id', '=', userId)
     .executeTakeFirst()
-  if (!user) throw new Refusal(401, 'signed_out', 'Sign in again.')
+  if (!user) throw signedOut()
   return user.head
 }
 
