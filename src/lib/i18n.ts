@@ -2,7 +2,7 @@ import './pluralRules'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import english from '@/locales/en.json'
-import { pickLanguage } from '@/locales/languages'
+import { pickLanguage, tagOf } from '@/locales/languages'
 import { loadTexts } from '@/locales/texts'
 
 declare module 'i18next' {
@@ -32,7 +32,8 @@ export async function speak(locale: string): Promise<void> {
   const texts = await loadTexts(language).catch(() => null)
   // A later choice may have loaded first.
   if (!texts || wanted !== language) return
-  i18n.addResourceBundle(language, 'translation', texts)
-  if (i18n.language !== language) await i18n.changeLanguage(language)
-  if (typeof document !== 'undefined') document.documentElement.lang = language
+  const tag = tagOf(language)
+  i18n.addResourceBundle(tag, 'translation', texts)
+  if (i18n.language !== tag) await i18n.changeLanguage(tag)
+  if (typeof document !== 'undefined') document.documentElement.lang = tag
 }
