@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs'
-import { createInstance } from 'i18next'
 import sharp from 'sharp'
 import { LANGUAGES } from '@/locales/languages'
 import { aHive, anApiary, anInspection, aSettings, daysAgo, record } from '@test/support/records'
 import { button, field, goOffline, option, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 import { gloveFaults } from './support/gloveAudit'
+import { wordsIn } from './support/languages'
 
 const LONG_NAME = 'Big Meadow Warré by the Walnut Windbreak'
 
@@ -38,19 +37,6 @@ function hardYard(locale) {
   return [aSettings({ locale }), apiary, ...hives, troubled, calm, treatment]
 }
 
-function wordsIn(language) {
-  const translation = JSON.parse(readFileSync(`src/locales/${language}.json`, 'utf8'))
-  const words = createInstance()
-  words.init({
-    lng: language,
-    resources: { [language]: { translation } },
-    initAsync: false,
-    showSupportNotice: false,
-    interpolation: { escapeValue: false },
-  })
-  return words.t
-}
-
 const CASES = [
   ...Object.keys(LANGUAGES).map(language => [language, 360, 640]),
   ['en', 390, 844],
@@ -78,12 +64,14 @@ for (const [language, width, height] of CASES) {
     await goOffline(page)
     await tap('quickLog.open', { hive: LONG_NAME })
     await audit('single')
-    await tap('common.close')
+    await tap('glove.close')
     await tap('round.start')
     await audit('blank')
     await tap('common.save')
     await expect(page.getByRole('alert')).toHaveCount(3)
     await audit('missing')
+    await page.getByRole('radio', { name: t('common.unsure'), exact: true }).click()
+    await audit('unsure')
     await page.getByRole('radio', { name: t('common.yes'), exact: true }).click()
     await option(page, t('rating.temperament.name'), 5).click()
     await option(page, t('rating.strength.name'), 3).click()
@@ -112,12 +100,18 @@ for (const [language, width, height] of CASES) {
     await tap('common.done')
 
     await tap('quickLog.more')
-    await tap('mites.count')
+    await tap('glove.mites')
     await button(page, '1').click()
     await button(page, '2').click()
     await audit('mites')
     await tap('common.done')
     await page.getByRole('checkbox', { name: t('flag.checkNextVisit') }).click()
+    for (const key of ['quickLog.eggsSeen', 'flag.queenless']) {
+      const box = page.getByRole('checkbox', { name: t(key) })
+      await box.click()
+      await audit(key)
+      await box.click()
+    }
     await audit('exceptions')
     await tap('quickLog.clear')
     await audit('clearing')
@@ -135,7 +129,7 @@ for (const [language, width, height] of CASES) {
     await audit('failed')
     await page.evaluate(() => void (IDBObjectStore.prototype.put = window.realPut))
     await tap('common.save')
-    await expect(page.getByRole('status')).toHaveText(t('saveState.local') + LONG_NAME)
+    await expect(page.getByRole('status')).toHaveText(t('glove.saveState.local') + LONG_NAME)
     await audit('saved')
 
     await button(

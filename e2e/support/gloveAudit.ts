@@ -34,6 +34,12 @@ function findFaults() {
     const color = getComputedStyle(element).backgroundColor
     return color === 'rgba(0, 0, 0, 0)' ? groundOf(element.parentElement) : color
   }
+  // The tick and last time's mark float in a button's corners. Their ink stops short of their box.
+  const MARK_MARGIN = 3
+  const marksOn = label =>
+    [...label.parentElement.querySelectorAll(':scope > [aria-hidden]')]
+      .filter(icon => getComputedStyle(icon).position === 'absolute')
+      .map(icon => icon.getBoundingClientRect())
   for (const element of root.querySelectorAll('*')) {
     const hasText = [...element.childNodes].some(node => node.nodeType === 3 && node.data.trim())
     if (!hasText || element.tagName === 'TEXTAREA') continue
@@ -45,11 +51,13 @@ function findFaults() {
     if (element.closest('[aria-hidden], [data-testid="brief"]')) continue
     const box = element.getBoundingClientRect()
     const text = element.firstChild
-    for (const { 0: word, index } of text.data?.matchAll(/\p{L}+/gu) ?? []) {
+    for (const { 0: word, index } of text.data?.matchAll(/[\p{L}\d]+/gu) ?? []) {
       const range = new Range()
       range.setStart(text, index)
       range.setEnd(text, index + word.length)
       if (range.getClientRects().length > 1) faults.push(`word broken: ${word}`)
+      if (marksOn(element).some(mark => apart(range.getBoundingClientRect(), mark) < -MARK_MARGIN))
+        faults.push(`under a mark: ${word}`)
     }
     const own = element.closest('button, [role=radio], [role=checkbox], [role=status]')
     const cut =

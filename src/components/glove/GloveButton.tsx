@@ -6,6 +6,9 @@ import { GloveText } from './GloveText'
 
 // A gloved finger rolls as it lifts, and the tap must still count.
 const ROLL_ALLOWANCE = 40
+// More letters than this overflow one of five buttons in a row, at full size.
+const LONG_CAPTION = 7
+const MARK_SIZE = 18
 
 export interface GloveButtonProps {
   label: string
@@ -25,6 +28,8 @@ export interface GloveButtonProps {
   caption?: string
   size?: number
   lines?: number
+  /** Keeps a label of several lines clear of the tick. */
+  inset?: boolean
   /** Its share of the row's width. 0 is a square. */
   share?: number
   style?: StyleProp<ViewStyle>
@@ -58,17 +63,23 @@ export function GloveButton(props: GloveButtonProps): ReactElement {
         size={props.size ?? (icon ? 13 : 20)}
         lines={props.lines ?? (icon ? 2 : 1)}
         color={color}
-        style={styles.centred}
+        style={[styles.centred, props.inset && styles.inset]}
       >
         {label}
       </GloveText>
       {caption !== undefined && (
-        <GloveText size={12} color={color} style={styles.centred}>
+        <GloveText
+          size={caption.length > LONG_CAPTION ? 11 : 12}
+          color={color}
+          style={styles.centred}
+        >
           {caption || ' '}
         </GloveText>
       )}
-      {checked && <Icon name="check-bold" size={18} color={color} style={styles.tick} />}
-      {props.previous && <Icon name="history" size={18} color={color} style={styles.previous} />}
+      {checked && <Icon name="check-bold" size={MARK_SIZE} color={color} style={styles.tick} />}
+      {props.previous && (
+        <Icon name="history" size={MARK_SIZE} color={color} style={styles.previous} />
+      )}
     </Pressable>
   )
 }
@@ -91,6 +102,7 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: tones.info.ground },
   darkPressed: { backgroundColor: colors.ink },
   centred: { textAlign: 'center', maxWidth: '100%' },
+  inset: { paddingHorizontal: MARK_SIZE },
   tick: { position: 'absolute', top: 1, right: 1 },
   previous: { position: 'absolute', top: 1, left: 1 },
 })

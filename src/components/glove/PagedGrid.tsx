@@ -52,7 +52,7 @@ export function PagedGrid<T>(props: PagedGridProps<T>): ReactElement {
           <GloveButton
             share={0}
             icon="chevron-left"
-            label={t('common.previous')}
+            label={t('glove.previous')}
             disabled={first === 0}
             onPress={() => setAnchor(first - perPage)}
           />
@@ -62,7 +62,7 @@ export function PagedGrid<T>(props: PagedGridProps<T>): ReactElement {
           <GloveButton
             share={0}
             icon="chevron-right"
-            label={t('common.next')}
+            label={t('glove.next')}
             disabled={first + perPage >= items.length}
             onPress={() => setAnchor(first + perPage)}
           />

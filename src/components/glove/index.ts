@@ -1,4 +1,4 @@
-export { GloveButton } from './GloveButton'
+export { GloveButton, type GloveButtonProps } from './GloveButton'
 export { GloveChoice } from './GloveChoice'
 export { GloveRow } from './GloveRow'
 export { GloveText } from './GloveText'

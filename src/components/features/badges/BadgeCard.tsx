@@ -30,7 +30,7 @@ export function BadgeCard({ standing }: { standing: BadgeStanding }): ReactEleme
       <Icon name={ICONS[code]} size={28} color={earned ? colors.primary : colors.outline} />
       <View style={styles.text}>
         <AppText variant="title">{t(`badges.${code}.name`)}</AppText>
-        <AppText variant="caption">{t(`badges.${code}.how`, { goal })}</AppText>
+        <AppText variant="caption">{t(`badges.${code}.how`, { count: goal })}</AppText>
         <Row>
           {earned ? (
             <Pill tone="good" icon="check" label={earnedText} />

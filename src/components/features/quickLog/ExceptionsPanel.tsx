@@ -14,6 +14,7 @@ export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
   const { quickLog } = useSession()
   const { answers, give } = useQuickAnswers(hive.id)
   const { miteCount } = answers
+  const mites = t('glove.mites')
   const [clearing, setClearing] = useState(false)
 
   const toggle = (key: 'eggsSeen' | 'queenless' | 'checkNextVisit'): ReactElement => (
@@ -68,7 +69,11 @@ export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
         <GloveButton
           size={18}
           lines={2}
-          label={t('mites.count') + (miteCount === undefined ? '' : `: ${miteCount}`)}
+          label={
+            miteCount === undefined
+              ? mites
+              : t('glove.answer', { question: mites, answer: miteCount })
+          }
           checked={miteCount !== undefined}
           onPress={() => show('mites')}
         />

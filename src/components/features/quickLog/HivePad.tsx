@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
-import { GloveButton, GloveRow } from '@/components/glove'
+import { GloveRow } from '@/components/glove'
 import type { HiveRecord } from '@/domain/yards'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useVoiceReader } from '@/hooks/useQuickLog'
@@ -17,6 +17,7 @@ import { MitesPanel } from './MitesPanel'
 import { NotesPanel } from './NotesPanel'
 import type { Panel } from './panels'
 import { PhotoPanel } from './PhotoPanel'
+import { SaveButton } from './SaveButton'
 import { ToolRow } from './ToolRow'
 
 const PANELS = {
@@ -79,7 +80,7 @@ export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement
       <ToolRow hive={hive} show={show} />
       <GloveRow>
         {children}
-        <GloveButton filled share={2.4} size={26} label={t('common.save')} onPress={save} />
+        <SaveButton share={2.4} onPress={save} />
       </GloveRow>
     </>
   )

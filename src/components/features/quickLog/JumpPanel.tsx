@@ -50,7 +50,8 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
           label: name,
           name: done.has(id) ? `${name}, ${t('round.logged')}` : name,
           checked: done.has(id),
-          size: name.length > 24 ? 13 : 17,
+          size: name.length > 18 ? 13 : 17,
+          inset: name.length > SHORT_NAME,
           lines: 3,
           onPress: () => onJump(id),
         })}
@@ -59,7 +60,7 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
         <GloveButton
           filled
           size={16}
-          label={t('common.back')}
+          label={t('glove.back')}
           onPress={() => onJump(round.current)}
         />
       </PagedGrid>

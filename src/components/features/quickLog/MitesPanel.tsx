@@ -33,7 +33,9 @@ export function MitesPanel({ hive, show }: PanelProps): ReactElement {
     <>
       <PanelTitle>{hive.data.name}</PanelTitle>
       <View aria-live="polite" style={styles.reading}>
-        <GloveText size={28}>{`${t('mites.count')}: ${miteCount ?? '—'}`}</GloveText>
+        <GloveText size={28}>
+          {t('glove.answer', { question: t('glove.mites'), answer: miteCount ?? '—' })}
+        </GloveText>
         <GloveText
           size={18}
           color={(per100 ?? 0) >= MITE_ALERT_PER_100 ? tones.bad.text : undefined}

@@ -9,16 +9,19 @@ import { notesOverflow } from '@/domain/quickLog/answers'
 import { NOTES_LIMIT } from '@/domain/records/fields'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import type { PanelProps } from './panels'
+import { SaveButton } from './SaveButton'
 import { PanelTitle } from './PanelTitle'
 
 export function NotesPanel({ hive, show, save }: PanelProps): ReactElement {
   const { t } = useTranslation()
   const { answers, give } = useQuickAnswers(hive.id)
   const excess = notesOverflow(answers.notes)
+  const line = (question: string, answer?: string | number): string =>
+    t('glove.answer', { question, answer: answer ?? '—' })
   const soFar = [
-    `${t('quickLog.queenSeen')}: ${answers.queen ? t(`common.${answers.queen}`) : '—'}`,
-    `${t('rating.temperament.name')}: ${answers.temperament ?? '—'}`,
-    `${t('rating.strength.name')}: ${answers.strength ?? '—'}`,
+    line(t('quickLog.queenSeen'), answers.queen && t(`common.${answers.queen}`)),
+    line(t('rating.temperament.name'), answers.temperament),
+    line(t('rating.strength.name'), answers.strength),
   ]
   return (
     <KeyboardAvoidingView
@@ -47,7 +50,7 @@ export function NotesPanel({ hive, show, save }: PanelProps): ReactElement {
       )}
       <GloveRow>
         <GloveButton label={t('common.done')} onPress={() => show('answers')} />
-        <GloveButton filled size={26} label={t('common.save')} onPress={save} />
+        <SaveButton onPress={save} />
       </GloveRow>
     </KeyboardAvoidingView>
   )

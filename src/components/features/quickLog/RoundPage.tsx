@@ -62,7 +62,7 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
     })
     return (
       <HivePad hive={hive}>
-        <GloveButton icon="skip-next" label={t('common.skip')} onPress={() => skipHive(quickLog)} />
+        <GloveButton icon="skip-next" label={t('glove.skip')} onPress={() => skipHive(quickLog)} />
         <GloveButton
           share={1.4}
           icon="view-grid"

@@ -33,7 +33,7 @@ export function StatusRow({ title, onClose, onUndo }: StatusRowProps): ReactElem
   const confirming = !failure && syncState
   return (
     <GloveRow style={styles.row}>
-      <GloveButton share={0} icon="close" label={t('common.close')} onPress={onClose} />
+      <GloveButton share={0} icon="close" label={t('glove.close')} onPress={onClose} />
       <View
         role="status"
         style={[styles.status, confirming && styles.confirming, failure && styles.failed]}
@@ -41,7 +41,7 @@ export function StatusRow({ title, onClose, onUndo }: StatusRowProps): ReactElem
         {confirming ? (
           <>
             <GloveText size={18} color={colors.white}>
-              {t(`saveState.${syncState}`)}
+              {t(`glove.saveState.${syncState}`)}
             </GloveText>
             <GloveText size={(hiveName?.length ?? 0) > 20 ? 12 : 16} lines={2} color={colors.white}>
               {hiveName}
@@ -54,7 +54,7 @@ export function StatusRow({ title, onClose, onUndo }: StatusRowProps): ReactElem
         )}
       </View>
       {save && onUndo && (!failure || failure === 'undo') && (
-        <GloveButton share={0} icon="undo" label={t('common.undo')} onPress={() => onUndo(save)} />
+        <GloveButton share={0} icon="undo" label={t('glove.undo')} onPress={() => onUndo(save)} />
       )}
     </GloveRow>
   )

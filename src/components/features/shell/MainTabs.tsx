@@ -41,7 +41,14 @@ export function MainTabs(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: fonts.medium, fontSize: 11, lineHeight: 15 },
+  label: {
+    fontFamily: fonts.medium,
+    fontSize: 11,
+    lineHeight: 15,
+    // Greek needs the tab's padding too.
+    marginHorizontal: -4,
+    maxWidth: '110%',
+  },
   bar: {
     backgroundColor: colors.white,
     borderTopWidth: 0,
