@@ -1,20 +1,21 @@
 import Papa from 'papaparse'
 import { markup, type Markup } from '../documents/html'
 import { PAPER, type Printable } from '../documents/printable'
-import type { Cell, Table } from './table'
+import type { Amount, Cell, Table } from './table'
 
 type Header = (columnKey: string) => string
 
 const STARTS_LIKE_FORMULA = /^\s*[=+\-@]/
 
-/** A zero-width space makes it text. The usual apostrophe would show in the cell. */
-function asText(cell: Cell): Cell {
+function csvCell(cell: Cell): Exclude<Cell, Amount> {
+  if (cell && typeof cell === 'object') return cell.amount
+  // A zero-width space makes it text. The usual apostrophe would show in the cell.
   return typeof cell === 'string' && STARTS_LIKE_FORMULA.test(cell) ? `\u200B${cell}` : cell
 }
 
 /** The byte-order mark tells spreadsheets that it is UTF-8. */
 export function toCsv({ columns, rows }: Table, header: Header): string {
-  const lines = [columns.map(({ key }) => header(key)), ...rows.map(row => row.map(asText))]
+  const lines = [columns.map(({ key }) => header(key)), ...rows.map(row => row.map(csvCell))]
   return `\uFEFF${Papa.unparse(lines)}\r\n`
 }
 
@@ -26,6 +27,9 @@ export interface ReportPages {
   sections: { title: string; table: Table }[]
   header: Header
   number: (value: number) => string
+  /** Without these, money is written as any number and dates stay `YYYY-MM-DD`. */
+  fixed?: (value: number, digits: number) => string
+  day?: (day: string) => string
 }
 
 const CSS = `
@@ -36,21 +40,40 @@ const CSS = `
   tr { break-inside: avoid }
   th, td { border: 0.2mm solid #999; padding: 1mm; text-align: left; vertical-align: top }
   th { background: #eee; font-size: 7pt; hyphens: auto }
-  td { white-space: pre-wrap; overflow-wrap: anywhere; min-width: 14mm }
-  td.short { white-space: nowrap; min-width: 0; width: 1px }`
+  th.narrow { width: 1px }
+  td { white-space: pre-wrap }
+  td.short { white-space: nowrap }
+  td.breakable { overflow-wrap: anywhere; min-width: 18mm }`
 
-// Dates, numbers and short names stay on one line; only prose wraps.
-const SHORT_CELL = 12
+const isShort = (text: string): boolean => text.length <= 12
+
+/** Dates, numbers and short names stay on one line. Prose wraps, and only a long word may break. */
+function cell(text: string): Markup {
+  const kind = isShort(text) ? 'short' : !text.split(/\s/).every(isShort) && 'breakable'
+  return markup`<td class="${kind}">${text}</td>`
+}
+
+// A dose or product name may share the cell, so only what can be a date counts.
+const DAY = /\b\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])\b/g
 
 export function toPrintable(pages: ReportPages): Printable {
   const { title, language, intro, sections, header, number } = pages
-  function cell(value: Cell): Markup {
-    const text = typeof value === 'number' ? number(value) : (value ?? '')
-    return markup`<td class="${text.length <= SHORT_CELL && 'short'}">${text}</td>`
+  const { fixed = number, day = String } = pages
+  function textOf(value: Cell, dated?: boolean): string {
+    if (typeof value === 'number') return number(value)
+    if (typeof value === 'string') return dated ? value.replace(DAY, found => day(found)) : value
+    return value ? fixed(value.amount, value.digits) : ''
   }
   function grid({ columns, rows }: Table): Markup {
     const printed = <T>(cells: T[]): T[] => cells.filter((_, index) => !columns[index]?.csvOnly)
-    return markup`<table><thead><tr>${printed(columns).map(({ key }) => markup`<th>${header(key)}</th>`)}</tr></thead><tbody>${rows.map(row => markup`<tr>${printed(row).map(cell)}</tr>`)}</tbody></table>`
+    const texts = rows.map(row =>
+      printed(row.map((value, index) => textOf(value, columns[index]?.dated))),
+    )
+    const headers = printed(columns).map(({ key }, index) => {
+      const narrow = texts.every(row => isShort(row[index] ?? ''))
+      return markup`<th class="${narrow && 'narrow'}">${header(key)}</th>`
+    })
+    return markup`<table><thead><tr>${headers}</tr></thead><tbody>${texts.map(row => markup`<tr>${row.map(cell)}</tr>`)}</tbody></table>`
   }
   const [first, ...rest] = sections
   return {

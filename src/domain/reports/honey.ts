@@ -5,7 +5,7 @@ import { currencyDigits, saleTotals } from '../sales/money'
 import { isInWithdrawal, withdrawalEndsAt } from '../treatments/withdrawal'
 import { fromMetric } from '../units'
 import { inRange, oldestFirst, placeOf, type Place, type ReportContext } from './request'
-import { rounded, tabulate, type Table } from './table'
+import { rounded, tabulate, type Amount, type Table } from './table'
 
 function batchNumbers(records: readonly AnyRecord[]): Map<string, string> {
   return new Map(liveOfType(records, 'batchNumber').map(({ id, data }) => [id, data.number]))
@@ -31,7 +31,7 @@ export function harvestsTable(records: readonly AnyRecord[], context: ReportCont
       .join('\n')
   return tabulate<Harvest & Place>(
     [
-      { key: 'date', value: harvest => harvest.at },
+      { key: 'date', value: harvest => harvest.at, dated: true },
       { key: 'apiary', value: harvest => harvest.apiary },
       { key: 'hive', value: harvest => harvest.hive },
       {
@@ -41,7 +41,7 @@ export function harvestsTable(records: readonly AnyRecord[], context: ReportCont
       { key: 'honeyType', value: harvest => harvest.honeyType },
       { key: 'moisture', value: harvest => harvest.moisturePct },
       { key: 'batch', value: harvest => numbers.get(harvest.batchId) },
-      { key: 'inWithdrawal', value: withdrawals },
+      { key: 'inWithdrawal', value: withdrawals, dated: true },
     ],
     datedIn(
       liveOfType(records, 'harvest').map(({ data }) => ({ ...data, ...placeOf(context, data) })),
@@ -54,11 +54,13 @@ export function salesTable(records: readonly AnyRecord[], context: ReportContext
   const numbers = batchNumbers(records)
   const money =
     (minorUnits: (sale: Sale) => number) =>
-    (sale: Sale): number =>
-      minorUnits(sale) / 10 ** currencyDigits(sale.currency)
+    (sale: Sale): Amount => {
+      const digits = currencyDigits(sale.currency)
+      return { amount: minorUnits(sale) / 10 ** digits, digits }
+    }
   return tabulate<Sale>(
     [
-      { key: 'date', value: sale => sale.at },
+      { key: 'date', value: sale => sale.at, dated: true },
       { key: 'description', value: sale => sale.description },
       { key: 'customer', value: sale => sale.customer },
       { key: 'batch', value: sale => numbers.get(sale.batchId ?? '') },

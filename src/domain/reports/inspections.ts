@@ -25,7 +25,7 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
     answer == null ? null : words(answer ? 'common.yes' : 'common.no')
   return tabulate(
     [
-      { key: 'date', value: row => row.local.slice(0, 10) },
+      { key: 'date', value: row => row.local.slice(0, 10), dated: true },
       { key: 'time', value: row => row.local.slice(11), csvOnly: true },
       { key: 'apiary', value: row => row.apiary },
       { key: 'hive', value: row => row.hive },

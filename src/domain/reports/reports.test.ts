@@ -1,6 +1,7 @@
 import Papa from 'papaparse'
 import { anInspection, aYard, record } from '@test/support/records'
 import { printableHtml } from '../documents/printable'
+import { createFormats } from '../formats'
 import { indexYards } from '../yards'
 import { toCsv, toPrintable } from './files'
 import { REPORTS } from './kinds'
@@ -124,4 +125,14 @@ test('money is written in whole units of its currency, and a loss stays a number
     { unitPrice: '6.5', revenue: '19.5', profit: '15.5' },
     { cost: '400', profit: '-400' },
   ])
+})
+
+test('a PDF writes dates the keeper’s way, and money with all its decimals', () => {
+  const sale = { at: '2026-06-02', qty: 3, unitPrice: 650, cost: 0, currency: 'EUR' }
+  const table = REPORTS.sales.table([record('sale', { ...sale, customer: '2026-01-31' })], context)
+  const { number, fixed, shortDay: day } = createFormats('de', 'metric')
+  const pages = { title: '', language: 'de', intro: [], header: String, number, fixed, day }
+  const html = printableHtml(toPrintable({ ...pages, sections: [{ title: '', table }] }))
+  const cells = [...html.matchAll(/<td[^>]*>([^<]+)/g)].map(([, text]) => text)
+  expect(cells).toEqual(['02.06.2026', '2026-01-31', '3', 'EUR', '6,50', '19,50', '0,00', '19,50'])
 })

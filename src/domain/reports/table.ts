@@ -1,4 +1,10 @@
-export type Cell = string | number | null | undefined
+/** Money, which is printed with all of its currency's decimals. */
+export interface Amount {
+  amount: number
+  digits: number
+}
+
+export type Cell = string | number | Amount | null | undefined
 
 export interface Column<Row> {
   /** Its header reads `reports.column.<key>`. */
@@ -6,6 +12,8 @@ export interface Column<Row> {
   value: (row: Row) => Cell
   /** Left out of the PDF, where the page is too narrow or another section has it. */
   csvOnly?: boolean
+  /** Holds `YYYY-MM-DD` dates, which the PDF writes the keeper's way. */
+  dated?: boolean
 }
 
 export interface Table {
