@@ -1,28 +1,10 @@
-import { readFileSync } from 'node:fs'
 import AxeBuilder from '@axe-core/playwright'
-import { createAccount } from '@test/support/account'
-import { aSettings, daysAgo, record } from '@test/support/records'
-import { demoRecords } from '@/domain/demo/demoRecords'
 import { screenshot, signIn } from './support/app'
 import { expect, test } from './support/fixtures'
+import { fullAccount } from './support/fullAccount'
 import { addressOf, routesIn } from './support/screens'
 
-const { demo } = JSON.parse(readFileSync('src/locales/en.json', 'utf8'))
 const PARTS = 4
-
-/** A Pro account with a record of every kind that has a screen. */
-async function fullAccount(server) {
-  const settings = aSettings()
-  const words = (word, values) => demo.sample[word].replace('{{number}}', values?.number)
-  const records = demoRecords(daysAgo(0).slice(0, 10), settings.data, words).filter(
-    ({ type }) => type !== 'batchNumber',
-  )
-  const { id: inspectionId, data } = records.find(({ type }) => type === 'inspection')
-  const photo = record('photo', { hiveId: data.hiveId, inspectionId, width: 800, height: 600 })
-  const account = await createAccount(server.url, [settings, ...records, photo])
-  await account.call('POST', '/billing/local', { productId: 'lifetime' })
-  return { account, records: [...records, photo] }
-}
 
 async function visit(page, server, routes, records) {
   const strangers = []

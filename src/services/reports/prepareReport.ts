@@ -69,7 +69,7 @@ export async function prepareReport(
         language: i18n.language,
         intro: [
           ...(logbook.readOnly ? [words('reports.sample')] : []),
-          `${from} – ${to}`,
+          `${formats.shortDay(from)} – ${formats.shortDay(to)}`,
           ...(isRegister
             ? [
                 `${header('keeper')}: ${keeperName ?? ''}`,
@@ -85,6 +85,8 @@ export async function prepareReport(
         ],
         header,
         number: value => formats.number(value, 3),
+        fixed: formats.fixed,
+        day: formats.shortDay,
       }),
     )
   const unnamed = Object.entries({ keeper: keeperName, keeperAddress })
