@@ -10,6 +10,8 @@ import { createTextAudit } from './support/textAudit'
 const OPENERS = {
   '/apiary/[apiaryId]': 'tags.print',
   '/apiary/[apiaryId]/edit': 'apiaryDetail.delete',
+  '/apiary/[apiaryId]/move': 'common.save',
+  '/hive/[hiveId]': 'score.about',
   '/hive/[hiveId]/treatment/new': 'common.save',
   '/settings': 'account.delete',
 }

@@ -207,3 +207,23 @@ test('a round left open last week is not reopened, and the next leaves no hive o
   await startRound(page)
   await expect(heading(page, 'Hive 1')).toBeVisible()
 })
+
+test('a hive logged in this round says so, until the round has grown stale', async ({
+  page,
+  keeper,
+}) => {
+  await keeper(aYard(2).records)
+  await goOffline(page)
+  await startRound(page)
+  await answer(page, 'Yes', 4, 4)
+  await button(page, 'Save').click()
+  await button(page, '2 of 2, Jump to a hive').click()
+  await button(page, 'Hive 1, logged').click()
+  await expect(page.getByTestId('brief')).toContainText('Already logged')
+
+  await page.clock.setSystemTime(daysAgo(-7))
+  await page.reload()
+  await button(page, 'Start round').click()
+  await expect(heading(page, 'Hive 1')).toBeVisible()
+  await expect(page.getByTestId('brief')).not.toContainText('Already logged')
+})

@@ -16,7 +16,7 @@ test('settings changed offline are kept and then synced', async ({ page, keeper 
   await row(page, 'Name and address').click()
   await field(page, 'Keeper’s name').fill('x'.repeat(121))
   await button(page, 'Save').click()
-  await expect(shown(page, 'Too long')).toBeVisible()
+  await expect(shown(page, 'Use at most')).toBeVisible()
   await field(page, 'Keeper’s name').fill(' Ann Bright ')
   await field(page, 'Address').fill('1 Mill Lane, Oxford')
   await screenshot(page, 'settings-keeper')

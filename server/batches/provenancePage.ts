@@ -1,5 +1,5 @@
 import { Markup, markup } from '@/domain/documents/html'
-import { formatMonth } from '@/domain/harvests/months'
+import { formatsFor } from '@/domain/formats'
 import type { Spoken } from '../language'
 import type { Provenance } from './findProvenance'
 
@@ -24,7 +24,7 @@ export function provenancePage(
   const facts = [
     [words.batch, batch.number],
     [words.honeyType, batch.honeyTypes.join(', ')],
-    [words.harvested, batch.months.map(month => formatMonth(month, language)).join(', ')],
+    [words.harvested, batch.months.map(formatsFor(language, 'metric').month).join(', ')],
     [words.producer, batch.producer],
     [words.region, batch.region],
     [words.country, batch.country],

@@ -1,7 +1,10 @@
 export type Group<T> = [T, ...T[]]
 
 /** Groups in the order of their first members. Hermes has no `Map.groupBy`. */
-export function groupsOf<T>(items: readonly T[], keyOf: (item: T) => string): Group<T>[] {
+export function groupedBy<T>(
+  items: readonly T[],
+  keyOf: (item: T) => string,
+): Map<string, Group<T>> {
   const groups = new Map<string, Group<T>>()
   for (const item of items) {
     const key = keyOf(item)
@@ -9,5 +12,9 @@ export function groupsOf<T>(items: readonly T[], keyOf: (item: T) => string): Gr
     if (group) group.push(item)
     else groups.set(key, [item])
   }
-  return [...groups.values()]
+  return groups
+}
+
+export function groupsOf<T>(items: readonly T[], keyOf: (item: T) => string): Group<T>[] {
+  return [...groupedBy(items, keyOf).values()]
 }

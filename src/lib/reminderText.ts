@@ -29,7 +29,7 @@ export function placeText(apiary: ApiaryRecord, hives: HiveRecord[], { t }: Word
       : sortByName(hives)
           .map(({ data }) => data.name)
           .join(', ')
-  return `${apiary.data.name}: ${names}`
+  return t('common.pair', { name: apiary.data.name, value: names })
 }
 
 export function notificationText(
@@ -64,7 +64,7 @@ export function withdrawalEvent(ends: Group<WithdrawalEnd>, words: Wording): All
   const place = placeText(apiary, [...new Set(ends.map(({ hive }) => hive))], words)
   const lines = ends.map(({ hive: { data }, product, heldThrough }) =>
     heldThrough === day
-      ? `${data.name}: ${product}`
+      ? t('common.pair', { name: data.name, value: product })
       : t('calendar.heldLonger', { hive: data.name, product, day: formats.day(heldThrough) }),
   )
   const overlaps = ends.some(({ heldThrough }) => heldThrough !== day)

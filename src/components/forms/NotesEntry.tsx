@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 import { DictationInput, FieldFrame } from '@/components/ui'
@@ -15,15 +15,18 @@ export function NotesEntry<Typed extends FieldValues, Values>({
   help,
 }: EntryProps<Typed, Values>): ReactElement {
   const { field, fieldState } = useController({ control, name })
+  const [focused, setFocused] = useState(false)
   const text: string = field.value
   const counter = text.length > COUNTER_FROM ? `${text.length} / ${NOTES_LIMIT}` : help
   return (
     <Revealable field={field}>
-      <FieldFrame label={label} error={fieldState.error?.message} help={counter}>
+      <FieldFrame label={label} error={fieldState.error?.message} help={counter} focused={focused}>
         <DictationInput
           label={label}
           initialText={text}
           onChangeText={field.onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           style={styles.input}
         />
       </FieldFrame>
@@ -31,4 +34,7 @@ export function NotesEntry<Typed extends FieldValues, Values>({
   )
 }
 
-const styles = StyleSheet.create({ input: { minHeight: 88 } })
+const styles = StyleSheet.create({
+  // The frame shows the focus.
+  input: { minHeight: 88, outlineWidth: 0, outlineStyle: 'solid' },
+})

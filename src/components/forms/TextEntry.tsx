@@ -16,24 +16,26 @@ type InputOptions = Pick<
   | 'right'
 >
 
-/** One line of text. For a number, pass `inputMode` and read it with `typing/formFields`. */
+/** One line of text. For a whole number, pass `inputMode` and read it with `typing/formFields`. */
 export function TextEntry<Typed extends FieldValues, Values>({
   control,
   name,
   label,
   help,
+  showStored,
   ...input
-}: EntryProps<Typed, Values> & InputOptions): ReactElement {
+}: EntryProps<Typed, Values> &
+  InputOptions & { showStored?: (text: string) => string }): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error },
+    fieldState: { error, isDirty },
   } = useController({ control, name })
   return (
     <View>
       <TextField
         ref={ref}
         label={label}
-        value={value}
+        value={isDirty || !showStored ? value : showStored(value)}
         onChangeText={onChange}
         onBlur={onBlur}
         error={!!error}

@@ -1,6 +1,7 @@
 export { CheckEntry } from './CheckEntry'
 export { ChoiceEntry } from './ChoiceEntry'
 export { DayEntry } from './DayEntry'
+export { DecimalEntry } from './DecimalEntry'
 export type { EntryProps } from './entryProps'
 export { FormPage } from './FormPage'
 export { FormScroll } from './FormScroll'

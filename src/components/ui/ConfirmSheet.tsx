@@ -26,13 +26,17 @@ export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
       await onConfirm()
       onClose()
     })
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <AppText>{text}</AppText>
-      {children}
+  const footer = (
+    <>
       {failure && <Banner tone="bad" text={failure} />}
       <Button look="danger" label={confirmLabel} busy={busy} onPress={confirm} />
       <Button look="secondary" label={t('common.cancel')} onPress={onClose} />
+    </>
+  )
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <AppText>{text}</AppText>
+      {children}
     </Sheet>
   )
 }

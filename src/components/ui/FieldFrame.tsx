@@ -5,34 +5,39 @@ import { AppText } from './AppText'
 
 export interface FieldNote {
   error?: string
-  /** Shown beneath the field while it has no error. */
   help?: string
 }
 
-export function FieldMessage({ error, help }: FieldNote): ReactElement | null {
-  if (!error && !help) return null
+/** The help stays beside an error, since it often says how to put that right. */
+export function FieldMessage({ error, help }: FieldNote): ReactElement {
   return (
-    <AppText
-      role={error ? 'alert' : undefined}
-      variant="caption"
-      color={error ? colors.error : undefined}
-      style={styles.message}
-    >
-      {error ?? help}
-    </AppText>
+    <>
+      {error ? (
+        <AppText role="alert" variant="caption" color={colors.error} style={styles.message}>
+          {error}
+        </AppText>
+      ) : null}
+      {help ? (
+        <AppText variant="caption" style={styles.message}>
+          {help}
+        </AppText>
+      ) : null}
+    </>
   )
 }
 
 interface FieldFrameProps extends FieldNote {
   label: string
+  focused?: boolean
   children: ReactNode
 }
 
 /** The box and small label of a field that is not Paper's text input. */
-export function FieldFrame({ label, error, help, children }: FieldFrameProps): ReactElement {
+export function FieldFrame(props: FieldFrameProps): ReactElement {
+  const { label, error, help, focused, children } = props
   return (
     <View>
-      <View style={[styles.box, !!error && styles.invalid]}>
+      <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
         <AppText aria-hidden variant="caption">
           {label}
         </AppText>
@@ -54,6 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.white,
   },
+  focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   message: { marginTop: space.xs, marginLeft: space.xs },
 })

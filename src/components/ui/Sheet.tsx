@@ -10,11 +10,13 @@ import { Row } from './Row'
 interface SheetProps {
   title: string
   onClose: () => void
+  /** Stays in view below the content, however long that is. */
+  footer?: ReactNode
   children: ReactNode
 }
 
 /** Open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
   return (
@@ -29,6 +31,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
             <RoundButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+          {footer}
         </View>
       </View>
     </Modal>

@@ -1,6 +1,7 @@
 import Papa from 'papaparse'
 import { markup, type Markup } from '../documents/html'
 import { PAPER, type Printable } from '../documents/printable'
+import type { Formats } from '../formats'
 import type { Amount, Cell, Table } from './table'
 
 type Header = (columnKey: string) => string
@@ -26,10 +27,7 @@ export interface ReportPages {
   intro: string[]
   sections: { title: string; table: Table }[]
   header: Header
-  number: (value: number) => string
-  /** Without these, money is written as any number and dates stay `YYYY-MM-DD`. */
-  fixed?: (value: number, digits: number) => string
-  day?: (day: string) => string
+  formats: Formats
 }
 
 const CSS = `
@@ -42,30 +40,36 @@ const CSS = `
   th { background: #eee; font-size: 7pt; hyphens: auto }
   th.narrow { width: 1px }
   td { white-space: pre-wrap }
+  td.figure { text-align: right }
+  tr.total { font-weight: bold }
+  @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 7pt sans-serif } }
   td.short { white-space: nowrap }
   td.breakable { overflow-wrap: anywhere; min-width: 18mm }`
 
+const isFigure = (value: Cell): boolean => value != null && typeof value !== 'string'
 const isShort = (text: string): boolean => text.length <= 12
 
 /** Dates, numbers and short names stay on one line. Prose wraps, and only a long word may break. */
-function cell(text: string): Markup {
+function cell(text: string, figure?: boolean): Markup {
   const kind = isShort(text) ? 'short' : !text.split(/\s/).every(isShort) && 'breakable'
-  return markup`<td class="${kind}">${text}</td>`
+  return markup`<td class="${kind} ${figure && 'figure'}">${text}</td>`
 }
 
 // A dose or product name may share the cell, so only what can be a date counts.
 const DAY = /\b\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])\b/g
 
 export function toPrintable(pages: ReportPages): Printable {
-  const { title, language, intro, sections, header, number } = pages
-  const { fixed = number, day = String } = pages
+  const { title, language, intro, sections, header, formats } = pages
   function textOf(value: Cell, dated?: boolean): string {
-    if (typeof value === 'number') return number(value)
-    if (typeof value === 'string') return dated ? value.replace(DAY, found => day(found)) : value
-    return value ? fixed(value.amount, value.digits) : ''
+    if (typeof value === 'number') return formats.number(value, 3)
+    if (typeof value === 'string')
+      return dated ? value.replace(DAY, found => formats.shortDay(found)) : value
+    return value ? formats.fixed(value.amount, value.digits) : ''
   }
-  function grid({ columns, rows }: Table): Markup {
+  function grid({ columns, rows: entries, totals = [] }: Table): Markup {
     const printed = <T>(cells: T[]): T[] => cells.filter((_, index) => !columns[index]?.csvOnly)
+    const rows = [...entries, ...totals]
+    const figures = printed(columns.map((_, index) => rows.some(row => isFigure(row[index]))))
     const texts = rows.map(row =>
       printed(row.map((value, index) => textOf(value, columns[index]?.dated))),
     )
@@ -73,7 +77,11 @@ export function toPrintable(pages: ReportPages): Printable {
       const narrow = texts.every(row => isShort(row[index] ?? ''))
       return markup`<th class="${narrow && 'narrow'}">${header(key)}</th>`
     })
-    return markup`<table><thead><tr>${headers}</tr></thead><tbody>${texts.map(row => markup`<tr>${row.map(cell)}</tr>`)}</tbody></table>`
+    const lines = texts.map((row, line) => {
+      const cells = row.map((text, index) => cell(text, figures[index]))
+      return markup`<tr class="${line >= entries.length && 'total'}">${cells}</tr>`
+    })
+    return markup`<table><thead><tr>${headers}</tr></thead><tbody>${lines}</tbody></table>`
   }
   const [first, ...rest] = sections
   return {

@@ -1,11 +1,12 @@
+import { groupedBy } from '../grouping'
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { Harvest, Sale } from '../records/harvests'
-import type { Treatment } from '../records/treatments'
 import { currencyDigits, saleTotals } from '../sales/money'
+import { totalsByCurrency } from '../sales/periods'
 import { isInWithdrawal, withdrawalEndsAt } from '../treatments/withdrawal'
 import { fromMetric } from '../units'
 import { inRange, oldestFirst, placeOf, type Place, type ReportContext } from './request'
-import { rounded, tabulate, type Amount, type Table } from './table'
+import { rounded, tabulate, type Amount, type Table, withTotals } from './table'
 
 function batchNumbers(records: readonly AnyRecord[]): Map<string, string> {
   return new Map(liveOfType(records, 'batchNumber').map(({ id, data }) => [id, data.number]))
@@ -18,10 +19,10 @@ function datedIn<T extends { at: string }>(rows: T[], context: ReportContext): T
 
 export function harvestsTable(records: readonly AnyRecord[], context: ReportContext): Table {
   const numbers = batchNumbers(records)
-  const treatments = new Map<string, Treatment[]>()
-  for (const { data } of liveOfType(records, 'treatment')) {
-    treatments.set(data.hiveId, [...(treatments.get(data.hiveId) ?? []), data])
-  }
+  const treatments = groupedBy(
+    liveOfType(records, 'treatment').map(({ data }) => data),
+    ({ hiveId }) => hiveId,
+  )
   const withdrawals = ({ hiveId, at }: Harvest): string =>
     (treatments.get(hiveId) ?? [])
       .filter(treatment => isInWithdrawal(treatment, at))
@@ -29,36 +30,40 @@ export function harvestsTable(records: readonly AnyRecord[], context: ReportCont
         treatment => `${treatment.product}: ${treatment.startAt} – ${withdrawalEndsAt(treatment)}`,
       )
       .join('\n')
-  return tabulate<Harvest & Place>(
+  const weight = (kg: number): number | null => rounded(fromMetric('weight', kg, context.units))
+  const harvests = datedIn(
+    liveOfType(records, 'harvest').map(({ data }) => ({ ...data, ...placeOf(context, data) })),
+    context,
+  )
+  const table = tabulate<Harvest & Place>(
     [
       { key: 'date', value: harvest => harvest.at, dated: true },
       { key: 'apiary', value: harvest => harvest.apiary },
       { key: 'hive', value: harvest => harvest.hive },
-      {
-        key: 'weight',
-        value: ({ weightKg }) => rounded(fromMetric('weight', weightKg, context.units)),
-      },
+      { key: 'weight', value: harvest => weight(harvest.weightKg) },
       { key: 'honeyType', value: harvest => harvest.honeyType },
       { key: 'moisture', value: harvest => harvest.moisturePct },
       { key: 'batch', value: harvest => numbers.get(harvest.batchId) },
       { key: 'inWithdrawal', value: withdrawals, dated: true },
     ],
-    datedIn(
-      liveOfType(records, 'harvest').map(({ data }) => ({ ...data, ...placeOf(context, data) })),
-      context,
-    ),
+    harvests,
   )
+  const kg = harvests.reduce((sum, { weightKg }) => sum + weightKg, 0)
+  return withTotals(table, [{ date: context.words('reports.total'), weight: weight(kg) }])
+}
+
+function amountOf(minorUnits: number, currency: string): Amount {
+  const digits = currencyDigits(currency)
+  return { amount: minorUnits / 10 ** digits, digits }
 }
 
 export function salesTable(records: readonly AnyRecord[], context: ReportContext): Table {
   const numbers = batchNumbers(records)
-  const money =
-    (minorUnits: (sale: Sale) => number) =>
-    (sale: Sale): Amount => {
-      const digits = currencyDigits(sale.currency)
-      return { amount: minorUnits(sale) / 10 ** digits, digits }
-    }
-  return tabulate<Sale>(
+  const sales = datedIn(
+    liveOfType(records, 'sale').map(({ data }) => data),
+    context,
+  )
+  const table = tabulate<Sale>(
     [
       { key: 'date', value: sale => sale.at, dated: true },
       { key: 'description', value: sale => sale.description },
@@ -66,14 +71,22 @@ export function salesTable(records: readonly AnyRecord[], context: ReportContext
       { key: 'batch', value: sale => numbers.get(sale.batchId ?? '') },
       { key: 'quantity', value: sale => sale.qty },
       { key: 'currency', value: sale => sale.currency },
-      { key: 'unitPrice', value: money(sale => sale.unitPrice) },
-      { key: 'revenue', value: money(sale => saleTotals(sale).revenue) },
-      { key: 'cost', value: money(sale => saleTotals(sale).cost) },
-      { key: 'profit', value: money(sale => saleTotals(sale).profit) },
+      { key: 'unitPrice', value: sale => amountOf(sale.unitPrice, sale.currency) },
+      { key: 'revenue', value: sale => amountOf(saleTotals(sale).revenue, sale.currency) },
+      { key: 'cost', value: sale => amountOf(sale.cost, sale.currency) },
+      { key: 'profit', value: sale => amountOf(saleTotals(sale).profit, sale.currency) },
     ],
-    datedIn(
-      liveOfType(records, 'sale').map(({ data }) => data),
-      context,
-    ),
+    sales,
+  )
+  const totals = totalsByCurrency(sales.map(data => ({ data })))
+  return withTotals(
+    table,
+    totals.map(({ currency, revenue, cost, profit }) => ({
+      date: context.words('reports.total'),
+      currency,
+      revenue: amountOf(revenue, currency),
+      cost: amountOf(cost, currency),
+      profit: amountOf(profit, currency),
+    })),
   )
 }

@@ -1,4 +1,5 @@
 import { daysBetween } from '../days'
+import { groupedBy } from '../grouping'
 import { allOfType, liveOfType, type AnyRecord } from '../records/record'
 import type { MedicinePurchase, Treatment } from '../records/treatments'
 import { withdrawalEndsAt } from '../treatments/withdrawal'
@@ -93,7 +94,7 @@ export function medicinesTable(records: readonly AnyRecord[], context: ReportCon
 export interface Gap {
   /** The key of the column that is blank. */
   column: string
-  /** "2027-05-18 Apivar, Hive 3" for each record that lacks it. */
+  /** "2027-05-18 Apivar, Orchard" and its hive or their number, for each treatment that lacks it. */
   records: string[]
 }
 
@@ -103,9 +104,13 @@ export function registerGaps(records: readonly AnyRecord[], context: ReportConte
   const packs = purchasesIn(records, context)
   const ofUses = (column: string, value: (use: Use) => unknown): Gap => ({
     column,
-    records: uses
-      .filter(use => !value(use))
-      .map(use => `${use.startAt} ${use.product}, ${use.hive}`),
+    records: Array.from(
+      groupedBy(
+        uses.filter(use => !value(use)),
+        use => `${use.startAt} ${use.product}, ${use.apiary}`,
+      ),
+      ([name, group]) => `${name} (${group.length > 1 ? `${group.length}×` : group[0].hive})`,
+    ),
   })
   const ofPacks = (column: string, field: keyof MedicinePurchase): Gap => ({
     column,
@@ -114,7 +119,7 @@ export function registerGaps(records: readonly AnyRecord[], context: ReportConte
   return [
     ofUses('dose', use => use.dose),
     ofUses('productBatch', use => use.batchOfProduct),
-    ofUses('purchased', use => use.purchase),
+    ofUses('purchase', use => use.purchase),
     ofPacks('quantity', 'quantity'),
     ofPacks('supplier', 'supplierName'),
     ofPacks('supplierAddress', 'supplierAddress'),

@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 import { anInspection, aYard, record } from '@test/support/records'
 import { printableHtml } from '../documents/printable'
-import { createFormats } from '../formats'
+import { formatsFor } from '../formats'
 import { indexYards } from '../yards'
 import { toCsv, toPrintable } from './files'
 import { REPORTS } from './kinds'
@@ -96,7 +96,14 @@ test('notes stay text in a CSV and in a PDF', () => {
   ])
   const sections = [{ title: '', table: REPORTS.inspections.table(records, context) }]
   const html = printableHtml(
-    toPrintable({ title: '', language: 'en', intro: [], sections, header: String, number: String }),
+    toPrintable({
+      title: '',
+      language: 'en',
+      intro: [],
+      sections,
+      header: String,
+      formats: formatsFor('en', 'metric'),
+    }),
   )
   expect(html).toContain('&lt;img src=x&gt;')
 })
@@ -130,9 +137,12 @@ test('money is written in whole units of its currency, and a loss stays a number
 test('a PDF writes dates the keeper’s way, and money with all its decimals', () => {
   const sale = { at: '2026-06-02', qty: 3, unitPrice: 650, cost: 0, currency: 'EUR' }
   const table = REPORTS.sales.table([record('sale', { ...sale, customer: '2026-01-31' })], context)
-  const { number, fixed, shortDay: day } = createFormats('de', 'metric')
-  const pages = { title: '', language: 'de', intro: [], header: String, number, fixed, day }
+  const formats = formatsFor('de', 'metric')
+  const pages = { title: '', language: 'de', intro: [], header: String, formats }
   const html = printableHtml(toPrintable({ ...pages, sections: [{ title: '', table }] }))
   const cells = [...html.matchAll(/<td[^>]*>([^<]+)/g)].map(([, text]) => text)
-  expect(cells).toEqual(['02.06.2026', '2026-01-31', '3', 'EUR', '6,50', '19,50', '0,00', '19,50'])
+  expect(cells).toEqual([
+    ...['02.06.2026', '2026-01-31', '3', 'EUR', '6,50', '19,50', '0,00', '19,50'],
+    ...['reports.total', 'EUR', '19,50', '0,00', '19,50'],
+  ])
 })

@@ -19,10 +19,17 @@ export interface Column<Row> {
 export interface Table {
   columns: Omit<Column<unknown>, 'value'>[]
   rows: Cell[][]
+  /** Only the PDF has these rows: in a spreadsheet they would be summed again. */
+  totals?: Cell[][]
 }
 
 export function tabulate<Row>(columns: Column<Row>[], rows: readonly Row[]): Table {
   return { columns, rows: rows.map(row => columns.map(({ value }) => value(row))) }
+}
+
+/** Each total gives its cells by column key. */
+export function withTotals(table: Table, totals: Record<string, Cell>[]): Table {
+  return { ...table, totals: totals.map(total => table.columns.map(({ key }) => total[key])) }
 }
 
 export function rounded(value: number | null | undefined): number | null {

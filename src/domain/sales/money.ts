@@ -25,21 +25,3 @@ export function saleTotals({
   const revenue = qty * unitPrice
   return { revenue, cost, profit: revenue - cost }
 }
-
-// Intl formatters are slow to build.
-const formatters = new Map<string, Intl.NumberFormat>()
-
-export function formatMoney(minorUnits: number, currency: string, locale: string): string {
-  const digits = currencyDigits(currency)
-  const key = `${locale}/${currency}`
-  const formatter =
-    formatters.get(key) ??
-    new Intl.NumberFormat(locale, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: digits,
-      maximumFractionDigits: digits,
-    })
-  formatters.set(key, formatter)
-  return formatter.format(minorUnits / 10 ** digits)
-}

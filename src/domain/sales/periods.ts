@@ -1,4 +1,4 @@
-import { groupsOf } from '../grouping'
+import { groupedBy } from '../grouping'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import { saleTotals, type Totals } from './money'
 
@@ -19,11 +19,13 @@ export function salesNewestFirst(records: readonly AnyRecord[]): SaleRecord[] {
 /** Keeps the order of `sales`. */
 export function byPeriod(sales: readonly SaleRecord[], length: 'year' | 'month'): Period[] {
   const keyOf = ({ data }: SaleRecord): string => data.at.slice(0, length === 'year' ? 4 : 7)
-  return groupsOf(sales, keyOf).map(group => ({ key: keyOf(group[0]), sales: group }))
+  return Array.from(groupedBy(sales, keyOf), ([key, group]) => ({ key, sales: group }))
 }
 
 /** Currencies are never added to each other. */
-export function totalsByCurrency(sales: readonly SaleRecord[]): (Totals & { currency: string })[] {
+export function totalsByCurrency(
+  sales: readonly Pick<SaleRecord, 'data'>[],
+): (Totals & { currency: string })[] {
   const totals = new Map<string, Totals>()
   for (const { data } of sales) {
     const sum = totals.get(data.currency) ?? { revenue: 0, cost: 0, profit: 0 }

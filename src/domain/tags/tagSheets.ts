@@ -20,14 +20,15 @@ const CSS = `
   .words { min-width: 0; overflow-wrap: anywhere; line-height: 1.15 }
   .name { font-size: 20pt; font-weight: bold }
   .name.long { font-size: 11pt }
-  .apiary { font-size: 8pt; margin: 1mm 0 2mm }
+  .apiary { font-size: 11pt; margin: 1mm 0 2mm }
+  .apiary.long { font-size: 8pt }
   .code { font: bold 16pt Courier, monospace }`
 
 // The QR code holds the bare code and no address, so a tag outlives any server or rename.
 function tagOf({ data: { name, qrCode } }: HiveRecord, apiaryName: string): Markup {
   return markup`<div class="tag"><div class="qr">${qrMarkup(qrCode)}</div><div class="words">
     <div class="name ${name.length > SHORT_NAME && 'long'}">${name}</div>
-    <div class="apiary">${apiaryName}</div>
+    <div class="apiary ${apiaryName.length > 2 * SHORT_NAME && 'long'}">${apiaryName}</div>
     <div class="code">${printedTagCode(qrCode)}</div></div></div>`
 }
 

@@ -1,4 +1,4 @@
-import { groupsOf } from '../grouping'
+import { groupedBy } from '../grouping'
 import { allOfType, type AnyRecord, type RecordOf } from '../records/record'
 
 /** In the order in which they are usually done. These codes are part of record ids. */
@@ -40,8 +40,7 @@ export function standardTaskId(apiaryId: string, task: StandardTask): string {
 
 /** Includes deleted records. */
 export function checklistsByApiary(records: readonly AnyRecord[]): Map<string, ChecklistRecord[]> {
-  const groups = groupsOf(allOfType(records, 'checklistItem'), ({ data }) => data.apiaryId)
-  return new Map(groups.map(group => [group[0].data.apiaryId, group]))
+  return groupedBy(allOfType(records, 'checklistItem'), ({ data }) => data.apiaryId)
 }
 
 /** The standard tasks, then the keeper's own. `records` are this apiary's. */

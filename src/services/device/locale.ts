@@ -15,5 +15,7 @@ export const deviceDefaults: Settings = {
 
 /** The device's own variant of a language ("en-GB"), so that dates read as the keeper expects. */
 export function regionalLocale(language: string): string {
-  return preferred.find(({ languageCode }) => languageCode === language)?.languageTag ?? language
+  const own = preferred.find(({ languageCode }) => languageCode === language)?.languageTag
+  // Bare "en" is American, and would put the month first for a keeper in Europe.
+  return own ?? (language === 'en' && regionCode !== 'US' ? 'en-GB' : language)
 }

@@ -58,6 +58,8 @@ export async function prepareReport(
 
   const isRegister = kind === 'register'
   const header = (key: string): string => words(`reports.column.${key}`)
+  const line = (key: string, value?: string | null): string =>
+    i18n.t('common.pair', { name: header(key), value: value ?? '' })
   const titleOf = (section: string): string => words(`reports.kind.${section}`)
   const name = [logbook.readOnly && words('reports.sample'), titleOf(kind), from, to]
     .filter(Boolean)
@@ -70,12 +72,7 @@ export async function prepareReport(
         intro: [
           ...(logbook.readOnly ? [words('reports.sample')] : []),
           `${formats.shortDay(from)} – ${formats.shortDay(to)}`,
-          ...(isRegister
-            ? [
-                `${header('keeper')}: ${keeperName ?? ''}`,
-                `${header('keeperAddress')}: ${keeperAddress ?? ''}`,
-              ]
-            : []),
+          ...(isRegister ? [line('keeper', keeperName), line('keeperAddress', keeperAddress)] : []),
         ],
         sections: [
           { title: titleOf(kind), table: main },
@@ -84,9 +81,7 @@ export async function prepareReport(
             : []),
         ],
         header,
-        number: value => formats.number(value, 3),
-        fixed: formats.fixed,
-        day: formats.shortDay,
+        formats,
       }),
     )
   const unnamed = Object.entries({ keeper: keeperName, keeperAddress })

@@ -1,4 +1,4 @@
-import { createFormats } from '@/domain/formats'
+import { formatsFor } from '@/domain/formats'
 import type { Holding } from '@/domain/reminders/reminders'
 import { i18n } from '@/lib/i18n'
 import type { Wording } from '@/lib/reminderText'
@@ -24,5 +24,5 @@ export function onHoldingChange({ state }: Logbook, callback: () => void): () =>
 }
 
 export function wordingFor({ settings }: Holding): Wording {
-  return { t: i18n.t, formats: createFormats(regionalLocale(i18n.language), settings.units) }
+  return { t: i18n.t, formats: formatsFor(regionalLocale(i18n.language), settings.units) }
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, Button, ConfirmSheet, Options } from '@/components/ui'
+import { AppText, Button, Choice, ConfirmSheet } from '@/components/ui'
 import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
@@ -56,7 +56,7 @@ export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): 
       onClose={onClose}
     >
       {others.length > 0 && (
-        <Options
+        <Choice
           label={t('apiaryDetail.itsHives')}
           options={fates}
           value={chosenId}

@@ -2,7 +2,14 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { ChoiceEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import {
+  ChoiceEntry,
+  DayEntry,
+  DecimalEntry,
+  FormPage,
+  TextEntry,
+  useSchemaForm,
+} from '@/components/forms'
 import { AppText, Banner, Button, DeleteButton } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import {
@@ -97,11 +104,10 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
           help={at > today ? t('harvest.futureDate') : undefined}
         />
         <WithdrawalCheck control={control} history={history} />
-        <TextEntry
+        <DecimalEntry
           control={control}
           name="weightKg"
           label={t('harvest.weight', { unit: unitSymbol('weight', units) })}
-          inputMode="decimal"
         />
         <TextEntry
           control={control}
@@ -109,12 +115,7 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
           label={t('harvest.honeyType')}
           help={t('harvest.honeyTypeHelp')}
         />
-        <TextEntry
-          control={control}
-          name="moisturePct"
-          label={t('harvest.moisture')}
-          inputMode="decimal"
-        />
+        <DecimalEntry control={control} name="moisturePct" label={t('harvest.moisture')} />
         {isTooMoist(moisture, type, t('harvest.heatherWords')) && (
           <Banner tone="warning" text={t('harvest.tooMoist', MOISTURE_LIMITS)} />
         )}

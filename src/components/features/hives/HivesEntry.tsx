@@ -28,7 +28,11 @@ export function HivesEntry<Typed extends FieldValues, Values>({
       />
       <FieldMessage error={fieldState.error && t('hiveChoice.atLeastOne')} />
       {open && (
-        <Sheet title={t('hiveChoice.several')} onClose={() => setOpen(false)}>
+        <Sheet
+          title={t('hiveChoice.several')}
+          onClose={() => setOpen(false)}
+          footer={<Button label={t('common.done')} onPress={() => setOpen(false)} />}
+        >
           <OptionRow
             role="checkbox"
             label={t('hiveChoice.all')}
@@ -44,7 +48,6 @@ export function HivesEntry<Typed extends FieldValues, Values>({
               onPress={() => toggle(id)}
             />
           ))}
-          <Button label={t('common.done')} onPress={() => setOpen(false)} />
         </Sheet>
       )}
     </Revealable>

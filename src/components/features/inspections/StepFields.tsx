@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { CheckEntry, DayEntry, NotesEntry, TextEntry } from '@/components/forms'
+import { CheckEntry, DayEntry, DecimalEntry, NotesEntry, TextEntry } from '@/components/forms'
 import { space } from '@/constants/theme'
 import type { Step } from '@/domain/inspection/steps'
 import type { Units } from '@/domain/records/settings'
@@ -43,10 +43,9 @@ export function StepFields({ form, step, units }: StepFieldsProps): ReactElement
       />
     ),
     stores: (
-      <TextEntry
+      <DecimalEntry
         control={control}
         name="storesKg"
-        inputMode="decimal"
         label={t('inspection.storesIn', { unit: unitSymbol('weight', units) })}
         help={help}
       />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { DecimalEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
 import { itemFormSchema, typedItem } from '@/domain/inventory/itemForm'
 import type { InventoryRecord } from '@/domain/inventory/stock'
@@ -29,7 +29,7 @@ export function ItemFormPage({ item }: { item?: InventoryRecord }): ReactElement
       }
     >
       <TextEntry control={control} name="name" label={t('inventory.name')} />
-      <TextEntry control={control} name="qty" label={t('inventory.qty')} inputMode="decimal" />
+      <DecimalEntry control={control} name="qty" label={t('inventory.qty')} />
       <TextEntry
         control={control}
         name="unit"
@@ -37,12 +37,11 @@ export function ItemFormPage({ item }: { item?: InventoryRecord }): ReactElement
         help={t('inventory.unitHelp')}
         autoCapitalize="none"
       />
-      <TextEntry
+      <DecimalEntry
         control={control}
         name="lowAt"
         label={t('inventory.lowAt')}
         help={t('inventory.lowAtHelp')}
-        inputMode="decimal"
       />
       <TextEntry control={control} name="category" label={t('inventory.category')} />
       {item && (

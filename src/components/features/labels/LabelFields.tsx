@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import type { Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { ChoiceEntry, DayEntry, TextEntry } from '@/components/forms'
+import { ChoiceEntry, DayEntry, DecimalEntry, TextEntry } from '@/components/forms'
 import { PAPER } from '@/domain/documents/printable'
 import { SHEETS } from '@/domain/documents/sheets'
 import type { LabelTyped, LabelValues } from '@/domain/labels/labelForm'
@@ -44,12 +44,7 @@ export function LabelFields({
       />
       <ChoiceEntry control={control} name="sheet" label={t('label.sheet')} options={sheets} />
       <TextEntry control={control} name="productName" label={t('label.productName')} />
-      <TextEntry
-        control={control}
-        name="netWeight"
-        label={t('label.netWeight')}
-        inputMode="decimal"
-      />
+      <DecimalEntry control={control} name="netWeight" label={t('label.netWeight')} />
       <ChoiceEntry
         control={control}
         name="weightUnit"

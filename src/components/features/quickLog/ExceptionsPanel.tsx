@@ -70,9 +70,7 @@ export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
           size={18}
           lines={2}
           label={
-            miteCount === undefined
-              ? mites
-              : t('glove.answer', { question: mites, answer: miteCount })
+            miteCount === undefined ? mites : t('common.pair', { name: mites, value: miteCount })
           }
           checked={miteCount !== undefined}
           onPress={() => show('mites')}

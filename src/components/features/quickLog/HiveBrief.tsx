@@ -28,8 +28,12 @@ export function HiveBrief({ hive }: { hive: HiveRecord }): ReactElement {
     const touchedAt = drafts[hive.id]?.touchedAt
     return touchedAt && dayOf(touchedAt) < today ? touchedAt : null
   })
+  const logged = useQuickLog(
+    ({ round, place }) => !!place && 'apiaryId' in place && !!round?.done.includes(hive.id),
+  )
   const treatment = useTreatmentNote(hive.id)
   const warnings = [
+    ...(logged ? [t('round.alreadyLogged')] : []),
     ...(oldDraftAt ? [t('quickLog.oldDraft', { day: formats.day(dayOf(oldDraftAt)) })] : []),
     ...(summary?.flags ?? []).map(flag => t(`flag.${flag}`)),
     ...(treatment ? [treatment] : []),

@@ -34,7 +34,7 @@ export function MitesPanel({ hive, show }: PanelProps): ReactElement {
       <PanelTitle>{hive.data.name}</PanelTitle>
       <View aria-live="polite" style={styles.reading}>
         <GloveText size={28}>
-          {t('glove.answer', { question: t('glove.mites'), answer: miteCount ?? '—' })}
+          {t('common.pair', { name: t('glove.mites'), value: miteCount ?? '—' })}
         </GloveText>
         <GloveText
           size={18}

@@ -17,7 +17,7 @@ export function NotesPanel({ hive, show, save }: PanelProps): ReactElement {
   const { answers, give } = useQuickAnswers(hive.id)
   const excess = notesOverflow(answers.notes)
   const line = (question: string, answer?: string | number): string =>
-    t('glove.answer', { question, answer: answer ?? '—' })
+    t('common.pair', { name: question, value: answer ?? '—' })
   const soFar = [
     line(t('quickLog.queenSeen'), answers.queen && t(`common.${answers.queen}`)),
     line(t('rating.temperament.name'), answers.temperament),

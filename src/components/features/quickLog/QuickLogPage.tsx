@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { HiveRecord } from '@/domain/yards'
@@ -16,9 +17,12 @@ import { StatusRow } from './StatusRow'
 export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
+  const navigation = useNavigation()
   useQuickLogPlace('hiveId', hive.id)
 
   function close(): void {
+    // Close may be tapped while Save waits for a photo, and Save then closes too.
+    if (!navigation.isFocused()) return
     raiseShield()
     goBack(`/hive/${hive.id}`)
   }

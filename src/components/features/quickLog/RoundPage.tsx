@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GloveButton } from '@/components/glove'
+import { isResumable } from '@/domain/quickLog/round'
 import type { ApiaryRecord } from '@/domain/yards'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useYards } from '@/hooks/useLogbook'
@@ -23,7 +24,10 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
   const yards = useYards()
-  const round = useQuickLog(state => (state.round?.apiaryId === apiary.id ? state.round : null))
+  // A screen left open since the last visit must not pass over the hives that were logged then.
+  const round = useQuickLog(({ round }) =>
+    isResumable(round, apiary.id, Date.now()) ? round : null,
+  )
   const [jumping, setJumping] = useState(false)
   const hive = yards.hiveById.get(round?.current ?? '')
   useQuickLogPlace('apiaryId', apiary.id)

@@ -4,8 +4,9 @@ import { GloveButton, GloveText, PagedGrid } from '@/components/glove'
 import { tones } from '@/constants/theme'
 import { needsAttention } from '@/domain/inspection/summary'
 import { missedHives, type Round } from '@/domain/quickLog/round'
-import { useLogbook, useYards } from '@/hooks/useLogbook'
-import { countWaiting } from '@/services/storage/logbookState'
+import { useYards } from '@/hooks/useLogbook'
+import { useSummaries } from '@/hooks/useSummaries'
+import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
 
 interface RoundSummaryProps {
   round: Round
@@ -16,9 +17,8 @@ interface RoundSummaryProps {
 export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): ReactElement {
   const { t } = useTranslation()
   const { hiveById } = useYards()
-  const summaries = useLogbook(state => state.summaries)
-  const waiting = useLogbook(countWaiting)
-  const refused = useLogbook(({ rejections }) => rejections.size)
+  const summaries = useSummaries()
+  const unsynced = useUnsyncedCount()
   const missed = missedHives(round)
   const troubled = round.hiveIds.filter(id => needsAttention(summaries.get(id)))
 
@@ -44,9 +44,7 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
         {t('round.attentionCount', { total: troubled.length })}
       </GloveText>
       <GloveText size={18}>
-        {waiting + refused > 0
-          ? t('round.waitingCount', { total: waiting + refused })
-          : t('round.allSynced')}
+        {unsynced > 0 ? t('round.waitingCount', { total: unsynced }) : t('round.allSynced')}
       </GloveText>
       <PagedGrid
         items={[...new Set([...missed, ...troubled])].flatMap(id => hiveById.get(id) ?? [])}

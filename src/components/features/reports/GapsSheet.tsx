@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -14,8 +15,16 @@ interface GapsSheetProps {
 
 export function GapsSheet({ gaps, onExport, onClose }: GapsSheetProps): ReactElement {
   const { t } = useTranslation()
+  function nameKeeper(): void {
+    onClose()
+    router.push('/settings/keeper')
+  }
   return (
-    <Sheet title={t('reports.gapsTitle')} onClose={onClose}>
+    <Sheet
+      title={t('reports.gapsTitle')}
+      onClose={onClose}
+      footer={<Button label={t('reports.exportAnyway')} onPress={onExport} />}
+    >
       <AppText>{t('reports.gapsText')}</AppText>
       {gaps.map(({ column, records }) => (
         <View key={column}>
@@ -28,7 +37,9 @@ export function GapsSheet({ gaps, onExport, onClose }: GapsSheetProps): ReactEle
           </AppText>
         </View>
       ))}
-      <Button label={t('reports.exportAnyway')} onPress={onExport} />
+      {gaps.some(({ column }) => column.startsWith('keeper')) && (
+        <Button look="secondary" label={t('settings.keeper.title')} onPress={nameKeeper} />
+      )}
     </Sheet>
   )
 }

@@ -1,7 +1,6 @@
 import { Fragment, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, Card, Figure } from '@/components/ui'
-import { formatMoney } from '@/domain/sales/money'
 import { totalsByCurrency, type SaleRecord } from '@/domain/sales/periods'
 import { useFormats } from '@/hooks/useFormats'
 
@@ -13,7 +12,7 @@ export function PeriodCard({
   sales: readonly SaleRecord[]
 }): ReactElement {
   const { t } = useTranslation()
-  const { locale } = useFormats()
+  const { money } = useFormats()
   return (
     <Card>
       <AppText role="heading" aria-level={2} variant="sheetTitle">
@@ -21,11 +20,11 @@ export function PeriodCard({
       </AppText>
       {totalsByCurrency(sales).map(({ currency, revenue, cost, profit }) => (
         <Fragment key={currency}>
-          <Figure name={t('sales.profit')} value={formatMoney(profit, currency, locale)} />
+          <Figure name={t('sales.profit')} value={money(profit, currency)} />
           <AppText variant="caption">
             {t('sales.totals', {
-              revenue: formatMoney(revenue, currency, locale),
-              cost: formatMoney(cost, currency, locale),
+              revenue: money(revenue, currency),
+              cost: money(cost, currency),
             })}
           </AppText>
         </Fragment>

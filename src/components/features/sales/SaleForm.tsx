@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { ChoiceEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import {
+  ChoiceEntry,
+  DayEntry,
+  DecimalEntry,
+  FormPage,
+  TextEntry,
+  useSchemaForm,
+} from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import type { SaleRecord } from '@/domain/sales/periods'
@@ -55,20 +62,14 @@ export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactEleme
         {selling && (
           <>
             <TextEntry control={control} name="qty" label={t('sales.qty')} inputMode="numeric" />
-            <TextEntry
-              control={control}
-              name="unitPrice"
-              label={t('sales.unitPrice')}
-              inputMode="decimal"
-            />
+            <DecimalEntry control={control} name="unitPrice" label={t('sales.unitPrice')} />
           </>
         )}
-        <TextEntry
+        <DecimalEntry
           control={control}
           name="cost"
           label={t('sales.cost')}
           help={selling ? t('sales.costHelp') : undefined}
-          inputMode="decimal"
         />
         <TextEntry
           control={control}

@@ -2,7 +2,6 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LinkRow, Row } from '@/components/ui'
-import { formatMoney } from '@/domain/sales/money'
 import type { SaleRecord } from '@/domain/sales/periods'
 import { useFormats } from '@/hooks/useFormats'
 import { SyncBadge } from '../sync/SyncBadge'
@@ -11,7 +10,7 @@ export function SaleRow({ record }: { record: SaleRecord }): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
   const { at, qty, unitPrice, cost, currency, customer, description } = record.data
-  const money = (amount: number): string => formatMoney(amount, currency, formats.locale)
+  const money = (amount: number): string => formats.money(amount, currency)
   const spent = t('sales.costValue', { amount: money(cost) })
   const facts = [formats.day(at), customer, description, qty > 0 && cost > 0 && spent]
   return (

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Choice, PageList } from '@/components/ui'
-import { formatMonth } from '@/domain/harvests/months'
 import { byPeriod, type Period, type SaleRecord } from '@/domain/sales/periods'
 import { useFormats } from '@/hooks/useFormats'
 import { PeriodCard } from './PeriodCard'
@@ -10,7 +9,7 @@ import { SaleRow } from './SaleRow'
 /** One year's profit, then each month's above its entries. `sales` are newest first. */
 export function SalesList({ sales }: { sales: readonly SaleRecord[] }): ReactElement {
   const { t } = useTranslation()
-  const { locale } = useFormats()
+  const formats = useFormats()
   const [chosen, setChosen] = useState('')
   const years = byPeriod(sales, 'year')
   const year = years.find(({ key }) => key === chosen) ?? years[0]
@@ -21,7 +20,7 @@ export function SalesList({ sales }: { sales: readonly SaleRecord[] }): ReactEle
       keyOf={item => ('sales' in item ? item.key : item.id)}
       renderItem={item =>
         'sales' in item ? (
-          <PeriodCard title={formatMonth(item.key, locale)} sales={item.sales} />
+          <PeriodCard title={formats.month(item.key)} sales={item.sales} />
         ) : (
           <SaleRow record={item} />
         )
