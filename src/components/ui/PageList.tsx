@@ -12,6 +12,8 @@ interface PageListProps<T> {
   empty?: ReactElement
 }
 
+// A phone's default. A browser's is twice this, which slows every list's opening.
+const DRAW_DISTANCE = 250
 const KEEP_AT_TOP = { disabled: true }
 
 export function PageList<T>(props: PageListProps<T>): ReactElement {
@@ -27,6 +29,7 @@ export function PageList<T>(props: PageListProps<T>): ReactElement {
       ListEmptyComponent={empty}
       // Otherwise a new first row would appear above the top, out of sight.
       maintainVisibleContentPosition={KEEP_AT_TOP}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}
     />

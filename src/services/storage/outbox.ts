@@ -15,6 +15,9 @@ export class Outbox {
   private newest: number
   /** The record keys of the ops that have been written or read since start-up. */
   private readonly known = new Map<number, string[]>()
+  /** All of those keys, and how many each op adds to them. Kept up, so that a save walks neither. */
+  private readonly knownKeys = new Set<string>()
+  private readonly distinct: Map<number, number>
 
   /** `floor` is the highest number ever used, which the keys alone may no longer show. */
   constructor(
@@ -29,6 +32,7 @@ export class Outbox {
       })
       .sort(([a], [b]) => a - b)
     for (const [number, count] of ops) this.counts.set(number, count)
+    this.distinct = new Map(this.counts)
     this.newest = Math.max(floor, ops.at(-1)?.[0] ?? 0)
   }
 
@@ -36,14 +40,14 @@ export class Outbox {
     const number = ++this.newest
     await writeJson(this.storage, `op/${number}-${records.length}`, records)
     this.counts.set(number, records.length)
-    this.known.set(number, records.map(recordKey))
+    this.note(number, records.map(recordKey))
     return { number, records }
   }
 
   async read(number: number): Promise<Op> {
     const records = await readJson<AnyRecord[]>(this.storage, this.keyOf(number))
     if (!records) throw new Error(`Op ${number} is listed but cannot be read`)
-    this.known.set(number, records.map(recordKey))
+    this.note(number, records.map(recordKey))
     return { number, records }
   }
 
@@ -66,20 +70,25 @@ export class Outbox {
     await this.storage.remove(numbers.map(number => this.keyOf(number)))
     for (const number of numbers) {
       this.counts.delete(number)
-      this.known.delete(number)
+      this.distinct.delete(number)
     }
+    const known = [...this.known]
+    this.known.clear()
+    this.knownKeys.clear()
+    for (const [number, keys] of known) this.note(number, keys)
   }
 
   /** Like `counts`, but a record that several known ops wrote (saved, undone, saved) counts once. */
   distinctCounts(): Map<number, number> {
-    const seen = new Set<string>()
-    const distinct = new Map(this.counts)
-    for (const [number, keys] of this.known) {
-      const before = seen.size
-      keys.forEach(key => seen.add(key))
-      if (distinct.has(number)) distinct.set(number, seen.size - before)
-    }
-    return distinct
+    return new Map(this.distinct)
+  }
+
+  private note(number: number, keys: string[]): void {
+    if (this.known.has(number) || !this.counts.has(number)) return
+    const before = this.knownKeys.size
+    keys.forEach(key => this.knownKeys.add(key))
+    this.known.set(number, keys)
+    this.distinct.set(number, this.knownKeys.size - before)
   }
 
   private keyOf(number: number): string {

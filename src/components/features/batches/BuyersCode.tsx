@@ -1,8 +1,7 @@
-import { lazy, Suspense, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-
-const QrCode = lazy(() => import('react-native-qrcode-svg'))
+import QrCode from 'react-native-qrcode-svg'
 
 // Four modules of the 33 that a usual address needs.
 const QUIET_SHARE = 4 / 33
@@ -17,9 +16,7 @@ export function BuyersCode({ url, size }: { url: string; size: number }): ReactE
       aria-label={t('batch.qrCode')}
       style={{ width: size, height: size }}
     >
-      <Suspense>
-        <QrCode value={url} size={size} quietZone={size * QUIET_SHARE} ecl="M" />
-      </Suspense>
+      <QrCode value={url} size={size} quietZone={size * QUIET_SHARE} ecl="M" />
     </View>
   )
 }

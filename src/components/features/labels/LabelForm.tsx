@@ -10,13 +10,14 @@ import {
   type LabelTyped,
   type LabelValues,
 } from '@/domain/labels/labelForm'
+import { labelSheets } from '@/domain/labels/labelSheets'
 import { layOutLabel, type LabelLayout } from '@/domain/labels/layout'
 import { labelText, type LabelDraft } from '@/domain/labels/wording'
 import type { RecordOf } from '@/domain/records/record'
 import { useBuyersLink } from '@/hooks/useBuyersLink'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
-import { printLabels } from '@/services/printLabels'
+import { sharePdf } from '@/services/device/documents'
 import { editedRecord, newRecord } from '@/services/storage/recordWrites'
 import { notify } from '@/stores/noticeStore'
 import { ProGate } from '../plans/ProGate'
@@ -60,7 +61,9 @@ export function LabelForm({
     if (!url) return
     const title = t('label.fileName', { number: issued?.number })
     const run = { ...label, layout: layoutOf(label), url, title, language: languageOf(label) }
-    await printLabels(run).catch(() => notify({ failed: true, text: t('label.printFailed') }))
+    await sharePdf(labelSheets(run)).catch(() =>
+      notify({ failed: true, text: t('label.printFailed') }),
+    )
   }
 
   async function submit(values: LabelValues): Promise<void> {

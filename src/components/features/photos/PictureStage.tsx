@@ -36,24 +36,27 @@ export function PictureStage(props: PictureStageProps): ReactElement {
   const [zoomed, setZoomed] = useState({ photoId: photo.id, by: 1 })
   const zoom = zoomed.photoId === photo.id ? zoomed.by : 1
   const setZoom = (by: number): void => setZoomed({ photoId: photo.id, by })
-  const waiting = <ActivityIndicator aria-label={t('common.loading')} color={colors.white} />
+  const picture: ZoomablePictureProps | null = uri
+    ? {
+        uri,
+        label: t('photoViewer.picture'),
+        shape: photo.data.width / photo.data.height,
+        zoom,
+        onZoom: setZoom,
+        onSwipe: toNext => (toNext ? onNext : onPrevious)?.(),
+      }
+    : null
 
   return (
     <View style={styles.stage}>
-      {uri && (
-        <Suspense fallback={waiting}>
-          <ZoomablePicture
-            key={photo.id}
-            uri={uri}
-            label={t('photoViewer.picture')}
-            shape={photo.data.width / photo.data.height}
-            zoom={zoom}
-            onZoom={setZoom}
-            onSwipe={toNext => (toNext ? onNext : onPrevious)?.()}
-          />
+      {picture && (
+        <Suspense fallback={<StillPicture {...picture} />}>
+          <ZoomablePicture key={photo.id} {...picture} />
         </Suspense>
       )}
-      {!uri && isLoading && waiting}
+      {!uri && isLoading && (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.white} />
+      )}
       {!uri && !isLoading && (
         <AppText color={colors.white} style={styles.absent}>
           {t(isUploaded ? 'photoViewer.notDownloaded' : 'photoViewer.notUploaded')}

@@ -2,14 +2,11 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, Banner, Button, Options, Sheet } from '@/components/ui'
 import { sortByName } from '@/domain/naturalOrder'
-import type { TagSheet } from '@/domain/tags/tagSheets'
+import { tagSheets, type TagSheet } from '@/domain/tags/tagSheets'
 import type { ApiaryRecord, HiveRecord } from '@/domain/yards'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useSettings } from '@/hooks/useSettings'
 import { sharePdf } from '@/services/device/documents'
-
-const loadTagSheets = (): Promise<typeof import('@/domain/tags/tagSheets')> =>
-  import('@/domain/tags/tagSheets')
 
 interface PrintTagsSheetProps {
   apiary: ApiaryRecord
@@ -24,7 +21,6 @@ export function PrintTagsSheet({ apiary, hives, onClose }: PrintTagsSheetProps):
   const { attempt, busy, failure } = useAttempt()
 
   async function print(): Promise<void> {
-    const { tagSheets } = await loadTagSheets()
     const apiaryName = apiary.data.name
     const title = t('tags.fileName', { apiary: apiaryName })
     await sharePdf(
