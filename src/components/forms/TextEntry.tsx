@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import { View } from 'react-native'
-import { FieldMessage, TextField } from '@/components/ui'
+import { FieldMessage, OutlinedInput } from '@/components/ui'
 import type { EntryProps } from './entryProps'
 
 type InputOptions = Pick<
-  ComponentProps<typeof TextField>,
+  ComponentProps<typeof OutlinedInput>,
   | 'keyboardType'
   | 'inputMode'
   | 'autoCapitalize'
@@ -32,7 +32,7 @@ export function TextEntry<Typed extends FieldValues, Values>({
   } = useController({ control, name })
   return (
     <View>
-      <TextField
+      <OutlinedInput
         ref={ref}
         label={label}
         value={isDirty || !showStored ? value : showStored(value)}

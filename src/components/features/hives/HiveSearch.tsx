@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { EmptyState, LinkRow, PageList, Pill, Row, TextField } from '@/components/ui'
+import { EmptyState, LinkRow, PageList, Pill, Row, OutlinedInput } from '@/components/ui'
 import { space } from '@/constants/theme'
 import { searchHives } from '@/domain/hiveSearch'
 import { isActive, type HiveRecord } from '@/domain/yards'
@@ -20,7 +20,7 @@ export function HiveSearch({ onChoose, isLikely = isActive }: HiveSearchProps): 
   const found = searchHives(yards, typed)
   return (
     <>
-      <TextField
+      <OutlinedInput
         label={t('hiveChoice.search')}
         value={typed}
         onChangeText={setTyped}

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native'
 import { TextInput } from 'react-native-paper'
 import { colors, radii } from '@/constants/theme'
 
-type TextFieldProps = ComponentProps<typeof TextInput> & { label: string }
+type OutlinedInputProps = ComponentProps<typeof TextInput> & { label: string }
 
-export function TextField(props: TextFieldProps): ReactElement {
+export function OutlinedInput(props: OutlinedInputProps): ReactElement {
   return (
     <TextInput
       mode="outlined"
