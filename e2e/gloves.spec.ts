@@ -115,7 +115,10 @@ for (const [language, width, height] of CASES) {
     await audit('exceptions')
     await tap('quickLog.clear')
     await audit('clearing')
+    await page.getByRole('checkbox', { name: t('quickLog.eggsSeen') }).click()
     await tap('common.done')
+    await expect(shown(page, t('quickLog.eggsSeen'))).toBeVisible()
+    await audit('eggs')
 
     await page.evaluate(() => {
       window.realPut = IDBObjectStore.prototype.put

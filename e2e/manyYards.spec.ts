@@ -102,11 +102,10 @@ test('a yard’s treatment shows on its hives, and is corrected for all at once'
   await screenshot(page, 'treated-yard')
   await row(page, 'Hive 1').click()
   await row(page, 'Apivar').click()
-  await page.getByRole('checkbox', { name: /other hives .* \(1\)/ }).click()
-  await screenshot(page, 'treatment-together')
-
   await dayField(page, 'End date').fill('')
   await fill(page, { 'Product batch number': 'B2', Notes: '' })
+  await page.getByRole('checkbox', { name: /other hives .* \(1\)/ }).click()
+  await screenshot(page, 'treatment-together')
   await button(page, 'Save').click()
   await expect(dayField(page, 'End date')).toBeInViewport()
   await dayField(page, 'End date').fill(dates.endAt)

@@ -222,8 +222,10 @@ test('a hive logged in this round says so, until the round has grown stale', asy
   await expect(page.getByTestId('brief')).toContainText('Already logged')
 
   await page.clock.setSystemTime(daysAgo(-7))
-  await page.reload()
+  await expect(button(page, 'Start round')).toBeVisible({ timeout: 30_000 })
+  await expect(button(page, 'Undo')).toHaveCount(0)
   await button(page, 'Start round').click()
   await expect(heading(page, 'Hive 1')).toBeVisible()
+  await expect(button(page, 'Undo')).toHaveCount(0)
   await expect(page.getByTestId('brief')).not.toContainText('Already logged')
 })

@@ -36,6 +36,14 @@ test('settings changed offline are kept and then synced', async ({ page, keeper 
     })
 })
 
+test('a tab that is not shown is out of the keyboard’s reach', async ({ page, keeper }) => {
+  await keeper(aYard(1).records)
+  await page.getByRole('tab', { name: 'More' }).click()
+  await expect(page.getByText('Sales ledger')).toBeVisible()
+  await page.getByRole('tab', { name: 'Apiaries' }).click()
+  await expect(page.getByText('Sales ledger')).toBeHidden()
+})
+
 test('badges come from real records, and stay once earned', async ({ page, keeper }) => {
   const { hives, records } = aYard(2)
   const visit = anInspection(hives[0], { miteCount: 0 })

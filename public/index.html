@@ -33,6 +33,10 @@
         visibility: hidden;
         content-visibility: hidden;
       }
+      /* Or the keyboard would reach the tabs that lie behind the one shown. */
+      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

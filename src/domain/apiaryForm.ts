@@ -14,11 +14,13 @@ const fields = z.object({
 export type ApiaryTyped = z.input<typeof fields>
 export type ApiaryValues = z.output<typeof fields>
 
+const DEGREES = String.raw`[-−+]?\d+[.,]\d+ ?°? ?[NSEW]?`
+const PAIR = new RegExp(String.raw`^\(?(${DEGREES})[,;\s]+(${DEGREES})\)?$`, 'i')
+
 /** Maps copy a place as "51.61, -1.33", which gets pasted into the first field. */
-function withPairSplit(typed: ApiaryTyped): ApiaryTyped {
-  const [, lat, lon] =
-    /^\s*(\S*\d[.,]\d+\S*?)(?:[,;]\s*|\s+)(\S*\d[.,]\d+\S*)\s*$/.exec(typed.lat) ?? []
-  return lat && lon && !typed.lon.trim() ? { ...typed, lat, lon } : typed
+function withPairSplit<T extends Pick<ApiaryTyped, 'lat' | 'lon'>>(typed: T): T {
+  const [, lat, lon] = PAIR.exec(typed.lat.trim()) ?? []
+  return lat && lon ? { ...typed, lat, lon } : typed
 }
 
 /** `taken` holds the other apiaries' names. */
@@ -49,7 +51,8 @@ export interface Position {
 
 /** Where the coordinate fields point; null while either is blank or wrong. */
 export function typedPosition(typedLat: string, typedLon: string): Position | null {
-  const lat = fields.shape.lat.safeParse(typedLat).data
-  const lon = fields.shape.lon.safeParse(typedLon).data
+  const typed = withPairSplit({ lat: typedLat, lon: typedLon })
+  const lat = fields.shape.lat.safeParse(typed.lat).data
+  const lon = fields.shape.lon.safeParse(typed.lon).data
   return lat == null || lon == null ? null : { lat, lon }
 }

@@ -9,7 +9,7 @@ import { useEffect } from 'react'
 import { keepAppOffline } from '@/services/device/offlineCopy'
 import { useLanguage } from './useLanguage'
 import { resumeSession, useSessionStore } from '@/stores/sessionStore'
-import { followCalendar } from '@/stores/todayStore'
+import { followClock } from '@/stores/clockStore'
 
 const FONTS = {
   Inter_400Regular,
@@ -32,7 +32,7 @@ export function useStartup(): boolean {
     // The router mounts the root again around its "not found" screen.
     if (useSessionStore.getState().status === 'starting') void resumeSession()
     keepAppOffline()
-    return followCalendar()
+    return followClock()
   }, [])
   useEffect(() => {
     if (ready) SplashScreen.hide()

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { dayOf, daysBetween } from '@/domain/days'
-import { useTodayStore } from '@/stores/todayStore'
+import { useClockStore } from '@/stores/clockStore'
 
 /** `YYYY-MM-DD` in the device's zone. */
 export function useToday(): string {
-  return useTodayStore(({ today }) => today)
+  return useClockStore(({ today }) => today)
 }
 
 /** Words for how long ago an instant was, in calendar days. */

@@ -61,13 +61,13 @@ export function FormPage<Typed extends FieldValues, Values>({
       white
       footer={
         <>
+          {footer}
           {problem && <Banner tone="bad" text={problem} />}
           <Button
             label={submitLabel ?? t('common.save')}
             busy={busy}
             onPress={() => attempt(form.handleSubmit(submit))}
           />
-          {footer}
         </>
       }
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui'
-import { glove, tones } from '@/constants/theme'
+import { colors, glove, tones } from '@/constants/theme'
 import { GloveButton, type GloveButtonProps } from './GloveButton'
 import { GloveRow } from './GloveRow'
 import { GloveText } from './GloveText'
@@ -20,17 +20,24 @@ export interface GloveChoiceProps<T> {
   onChange: (value: T) => void
   /** Points at the row. */
   problem?: string
+  /** An answer given elsewhere that bears on this row. */
+  note?: string
 }
 
 /** A labelled row of answers. It grows with the screen, and never with what it shows. */
 export function GloveChoice<T>(props: GloveChoiceProps<T>): ReactElement {
-  const { label, options, value, onChange, problem } = props
+  const { label, options, value, onChange, problem, note } = props
   return (
     <View style={styles.choice}>
       <View style={styles.heading}>
         <GloveText size={16} style={styles.label}>
           {label}
         </GloveText>
+        {note && (
+          <GloveText size={16} color={colors.primaryDeep}>
+            {note}
+          </GloveText>
+        )}
         {problem && (
           <>
             <GloveText

@@ -40,11 +40,11 @@ const CSS = `
   th { background: #eee; font-size: 7pt; hyphens: auto }
   th.narrow { width: 1px }
   td { white-space: pre-wrap }
-  td.figure { text-align: right }
+  th.figure, td.figure { text-align: right }
   tr.total { font-weight: bold }
   @page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 7pt sans-serif } }
   td.short { white-space: nowrap }
-  td.breakable { overflow-wrap: anywhere; min-width: 18mm }`
+  td.breakable { hyphens: auto; overflow-wrap: anywhere; min-width: 18mm }`
 
 const isFigure = (value: Cell): boolean => value != null && typeof value !== 'string'
 const isShort = (text: string): boolean => text.length <= 12
@@ -75,7 +75,7 @@ export function toPrintable(pages: ReportPages): Printable {
     )
     const headers = printed(columns).map(({ key }, index) => {
       const narrow = texts.every(row => isShort(row[index] ?? ''))
-      return markup`<th class="${narrow && 'narrow'}">${header(key)}</th>`
+      return markup`<th class="${narrow && 'narrow'} ${figures[index] && 'figure'}">${header(key)}</th>`
     })
     const lines = texts.map((row, line) => {
       const cells = row.map((text, index) => cell(text, figures[index]))

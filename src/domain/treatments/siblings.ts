@@ -3,31 +3,35 @@ import type { Treatment } from '../records/treatments'
 
 type TreatmentRecord = RecordOf<'treatment'>
 
-/** Other hives' records of the same product, begun on the same day. */
+/** A field that was never filled in equals one that is blank. */
+const textOf = (value: unknown): string => JSON.stringify(value ?? '').replace(/^\[\]$/, '""')
+
+// A hive with dates of its own is no sibling: another's could shorten its withdrawal.
+const SHARED = [
+  'apiaryName',
+  'product',
+  'startAt',
+  'endAt',
+  'applications',
+  'withdrawalDays',
+] as const
+
+/** Other hives' records of the same product, given in the same place on the same days. */
 export function siblingsOf(
   { data }: TreatmentRecord,
   records: readonly AnyRecord[],
 ): TreatmentRecord[] {
   return liveOfType(records, 'treatment').filter(
     ({ data: other }) =>
-      other.hiveId !== data.hiveId &&
-      other.product === data.product &&
-      other.startAt === data.startAt,
+      other.hiveId !== data.hiveId && SHARED.every(key => textOf(other[key]) === textOf(data[key])),
   )
 }
 
-const DATES: readonly string[] = ['startAt', 'endAt', 'applications']
-
-/** What an edit changed, so that a sibling keeps its own dose or notes. Dates only make sense together. */
+/** What an edit changed, so that a sibling keeps its own dose or notes. */
 export function changesTo(before: Treatment, edit: Partial<Treatment>): Partial<Treatment> {
-  const text = (value: unknown): string => JSON.stringify(value ?? '').replace(/^\[\]$/, '""')
-  const entries = Object.entries(edit)
-  const changed = entries.filter(
-    ([key, value]) => text(value) !== text(before[key as keyof Treatment]),
+  return Object.fromEntries(
+    Object.entries(edit).filter(
+      ([key, value]) => textOf(value) !== textOf(before[key as keyof Treatment]),
+    ),
   )
-  const datesChanged = changed.some(([key]) => DATES.includes(key))
-  return Object.fromEntries([
-    ...changed,
-    ...entries.filter(([key]) => datesChanged && DATES.includes(key)),
-  ])
 }

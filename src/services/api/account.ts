@@ -16,5 +16,5 @@ export function fetchAccountData(http: Http): Promise<AccountData> {
 }
 
 export function eraseAccount(http: Http): Promise<void> {
-  return command(http, { method: 'DELETE', url: '/account', timeout: WHOLE_ACCOUNT_DEADLINE_MS })
+  return command(http, { method: 'DELETE', url: '/account' })
 }

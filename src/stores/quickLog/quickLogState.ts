@@ -46,6 +46,11 @@ export const NOTHING_KEPT: KeptQuickLog = { drafts: {}, round: null, place: null
 
 export const NO_PROBLEMS: readonly QuickProblem[] = []
 
+export function holdsAnswers(draft: Draft | undefined): boolean {
+  const given = Object.values(draft?.answers ?? {}).some(one => one !== undefined && one !== '')
+  return given || !!draft?.photo
+}
+
 export function withoutDraft({ drafts }: KeptQuickLog, hiveId: string): KeptQuickLog['drafts'] {
   const { [hiveId]: _dropped, ...others } = drafts
   return others

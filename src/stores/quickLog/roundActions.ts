@@ -42,6 +42,8 @@ export async function enterRound(quickLog: QuickLog, apiaryId: string): Promise<
   const { deviceOnly } = quickLog.logbook
   const lastWalk = await readJson<string[]>(deviceOnly, walkKey(apiaryId)).catch(() => null)
   const order = walkingOrder(activeIds(quickLog, apiaryId), lastWalk ?? [])
+  // The last round's Undo must not reach into this one.
+  quickLog.state.setState({ lastSave: null })
   void setRound(quickLog, beginRound(apiaryId, order, Date.now()))
 }
 

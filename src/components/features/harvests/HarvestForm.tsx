@@ -76,8 +76,10 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
     }
     const saved = savedHarvest({ data, previous: harvest, history, batches: records })
     await save(saved)
+    const { batchId } = saved[0].data
     if (harvest) goBack(parent)
-    else router.dismissTo(`/batch/${saved[0].data.batchId}`)
+    else if (batchId === joining?.id) goBack(`/batch/${batchId}`)
+    else router.replace(`/batch/${batchId}`)
   }
 
   async function remove(record: RecordOf<'harvest'>): Promise<void> {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
 import { Figure } from '@/components/ui'
@@ -21,6 +22,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { mayAddHives } = usePlanGate()
   const form = useSchemaForm(hiveEditSchema(yards, hive.id), typedHive(hive.data))
   const { control } = form
+  const { isDirty } = useFormState({ control })
   const apiary = yards.apiaryById.get(hive.data.apiaryId)
 
   async function submit(values: HiveValues): Promise<void> {
@@ -56,7 +58,8 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
       />
       <HiveDetailEntries control={control} />
       <Figure name={t('hiveDetail.tagCode')} value={printedTagCode(hive.data.qrCode)} />
-      {apiary && <PrintTagsButton apiary={apiary} hives={[hive]} />}
+      {/* A tag shows the saved name and apiary. */}
+      {apiary && !isDirty && <PrintTagsButton apiary={apiary} hives={[hive]} />}
     </FormPage>
   )
 }

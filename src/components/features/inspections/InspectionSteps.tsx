@@ -41,7 +41,8 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
   // The last Quick Log's Undo would lie just above Next, and seem to be about this inspection.
   useEffect(dismissNotice, [])
   const onLeave = useEffectEvent(() => {
-    if (opened.isPending()) notify({ failed: true, text: t('inspection.leftUnsaved') })
+    const text = t('common.pair', { name: hive.data.name, value: t('inspection.leftUnsaved') })
+    if (opened.isPending()) notify({ failed: true, text })
   })
   useEffect(() => () => onLeave(), [])
 

@@ -1,12 +1,10 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Page, PageList, RoundButton, ShelfStatus } from '@/components/ui'
+import { Button, EmptyState, Page, PageList, ShelfStatus } from '@/components/ui'
 import { stockForListing } from '@/domain/inventory/stock'
 import { useTypeShelf } from '@/hooks/useShelf'
 import { ItemRow } from './ItemRow'
-
-const add = (): void => router.push('/inventory/new')
 
 export function InventoryPage(): ReactElement {
   const { t } = useTranslation()
@@ -16,8 +14,12 @@ export function InventoryPage(): ReactElement {
     <Page
       title={t('more.inventory')}
       parent="/more"
-      action={
-        items.length > 0 && <RoundButton icon="plus" label={t('inventory.add')} onPress={add} />
+      footer={
+        <Button
+          icon="plus"
+          label={t('inventory.add')}
+          onPress={() => router.push('/inventory/new')}
+        />
       }
     >
       <PageList
@@ -30,9 +32,7 @@ export function InventoryPage(): ReactElement {
               icon="package-variant-closed"
               title={t('inventory.none')}
               text={t('inventory.noneText')}
-            >
-              <Button icon="plus" label={t('inventory.add')} onPress={add} />
-            </EmptyState>
+            />
           </ShelfStatus>
         }
       />

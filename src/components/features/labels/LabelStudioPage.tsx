@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AbsentPage } from '@/components/ui'
 import { soleHoneyType, type NumberedBatch } from '@/domain/harvests/batches'
@@ -15,15 +15,17 @@ export function LabelStudioPage({ batch }: { batch: NumberedBatch }): ReactEleme
   const settings = useSettings()
   const shelf = useTypeShelf('label')
   const { contents, ...reading } = useBatchContents(batch.record)
-  if (shelf.status !== 'ready' || !contents) {
-    return <AbsentPage title={t('label.studio')} shelf={contents ? shelf : reading} />
+  // Kept, because a sync that adds a hive to the batch must not take the form away meanwhile.
+  const [type, setType] = useState<string | null>(null)
+  if (type === null && contents) setType(soleHoneyType(contents.harvests) ?? '')
+  if (shelf.status !== 'ready' || type === null) {
+    return <AbsentPage title={t('label.studio')} shelf={type === null ? reading : shelf} />
   }
 
   const labels = liveOfType(shelf.records, 'label').sort((a, b) =>
     a.updatedAt < b.updatedAt ? 1 : -1,
   )
   const stored = labels.find(({ id }) => id === batch.record.id)
-  const type = soleHoneyType(contents.harvests)
   const honey = t('label.honey')
   const productName = !type
     ? honey

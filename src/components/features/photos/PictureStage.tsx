@@ -50,7 +50,7 @@ export function PictureStage(props: PictureStageProps): ReactElement {
   return (
     <View style={styles.stage}>
       {picture && (
-        <Suspense fallback={<StillPicture {...picture} />}>
+        <Suspense fallback={<StillPicture {...picture} label="" />}>
           <ZoomablePicture key={photo.id} {...picture} />
         </Suspense>
       )}

@@ -21,6 +21,7 @@ export function AnswerRows({ hiveId }: { hiveId: string }): ReactElement {
         options={queenAnswerField.options.map(value => ({ value, label: t(`common.${value}`) }))}
         value={answers.queen}
         onChange={queen => give({ queen })}
+        note={answers.eggsSeen ? t('quickLog.eggsSeen') : undefined}
         problem={pointAt('queen', answers.queen ?? answers.eggsSeen)}
       />
       {(['temperament', 'strength'] as const).map(scale => (

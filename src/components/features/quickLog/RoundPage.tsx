@@ -9,6 +9,7 @@ import { useQuickLog } from '@/hooks/useQuickLog'
 import { useQuickLogPlace } from '@/hooks/useQuickLogPlace'
 import { useSession } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'
+import { useClockStore } from '@/stores/clockStore'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
 import { finishRound, followHives, jumpToHive, skipHive } from '@/stores/quickLog/roundActions'
 import { undoSave } from '@/stores/quickLog/saveActions'
@@ -25,9 +26,8 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { quickLog } = useSession()
   const yards = useYards()
   // A screen left open since the last visit must not pass over the hives that were logged then.
-  const round = useQuickLog(({ round }) =>
-    isResumable(round, apiary.id, Date.now()) ? round : null,
-  )
+  const kept = useQuickLog(state => state.round)
+  const round = useClockStore(({ now }) => (isResumable(kept, apiary.id, now) ? kept : null))
   const [jumping, setJumping] = useState(false)
   const hive = yards.hiveById.get(round?.current ?? '')
   useQuickLogPlace('apiaryId', apiary.id)
@@ -81,7 +81,7 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
 
   return (
     <QuickLogFrame>
-      <StatusRow title={apiary.data.name} onClose={close} onUndo={undo} />
+      <StatusRow title={apiary.data.name} onClose={close} onUndo={round ? undo : undefined} />
       {body()}
     </QuickLogFrame>
   )

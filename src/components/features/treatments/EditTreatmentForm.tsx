@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
 import { AppText, DeleteButton, OptionRow } from '@/components/ui'
@@ -28,34 +29,41 @@ export function EditTreatmentForm({ hive, record }: EditTreatmentFormProps): Rea
   const today = useToday()
   const form = useSchemaForm(treatmentFormSchema, typedTreatment([hive.id], today, record.data))
   const siblings = useSiblingTreatments(record, hive.data.apiaryId)
-  const [together, setTogether] = useState(false)
-  const others = together ? siblings : []
+  const { isDirty } = useFormState({ control: form.control })
+  const [together, setTogether] = useState({ edit: false, delete: false })
   const parent = `/hive/${hive.id}` as const
 
   async function submit({ hiveIds: _fixed, ...edit }: TreatmentValues): Promise<void> {
     const changes = changesTo(record.data, edit)
+    const others = together.edit && isDirty ? siblings : []
     // This one goes last: a large save is written in parts, and a retry must find the same changes.
     await save([...others.map(other => editedRecord(other, changes)), editedRecord(record, edit)])
     goBack(parent)
   }
 
   async function remove(): Promise<void> {
-    await save([...others, record].map(deletedRecord))
+    await save([...(together.delete ? siblings : []), record].map(deletedRecord))
     goBack(parent)
   }
 
-  const offer = siblings.length > 0 && (
-    <OptionRow
-      role="checkbox"
-      label={t('treatment.alsoOthers', { total: siblings.length })}
-      checked={together}
-      onPress={() => setTogether(!together)}
-    />
-  )
+  const offer = (action: keyof typeof together): ReactElement | false =>
+    siblings.length > 0 && (
+      <OptionRow
+        role="checkbox"
+        label={t('treatment.alsoOthers', { total: siblings.length })}
+        checked={together[action]}
+        onPress={() => setTogether({ ...together, [action]: !together[action] })}
+      />
+    )
   return (
-    <FormPage title={t('treatment.edit')} parent={parent} form={form} onSubmit={submit}>
+    <FormPage
+      title={t('treatment.edit')}
+      parent={parent}
+      form={form}
+      onSubmit={submit}
+      footer={isDirty && offer('edit')}
+    >
       <AppText variant="title">{hive.data.name}</AppText>
-      {offer}
       <TreatmentFields form={form} />
       <DeleteButton
         label={t('treatment.delete')}
@@ -63,7 +71,7 @@ export function EditTreatmentForm({ hive, record }: EditTreatmentFormProps): Rea
         text={t('treatment.deleteWarning')}
         onConfirm={remove}
       >
-        {offer}
+        {offer('delete')}
       </DeleteButton>
     </FormPage>
   )

@@ -1,0 +1,20 @@
+import { create } from 'zustand'
+import { dayOf } from '@/domain/days'
+
+const TICK_MS = 10_000
+
+interface Clock {
+  /** Up to a tick behind. */
+  now: number
+  today: string
+}
+
+const readClock = (): Clock => ({ now: Date.now(), today: dayOf(Date.now()) })
+
+export const useClockStore = create<Clock>(readClock)
+
+/** Keeps the clock right in an app that stays open for days. Gives the way to stop. */
+export function followClock(): () => void {
+  const timer = setInterval(() => useClockStore.setState(readClock()), TICK_MS)
+  return () => clearInterval(timer)
+}
