@@ -96,6 +96,23 @@ test('a second tab takes over, and the first says so', async ({ page, context, k
   await expect(shown(page, 'Open in another tab')).toBeVisible()
 })
 
+test('a tab that never hears of the takeover still cannot write', async ({ page, keeper }) => {
+  const account = await keeper(aYard(1).records)
+  await row(page, 'Orchard').click()
+  await button(page, 'Quick Log: Hive 1').click()
+  await answer(page, 'Yes', 3, 3)
+  const second = await page.context().newPage()
+  await second.addInitScript(() => (BroadcastChannel.prototype.postMessage = () => {}))
+  await second.goto('/sync-status')
+  await expect(shown(second, 'Nothing is waiting to sync')).toBeVisible()
+
+  await button(page, 'Save').click()
+  await expect(page.getByRole('status')).toContainText('Not saved')
+  await second.reload()
+  await expect(shown(second, 'Nothing is waiting to sync')).toBeVisible()
+  expect(await account.pull('inspection')).toEqual([])
+})
+
 test('an unknown address says so, also while a save is being confirmed', async ({
   page,
   keeper,
