@@ -1,13 +1,15 @@
 import { Tabs } from 'expo-router'
-import type { ComponentProps, ReactElement } from 'react'
+import { useEffect, type ComponentProps, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon, type IconName } from '@/components/ui'
 import { colors, fonts } from '@/constants/theme'
 import { haptics } from '@/services/device/haptics'
+import { loadQrReader } from '@/services/device/qrReader'
 
 const BAR_HEIGHT = 60
+const PRELOAD_MS = 1000
 
 function tab(title: string, icon: IconName): ComponentProps<typeof Tabs.Screen>['options'] {
   return {
@@ -20,6 +22,11 @@ function tab(title: string, icon: IconName): ComponentProps<typeof Tabs.Screen>[
 export function MainTabs(): ReactElement {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
+  useEffect(() => {
+    // Scan then only has to ask for the camera. If this fails, Scan tries again and says so.
+    const timer = setTimeout(() => loadQrReader().catch(() => {}), PRELOAD_MS)
+    return () => clearTimeout(timer)
+  }, [])
   return (
     <Tabs
       screenListeners={{ tabPress: haptics.tap }}
