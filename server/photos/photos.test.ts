@@ -163,6 +163,22 @@ test('four workers give a free account ten analyses between them, and store the 
   expect(await usedBy(account)).toBe(0)
 })
 
+test('a photo deleted while it waits is not shown to the model, and not counted', async () => {
+  let release
+  const released = new Promise(resolve => (release = resolve))
+  vision.answer = request => released.then(() => vision.usual(request))
+  const server = await start({ VISION_URL: vision.url })
+  const { account, photos } = await keeperWithPhotos(server, 3)
+  for (const { id } of photos) await upload(server.url, account, id, jpeg)
+  const now = new Date().toISOString()
+  await account.push([{ ...photos[1], updatedAt: now, deletedAt: now, writeId: 'deletion' }])
+  release()
+
+  expect((await outcomeOf(account, photos[2].id)).state).toBe('done')
+  expect(vision.requests).toHaveLength(2)
+  expect(await usedBy(account)).toBe(2)
+})
+
 test('a vision model adds suggestions in the keeper’s language', async () => {
   vision.answer = () => completion('```json\n{"observations": [" Verdeckelte Brut. ", ""]}\n```')
   const settings = { VISION_URL: `${vision.url}/v1/`, VISION_MODEL: 'gemma3', VISION_KEY: 'key' }

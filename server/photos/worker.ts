@@ -55,6 +55,8 @@ async function keeperLanguage(db: Database, userId: string): Promise<string> {
 /** Works through the queue one photo at a time. Every server process runs one. */
 export function analysisWorker(db: Database, analyser: Analyser, log: FastifyBaseLogger): Chore {
   async function analyse(job: AnalysisRow, stopping: AbortSignal): Promise<Outcome> {
+    // Deleted while it waited. If that is undone, the keeper can ask again.
+    if ((await findRecord(db, job.user_id, 'photo', job.photo_id))?.deletedAt) return 'failed'
     if (!(await monthWithRoom(db, job.user_id))) return 'limited'
     const picture = await readPicture(db, job.user_id, job.photo_id, 'full')
     const language = await keeperLanguage(db, job.user_id)
