@@ -1,4 +1,5 @@
 import { daysBetween } from '../days'
+import type { Formats } from '../formats'
 import { groupedBy } from '../grouping'
 import { allOfType, liveOfType, type AnyRecord } from '../records/record'
 import type { MedicinePurchase, Treatment } from '../records/treatments'
@@ -94,12 +95,16 @@ export function medicinesTable(records: readonly AnyRecord[], context: ReportCon
 export interface Gap {
   /** The key of the column that is blank. */
   column: string
-  /** "2027-05-18 Apivar, Orchard" and its hive or their number, for each treatment that lacks it. */
+  /** "18 May 2027 Apivar, Orchard" and its hive or their number, for each treatment that lacks it. */
   records: string[]
 }
 
 /** The fields that EU and UK medicine records ask for and that are blank. */
-export function registerGaps(records: readonly AnyRecord[], context: ReportContext): Gap[] {
+export function registerGaps(
+  records: readonly AnyRecord[],
+  context: ReportContext,
+  { day }: Formats,
+): Gap[] {
   const uses = usesIn(records, context)
   const packs = purchasesIn(records, context)
   const ofUses = (column: string, value: (use: Use) => unknown): Gap => ({
@@ -107,14 +112,14 @@ export function registerGaps(records: readonly AnyRecord[], context: ReportConte
     records: Array.from(
       groupedBy(
         uses.filter(use => !value(use)),
-        use => `${use.startAt} ${use.product}, ${use.apiary}`,
+        use => `${day(use.startAt)} ${use.product}, ${use.apiary}`,
       ),
       ([name, group]) => `${name} (${group.length > 1 ? `${group.length}×` : group[0].hive})`,
     ),
   })
   const ofPacks = (column: string, field: keyof MedicinePurchase): Gap => ({
     column,
-    records: packs.filter(pack => !pack[field]).map(pack => `${pack.at} ${pack.product}`),
+    records: packs.filter(pack => !pack[field]).map(pack => `${day(pack.at)} ${pack.product}`),
   })
   return [
     ofUses('dose', use => use.dose),

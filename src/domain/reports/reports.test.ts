@@ -74,8 +74,8 @@ test('a pack bought before the range is listed with the treatments that used it,
     { productBatch: 'L77', supplier: 'Farm shop' },
   ])
   expect(rowsOf('medicines', records)).toMatchObject([{ purchased: '2025-09-01' }])
-  expect(registerGaps(records, context)).toEqual([
-    { column: 'supplierAddress', records: ['2025-09-01 Apivar'] },
+  expect(registerGaps(records, context, formatsFor('en-US', 'metric'))).toEqual([
+    { column: 'supplierAddress', records: ['Sep 1, 2025 Apivar'] },
   ])
 })
 

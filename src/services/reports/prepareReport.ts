@@ -90,7 +90,7 @@ export async function prepareReport(
 
   return {
     rowCount: main.rows.length,
-    gaps: isRegister ? [...unnamed, ...registerGaps(records, context)] : [],
+    gaps: isRegister ? [...unnamed, ...registerGaps(records, context, formats)] : [],
     share: format === 'pdf' ? pdf : () => shareText(`${name}.csv`, 'text/csv', toCsv(main, header)),
   }
 }
