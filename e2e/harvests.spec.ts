@@ -1,8 +1,8 @@
 import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
 import { aSettings, aYard } from '@test/support/records'
-import { button, field, goOffline, heading, row, screenshot, shown } from './support/app'
+import { button, choose, field, goOffline, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
-import { choose, confirmDelete, dayField, fill, signInAsPro } from './support/honey'
+import { confirmDelete, dayField, fill, signInAsPro } from './support/honey'
 
 async function openFromMore(page, title) {
   await page.getByRole('tab', { name: 'More' }).click()

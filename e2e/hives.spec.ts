@@ -1,20 +1,7 @@
 import { aHive, anApiary, anInspection, aYard, daysAgo } from '@test/support/records'
-import { createAccount } from '@test/support/account'
-import { button, field, heading, option, row, screenshot, shown, signIn } from './support/app'
+import { button, choose, field, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
-
-async function proKeeper(page, server, records) {
-  const account = await createAccount(server.url)
-  await account.call('POST', '/billing/local', { productId: 'lifetime' })
-  await account.push(records)
-  await signIn(page, account)
-  return account
-}
-
-async function choose(page, label, name) {
-  await page.getByRole('button', { name: new RegExp(`^${label}: `) }).click()
-  await option(page, label, name).click()
-}
+import { signInAsPro } from './support/honey'
 
 test('a hive is moved with its history, marked dead, renamed, reactivated and deleted', async ({
   page,
@@ -25,7 +12,7 @@ test('a hive is moved with its history, marked dead, renamed, reactivated and de
   const visits = [1, 2, 2, 4, 5].map((strength, n) =>
     anInspection(hives[0], { at: daysAgo(50 - n * 10), strength, miteCount: n * 3 }),
   )
-  const account = await proKeeper(page, server, [...records, heath, aHive(heath), ...visits])
+  const account = await signInAsPro(page, server, [...records, heath, aHive(heath), ...visits])
   const stored = async () => (await account.pull('hive')).find(({ id }) => id === hives[0].id)?.data
   await row(page, 'Orchard').click()
   await screenshot(page, 'apiary')
@@ -69,7 +56,7 @@ test('a hive is moved with its history, marked dead, renamed, reactivated and de
 
 test('deleting an apiary moves its hives, or takes them with it', async ({ page, server }) => {
   const heath = anApiary({ name: 'Heath' })
-  const account = await proKeeper(page, server, [...aYard(2).records, heath, aHive(heath)])
+  const account = await signInAsPro(page, server, [...aYard(2).records, heath, aHive(heath)])
   await row(page, 'Orchard').click()
   await button(page, 'Edit apiary').click()
   await field(page, 'Notes').fill('Half-typed')

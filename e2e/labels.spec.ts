@@ -2,10 +2,10 @@ import { writeFileSync } from 'node:fs'
 import sharp from 'sharp'
 import { aBatch, aHarvest, aLabel } from '@test/support/honey'
 import { aSettings, aYard } from '@test/support/records'
-import { button, field, goOffline, row, screenshot, shown } from './support/app'
+import { button, choose, field, goOffline, row, screenshot, shown } from './support/app'
 import { pdfPictures, pdfText, printFrom, readQr } from './support/documents'
 import { expect, test } from './support/fixtures'
-import { choose, dayField, fill, signInAsPro } from './support/honey'
+import { dayField, fill, signInAsPro } from './support/honey'
 
 const DPI = 400
 const dots = mm => Math.round((mm * DPI) / 25.4)

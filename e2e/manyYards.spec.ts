@@ -1,9 +1,9 @@
 import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
 import { aHive, anApiary, aSettings, aYard, daysAgo } from '@test/support/records'
-import { button, field, goOffline, heading, row, screenshot, shown } from './support/app'
+import { button, choose, field, goOffline, heading, row, screenshot, shown } from './support/app'
 import { pdfText, printFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
-import { choose, dayField, fill, signInAsPro } from './support/honey'
+import { dayField, fill, signInAsPro } from './support/honey'
 
 const pulled = (account, type, pick) =>
   expect.poll(async () => (await account.pull(type)).map(pick).sort(), { timeout: 30_000 })

@@ -1,7 +1,8 @@
 import { writeFileSync } from 'node:fs'
 import Papa from 'papaparse'
-import { anInspection, aYard, record } from '@test/support/records'
-import { button, row, screenshot, shown } from './support/app'
+import { dayOf } from '@/domain/days'
+import { anApiary, anInspection, aYard, record } from '@test/support/records'
+import { answer, button, choose, row, screenshot, shown } from './support/app'
 import { downloadFrom, pdfPictures, pdfText, printFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
 
@@ -54,11 +55,6 @@ function aSeason() {
   return [...records, pack, ...hives.flatMap(ofHive)]
 }
 
-async function choose(page, label, name) {
-  await page.getByRole('button', { name: new RegExp(`^${label}:`) }).click()
-  await page.getByRole('radio', { name, exact: true }).click()
-}
-
 async function openReports(page) {
   await page.getByRole('tab', { name: 'More' }).click()
   await row(page, 'Reports').click()
@@ -102,6 +98,35 @@ test('check 10: the register’s CSV has a row for each treatment, with product,
   keep('inspections.csv', csv)
   expect(csv).toContain('Disease signs')
   expect(csv).not.toMatch(/diseaseSign\.|queenStatus\./)
+})
+
+test('a visit stays under its apiary after the hive is moved', async ({ page, keeper }) => {
+  await keeper([...aYard(1).records, anApiary({ name: 'Heath' })])
+  async function logVisit(apiary, strength) {
+    await page.goto('/')
+    await row(page, apiary).click()
+    await button(page, 'Quick Log: Hive 1').click()
+    await answer(page, 'Yes', 3, strength)
+    await button(page, 'Save').click()
+    await expect(button(page, 'Start round')).toBeVisible()
+  }
+  await logVisit('Orchard', 2)
+  await row(page, 'Hive 1').click()
+  await button(page, 'Edit hive').click()
+  await choose(page, 'Apiary', 'Heath')
+  await button(page, 'Save').click()
+  await expect(button(page, 'Inspect')).toBeVisible()
+  await logVisit('Heath', 4)
+
+  await page.goto('/')
+  await openReports(page)
+  await page.getByLabel('To', { exact: true }).fill(dayOf(Date.now()))
+  await choose(page, 'Format', 'CSV')
+  const csv = await downloadFrom(page, button(page, 'Export'))
+  expect(Papa.parse(csv, { header: true, skipEmptyLines: true }).data).toMatchObject([
+    { Apiary: 'Orchard', 'Strength (1–5)': '2' },
+    { Apiary: 'Heath', 'Strength (1–5)': '4' },
+  ])
 })
 
 test('an account without Pro and with 40 hives prints every report', async ({ page, keeper }) => {

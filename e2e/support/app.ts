@@ -30,6 +30,11 @@ export async function goOffline(page) {
   await page.context().setOffline(true)
 }
 
+export async function choose(page, name, choice) {
+  await page.getByRole('button', { name: new RegExp(`^${name}: `) }).click()
+  await page.getByRole('radio', { name: choice }).click()
+}
+
 export async function answer(page, queen, temperament, strength) {
   await option(page, 'Queen seen', queen).click()
   await option(page, 'Temperament', temperament).click()

@@ -11,11 +11,6 @@ export async function signInAsPro(page, server, records) {
 export const dayField = (page, name) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true })
 
-export async function choose(page, name, option) {
-  await page.getByRole('button', { name: new RegExp(`^${name}: `) }).click()
-  await page.getByRole('radio', { name: option }).click()
-}
-
 export async function fill(page, texts) {
   for (const [name, text] of Object.entries(texts)) await field(page, name).fill(text)
 }

@@ -42,7 +42,7 @@ export type InspectionTyped = z.input<typeof fields>
 export type FormPhoto = z.infer<typeof formPhoto>
 
 export interface InspectionValues {
-  findings: Omit<Inspection, 'hiveId' | 'mode'>
+  findings: Omit<Inspection, 'hiveId' | 'apiaryId' | 'mode'>
   photos: FormPhoto[]
 }
 

@@ -55,7 +55,7 @@ function queenStatusOf(queen: QueenAnswer | undefined, answers: QuickAnswers): Q
 /** The inspection that these answers make, or what stands in its way. */
 export function toInspection(
   answers: QuickAnswers,
-  visit: Pick<Inspection, 'hiveId' | 'at'>,
+  visit: Pick<Inspection, 'hiveId' | 'apiaryId' | 'at'>,
 ): { inspection: Inspection } | { problems: QuickProblem[] } {
   const { queen, temperament, strength, miteCount, disease } = answers
   const problems: QuickProblem[] = []

@@ -10,6 +10,8 @@ export const queenAnswerField = z.enum(['yes', 'no', 'unsure'])
 /** Null or absent always means "not asked": it earns no points and clears no flag. */
 export const inspectionSchema = z.object({
   hiveId: idField,
+  /** Where the hive stood, which reports keep after it is moved. */
+  apiaryId: idField.nullish(),
   at: instantField,
   mode: z.enum(['full', 'quick']),
   queenStatus: z.enum(['seen', 'eggs_only', 'not_seen', 'queenless']),

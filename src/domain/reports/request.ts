@@ -39,14 +39,16 @@ export interface Place {
 interface OfHive {
   hiveId: string
   hiveName?: string | null
+  apiaryId?: string | null
   apiaryName?: string | null
 }
 
-/** The names that the record was made under, or else today's. */
+/** The names or the apiary that the record was made under, or else today's. */
 export function placeOf({ yards }: ReportContext, record: OfHive): Place {
   const hive = yards.hiveById.get(record.hiveId)?.data
+  const apiaryId = record.apiaryId ?? hive?.apiaryId ?? ''
   return {
-    apiary: record.apiaryName ?? yards.apiaryById.get(hive?.apiaryId ?? '')?.data.name,
+    apiary: record.apiaryName ?? yards.apiaryById.get(apiaryId)?.data.name,
     hive: record.hiveName ?? hive?.name,
   }
 }

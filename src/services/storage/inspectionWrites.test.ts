@@ -1,13 +1,21 @@
 import { photosOf } from '@/domain/attachments/photos'
-import { anInspection } from '@test/support/records'
+import { anInspection, aYard } from '@test/support/records'
 import { newInspection } from './inspectionWrites'
+
+const [hive] = aYard(1).hives
 
 test('photos keep the order in which they were added', () => {
   const ids = ['e', 'a', 'd', 'b', 'c']
   const photos = ids.map(id => ({ id, width: 4, height: 3 }))
-  const records = newInspection('visit', 'hive', {
+  const records = newInspection('visit', hive, {
     findings: anInspection({}).data,
     photos,
   } as never)
   expect(photosOf('visit', records).map(({ id }) => id)).toEqual(ids)
+})
+
+test('a full inspection notes the apiary that its hive stands in', () => {
+  const values = { findings: anInspection({}).data, photos: [] }
+  const [inspection] = newInspection('visit', hive, values as never)
+  expect(inspection.data).toMatchObject({ hiveId: hive.id, apiaryId: hive.data.apiaryId })
 })

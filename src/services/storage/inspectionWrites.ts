@@ -1,6 +1,7 @@
 import { photosOf, type PhotoRecord } from '@/domain/attachments/photos'
 import type { FormPhoto, InspectionValues } from '@/domain/inspection/form'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
+import type { HiveRecord } from '@/domain/yards'
 import { deletedRecord, editedRecord, newRecord } from './recordWrites'
 
 type InspectionRecord = RecordOf<'inspection'>
@@ -17,10 +18,11 @@ function newPhotos(inspection: InspectionRecord, photos: readonly FormPhoto[]): 
 
 export function newInspection(
   id: string,
-  hiveId: string,
+  hive: HiveRecord,
   { findings, photos }: InspectionValues,
 ): AnyRecord[] {
-  const inspection = newRecord('inspection', { ...findings, hiveId, mode: 'full' }, { id })
+  const place = { hiveId: hive.id, apiaryId: hive.data.apiaryId }
+  const inspection = newRecord('inspection', { ...findings, ...place, mode: 'full' }, { id })
   return [inspection, ...newPhotos(inspection, photos)]
 }
 

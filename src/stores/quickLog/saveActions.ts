@@ -4,6 +4,7 @@ import type { SpokenAnswers } from '@/domain/quickLog/voice'
 import type { Inspection } from '@/domain/records/inspection'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import type { RecordType } from '@/domain/records/registry'
+import { yardsOf } from '@/services/storage/coreRecords'
 import { ReadOnlyError } from '@/services/storage/logbook'
 import { deletedRecord, newRecord } from '@/services/storage/recordWrites'
 import { raiseShield } from '../shieldStore'
@@ -39,7 +40,9 @@ export async function saveDraft(
     const draft = state.getState().drafts[hiveId]
     const tapped = draft?.answers ?? {}
     const at = new Date(draft?.touchedAt ?? 0).toISOString()
-    const result = toInspection(withSpeech(tapped, readSpeech(tapped.notes ?? '')), { hiveId, at })
+    const hive = yardsOf(quickLog.logbook.state.getState()).hiveById.get(hiveId)
+    const visit = { hiveId, apiaryId: hive?.data.apiaryId, at }
+    const result = toInspection(withSpeech(tapped, readSpeech(tapped.notes ?? '')), visit)
     if ('problems' in result) state.setState({ problems: result.problems })
     if (!draft || 'problems' in result) return null
 

@@ -57,7 +57,7 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
   )
 
   async function store(values: InspectionValues): Promise<void> {
-    await save(newInspection(opened.draft.inspectionId, hive.id, values))
+    await save(newInspection(opened.draft.inspectionId, hive, values))
     await opened.close('saved')
     raiseShield()
     goBack(`/hive/${hive.id}`)
