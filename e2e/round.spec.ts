@@ -124,6 +124,18 @@ test('a double tap neither saves twice nor answers for the next hive, and Undo c
     .toEqual([5])
 })
 
+test('a button lights as it is touched, not after a delay', async ({ page, keeper }) => {
+  await keeper(aYard(1).records)
+  await startRound(page)
+  const save = button(page, 'Save')
+  await save.hover()
+  const atRest = await save.evaluate(element => getComputedStyle(element).backgroundColor)
+  await page.clock.install()
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await page.mouse.down()
+  await expect(save).not.toHaveCSS('background-color', atRest)
+})
+
 test('the next round follows the order last walked', async ({ page, keeper }) => {
   await keeper(aYard(3).records)
   await startRound(page)

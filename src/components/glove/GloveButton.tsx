@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon, type IconName } from '@/components/ui'
 import { colors, glove, radii, tones } from '@/constants/theme'
 import { GloveText } from './GloveText'
@@ -9,6 +9,8 @@ const ROLL_ALLOWANCE = 40
 // More letters than this overflow one of five buttons in a row, at full size.
 const LONG_CAPTION = 7
 const MARK_SIZE = 18
+// The web lights a button 50 ms late, as a quick tap ends. Its save would wait for the next frame.
+const LIGHT_AT_ONCE = Platform.select({ web: { delayPressIn: 0 } })
 
 export interface GloveButtonProps {
   label: string
@@ -48,6 +50,7 @@ export function GloveButton(props: GloveButtonProps): ReactElement {
       disabled={disabled}
       onPress={props.onPress}
       pressRetentionOffset={ROLL_ALLOWANCE}
+      {...LIGHT_AT_ONCE}
       style={({ pressed }) => [
         styles.button,
         share ? { flex: share } : styles.square,
