@@ -12,6 +12,11 @@ async function startRound(page) {
   await button(page, 'Start round').click()
 }
 
+async function stopTime(page) {
+  await page.clock.install()
+  await page.clock.pauseAt(Date.now() + 1000)
+}
+
 async function countTaps(context) {
   const taps = { count: 0 }
   await context.exposeFunction('noteTap', () => taps.count++)
@@ -104,8 +109,7 @@ test('a double tap neither saves twice nor answers for the next hive, and Undo c
     page.getByRole('radio').evaluateAll(all => all.map(it => it.getBoundingClientRect().toJSON()))
   const before = await controls()
   // Stops time, so that a slow machine cannot turn the stray taps into deliberate ones.
-  await page.clock.install()
-  await page.clock.pauseAt(Date.now() + 1000)
+  await stopTime(page)
   await button(page, 'Save').dblclick()
   await expect(heading(page, 'Hive 2')).toBeVisible()
   await page.mouse.click(before[0].x + 30, before[0].y + 30)
@@ -130,8 +134,7 @@ test('a button lights as it is touched, not after a delay', async ({ page, keepe
   const save = button(page, 'Save')
   await save.hover()
   const atRest = await save.evaluate(element => getComputedStyle(element).backgroundColor)
-  await page.clock.install()
-  await page.clock.pauseAt(Date.now() + 60_000)
+  await stopTime(page)
   await page.mouse.down()
   await expect(save).not.toHaveCSS('background-color', atRest)
 })
