@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat')
 const { defineConfig } = require('eslint/config')
 
 // Imports run one way, from the first of these to the last.
-const LAYERS = ['components', 'hooks', 'stores', 'services', 'domain']
+const LAYERS = ['components', 'hooks', 'background', 'stores', 'services', 'domain']
 
 const layerRules = LAYERS.map((layer, depth) => ({
   target: `./src/${layer}`,

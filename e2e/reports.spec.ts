@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs'
 import Papa from 'papaparse'
-import { dayOf } from '@/domain/days'
+import { dayOf } from '@/domain/time/days'
 import { anApiary, anInspection, aYard, record } from '@test/support/records'
 import { answer, button, choose, row, screenshot, shown } from './support/app'
 import { downloadFrom, pdfPictures, pdfText, printFrom } from './support/documents'

@@ -4,7 +4,7 @@ import * as Haptics from 'expo-haptics'
 import { act, fireEvent, screen, within } from 'expo-router/testing-library'
 import { AccessibilityInfo } from 'react-native'
 import { aYard } from '@test/support/records'
-import { hiveShelf } from '@/services/storage/shelfNames'
+import { hiveShelf } from '@/services/logbook/shelfNames'
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),

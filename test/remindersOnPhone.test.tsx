@@ -1,13 +1,13 @@
 import { Platform } from 'react-native'
 import { createMemoryStorage } from '@/services/storage/memoryStorage'
-import { deletedRecord, editedRecord } from '@/services/storage/recordWrites'
+import { deletedRecord, editedRecord } from '@/services/writes/recordWrites'
 import {
   askForNotifications,
   chooseCalendarSync,
   followReminders,
   refreshReminders,
   useReminderStore,
-} from '@/stores/reminders/reminderStore'
+} from '@/background/reminders/followReminders'
 import { deleteAccount, openSession, useSessionStore } from '@/stores/sessionStore'
 import { phone, resetPhone, travelTo } from './support/nativeReminders'
 import { anInspection, aYard } from './support/records'

@@ -1,5 +1,5 @@
 import { anApiary, aSettings } from '@test/support/records'
-import { newTask, removedTask, rewordedTask, toggledTask } from '@/services/storage/winterWrites'
+import { newTask, removedTask, rewordedTask, toggledTask } from '@/services/writes/winterWrites'
 import { checklistOf } from '@/domain/winter/checklist'
 import { winterCountdown } from '@/domain/winter/countdown'
 

@@ -1,4 +1,4 @@
-import type { AccountData } from '@/domain/account'
+import type { AccountData } from '@/domain/account/account'
 import { PAGE_ROWS, pagesOf } from '../database/pages'
 import type { Database } from '../database/tables'
 import { usageOf } from '../photos/usage'

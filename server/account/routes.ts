@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream'
 import { z } from 'zod'
-import { accountDataSchema, passwordChangeSchema } from '@/domain/account'
+import { accountDataSchema, passwordChangeSchema } from '@/domain/account/account'
 import { hashPassword, isPasswordOf, storePassword } from '../auth/passwords'
 import { requireUser, revokeOtherTokens } from '../auth/tokens'
 import { DAY_MS, runWhileServing } from '../chores'

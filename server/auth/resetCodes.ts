@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto'
 import { hash, verify } from '@node-rs/argon2'
-import { RESET_CODE_DIGITS, type PasswordReset } from '@/domain/account'
+import { RESET_CODE_DIGITS, type PasswordReset } from '@/domain/account/account'
 import type { Database } from '../database/tables'
 import { Refusal } from '../errors'
 import { countAttempt, forgetAttempts } from './attempts'

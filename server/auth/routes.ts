@@ -8,7 +8,7 @@ import {
   signUpSchema,
   type CodeDelivery,
   type SignedIn,
-} from '@/domain/account'
+} from '@/domain/account/account'
 import type { Routes } from '../context'
 import { Refusal } from '../errors'
 import { languageOf } from '../language'

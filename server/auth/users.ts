@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import type { Credentials } from '@/domain/account'
+import type { Credentials } from '@/domain/account/account'
 import type { Database } from '../database/tables'
 import { Refusal } from '../errors'
 import { FIRST_HEAD } from '../sync/heads'

@@ -1,5 +1,5 @@
 import { Markup, markup } from '@/domain/documents/html'
-import { formatsFor } from '@/domain/formats'
+import { formatsFor } from '@/domain/display/formats'
 import type { Spoken } from '../language'
 import type { Provenance } from './findProvenance'
 

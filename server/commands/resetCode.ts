@@ -1,4 +1,4 @@
-import { emailField } from '@/domain/account'
+import { emailField } from '@/domain/account/account'
 import { issueResetCode } from '../auth/resetCodes'
 import { findUserId } from '../auth/users'
 import { readConfig, type Environment } from '../config'

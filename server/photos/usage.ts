@@ -1,5 +1,5 @@
-import type { Usage } from '@/domain/account'
-import { analysesAllowed } from '@/domain/plans'
+import type { Usage } from '@/domain/account/account'
+import { analysesAllowed } from '@/domain/billing/plans'
 import type { Database } from '../database/tables'
 import { entitlementOf } from '../plans/entitlement'
 

@@ -1,4 +1,4 @@
-import type { Entitlement } from '@/domain/account'
+import type { Entitlement } from '@/domain/account/account'
 import type { Database } from '../database/tables'
 
 /** From the purchase that lasts longest. It runs on every pull, so it never calls a store. */

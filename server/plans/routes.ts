@@ -1,4 +1,4 @@
-import { entitlementSchema } from '@/domain/account'
+import { entitlementSchema } from '@/domain/account/account'
 import {
   billingOptionsSchema,
   localPurchaseSchema,

@@ -6,7 +6,7 @@ import {
   type NumberedBatch,
 } from '@/domain/harvests/batches'
 import type { RecordOf } from '@/domain/records/record'
-import { hiveShelf, typeShelf } from '@/services/storage/shelfNames'
+import { hiveShelf, typeShelf } from '@/services/logbook/shelfNames'
 import { useShelves, type Reading } from './useShelf'
 import { useSummaries } from './useSummaries'
 

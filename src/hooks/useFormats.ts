@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { formatsFor, type Formats } from '@/domain/formats'
+import { formatsFor, type Formats } from '@/domain/display/formats'
 import { regionalLocale } from '@/services/device/locale'
 import { useSettings } from './useSettings'
 

@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react'
 import { speak } from '@/lib/i18n'
 import { deviceDefaults } from '@/services/device/locale'
-import { settingsRecordOf } from '@/services/storage/coreRecords'
+import { settingsRecordOf } from '@/services/logbook/coreRecords'
 import { useSessionStore } from '@/stores/sessionStore'
 
 const never = (): (() => void) => () => {}

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand'
-import type { HiveSummary } from '@/domain/summary'
-import type { Yards } from '@/domain/yards'
-import { yardsOf } from '@/services/storage/coreRecords'
-import type { LogbookState } from '@/services/storage/logbookState'
+import type { HiveSummary } from '@/domain/hives/summary'
+import type { Yards } from '@/domain/hives/yards'
+import { yardsOf } from '@/services/logbook/coreRecords'
+import type { LogbookState } from '@/services/logbook/logbookState'
 import { useSession } from './useSession'
 
 /** `select` must give a primitive or something that the state already holds. */

@@ -1,4 +1,4 @@
-import { settingsRecordOf, yardsOf } from '@/services/storage/coreRecords'
+import { settingsRecordOf, yardsOf } from '@/services/logbook/coreRecords'
 import { useSyncStore } from '@/stores/syncStore'
 import { useLogbook } from './useLogbook'
 

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react'
-import { analysesUsed, countInUse, type Cap, type Plan } from '@/domain/plans'
+import { analysesUsed, countInUse, type Cap, type Plan } from '@/domain/billing/plans'
 import { currentPlan } from '@/stores/planStore'
 import { useSessionStore } from '@/stores/sessionStore'
 import { useYards } from './useLogbook'

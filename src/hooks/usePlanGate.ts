@@ -1,5 +1,5 @@
-import { countInUse, hasRoom, PLANS } from '@/domain/plans'
-import { yardsOf } from '@/services/storage/coreRecords'
+import { countInUse, hasRoom, PLANS } from '@/domain/billing/plans'
+import { yardsOf } from '@/services/logbook/coreRecords'
 import { currentPlan, openUpgrade, type UpgradeReason } from '@/stores/planStore'
 import { useSession } from './useSession'
 

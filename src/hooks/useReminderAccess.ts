@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { refreshReminders, useReminderStore } from '@/stores/reminders/reminderStore'
+import { refreshReminders, useReminderStore } from '@/background/reminders/followReminders'
 import { useSession } from './useSession'
 
 /** The device's permissions and choices, read at once if the background work has yet to. */

@@ -1,6 +1,11 @@
 import { useLocalSearchParams } from 'expo-router'
-import { findLiveApiary, findLiveHive, type ApiaryRecord, type HiveRecord } from '@/domain/yards'
-import { yardsOf } from '@/services/storage/coreRecords'
+import {
+  findLiveApiary,
+  findLiveHive,
+  type ApiaryRecord,
+  type HiveRecord,
+} from '@/domain/hives/yards'
+import { yardsOf } from '@/services/logbook/coreRecords'
 import { useLogbook } from './useLogbook'
 
 /** The apiary that the address names in `[apiaryId]`. */

@@ -1,8 +1,8 @@
 import type { RecordOf } from '@/domain/records/record'
 import { SETTINGS_ID, type Settings } from '@/domain/records/settings'
 import { deviceDefaults } from '@/services/device/locale'
-import { settingsRecordOf } from '@/services/storage/coreRecords'
-import { editedRecord, newRecord } from '@/services/storage/recordWrites'
+import { settingsRecordOf } from '@/services/logbook/coreRecords'
+import { editedRecord, newRecord } from '@/services/writes/recordWrites'
 import { useLogbook } from './useLogbook'
 
 export function useSettings(): Settings {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import type { RecordType } from '@/domain/records/registry'
-import type { StoredRecord } from '@/services/storage/logbookState'
-import { hiveShelf, typeShelf } from '@/services/storage/shelfNames'
+import type { StoredRecord } from '@/services/logbook/logbookState'
+import { hiveShelf, typeShelf } from '@/services/logbook/shelfNames'
 import { useLogbook } from './useLogbook'
 import { useSession } from './useSession'
 

@@ -1,6 +1,6 @@
 import type { RecordOf } from '@/domain/records/record'
 import { siblingsOf } from '@/domain/treatments/siblings'
-import { hiveShelf } from '@/services/storage/shelfNames'
+import { hiveShelf } from '@/services/logbook/shelfNames'
 import { useYards } from './useLogbook'
 import { useShelves } from './useShelf'
 

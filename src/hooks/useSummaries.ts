@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
 import type { Holding } from '@/domain/reminders/reminders'
-import type { HiveSummaries } from '@/domain/summary'
+import type { HiveSummaries } from '@/domain/hives/summary'
 import { useLogbook, useYards } from './useLogbook'
 import { useSession } from './useSession'
 import { useSettings } from './useSettings'

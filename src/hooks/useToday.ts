@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { dayOf, daysBetween } from '@/domain/days'
+import { dayOf, daysBetween } from '@/domain/time/days'
 import { useClockStore } from '@/stores/clockStore'
 
 /** `YYYY-MM-DD` in the device's zone. */

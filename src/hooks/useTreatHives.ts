@@ -1,9 +1,9 @@
 import { useRef } from 'react'
 import type { TreatmentValues } from '@/domain/treatments/treatmentForm'
 import { newId } from '@/services/device/random'
-import { yardsOf } from '@/services/storage/coreRecords'
-import { newRecord } from '@/services/storage/recordWrites'
-import { askForNotifications } from '@/stores/reminders/reminderStore'
+import { yardsOf } from '@/services/logbook/coreRecords'
+import { newRecord } from '@/services/writes/recordWrites'
+import { askForNotifications } from '@/background/reminders/followReminders'
 import { useSave } from './useSave'
 import { useSession } from './useSession'
 

@@ -1,4 +1,4 @@
-import { countWaiting } from '@/services/storage/logbookState'
+import { countWaiting } from '@/services/logbook/logbookState'
 import { useLogbook } from './useLogbook'
 
 /** Records that only this device holds: those that wait, and those that the server refused. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { checklistOf, checklistsByApiary, type Checklist } from '@/domain/winter/checklist'
 import { winterCountdown, type WinterCountdown } from '@/domain/winter/countdown'
-import type { ApiaryRecord } from '@/domain/yards'
+import type { ApiaryRecord } from '@/domain/hives/yards'
 import { useSettings } from './useSettings'
 import { useTypeShelf, type ShelfView } from './useShelf'
 import { useToday } from './useToday'

@@ -1,8 +1,8 @@
 import type { ParseKeys } from 'i18next'
 import type { z } from 'zod'
 import { ApiFailure } from '@/services/api/http'
-import { ReadOnlyError } from '@/services/storage/logbook'
-import { InvalidRecordError } from '@/services/storage/recordWrites'
+import { ReadOnlyError } from '@/services/logbook/logbook'
+import { InvalidRecordError } from '@/services/writes/recordWrites'
 import { i18n } from './i18n'
 
 function lookUp(key: string, fallback: ParseKeys, values?: Record<string, unknown>): string {

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next'
-import type { Formats } from '@/domain/formats'
-import { sortByName } from '@/domain/naturalOrder'
+import type { Formats } from '@/domain/display/formats'
+import { sortByName } from '@/domain/lists/naturalOrder'
 import type { Bundle } from '@/domain/reminders/bundles'
 import { referenceOf, type AllDayEvent, type WithdrawalEnd } from '@/domain/reminders/calendarDays'
-import type { Group } from '@/domain/grouping'
+import type { Group } from '@/domain/lists/grouping'
 import { destinationOf, hivesOf, toRows, type Reminder } from '@/domain/reminders/reminders'
-import type { ApiaryRecord, HiveRecord } from '@/domain/yards'
+import type { ApiaryRecord, HiveRecord } from '@/domain/hives/yards'
 
 const MOST_NAMED_HIVES = 3
 const MOST_LINES = 6

@@ -1,5 +1,5 @@
 import { create } from 'zustand'
-import { dayOf } from '@/domain/days'
+import { dayOf } from '@/domain/time/days'
 
 const TICK_MS = 10_000
 

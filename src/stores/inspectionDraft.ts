@@ -4,8 +4,8 @@ import type { Units } from '@/domain/records/settings'
 import { newId } from '@/services/device/random'
 import { keepLatest } from '@/services/storage/keptValue'
 import { readJson, writeJson } from '@/services/storage/keyValue'
-import type { Logbook } from '@/services/storage/logbook'
-import { hiveShelf } from '@/services/storage/shelfNames'
+import type { Logbook } from '@/services/logbook/logbook'
+import { hiveShelf } from '@/services/logbook/shelfNames'
 
 const GUIDED_KEY = 'inspection-guided'
 

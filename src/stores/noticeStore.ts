@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 import { describeError } from '@/lib/errorText'
-import type { Receipt } from '@/services/storage/logbookState'
+import type { Receipt } from '@/services/logbook/logbookState'
 
 const SHOWN_MS = 6000
 const SHOWN_WITH_ACTION_MS = 15_000

@@ -4,7 +4,7 @@ import type { Http } from '@/services/api/http'
 import { createSyncApi } from '@/services/api/sync'
 import { onWakeUp } from '@/services/device/wakeUps'
 import { readJson, writeJson } from '@/services/storage/keyValue'
-import type { Logbook } from '@/services/storage/logbook'
+import type { Logbook } from '@/services/logbook/logbook'
 import { startSyncLoop, type SyncLoop, type SyncOutcome } from '@/services/sync/syncLoop'
 
 const LAST_SYNCED_KEY = 'last-synced'

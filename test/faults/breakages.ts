@@ -14,7 +14,7 @@ export const BREAKAGES = [
   },
   {
     rule: 'A save is acknowledged by its write id, not its record’s id',
-    file: 'src/services/storage/syncDesk.ts',
+    file: 'src/services/logbook/syncDesk.ts',
     from: 'const numbers = ops.map(({ number }) => number)',
     to: `const numbers = (await Promise.all([...outbox.counts.keys()].map(n => outbox.read(n))))
       .filter(op => op.records.every(record => sent.some(({ id }) => id === record.id)))

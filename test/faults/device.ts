@@ -1,4 +1,4 @@
-import { Logbook } from '@/services/storage/logbook'
+import { Logbook } from '@/services/logbook/logbook'
 import { exchange } from '@/services/sync/exchange'
 import { faultyStorage } from './faultyStorage'
 import { apiOver, deliver } from './network'

@@ -1,4 +1,4 @@
-import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recordWrites'
+import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
 import { aHive, anInspection } from '../support/records'
 
 export const isSpoilt = record => record.data.temperament === 9

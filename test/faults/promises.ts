@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
-import { summarizeHive } from '@/domain/summary'
-import { syncStateOf, toWire } from '@/services/storage/logbookState'
+import { summarizeHive } from '@/domain/hives/summary'
+import { syncStateOf, toWire } from '@/services/logbook/logbookState'
 import { isSpoilt } from './keeper'
 
 // What must hold, whatever happened. The order of versions is written again here, not imported.

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
 import { deviceStorage } from '@/services/storage/deviceStorage'
 import { withPrefix, writeJson } from '@/services/storage/keyValue'
-import { Logbook } from '@/services/storage/logbook'
+import { Logbook } from '@/services/logbook/logbook'
 import { useSessionStore } from '@/stores/sessionStore'
 import { stopSyncing } from '@/stores/syncStore'
 

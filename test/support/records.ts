@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto'
-import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tagCode'
+import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tags/tagCode'
 
 // Builders of valid records in the wire format, for tests and benchmarks.
 

@@ -1,6 +1,6 @@
 import { anInspection, aYard, daysAgo, record } from '@test/support/records'
-import { summarizeHive } from '../summary'
-import { indexYards } from '../yards'
+import { summarizeHive } from '../hives/summary'
+import { indexYards } from '../hives/yards'
 import { badgeStandings } from './badges'
 
 const {

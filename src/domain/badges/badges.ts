@@ -1,6 +1,6 @@
 import { liveOfType, type AnyRecord } from '../records/record'
-import type { HiveSummaries, HiveSummary } from '../summary'
-import { activeHives, type Yards } from '../yards'
+import type { HiveSummaries, HiveSummary } from '../hives/summary'
+import { activeHives, type Yards } from '../hives/yards'
 
 type Measure = (summaries: readonly HiveSummary[], yards: Yards) => number
 

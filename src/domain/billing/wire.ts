@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { entitlementSchema } from '../account'
+import { entitlementSchema } from '../account/account'
 
 /** The same ids are used in App Store Connect and the Play Console. */
 export const productIdField = entitlementSchema.shape.proSource.unwrap()

@@ -1,7 +1,7 @@
-import { addDays, dayOf } from '../days'
+import { addDays, dayOf } from '../time/days'
 import { liveOfType, recordKey } from '../records/record'
 import { findFault } from '../records/validate'
-import { summarizeHive } from '../summary'
+import { summarizeHive } from '../hives/summary'
 import { isInWithdrawal } from '../treatments/withdrawal'
 import { demoRecords } from './demoRecords'
 

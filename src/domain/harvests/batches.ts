@@ -1,4 +1,4 @@
-import { compareNames } from '../naturalOrder'
+import { compareNames } from '../lists/naturalOrder'
 import {
   CONFIRMED_WARNINGS_LIMIT,
   type Batch,
@@ -6,7 +6,7 @@ import {
   type BatchWarning,
 } from '../records/harvests'
 import { allOfType, liveOfType, type AnyRecord, type RecordOf } from '../records/record'
-import type { HiveSummaries } from '../summary'
+import type { HiveSummaries } from '../hives/summary'
 import { batchMark } from './summary'
 import { mergeWarnings, warningsFor } from './warnings'
 

@@ -1,7 +1,7 @@
 import type { Settings } from '../records/settings'
-import { hemisphereOf, seasonOf } from '../seasons'
-import type { HiveSummaries } from '../summary'
-import type { Yards } from '../yards'
+import { hemisphereOf, seasonOf } from '../time/seasons'
+import type { HiveSummaries } from '../hives/summary'
+import type { Yards } from '../hives/yards'
 import type { HarvestSummary } from './summary'
 
 export type Grouping = 'season' | 'apiary' | 'hive'

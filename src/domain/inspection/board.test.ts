@@ -1,6 +1,6 @@
 import { anInspection, aYard, daysAgo, record } from '@test/support/records'
-import { dayOf } from '../days'
-import { summarizeHive } from '../summary'
+import { dayOf } from '../time/days'
+import { summarizeHive } from '../hives/summary'
 import { healthBoard } from './board'
 import { timelineOf } from './timeline'
 import { trendsOf } from './trends'

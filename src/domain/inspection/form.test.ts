@@ -1,5 +1,5 @@
 import { daysAgo } from '@test/support/records'
-import { addDays, dayOf } from '../days'
+import { addDays, dayOf } from '../time/days'
 import { clockOf, readClock } from './clock'
 import { withSignToggled } from './diseases'
 import { inspectionFormSchema, typedInspection } from './form'

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { dayOf } from '../days'
+import { dayOf } from '../time/days'
 import { ratingField } from '../records/fields'
 import { DEFAULT_SAMPLE_BEES, inspectionSchema, type Inspection } from '../records/inspection'
 import { photoSchema } from '../records/photo'

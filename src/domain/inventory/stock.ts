@@ -1,4 +1,4 @@
-import { sortByName } from '../naturalOrder'
+import { sortByName } from '../lists/naturalOrder'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import type { InventoryItem } from '../records/supplies'
 

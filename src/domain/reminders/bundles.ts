@@ -1,5 +1,5 @@
-import { addDays, dayOf } from '../days'
-import { groupsOf, type Group } from '../grouping'
+import { addDays, dayOf } from '../time/days'
+import { groupsOf, type Group } from '../lists/grouping'
 import type { Reminder } from './reminders'
 
 /** iOS keeps 64 pending notifications, and drops the rest without a word. */

@@ -1,7 +1,7 @@
 import { withheldThrough } from '../treatments/summary'
-import { sortByName } from '../naturalOrder'
-import type { ApiaryRecord, HiveRecord } from '../yards'
-import { groupsOf, type Group } from '../grouping'
+import { sortByName } from '../lists/naturalOrder'
+import type { ApiaryRecord, HiveRecord } from '../hives/yards'
+import { groupsOf, type Group } from '../lists/grouping'
 import type { Holding } from './reminders'
 
 export interface WithdrawalEnd {

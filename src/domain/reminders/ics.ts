@@ -1,4 +1,4 @@
-import { addDays } from '../days'
+import { addDays } from '../time/days'
 import type { AllDayEvent } from './calendarDays'
 
 // RFC 5545: lines end in CRLF and hold 75 bytes, of which a continued line's space is one.

@@ -1,11 +1,11 @@
 import { aHive, anApiary, anInspection, aYard } from '@test/support/records'
 import { aJuneTreatment } from '@test/support/treatments'
-import { addDays } from '../days'
-import { summarizeHive } from '../summary'
-import { indexYards } from '../yards'
+import { addDays } from '../time/days'
+import { summarizeHive } from '../hives/summary'
+import { indexYards } from '../hives/yards'
 import { bundleReminders } from './bundles'
 import { withdrawalDays } from './calendarDays'
-import { groupsOf } from '../grouping'
+import { groupsOf } from '../lists/grouping'
 import { toIcs } from './ics'
 import {
   destinationOf,

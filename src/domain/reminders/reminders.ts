@@ -1,11 +1,17 @@
-import { addDays, dayOf } from '../days'
+import { addDays, dayOf } from '../time/days'
 import type { Settings } from '../records/settings'
-import { hemisphereOf } from '../seasons'
-import type { HiveSummaries } from '../summary'
+import { hemisphereOf } from '../time/seasons'
+import type { HiveSummaries } from '../hives/summary'
 import { withheldThrough, type TreatmentSummary } from '../treatments/summary'
 import { winterCountdown } from '../winter/countdown'
-import { activeHives, isActive, type ApiaryRecord, type HiveRecord, type Yards } from '../yards'
-import { groupsOf, type Group } from '../grouping'
+import {
+  activeHives,
+  isActive,
+  type ApiaryRecord,
+  type HiveRecord,
+  type Yards,
+} from '../hives/yards'
+import { groupsOf, type Group } from '../lists/grouping'
 import { firstPeakDay, nextSwarmAlert } from './swarm'
 
 const WINTER_NOTICE_DAYS = [30, 7]

@@ -1,7 +1,7 @@
-import { addDays, dayOf } from '../days'
+import { addDays, dayOf } from '../time/days'
 import type { InspectionSummary } from '../inspection/summary'
-import type { Hemisphere } from '../seasons'
-import type { HiveRecord } from '../yards'
+import type { Hemisphere } from '../time/seasons'
+import type { HiveRecord } from '../hives/yards'
 
 const LONGEST_GAP_DAYS = 9
 const DAYS_BETWEEN_ALERTS = 7

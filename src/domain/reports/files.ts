@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 import { markup, type Markup } from '../documents/html'
 import { PAPER, type Printable } from '../documents/printable'
-import type { Formats } from '../formats'
+import type { Formats } from '../display/formats'
 import type { Amount, Cell, Table } from './table'
 
 type Header = (columnKey: string) => string

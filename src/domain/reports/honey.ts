@@ -1,10 +1,10 @@
-import { groupedBy } from '../grouping'
+import { groupedBy } from '../lists/grouping'
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { Harvest, Sale } from '../records/harvests'
 import { currencyDigits, saleTotals } from '../sales/money'
 import { totalsByCurrency } from '../sales/periods'
 import { isInWithdrawal, withdrawalEndsAt } from '../treatments/withdrawal'
-import { fromMetric } from '../units'
+import { fromMetric } from '../display/units'
 import { inRange, oldestFirst, placeOf, type Place, type ReportContext } from './request'
 import { rounded, tabulate, type Amount, type Table, withTotals } from './table'
 

@@ -1,9 +1,9 @@
 import { z } from 'zod'
-import { compareNames } from '../naturalOrder'
+import { compareNames } from '../lists/naturalOrder'
 import type { Units } from '../records/settings'
 import { dayField } from '../records/fields'
 import { problem } from '../typing/formFields'
-import type { Yards } from '../yards'
+import type { Yards } from '../hives/yards'
 
 /** About 100 pages. A phone's PDF renderer holds the whole document in memory. */
 export const PDF_ROW_LIMIT = 3000

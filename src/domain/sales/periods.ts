@@ -1,4 +1,4 @@
-import { groupedBy } from '../grouping'
+import { groupedBy } from '../lists/grouping'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import { saleTotals, type Totals } from './money'
 

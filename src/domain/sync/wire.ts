@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { entitlementSchema, usageSchema } from '../account'
+import { entitlementSchema, usageSchema } from '../account/account'
 import { idField, instantField } from '../records/fields'
 
 export const PUSH_LIMIT = 200

@@ -1,6 +1,6 @@
 import { aHive, anApiary, daysAgo } from '@test/support/records'
 import { beginRound } from '../quickLog/round'
-import { indexYards } from '../yards'
+import { indexYards } from '../hives/yards'
 import { findTag, isOnRound } from './findTag'
 
 const apiary = anApiary()

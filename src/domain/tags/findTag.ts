@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { isResumable, type Round } from '../quickLog/round'
-import { plainTagCode } from '../tagCode'
-import { findLiveHive, isActive, type HiveRecord, type Yards } from '../yards'
+import { plainTagCode } from './tagCode'
+import { findLiveHive, isActive, type HiveRecord, type Yards } from '../hives/yards'
 
 export const codeFormSchema = z.object({ code: z.string().trim().min(1) })
 

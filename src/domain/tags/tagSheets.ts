@@ -2,8 +2,8 @@ import { markup, type Markup } from '../documents/html'
 import type { Printable } from '../documents/printable'
 import { qrMarkup } from '../documents/qr'
 import { onSheets, type SheetName } from '../documents/sheets'
-import { printedTagCode } from '../tagCode'
-import type { HiveRecord } from '../yards'
+import { printedTagCode } from './tagCode'
+import type { HiveRecord } from '../hives/yards'
 
 /** The sheets whose labels are tall enough for the code and its quiet zone. */
 export type TagSheet = Extract<SheetName, 'L7165' | '5163'>

@@ -1,4 +1,4 @@
-import { addDays, dayOf } from '../days'
+import { addDays, dayOf } from '../time/days'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import type { Treatment } from '../records/treatments'
 import { isInWithdrawal, withdrawalEndsAt } from './withdrawal'

@@ -1,4 +1,4 @@
-import { addDays } from '../days'
+import { addDays } from '../time/days'
 import type { Treatment } from '../records/treatments'
 
 type Dates = Pick<Treatment, 'startAt' | 'endAt' | 'withdrawalDays'>

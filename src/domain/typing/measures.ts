@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import type { Units } from '../records/settings'
-import { fromMetric, toMetric } from '../units'
+import { fromMetric, toMetric } from '../display/units'
 import { optionalNumber } from './formFields'
 
 /** A stored weight as its field first shows it. */

@@ -1,4 +1,4 @@
-import { addDays } from '../days'
+import { addDays } from '../time/days'
 import { nectarOutlook } from './nectar'
 
 const NOON = Date.parse('2027-05-14T12:00Z')

@@ -1,4 +1,4 @@
-import { addDays } from '../days'
+import { addDays } from '../time/days'
 import type { Forecast, ForecastDay } from './forecast'
 
 const GOOD_DAYS_FOR_FLOW = 3

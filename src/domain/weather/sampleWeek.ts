@@ -1,4 +1,4 @@
-import { addDays } from '../days'
+import { addDays } from '../time/days'
 import { emptyForecast, SAMPLE_SOURCE, type Forecast } from './forecast'
 import { skyOf } from './sky'
 

@@ -1,4 +1,4 @@
-import { groupedBy } from '../grouping'
+import { groupedBy } from '../lists/grouping'
 import { allOfType, type AnyRecord, type RecordOf } from '../records/record'
 
 /** In the order in which they are usually done. These codes are part of record ids. */

@@ -1,4 +1,4 @@
-import { accountDataSchema, type AccountData, type PasswordChange } from '@/domain/account'
+import { accountDataSchema, type AccountData, type PasswordChange } from '@/domain/account/account'
 import { command, request, type Http } from './http'
 
 // Ten seasons of records are tens of megabytes.

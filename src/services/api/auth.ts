@@ -5,7 +5,7 @@ import {
   type Credentials,
   type PasswordReset,
   type SignedIn,
-} from '@/domain/account'
+} from '@/domain/account/account'
 import { request, type Http } from './http'
 
 export type Entrance = 'sign-in' | 'sign-up'

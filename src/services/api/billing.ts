@@ -1,4 +1,4 @@
-import { entitlementSchema, type Entitlement } from '@/domain/account'
+import { entitlementSchema, type Entitlement } from '@/domain/account/account'
 import {
   billingOptionsSchema,
   verdictSchema,

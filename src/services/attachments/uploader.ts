@@ -1,10 +1,10 @@
 import { unsentPhotos } from '@/domain/attachments/photos'
 import { ApiFailure, type Http } from '../api/http'
 import { listMissingPictures, uploadPicture } from '../api/photos'
-import type { Logbook } from '../storage/logbook'
-import { syncStateOf } from '../storage/logbookState'
+import type { Logbook } from '../logbook/logbook'
+import { syncStateOf } from '../logbook/logbookState'
 import type { PhotoFiles } from '../storage/photoFiles'
-import { hiveShelf } from '../storage/shelfNames'
+import { hiveShelf } from '../logbook/shelfNames'
 
 const REFUSED_FOR_GOOD = ['not_found', 'not_a_picture', 'too_large']
 

@@ -1,12 +1,12 @@
 import { weatherGaps } from '@/domain/attachments/weather'
 import type { AnyRecord } from '@/domain/records/record'
 import { placeKey, placeOfApiary, WEATHER_REACH_MS, type Place } from '@/domain/weather/forecast'
-import { findLiveHive } from '@/domain/yards'
+import { findLiveHive } from '@/domain/hives/yards'
 import type { Http } from '../api/http'
-import { yardsOf } from '../storage/coreRecords'
-import type { Logbook } from '../storage/logbook'
-import { newRecord } from '../storage/recordWrites'
-import { hiveShelf } from '../storage/shelfNames'
+import { yardsOf } from '../logbook/coreRecords'
+import type { Logbook } from '../logbook/logbook'
+import { newRecord } from '../writes/recordWrites'
+import { hiveShelf } from '../logbook/shelfNames'
 import { WeatherLookup } from './weatherLookup'
 
 const HIVES_PER_PASS = 25

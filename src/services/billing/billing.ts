@@ -1,4 +1,4 @@
-import type { Entitlement } from '@/domain/account'
+import type { Entitlement } from '@/domain/account/account'
 import type { ProductId, PurchaseState } from '@/domain/billing/wire'
 
 export interface Offer {

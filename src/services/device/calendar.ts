@@ -1,7 +1,7 @@
 import * as Calendar from 'expo-calendar/legacy'
 import { Platform } from 'react-native'
 import { colors } from '@/constants/theme'
-import { addDays } from '@/domain/days'
+import { addDays } from '@/domain/time/days'
 import type { AllDayEvent } from '@/domain/reminders/calendarDays'
 import { i18n } from '@/lib/i18n'
 import { accessOf, type DeviceAccess } from './deviceAccess'

@@ -1,8 +1,8 @@
 import type { AnyRecord } from '@/domain/records/record'
 import { REPORTS } from '@/domain/reports/kinds'
 import type { ReportKind } from '@/domain/reports/request'
-import type { Logbook } from '../storage/logbook'
-import { hiveOfShelf, typeShelf } from '../storage/shelfNames'
+import type { Logbook } from '../logbook/logbook'
+import { hiveOfShelf, typeShelf } from '../logbook/shelfNames'
 
 const HIVES_PER_READ = 50
 

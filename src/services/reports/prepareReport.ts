@@ -1,14 +1,14 @@
-import type { Formats } from '@/domain/formats'
+import type { Formats } from '@/domain/display/formats'
 import type { Settings } from '@/domain/records/settings'
 import { toCsv, toPrintable } from '@/domain/reports/files'
 import { REPORTS } from '@/domain/reports/kinds'
 import { registerGaps, type Gap } from '@/domain/reports/register'
 import type { ReportContext, ReportRequest } from '@/domain/reports/request'
-import { unitSymbol } from '@/domain/units'
+import { unitSymbol } from '@/domain/display/units'
 import { i18n } from '@/lib/i18n'
 import { sharePdf, shareText } from '../device/documents'
-import { yardsOf } from '../storage/coreRecords'
-import type { Logbook } from '../storage/logbook'
+import { yardsOf } from '../logbook/coreRecords'
+import type { Logbook } from '../logbook/logbook'
 import { collectRecords } from './collectRecords'
 
 export interface PreparedReport {

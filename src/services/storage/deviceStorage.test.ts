@@ -1,9 +1,9 @@
 import { createPhoneStorage } from '@test/faults/phoneStorage'
 import { anInspection, aYard } from '@test/support/records'
 import { deviceStorage } from './deviceStorage'
-import { Logbook } from './logbook'
-import { countWaiting } from './logbookState'
-import { hiveShelf } from './shelfNames'
+import { Logbook } from '../logbook/logbook'
+import { countWaiting } from '../logbook/logbookState'
+import { hiveShelf } from '../logbook/shelfNames'
 
 let mockPhone
 jest.mock('@react-native-async-storage/async-storage', () => ({

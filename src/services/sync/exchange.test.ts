@@ -4,9 +4,9 @@ import { refusal } from '@test/faults/network'
 import { createAccount } from '@test/support/account'
 import { anInspection, aYard } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
-import { countWaiting } from '../storage/logbookState'
-import { deletedRecord } from '../storage/recordWrites'
-import { hiveShelf } from '../storage/shelfNames'
+import { countWaiting } from '../logbook/logbookState'
+import { deletedRecord } from '../writes/recordWrites'
+import { hiveShelf } from '../logbook/shelfNames'
 
 let server, account, phone, hives
 

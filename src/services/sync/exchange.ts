@@ -4,9 +4,9 @@ import { toBatches } from '@/domain/sync/batches'
 import type { PullReply, PushResult } from '@/domain/sync/wire'
 import { ApiFailure } from '../api/http'
 import type { SyncApi } from '../api/sync'
-import type { Logbook } from '../storage/logbook'
-import { toWire } from '../storage/logbookState'
-import type { Op } from '../storage/outbox'
+import type { Logbook } from '../logbook/logbook'
+import { toWire } from '../logbook/logbookState'
+import type { Op } from '../logbook/outbox'
 
 const SHELVES_PER_STEP = 20
 // Our server's verdicts on what a push holds: sending the same again would never help.

@@ -1,7 +1,7 @@
 import { apiOver, portalPage, refusal } from '@test/faults/network'
 import { anApiary } from '@test/support/records'
-import { Logbook } from '../storage/logbook'
-import { countWaiting } from '../storage/logbookState'
+import { Logbook } from '../logbook/logbook'
+import { countWaiting } from '../logbook/logbookState'
 import { createMemoryStorage } from '../storage/memoryStorage'
 import { startSyncLoop } from './syncLoop'
 

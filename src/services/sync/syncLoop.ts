@@ -1,7 +1,7 @@
 import type { PullReply } from '@/domain/sync/wire'
 import { ApiFailure } from '../api/http'
 import type { SyncApi } from '../api/sync'
-import type { Logbook } from '../storage/logbook'
+import type { Logbook } from '../logbook/logbook'
 import { exchange } from './exchange'
 
 const POLL_MS = 20_000

@@ -2,7 +2,7 @@ import type { QuickAnswers, QuickProblem } from '@/domain/quickLog/answers'
 import { isResumable, markSaved, type Round } from '@/domain/quickLog/round'
 import type { Version } from '@/domain/records/record'
 import type { KeptPhoto } from '@/services/device/camera'
-import type { Receipt } from '@/services/storage/logbookState'
+import type { Receipt } from '@/services/logbook/logbookState'
 
 export interface Draft {
   /** Fixed before the save, so that no kill or repeat can make two inspections of one draft. */

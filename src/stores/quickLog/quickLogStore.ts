@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import { isResumable } from '@/domain/quickLog/round'
 import { keepLatest } from '@/services/storage/keptValue'
 import { readJson } from '@/services/storage/keyValue'
-import type { Logbook } from '@/services/storage/logbook'
+import type { Logbook } from '@/services/logbook/logbook'
 import type { PhotoFiles } from '@/services/storage/photoFiles'
-import { hiveShelf } from '@/services/storage/shelfNames'
+import { hiveShelf } from '@/services/logbook/shelfNames'
 import {
   afterSave,
   NO_PROBLEMS,

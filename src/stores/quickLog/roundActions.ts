@@ -1,4 +1,4 @@
-import { sortByName } from '@/domain/naturalOrder'
+import { sortByName } from '@/domain/lists/naturalOrder'
 import {
   beginRound,
   isResumable,
@@ -8,8 +8,8 @@ import {
   withHives,
   type Round,
 } from '@/domain/quickLog/round'
-import { activeHives } from '@/domain/yards'
-import { yardsOf } from '@/services/storage/coreRecords'
+import { activeHives } from '@/domain/hives/yards'
+import { yardsOf } from '@/services/logbook/coreRecords'
 import { readJson, writeJson } from '@/services/storage/keyValue'
 import { raiseShield } from '../shieldStore'
 import { NO_PROBLEMS } from './quickLogState'

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, DeleteButton } from '@/components/ui'
 import { useSession } from '@/hooks/useSession'
-import { chooseCalendarSync } from '@/stores/reminders/reminderStore'
+import { chooseCalendarSync } from '@/background/reminders/followReminders'
 import { deleteAccount, useSessionStore } from '@/stores/sessionStore'
 import { DownloadDataButton } from './DownloadDataButton'
 

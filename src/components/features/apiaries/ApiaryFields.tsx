@@ -8,7 +8,7 @@ import {
   type ApiaryTyped,
   type ApiaryValues,
   type Position,
-} from '@/domain/apiaryForm'
+} from '@/domain/apiaries/apiaryForm'
 import { findCurrentLocation } from '@/services/device/location'
 import { PinPicker } from './PinPicker'
 

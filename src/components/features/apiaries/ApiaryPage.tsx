@@ -11,7 +11,7 @@ import {
   PageList,
   RoundButton,
 } from '@/components/ui'
-import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/yards'
+import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { HiveRow } from '../hives/HiveRow'

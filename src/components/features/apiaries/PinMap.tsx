@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import MapView, { Marker, type LatLng } from 'react-native-maps'
 import { radii } from '@/constants/theme'
-import type { Position } from '@/domain/apiaryForm'
+import type { Position } from '@/domain/apiaries/apiaryForm'
 
 // About a kilometre across.
 const CLOSE = { latitudeDelta: 0.01, longitudeDelta: 0.01 }

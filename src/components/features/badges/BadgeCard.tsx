@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText, Card, Icon, Pill, Row, type IconName } from '@/components/ui'
 import { colors, space } from '@/constants/theme'
 import type { BadgeCode, BadgeStanding } from '@/domain/badges/badges'
-import { dayOf } from '@/domain/days'
+import { dayOf } from '@/domain/time/days'
 import { useFormats } from '@/hooks/useFormats'
 
 const ICONS: Record<BadgeCode, IconName> = {

@@ -19,7 +19,7 @@ import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
-import { deletedRecord } from '@/services/storage/recordWrites'
+import { deletedRecord } from '@/services/writes/recordWrites'
 import { HarvestRow } from '../harvests/HarvestRow'
 import { BatchFacts } from './BatchFacts'
 

@@ -5,7 +5,7 @@ import { jarsFormSchema } from '@/domain/harvests/harvestForm'
 import type { RecordOf } from '@/domain/records/record'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
-import { editedRecord } from '@/services/storage/recordWrites'
+import { editedRecord } from '@/services/writes/recordWrites'
 
 export function JarsPage({ batch }: { batch: RecordOf<'batch'> }): ReactElement {
   const { t } = useTranslation()

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg'
 import { AppText, Card, Row } from '@/components/ui'
 import { colors, fonts, space } from '@/constants/theme'
-import { dayOf } from '@/domain/days'
+import { dayOf } from '@/domain/time/days'
 import type { Trend } from '@/domain/inspection/trends'
 import { useFormats } from '@/hooks/useFormats'
 

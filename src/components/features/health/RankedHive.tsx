@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { LinkRow } from '@/components/ui'
-import type { HiveRecord } from '@/domain/yards'
+import type { HiveRecord } from '@/domain/hives/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { HiveStanding } from '../scores/HiveStanding'
 

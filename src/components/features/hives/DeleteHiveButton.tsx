@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ConfirmSheet, RoundButton } from '@/components/ui'
-import { isActive, type HiveRecord } from '@/domain/yards'
+import { isActive, type HiveRecord } from '@/domain/hives/yards'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
-import { deletedRecord, editedRecord } from '@/services/storage/recordWrites'
+import { deletedRecord, editedRecord } from '@/services/writes/recordWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 
 export function DeleteHiveButton({ hive }: { hive: HiveRecord }): ReactElement {

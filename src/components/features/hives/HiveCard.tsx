@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Card, RoundButton, Row, Sheet } from '@/components/ui'
 import { space } from '@/constants/theme'
-import type { HiveRecord } from '@/domain/yards'
+import type { HiveRecord } from '@/domain/hives/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { HiveStanding } from '../scores/HiveStanding'
 

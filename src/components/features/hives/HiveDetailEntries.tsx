@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import type { Control, FieldPath } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { TextEntry } from '@/components/forms'
-import type { HiveTyped } from '@/domain/hiveForm'
+import type { HiveTyped } from '@/domain/hives/hiveForm'
 
 /** The optional fields of the add form and the edit form alike. */
 export function HiveDetailEntries<Typed extends Pick<HiveTyped, 'type' | 'queenYear'>, Values>({

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { EmptyState, LinkRow, PageList, Pill, Row, OutlinedInput } from '@/components/ui'
 import { space } from '@/constants/theme'
-import { searchHives } from '@/domain/hiveSearch'
-import { isActive, type HiveRecord } from '@/domain/yards'
+import { searchHives } from '@/domain/hives/hiveSearch'
+import { isActive, type HiveRecord } from '@/domain/hives/yards'
 import { useYards } from '@/hooks/useLogbook'
 
 interface HiveSearchProps {

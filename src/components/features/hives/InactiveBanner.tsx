@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
-import { wouldClash } from '@/domain/hiveForm'
-import type { HiveRecord } from '@/domain/yards'
+import { wouldClash } from '@/domain/hives/hiveForm'
+import type { HiveRecord } from '@/domain/hives/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
-import { editedRecord } from '@/services/storage/recordWrites'
+import { editedRecord } from '@/services/writes/recordWrites'
 import { notify, notifyFailure } from '@/stores/noticeStore'
 
 export function InactiveBanner({ hive }: { hive: HiveRecord }): ReactElement | null {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, FormPage, useSchemaForm } from '@/components/forms'
-import { moveFormSchema } from '@/domain/hiveForm'
-import { hivesForListing, isActive } from '@/domain/yards'
+import { moveFormSchema } from '@/domain/hives/hiveForm'
+import { hivesForListing, isActive } from '@/domain/hives/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
-import { movedHives } from '@/services/storage/yardWrites'
+import { movedHives } from '@/services/writes/yardWrites'
 import { HivesEntry } from './HivesEntry'
 
 export function MoveHivesPage({ apiaryId: fromId }: { apiaryId: string }): ReactElement {

@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AbsentPage, MissingPage } from '@/components/ui'
 import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
-import type { HiveRecord } from '@/domain/yards'
+import type { HiveRecord } from '@/domain/hives/yards'
 import { useRouteHive } from '@/hooks/useRouteRecords'
 import { useHiveHistory } from '@/hooks/useShelf'
 

@@ -5,7 +5,7 @@ import { CheckEntry, DayEntry, DecimalEntry, NotesEntry, TextEntry } from '@/com
 import { space } from '@/constants/theme'
 import type { Step } from '@/domain/inspection/steps'
 import type { Units } from '@/domain/records/settings'
-import { unitSymbol } from '@/domain/units'
+import { unitSymbol } from '@/domain/display/units'
 import { DiseaseEntry } from './DiseaseEntry'
 import type { InspectionEntryProps } from './inspectionForm'
 import { MitesEntry } from './MitesEntry'

@@ -6,7 +6,7 @@ import { itemFormSchema, typedItem } from '@/domain/inventory/itemForm'
 import type { InventoryRecord } from '@/domain/inventory/stock'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
-import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recordWrites'
+import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
 
 export function ItemFormPage({ item }: { item?: InventoryRecord }): ReactElement {
   const { t } = useTranslation()

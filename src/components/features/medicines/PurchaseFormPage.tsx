@@ -9,7 +9,7 @@ import { purchaseFormSchema, typedPurchase } from '@/domain/treatments/purchaseF
 import { useSave } from '@/hooks/useSave'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
-import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recordWrites'
+import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
 import { ProductEntry } from '../treatments/ProductEntry'
 
 export function PurchaseFormPage({

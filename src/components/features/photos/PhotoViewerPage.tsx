@@ -9,7 +9,7 @@ import { liveOfType } from '@/domain/records/record'
 import { useSave } from '@/hooks/useSave'
 import { useHiveHistory } from '@/hooks/useShelf'
 import { goBack } from '@/lib/navigation'
-import { deletedRecord } from '@/services/storage/recordWrites'
+import { deletedRecord } from '@/services/writes/recordWrites'
 import { AnalysisPanel } from './AnalysisPanel'
 import { PictureStage } from './PictureStage'
 

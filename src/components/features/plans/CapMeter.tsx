@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { Card } from '@/components/ui'
-import { isNearCap } from '@/domain/plans'
+import { isNearCap } from '@/domain/billing/plans'
 import { useCapUsed, usePlan } from '@/hooks/usePlan'
 import { Meter } from './Meter'
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
-import type { Plan } from '@/domain/plans'
+import type { Plan } from '@/domain/billing/plans'
 import { useAttempt } from '@/hooks/useAttempt'
 import type { Billing } from '@/services/billing/billing'
 import { syncNow } from '@/stores/syncStore'

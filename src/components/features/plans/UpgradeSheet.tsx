@@ -4,7 +4,7 @@ import { Linking, StyleSheet } from 'react-native'
 import { AppText, Banner, Button, Icon, Row, Sheet } from '@/components/ui'
 import { LEGAL_LINKS } from '@/constants/legalLinks'
 import { colors } from '@/constants/theme'
-import { PAID_FEATURES, PLANS } from '@/domain/plans'
+import { PAID_FEATURES, PLANS } from '@/domain/billing/plans'
 import { closeUpgrade, type UpgradeReason } from '@/stores/planStore'
 import { Offers } from './Offers'
 

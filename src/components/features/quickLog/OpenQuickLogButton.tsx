@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { GloveButton, GloveRow } from '@/components/glove'
-import type { HiveRecord } from '@/domain/yards'
+import type { HiveRecord } from '@/domain/hives/yards'
 import { goToQuickLog } from '@/hooks/useQuickLogPlace'
 
 interface OpenQuickLogButtonProps {

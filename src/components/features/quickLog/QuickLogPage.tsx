@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { HiveRecord } from '@/domain/yards'
+import type { HiveRecord } from '@/domain/hives/yards'
 import { goToQuickLog, useQuickLogPlace } from '@/hooks/useQuickLogPlace'
 import { useSession } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'

@@ -5,8 +5,8 @@ import { GloveButton, GloveRow, GloveText } from '@/components/glove'
 import { colors, glove, radii, space, tones } from '@/constants/theme'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { yardsOf } from '@/services/storage/coreRecords'
-import { syncStateOfSave } from '@/services/storage/logbookState'
+import { yardsOf } from '@/services/logbook/coreRecords'
+import { syncStateOfSave } from '@/services/logbook/logbookState'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
 
 interface StatusRowProps {

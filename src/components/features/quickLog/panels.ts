@@ -1,4 +1,4 @@
-import type { HiveRecord } from '@/domain/yards'
+import type { HiveRecord } from '@/domain/hives/yards'
 
 export type Panel = 'answers' | 'notes' | 'photo' | 'exceptions' | 'mites'
 

@@ -10,7 +10,7 @@ import { withdrawalEvent } from '@/lib/reminderText'
 import { deviceCalendar } from '@/services/device/calendar'
 import { shareText } from '@/services/device/documents'
 import { notify, notifyFailure } from '@/stores/noticeStore'
-import { holdingOf } from '@/stores/reminders/holding'
+import { holdingOf } from '@/services/logbook/holding'
 import { CalendarToggle } from './CalendarToggle'
 
 /** The toggle on a phone. In a browser, a file of one hive's coming dates, or of every hive's. */

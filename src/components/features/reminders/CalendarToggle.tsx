@@ -4,7 +4,7 @@ import { Banner, OptionRow } from '@/components/ui'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useReminderAccess } from '@/hooks/useReminderAccess'
 import { useSession } from '@/hooks/useSession'
-import { chooseCalendarSync } from '@/stores/reminders/reminderStore'
+import { chooseCalendarSync } from '@/background/reminders/followReminders'
 
 export function CalendarToggle(): ReactElement | null {
   const { t } = useTranslation()

@@ -4,7 +4,7 @@ import { Linking } from 'react-native'
 import { AppText, Banner, Button } from '@/components/ui'
 import { useReminderAccess } from '@/hooks/useReminderAccess'
 import { useSession } from '@/hooks/useSession'
-import { askForNotifications } from '@/stores/reminders/reminderStore'
+import { askForNotifications } from '@/background/reminders/followReminders'
 
 export function NotificationAccess(): ReactElement | null {
   const { t } = useTranslation()

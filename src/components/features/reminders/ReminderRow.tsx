@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LinkRow, Pill, Row } from '@/components/ui'
-import type { Group } from '@/domain/grouping'
+import type { Group } from '@/domain/lists/grouping'
 import { destinationOf, hivesOf, type Reminder } from '@/domain/reminders/reminders'
 import { useFormats } from '@/hooks/useFormats'
 import { useToday } from '@/hooks/useToday'

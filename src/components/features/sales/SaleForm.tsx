@@ -18,7 +18,7 @@ import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
-import { deletedRecord, editedRecord, newRecord } from '@/services/storage/recordWrites'
+import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
 import { ProGate } from '../plans/ProGate'
 
 const KINDS = ['sale', 'cost'] as const

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native'
 import { GloveButton, GloveRow, GloveText } from '@/components/glove'
 import { colors, tones } from '@/constants/theme'
 import { findTag, type TagMiss } from '@/domain/tags/findTag'
-import { isActive, type HiveRecord } from '@/domain/yards'
+import { isActive, type HiveRecord } from '@/domain/hives/yards'
 import { goToQuickLog } from '@/hooks/useQuickLogPlace'
 import { useSession } from '@/hooks/useSession'
-import { yardsOf } from '@/services/storage/coreRecords'
+import { yardsOf } from '@/services/logbook/coreRecords'
 import { TagCamera } from './TagCamera'
 
 interface RoundScanPanelProps {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, Button, Card } from '@/components/ui'
-import { hivesRestoredWith, type YardRecord } from '@/domain/deletedYards'
+import { hivesRestoredWith, type YardRecord } from '@/domain/hives/deletedYards'
 import { useFormats } from '@/hooks/useFormats'
 import { useYards } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
-import { editedRecord } from '@/services/storage/recordWrites'
+import { editedRecord } from '@/services/writes/recordWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 
 export function DeletedYardCard({ record }: { record: YardRecord }): ReactElement {

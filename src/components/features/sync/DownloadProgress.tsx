@@ -5,7 +5,7 @@ import { ProgressBar } from 'react-native-paper'
 import { Banner } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import { useFormats } from '@/hooks/useFormats'
-import type { Download } from '@/services/storage/download'
+import type { Download } from '@/services/logbook/download'
 
 export function DownloadProgress({ received, total }: Download): ReactElement {
   const { t } = useTranslation()

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Pill } from '@/components/ui'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useSession } from '@/hooks/useSession'
-import { syncStateOf, type StoredRecord } from '@/services/storage/logbookState'
+import { syncStateOf, type StoredRecord } from '@/services/logbook/logbookState'
 
 const LOOKS = {
   local: { tone: 'info', icon: 'cellphone-check' },

@@ -5,7 +5,7 @@ import { useAttempt } from '@/hooks/useAttempt'
 import { useFormats } from '@/hooks/useFormats'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useSession } from '@/hooks/useSession'
-import { countWaiting } from '@/services/storage/logbookState'
+import { countWaiting } from '@/services/logbook/logbookState'
 import { syncAndWait, useSyncStore } from '@/stores/syncStore'
 
 export function SyncSummary(): ReactElement {

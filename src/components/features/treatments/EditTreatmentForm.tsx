@@ -10,12 +10,12 @@ import {
   typedTreatment,
   type TreatmentValues,
 } from '@/domain/treatments/treatmentForm'
-import type { HiveRecord } from '@/domain/yards'
+import type { HiveRecord } from '@/domain/hives/yards'
 import { useSave } from '@/hooks/useSave'
 import { useSiblingTreatments } from '@/hooks/useSiblingTreatments'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
-import { deletedRecord, editedRecord } from '@/services/storage/recordWrites'
+import { deletedRecord, editedRecord } from '@/services/writes/recordWrites'
 import { TreatmentFields } from './TreatmentFields'
 
 interface EditTreatmentFormProps {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AbsentPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
-import type { HiveRecord } from '@/domain/yards'
+import type { HiveRecord } from '@/domain/hives/yards'
 import { useHiveHistory } from '@/hooks/useShelf'
 import { EditTreatmentForm } from './EditTreatmentForm'
 

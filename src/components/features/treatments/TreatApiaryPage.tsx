@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState, Page } from '@/components/ui'
-import { sortByName } from '@/domain/naturalOrder'
-import { activeHives } from '@/domain/yards'
+import { sortByName } from '@/domain/lists/naturalOrder'
+import { activeHives } from '@/domain/hives/yards'
 import { useYards } from '@/hooks/useLogbook'
 import { NewTreatmentPage } from './NewTreatmentPage'
 

@@ -7,7 +7,7 @@ import { taskFormSchema } from '@/domain/winter/forms'
 import { useSave } from '@/hooks/useSave'
 import type { ApiaryWinter } from '@/hooks/useWinter'
 import { goBack } from '@/lib/navigation'
-import { newTask, removedTask, rewordedTask } from '@/services/storage/winterWrites'
+import { newTask, removedTask, rewordedTask } from '@/services/writes/winterWrites'
 
 interface TaskFormPageProps {
   winter: ApiaryWinter

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AbsentPage } from '@/components/ui'
-import type { ApiaryRecord } from '@/domain/yards'
+import type { ApiaryRecord } from '@/domain/hives/yards'
 import { useWinter } from '@/hooks/useWinter'
 import { TaskFormPage } from './TaskFormPage'
 

@@ -1,0 +1,81 @@
+import { z } from 'zod'
+import { HIVES_AT_ONCE_LIMIT, isNameTaken, numberedNames } from './hiveNames'
+import { idField } from '../records/fields'
+import { HIVE_NAME_LIMIT, hiveSchema, queenYearField, type Hive } from '../records/hive'
+import { optionalNumber, problem, requiredNumber } from '../typing/formFields'
+import { activeHives, type Yards } from './yards'
+
+const hiveFields = z.object({
+  name: hiveSchema.shape.name,
+  type: hiveSchema.shape.type,
+  queenYear: optionalNumber(queenYearField),
+  count: requiredNumber(z.number().int().min(1).max(HIVES_AT_ONCE_LIMIT)),
+})
+
+export type NewHivesTyped = z.input<typeof hiveFields>
+export type NewHives = z.output<typeof hiveFields> & { names: string[] }
+
+/** `taken` holds the names already in the apiary: two hives of one name get each other's logs. */
+export function newHivesSchema(taken: readonly string[]): z.ZodType<NewHives, NewHivesTyped> {
+  return hiveFields
+    .transform(values => ({
+      ...values,
+      names: values.count > 1 ? numberedNames(values.name, values.count, taken) : [values.name],
+    }))
+    .refine(
+      ({ name, count }) => count > 1 || !isNameTaken(name, taken),
+      problem('nameTaken', 'name'),
+    )
+    .refine(
+      ({ names }) => names.every(name => name.length <= HIVE_NAME_LIMIT),
+      problem('noRoomForNumber', 'name'),
+    )
+}
+
+const editFields = hiveFields
+  .omit({ count: true })
+  .extend(hiveSchema.pick({ apiaryId: true, status: true }).shape)
+
+export type HiveTyped = z.input<typeof editFields>
+export type HiveValues = z.output<typeof editFields>
+
+export function typedHive({ name, type, queenYear, apiaryId, status }: Hive): HiveTyped {
+  return { name, type, queenYear: String(queenYear ?? ''), apiaryId, status }
+}
+
+/** Whether the hive, so changed, would share its name with another active one in its apiary. */
+export function wouldClash(
+  yards: Yards,
+  hiveId: string,
+  { name, apiaryId, status }: Pick<Hive, 'name' | 'apiaryId' | 'status'>,
+): boolean {
+  const others = activeHives(yards, apiaryId).filter(({ id }) => id !== hiveId)
+  return (
+    status === 'active' &&
+    isNameTaken(
+      name,
+      others.map(({ data }) => data.name),
+    )
+  )
+}
+
+export function hiveEditSchema(yards: Yards, hiveId: string): z.ZodType<HiveValues, HiveTyped> {
+  return editFields
+    .refine(({ apiaryId }) => yards.hivesByApiary.has(apiaryId), problem('required', 'apiaryId'))
+    .refine(values => !wouldClash(yards, hiveId, values), problem('nameTaken', 'name'))
+}
+
+export const moveFormSchema = z.object({
+  hiveIds: z.array(idField).min(1),
+  apiaryId: z.string().min(1),
+})
+
+/** The name, or "Name (2)" and so on where it is taken. */
+export function freeHiveName(name: string, taken: readonly string[]): string {
+  let free = name
+  for (let number = 2; isNameTaken(free, taken); number++) {
+    const suffix = ` (${number})`
+    free = name.slice(0, HIVE_NAME_LIMIT - suffix.length).trimEnd() + suffix
+  }
+  return free
+}

@@ -1,0 +1,27 @@
+import { summarizeAttachments, type AttachmentSummary } from '../attachments/summary'
+import { summarizeHarvests, type HarvestSummary } from '../harvests/summary'
+import { summarizeInspections, type InspectionSummary } from '../inspection/summary'
+import type { AnyRecord } from '../records/record'
+import { summarizeTreatments, type TreatmentSummary } from '../treatments/summary'
+
+/** Raise this when a summary's shape or rules change: devices then rebuild theirs. */
+export const SUMMARY_VERSION = 2
+
+/** All that lists need of a hive, so that they never read its history. Keep it small. */
+export interface HiveSummary extends InspectionSummary {
+  treatments: TreatmentSummary
+  harvests: HarvestSummary
+  attachments: AttachmentSummary
+}
+
+export type HiveSummaries = ReadonlyMap<string, HiveSummary>
+
+/** Must depend on the records alone, not on today's date. */
+export function summarizeHive(history: readonly AnyRecord[]): HiveSummary {
+  return {
+    ...summarizeInspections(history),
+    treatments: summarizeTreatments(history),
+    harvests: summarizeHarvests(history),
+    attachments: summarizeAttachments(history),
+  }
+}

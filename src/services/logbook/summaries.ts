@@ -1,0 +1,55 @@
+import type { StoreApi } from 'zustand/vanilla'
+import { SUMMARY_VERSION, summarizeHive, type HiveSummary } from '@/domain/hives/summary'
+import type { LogbookState, StoredRecord } from './logbookState'
+import type { PageFiles } from './pageFiles'
+import type { Pages } from './pages'
+
+interface SummaryEntry {
+  hiveId: string
+  version: number
+  op: number
+  summary: HiveSummary
+}
+
+const NAME = 'sum'
+const keyOf = (entry: SummaryEntry): string => entry.hiveId
+
+/** Each hive's summary, kept beside its history so that start-up and lists never read that. */
+export class Summaries {
+  private constructor(
+    readonly pages: Pages<SummaryEntry>,
+    private readonly state: StoreApi<LogbookState>,
+  ) {}
+
+  static async open(files: PageFiles, state: StoreApi<LogbookState>): Promise<Summaries> {
+    // Unlike records, summaries can be made again, so an unreadable page is only a delay.
+    const pages = await files.load(NAME, keyOf).catch(() => files.blank(NAME, keyOf))
+    const summaries = new Summaries(pages, state)
+    summaries.publish(pages.values().filter(({ version }) => version === SUMMARY_VERSION))
+    return summaries
+  }
+
+  update(histories: ReadonlyMap<string, readonly StoredRecord[]>): void {
+    const changed = [...histories]
+      .map(([hiveId, history]) => ({
+        hiveId,
+        version: SUMMARY_VERSION,
+        op: history.reduce((newest, { op = 0 }) => Math.max(newest, op), 0),
+        summary: summarizeHive(history),
+      }))
+      .filter(entry => JSON.stringify(entry) !== JSON.stringify(this.pages.get(entry.hiveId)))
+    changed.forEach(entry => this.pages.put(entry))
+    this.publish(changed)
+  }
+
+  private publish(entries: readonly SummaryEntry[]): void {
+    if (entries.length === 0) return
+    const summaries = new Map(this.state.getState().summaries)
+    const hiveOps = new Map(this.state.getState().hiveOps)
+    for (const { hiveId, summary, op } of entries) {
+      summaries.set(hiveId, summary)
+      if (op) hiveOps.set(hiveId, op)
+    }
+    this.state.setState({ summaries, hiveOps })
+  }
+}
