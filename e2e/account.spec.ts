@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
 import { createAccount } from '@test/support/account'
-import { aYard } from '@test/support/records'
+import { anApiaryWithHives } from '@test/support/records'
 import { answer, button, field, heading, row, screenshot, shown, signIn } from './support/app'
 import { expect, test } from './support/fixtures'
 
@@ -34,7 +34,7 @@ const storedKeys = page =>
   )
 
 test('a forgotten password is reset with the operator’s code', async ({ page, server }) => {
-  const { email } = await createAccount(server.url, aYard(1).records)
+  const { email } = await createAccount(server.url, anApiaryWithHives(1).records)
   await page.goto('/')
   await button(page, 'Forgot your password?').click()
   await expect(heading(page, 'Reset password')).toBeVisible()
@@ -57,7 +57,7 @@ test('a new password signs other devices out, and they lose nothing', async ({
   keeper,
   secondDevice,
 }) => {
-  const account = await keeper(aYard(1).records)
+  const account = await keeper(anApiaryWithHives(1).records)
   const tablet = await secondDevice(account)
   await row(tablet, 'Orchard').click()
 
@@ -100,7 +100,7 @@ test('deleting offers the download, then empties the server and the device', asy
   page,
   keeper,
 }) => {
-  const { records } = aYard(2)
+  const { records } = anApiaryWithHives(2)
   const account = await keeper(records)
   const ownKeys = async () => (await storedKeys(page)).filter(key => key.includes(account.userId))
   await page.goto('/settings')

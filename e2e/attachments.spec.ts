@@ -3,12 +3,12 @@ import Sqlite from 'better-sqlite3'
 import { aPhoto, comb, download, upload } from '@test/support/photos'
 import { noCoverage, startVisionDouble, startWeatherDouble } from '@test/support/providers'
 import { createAccount } from '@test/support/account'
-import { anInspection, aSettings, aYard, daysAgo } from '@test/support/records'
+import { anInspection, aSettings, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { answer, button, goOffline, heading, row, screenshot, shown, signIn } from './support/app'
 import { expect, test } from './support/fixtures'
 
 const picture = page => page.getByRole('img', { name: 'Inspection photo' })
-const pictureWidth = async page => (await picture(page).boundingBox())?.width
+const imageWidth = async page => (await picture(page).boundingBox())?.width
 
 async function openHive(page) {
   await row(page, 'Orchard').click()
@@ -31,7 +31,7 @@ async function touch(page, from, to) {
 }
 
 async function accountWithPhotos(server, count) {
-  const { hives, records } = aYard(1)
+  const { hives, records } = anApiaryWithHives(1)
   const visit = anInspection(hives[0])
   const photos = Array.from({ length: count }, () => aPhoto(visit))
   const account = await createAccount(server.url, [...records, visit, ...photos])
@@ -45,7 +45,7 @@ test('check 11: a photo saved offline is pending, and online its findings appear
   keeper,
   secondDevice,
 }) => {
-  const account = await keeper(aYard(1).records)
+  const account = await keeper(anApiaryWithHives(1).records)
   await row(page, 'Orchard').click()
   await expect(shown(page, 'Forecast unavailable here')).toBeVisible()
   await row(page, 'Hive 1').click()
@@ -107,23 +107,23 @@ test.describe('on a touch screen', () => {
     await signIn(page, account)
     await openHive(page)
     await button(page, 'Photo 1 of 11').click()
-    await expect.poll(() => pictureWidth(page)).toBe(360)
+    await expect.poll(() => imageWidth(page)).toBe(360)
     await touch(page, [[300, 250]], [[60, 250]])
     await expect(heading(page, 'Photo 2 of 11')).toBeVisible()
-    await expect.poll(() => pictureWidth(page)).toBe(360)
+    await expect.poll(() => imageWidth(page)).toBe(360)
 
     const together = [150, 210].map(x => [x, 250])
     const apart = [40, 320].map(x => [x, 250])
     await touch(page, together, apart)
-    await expect.poll(() => pictureWidth(page)).toBeGreaterThan(700)
+    await expect.poll(() => imageWidth(page)).toBeGreaterThan(700)
     await touch(page, [[300, 250]], [[60, 250]])
     await screenshot(page, 'viewer-zoomed')
     await button(page, 'Zoom out').click()
-    await expect.poll(() => pictureWidth(page)).toBe(360)
+    await expect.poll(() => imageWidth(page)).toBe(360)
     await expect(heading(page, 'Photo 2 of 11')).toBeVisible()
     await button(page, 'Previous').click()
     await button(page, 'Zoom in').click()
-    await expect.poll(() => pictureWidth(page)).toBe(1080)
+    await expect.poll(() => imageWidth(page)).toBe(1080)
 
     const limited = (await account.pull('analysis')).find(({ data }) => data.state === 'limited')
     await page.goto(`/hive/${limited.data.hiveId}/photo/${limited.id}`)
@@ -166,8 +166,8 @@ withProviders(
   async ({ page, keeper, providers: { weather } }) => {
     weather.answer = request =>
       request.query.latitude === '-80' ? noCoverage() : weather.usual(request)
-    const { apiary, hives } = aYard(1)
-    const uncovered = aYard(0, { name: 'Ice', lat: -80 }).apiary
+    const { apiary, hives } = anApiaryWithHives(1)
+    const uncovered = anApiaryWithHives(0, { name: 'Ice', lat: -80 }).apiary
     const visit = anInspection(hives[0], { at: daysAgo(2) })
     await keeper([aSettings({ units: 'imperial' }), apiary, uncovered, ...hives, visit])
     await row(page, 'Ice').click()

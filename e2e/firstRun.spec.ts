@@ -1,4 +1,4 @@
-import { aYard } from '@test/support/records'
+import { anApiaryWithHives } from '@test/support/records'
 import { answer, button, field, goOffline, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 
@@ -52,7 +52,7 @@ test('check 3: a Quick Log saved in airplane mode is local, survives a restart, 
   context,
   keeper,
 }) => {
-  const account = await keeper(aYard(2).records)
+  const account = await keeper(anApiaryWithHives(2).records)
   await goOffline(page)
   await row(page, 'Orchard').click()
   await button(page, 'Quick Log: Hive 1').click()
@@ -76,7 +76,7 @@ test('check 3: a Quick Log saved in airplane mode is local, survives a restart, 
 })
 
 test('leaving a form asks before typed text is lost', async ({ page, keeper }) => {
-  await keeper(aYard(1).records)
+  await keeper(anApiaryWithHives(1).records)
   await row(page, 'Orchard').click()
   await button(page, 'Edit apiary').click()
   await field(page, 'Notes').fill('Gate code 4411')
@@ -89,7 +89,7 @@ test('leaving a form asks before typed text is lost', async ({ page, keeper }) =
 })
 
 test('a second tab takes over, and the first says so', async ({ page, context, keeper }) => {
-  await keeper(aYard(1).records)
+  await keeper(anApiaryWithHives(1).records)
   const second = await context.newPage()
   await second.goto('/')
   await expect(row(second, 'Orchard')).toBeVisible()
@@ -97,7 +97,7 @@ test('a second tab takes over, and the first says so', async ({ page, context, k
 })
 
 test('a tab that never hears of the takeover still cannot write', async ({ page, keeper }) => {
-  const account = await keeper(aYard(1).records)
+  const account = await keeper(anApiaryWithHives(1).records)
   await row(page, 'Orchard').click()
   await button(page, 'Quick Log: Hive 1').click()
   await answer(page, 'Yes', 3, 3)
@@ -117,7 +117,7 @@ test('an unknown address says so, also while a save is being confirmed', async (
   page,
   keeper,
 }) => {
-  await keeper(aYard(1).records)
+  await keeper(anApiaryWithHives(1).records)
   await row(page, 'Orchard').click()
   await button(page, 'Edit apiary').click()
   await button(page, 'Save').click()

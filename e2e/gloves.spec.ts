@@ -8,7 +8,7 @@ import { wordsIn } from './support/languages'
 
 const LONG_NAME = 'Big Meadow Warré by the Walnut Windbreak'
 
-function hardYard(locale) {
+function hardApiary(locale) {
   const apiary = anApiary()
   const names = [LONG_NAME, ...Array.from({ length: 23 }, (_, n) => `Hive ${n + 2}`)]
   const hives = names.map(name => aHive(apiary, { name }))
@@ -52,7 +52,7 @@ for (const [language, width, height] of CASES) {
     const t = wordsIn(language)
     const tap = (key, values = {}) => button(page, t(key, values)).click()
     await page.setViewportSize({ width, height })
-    await keeper(hardYard(language))
+    await keeper(hardApiary(language))
     async function audit(state) {
       await page.getByTestId('quick-log').waitFor()
       await expect(page.getByTestId('shield')).toHaveCount(0)

@@ -1,5 +1,5 @@
 import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
-import { aSettings, aYard } from '@test/support/records'
+import { aSettings, anApiaryWithHives } from '@test/support/records'
 import { button, choose, field, goOffline, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 import { confirmDelete, dayField, fill, signInAsPro } from './support/honey'
@@ -22,7 +22,7 @@ test('check 6: a harvest inside a withdrawal window warns and needs confirming',
   page,
   server,
 }) => {
-  const { hives, records } = aYard(2)
+  const { hives, records } = anApiaryWithHives(2)
   const account = await signInAsPro(page, server, [...records, aSpringTreatment(hives[0])])
   await openFromMore(page, 'Harvests and batches')
   await expect(shown(page, 'No harvests yet')).toBeVisible()
@@ -72,7 +72,7 @@ test('check 6: a harvest inside a withdrawal window warns and needs confirming',
 })
 
 test('check 9: 10 kg reads 22.0 lb, and stays editable without Pro', async ({ page, keeper }) => {
-  const { apiary, hives } = aYard(1)
+  const { apiary, hives } = anApiaryWithHives(1)
   const batch = aBatch()
   const account = await keeper([
     aSettings({ units: 'imperial' }),
@@ -99,7 +99,7 @@ test('two offline devices get sequential numbers, and a late treatment warns', a
   server,
   secondDevice,
 }) => {
-  const { hives, records } = aYard(2)
+  const { hives, records } = anApiaryWithHives(2)
   const account = await signInAsPro(page, server, records)
   const devices = [page, await secondDevice(account)]
   for (const [index, device] of devices.entries()) {
@@ -130,7 +130,7 @@ test('two offline devices get sequential numbers, and a late treatment warns', a
 })
 
 test('the ledger totals profit, and asks what “1,250” means', async ({ page, server }) => {
-  await signInAsPro(page, server, aYard(1).records)
+  await signInAsPro(page, server, anApiaryWithHives(1).records)
   await openFromMore(page, 'Sales ledger')
   await button(page, 'Add sale or cost').click()
   await dayField(page, 'Date').fill('2025-06-10')

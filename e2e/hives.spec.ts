@@ -1,4 +1,4 @@
-import { aHive, anApiary, anInspection, aYard, daysAgo } from '@test/support/records'
+import { aHive, anApiary, anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { button, choose, field, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 import { signInAsPro } from './support/honey'
@@ -7,7 +7,7 @@ test('a hive is moved with its history, marked dead, renamed, reactivated and de
   page,
   server,
 }) => {
-  const { hives, records } = aYard(1)
+  const { hives, records } = anApiaryWithHives(1)
   const heath = anApiary({ name: 'Heath' })
   const visits = [1, 2, 2, 4, 5].map((strength, n) =>
     anInspection(hives[0], { at: daysAgo(50 - n * 10), strength, miteCount: n * 3 }),
@@ -56,7 +56,11 @@ test('a hive is moved with its history, marked dead, renamed, reactivated and de
 
 test('deleting an apiary moves its hives, or takes them with it', async ({ page, server }) => {
   const heath = anApiary({ name: 'Heath' })
-  const account = await signInAsPro(page, server, [...aYard(2).records, heath, aHive(heath)])
+  const account = await signInAsPro(page, server, [
+    ...anApiaryWithHives(2).records,
+    heath,
+    aHive(heath),
+  ])
   await row(page, 'Orchard').click()
   await button(page, 'Edit apiary').click()
   await field(page, 'Notes').fill('Half-typed')
@@ -81,7 +85,7 @@ test('Health puts trouble first on the free plan, and follows a new inspection',
   page,
   keeper,
 }) => {
-  const { apiary, hives, records } = aYard(3)
+  const { apiary, hives, records } = anApiaryWithHives(3)
   const dead = aHive(apiary, { name: 'Lost', status: 'dead' })
   await keeper([
     ...records,

@@ -1,5 +1,5 @@
 import sharp from 'sharp'
-import { anInspection, aSettings, aYard, daysAgo } from '@test/support/records'
+import { anInspection, aSettings, anApiaryWithHives, daysAgo } from '@test/support/records'
 import {
   answer,
   button,
@@ -39,7 +39,7 @@ async function choosePhotos(page, count) {
   await button(page, `Remove photo ${count}`).waitFor()
 }
 
-const storedPictures = page =>
+const storedPhotoFiles = page =>
   page.evaluate(async () => {
     const result = request =>
       new Promise(resolve => (request.onsuccess = () => resolve(request.result)))
@@ -52,7 +52,7 @@ test('check 4: queen seen, brood, strength and temperament 5, and 0.5 mites per 
   page,
   keeper,
 }) => {
-  const account = await keeper(aYard(1).records)
+  const account = await keeper(anApiaryWithHives(1).records)
   await openHive(page)
   await button(page, 'Inspect').click()
   await expect(shown(page, 'You need not find her')).toBeVisible()
@@ -117,7 +117,7 @@ test('an unfinished inspection and its photos survive a restart offline, and are
   context,
   keeper,
 }) => {
-  const account = await keeper(aYard(1).records)
+  const account = await keeper(anApiaryWithHives(1).records)
   await goOffline(page)
   await openHive(page)
   await button(page, 'Inspect').click()
@@ -136,7 +136,7 @@ test('an unfinished inspection and its photos survive a restart offline, and are
   await choosePhotos(page, 3)
   await button(page, 'Remove photo 1').click()
   await expect(button(page, 'Remove photo 3')).toHaveCount(0)
-  await expect.poll(() => storedPictures(page)).toBe(2)
+  await expect.poll(() => storedPhotoFiles(page)).toBe(2)
 
   await page.reload()
   await expect(shown(page, 'Unsaved answers from')).toBeVisible()
@@ -158,7 +158,7 @@ test('an unfinished inspection and its photos survive a restart offline, and are
 })
 
 test('answers that are left unsaved say so', async ({ page, keeper }) => {
-  await keeper(aYard(1).records)
+  await keeper(anApiaryWithHives(1).records)
   await row(page, 'Orchard').click()
   await button(page, 'Quick Log: Hive 1').click()
   await option(page, 'Queen seen', 'Yes').click()
@@ -177,7 +177,7 @@ test('answers that are left unsaved say so', async ({ page, keeper }) => {
 })
 
 test('a draft can be thrown away', async ({ page, keeper }) => {
-  await keeper(aYard(1).records)
+  await keeper(anApiaryWithHives(1).records)
   await openHive(page)
   await button(page, 'Inspect').click()
   await option(page, 'Queen status', 'Queenless').click()
@@ -193,7 +193,7 @@ test('a Quick Log is corrected and back-dated, and what was not touched stays ex
   page,
   keeper,
 }) => {
-  const { apiary, hives } = aYard(1)
+  const { apiary, hives } = anApiaryWithHives(1)
   const older = anInspection(hives[0], { at: daysAgo(9), temperament: 3, strength: 3 })
   const latest = anInspection(hives[0], { at: daysAgo(2), storesKg: 12.3456, temperament: 5 })
   const account = await keeper([aSettings({ units: 'imperial' }), apiary, ...hives, older, latest])
@@ -228,7 +228,7 @@ test('a discarded edit frees the pictures it added and keeps the saved one', asy
   page,
   keeper,
 }) => {
-  const { hives, records } = aYard(1)
+  const { hives, records } = anApiaryWithHives(1)
   await keeper([...records, anInspection(hives[0])])
   await goOffline(page)
   await openHive(page)
@@ -240,16 +240,16 @@ test('a discarded edit frees the pictures it added and keeps the saved one', asy
   await button(page, 'Edit inspection').click()
   await button(page, 'Remove photo 1').click()
   await choosePhotos(page, 2)
-  expect(await storedPictures(page)).toBe(3)
+  expect(await storedPhotoFiles(page)).toBe(3)
   await button(page, 'Back').click()
   await button(page, 'Discard').click()
-  await expect.poll(() => storedPictures(page)).toBe(1)
+  await expect.poll(() => storedPhotoFiles(page)).toBe(1)
   await page.reload()
   await expect(button(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 80)
 })
 
 test('every row of the edit form starts at the same edge', async ({ page, keeper }) => {
-  const { hives, records } = aYard(1)
+  const { hives, records } = anApiaryWithHives(1)
   await keeper([...records, anInspection(hives[0])])
   await openHive(page)
   await shown(page, / · Temperament /).click()
@@ -266,7 +266,7 @@ test('the last Quick Log’s Undo does not follow into a full inspection', async
   page,
   keeper,
 }) => {
-  await keeper(aYard(1).records)
+  await keeper(anApiaryWithHives(1).records)
   await openHive(page)
   await button(page, 'Quick Log: Hive 1').click()
   await answer(page, 'Yes', 4, 4)

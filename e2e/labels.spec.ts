@@ -1,9 +1,9 @@
 import { writeFileSync } from 'node:fs'
 import sharp from 'sharp'
 import { aBatch, aHarvest, aLabel } from '@test/support/honey'
-import { aSettings, aYard } from '@test/support/records'
+import { aSettings, anApiaryWithHives } from '@test/support/records'
 import { button, choose, field, goOffline, row, screenshot, shown } from './support/app'
-import { pdfPictures, pdfText, printFrom, readQr } from './support/documents'
+import { pdfPageImages, pdfText, printFrom, readQr } from './support/documents'
 import { expect, test } from './support/fixtures'
 import { dayField, fill, signInAsPro } from './support/honey'
 
@@ -11,7 +11,7 @@ const DPI = 400
 const dots = mm => Math.round((mm * DPI) / 25.4)
 const FIRST_LABEL = { left: dots(4.65), top: dots(15.15), width: dots(99.1), height: dots(38.1) }
 
-const firstLabel = pdf => sharp(pdfPictures(pdf, DPI)[0]).extract(FIRST_LABEL).png().toBuffer()
+const firstLabel = pdf => sharp(pdfPageImages(pdf, DPI)[0]).extract(FIRST_LABEL).png().toBuffer()
 const preview = page => page.getByRole('group', { name: 'Label preview' })
 
 /** The height in millimetres of the lowest line's first figure, on a label aligned left. */
@@ -26,7 +26,7 @@ async function figureHeight(label) {
 }
 
 async function openStudio(page, server, extra = _batch => []) {
-  const { apiary, hives } = aYard(1)
+  const { apiary, hives } = anApiaryWithHives(1)
   const batch = aBatch({ honeyType: 'Wildflower' })
   const settings = aSettings({ keeperName: 'Ann & <Bees>', keeperAddress: '4 Mill Lane\nWantage' })
   await signInAsPro(page, server, [
@@ -65,7 +65,7 @@ test('check 12: the label shows the batch number, and its QR code opens the buye
   expect(text.match(/L2025-001/g)).toHaveLength(14)
   for (const line of await preview(page).locator('text').allTextContents())
     expect(text).toContain(line)
-  expect(pdfPictures(pdf, 20)).toHaveLength(1)
+  expect(pdfPageImages(pdf, 20)).toHaveLength(1)
 
   const url = await readQr(await firstLabel(pdf))
   expect(url).toContain(`${server.url}/honey/`)

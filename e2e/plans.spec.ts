@@ -1,5 +1,5 @@
 import { createAccount } from '@test/support/account'
-import { aHive, aYard, daysAgo } from '@test/support/records'
+import { aHive, anApiaryWithHives, daysAgo } from '@test/support/records'
 import {
   answer,
   button,
@@ -19,7 +19,7 @@ test('check 2: with 5 hives on the free plan, Add hive opens the upgrade sheet',
   page,
   keeper,
 }) => {
-  const account = await keeper(aYard(5).records)
+  const account = await keeper(anApiaryWithHives(5).records)
   await button(page, 'Add apiary').click()
   await expect(shown(page, 'The free plan holds 1 apiary')).toBeVisible()
   await button(page, 'Close').click()
@@ -49,7 +49,7 @@ test('check 2: with 5 hives on the free plan, Add hive opens the upgrade sheet',
 })
 
 test('hives that the cap refused still count as unsaved', async ({ page, keeper }) => {
-  await keeper(aYard(2).records)
+  await keeper(anApiaryWithHives(2).records)
   await row(page, 'Orchard').click()
   await button(page, 'Add hive').click()
   await field(page, 'How many').fill('9')
@@ -60,7 +60,7 @@ test('hives that the cap refused still count as unsaved', async ({ page, keeper 
 })
 
 test('a meter turns amber at 80% and leaves archived hives out', async ({ page, keeper }) => {
-  const { apiary, records } = aYard(3)
+  const { apiary, records } = anApiaryWithHives(3)
   const account = await keeper([...records, aHive(apiary, { status: 'archived' })])
   await page.goto('/settings')
   const pill = text => shown(page, text).locator('..')
@@ -82,7 +82,7 @@ test('a meter turns amber at 80% and leaves archived hives out', async ({ page, 
 
 test('Pro lapses offline, and all 40 hives can still be logged', async ({ page, server }) => {
   test.slow()
-  const account = await createAccount(server.url, aYard(40).records)
+  const account = await createAccount(server.url, anApiaryWithHives(40).records)
   await account.call('POST', '/billing/local', { productId: 'monthly' })
   await signIn(page, account)
   await expect(row(page, 'Orchard')).toContainText('40 hives')
@@ -113,7 +113,7 @@ test.describe('on a public server', () => {
   test.use({ settings: { PUBLIC_URL: 'https://bees.example.org' } })
 
   test('a browser offers no way to get Pro without paying', async ({ page, keeper }) => {
-    await keeper(aYard(1).records)
+    await keeper(anApiaryWithHives(1).records)
     await button(page, 'Add apiary').click()
     await expect(shown(page, 'Pro cannot be bought here')).toBeVisible()
     await expect(button(page, 'Pro for life')).toHaveCount(0)

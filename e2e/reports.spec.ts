@@ -1,15 +1,15 @@
 import { writeFileSync } from 'node:fs'
 import Papa from 'papaparse'
 import { dayOf } from '@/domain/time/days'
-import { anApiary, anInspection, aYard, record } from '@test/support/records'
+import { anApiary, anInspection, anApiaryWithHives, record } from '@test/support/records'
 import { answer, button, choose, row, screenshot, shown } from './support/app'
-import { downloadFrom, pdfPictures, pdfText, printFrom } from './support/documents'
+import { downloadFrom, pdfPageImages, pdfText, printFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
 
 const NOTE = '=1+1 Warré, "calm"\n<b>second</b> line'
 
 function aSeason() {
-  const { hives, records } = aYard(40)
+  const { hives, records } = anApiaryWithHives(40)
   const pack = record('medicinePurchase', {
     product: 'Apivar',
     batchOfProduct: 'L77',
@@ -101,7 +101,7 @@ test('check 10: the register’s CSV has a row for each treatment, with product,
 })
 
 test('a visit stays under its apiary after the hive is moved', async ({ page, keeper }) => {
-  await keeper([...aYard(1).records, anApiary({ name: 'Heath' })])
+  await keeper([...anApiaryWithHives(1).records, anApiary({ name: 'Heath' })])
   async function logVisit(apiary, strength) {
     await page.goto('/')
     await row(page, apiary).click()
@@ -144,7 +144,7 @@ test('an account without Pro and with 40 hives prints every report', async ({ pa
     if (hasGaps) await button(page, 'Export').click()
     const pdf = await printFrom(page, button(page, hasGaps ? 'Export anyway' : 'Export'))
     expect(pdfText(pdf)).toContain(text)
-    const pages = pdfPictures(pdf, 60)
+    const pages = pdfPageImages(pdf, 60)
     expect(pages.length).toBeGreaterThan(1)
     pages.forEach((picture, n) => keep(`report-${name}-${n}.png`, picture))
   }

@@ -1,5 +1,5 @@
 import sharp from 'sharp'
-import { anInspection, aYard, daysAgo } from '@test/support/records'
+import { anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { answer, button, field, goOffline, heading, option, row, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 
@@ -31,7 +31,7 @@ test('20 hives take 81 taps offline, through a kill, and reach a second device',
   secondDevice,
 }) => {
   const taps = await countTaps(context)
-  const { hives, records } = aYard(20)
+  const { hives, records } = anApiaryWithHives(20)
   const account = await keeper(records)
   await goOffline(page)
   await row(page, 'Orchard').click()
@@ -81,7 +81,7 @@ test('"Same as last time" makes a hive three taps, and never answers for the que
   keeper,
 }) => {
   const taps = await countTaps(context)
-  const { hives, records } = aYard(3)
+  const { hives, records } = anApiaryWithHives(3)
   await keeper([...records, ...hives.map(hive => anInspection(hive, { at: daysAgo(8) }))])
   await row(page, 'Orchard').click()
   await button(page, 'Start round').waitFor()
@@ -102,7 +102,7 @@ test('a double tap neither saves twice nor answers for the next hive, and Undo c
   page,
   keeper,
 }) => {
-  const account = await keeper(aYard(2).records)
+  const account = await keeper(anApiaryWithHives(2).records)
   await startRound(page)
   await answer(page, 'Yes', 2, 2)
   const controls = () =>
@@ -129,7 +129,7 @@ test('a double tap neither saves twice nor answers for the next hive, and Undo c
 })
 
 test('a button lights as it is touched, not after a delay', async ({ page, keeper }) => {
-  await keeper(aYard(1).records)
+  await keeper(anApiaryWithHives(1).records)
   await startRound(page)
   const save = button(page, 'Save')
   await save.hover()
@@ -140,7 +140,7 @@ test('a button lights as it is touched, not after a delay', async ({ page, keepe
 })
 
 test('the next round follows the order last walked', async ({ page, keeper }) => {
-  await keeper(aYard(3).records)
+  await keeper(anApiaryWithHives(3).records)
   await startRound(page)
   await button(page, '1 of 3, Jump to a hive').click()
   await button(page, 'Hive 3').click()
@@ -159,7 +159,7 @@ test('dictated notes and an upright photo without GPS tags survive a reload and 
   page,
   keeper,
 }) => {
-  const account = await keeper(aYard(1).records)
+  const account = await keeper(anApiaryWithHives(1).records)
   const said = 'queen seen, temperament four, strength 3, drones about'
   const buffer = await sharp({
     create: { width: 3000, height: 2000, channels: 3, background: '#c90' },
@@ -199,7 +199,7 @@ test('a round closed after only a Skip offers to resume, not to start', async ({
   page,
   keeper,
 }) => {
-  await keeper(aYard(2).records)
+  await keeper(anApiaryWithHives(2).records)
   await startRound(page)
   await button(page, 'Skip').click()
   await button(page, 'Close').click()
@@ -211,7 +211,7 @@ test('a round left open last week is not reopened, and the next leaves no hive o
   page,
   keeper,
 }) => {
-  await keeper(aYard(2).records)
+  await keeper(anApiaryWithHives(2).records)
   await goOffline(page)
   await startRound(page)
   await answer(page, 'Yes', 4, 4)
@@ -227,7 +227,7 @@ test('a hive logged in this round says so, until the round has grown stale', asy
   page,
   keeper,
 }) => {
-  await keeper(aYard(2).records)
+  await keeper(anApiaryWithHives(2).records)
   await goOffline(page)
   await startRound(page)
   await answer(page, 'Yes', 4, 4)

@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs'
 import { expect } from '@playwright/test'
-import { toBuffer as qrPicture } from 'qrcode'
+import { toBuffer as qrImage } from 'qrcode'
 import sharp from 'sharp'
-import { aHive, anApiary, aYard } from '@test/support/records'
+import { aHive, anApiary, anApiaryWithHives } from '@test/support/records'
 import { answer, button, field, goOffline, heading, row, screenshot, shown } from './support/app'
-import { pdfPictures, pdfText, printFrom, readQr } from './support/documents'
+import { pdfPageImages, pdfText, printFrom, readQr } from './support/documents'
 import { test } from './support/fakeCamera'
 import { gloveFaults } from './support/gloveAudit'
 
@@ -37,7 +37,7 @@ test('check 7: a printed tag opens its hive offline, and a foreign code shows th
       elsewhere.push(request.url())
     }
   })
-  const { apiary, hives, records } = aYard(17)
+  const { apiary, hives, records } = anApiaryWithHives(17)
   const awkward = aHive(apiary, { name: 'Warré <b>by</b> the Walnut & Windbreak' })
   await keeper([...records, awkward, aHive(apiary, { name: 'Lost swarm', status: 'dead' })])
   await goOffline(page)
@@ -50,13 +50,13 @@ test('check 7: a printed tag opens its hive offline, and a foreign code shows th
   const { qrCode } = hives[9].data
   expect(pdfText(pdf)).toContain(`${qrCode.slice(0, 5)}-${qrCode.slice(5)}`)
   expect(pdfText(pdf)).toContain('<b>by</b>')
-  const sheets = pdfPictures(pdf, DPI)
+  const sheets = pdfPageImages(pdf, DPI)
   expect(sheets).toHaveLength(3)
   for (const [n, hive] of [...hives, awkward].entries()) {
     expect(await readQr(await cutTag(sheets[Math.floor(n / 8)], n % 8))).toBe(hive.data.qrCode)
   }
 
-  await pointCameraAt(await qrPicture(aHive(apiary).data.qrCode, { width: 300 }))
+  await pointCameraAt(await qrImage(aHive(apiary).data.qrCode, { width: 300 }))
   await page.goto('/scan')
   await expect(page.getByRole('alert')).toContainText('Not a hive in your account')
   await screenshot(page, 'scan-foreign')
@@ -75,7 +75,7 @@ test('check 7: a printed tag opens its hive offline, and a foreign code shows th
 })
 
 test('with the camera refused, a typed code opens the hive', async ({ page, keeper }) => {
-  const { apiary, records } = aYard(1)
+  const { apiary, records } = anApiaryWithHives(1)
   await keeper([...records, aHive(apiary, { name: 'Blue', qrCode: '7KQ4MXC9HT' })])
   await tab(page, 'Scan').click()
   await expect(shown(page, 'turned off for this app')).toBeVisible()
@@ -100,11 +100,11 @@ test('in a round, a scan jumps to that hive’s Quick Log', async ({
   keeper,
   pointCameraAt,
 }) => {
-  const { hives, records } = aYard(5)
+  const { hives, records } = anApiaryWithHives(5)
   const heath = anApiary({ name: 'Heath' })
   const visitor = aHive(heath, { name: 'Big Meadow Warré by the Walnut Windbreak' })
   const account = await keeper([...records, heath, visitor])
-  const aimAt = async hive => pointCameraAt(await qrPicture(hive.data.qrCode, { width: 300 }))
+  const aimAt = async hive => pointCameraAt(await qrImage(hive.data.qrCode, { width: 300 }))
   await row(page, 'Orchard').click()
   await button(page, 'Start round').click()
   await button(page, '1 of 5, Jump to a hive').click()

@@ -1,9 +1,9 @@
-import { anInspection, aYard, daysAgo } from '@test/support/records'
+import { anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { button, field, goOffline, option, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 
 test('settings changed offline are kept and then synced', async ({ page, keeper }) => {
-  const account = await keeper(aYard(1).records)
+  const account = await keeper(anApiaryWithHives(1).records)
   await goOffline(page)
   await page.getByRole('tab', { name: 'More' }).click()
   await row(page, 'Settings').click()
@@ -37,7 +37,7 @@ test('settings changed offline are kept and then synced', async ({ page, keeper 
 })
 
 test('a tab that is not shown is out of the keyboard’s reach', async ({ page, keeper }) => {
-  await keeper(aYard(1).records)
+  await keeper(anApiaryWithHives(1).records)
   await page.getByRole('tab', { name: 'More' }).click()
   await expect(page.getByText('Sales ledger')).toBeVisible()
   await page.getByRole('tab', { name: 'Apiaries' }).click()
@@ -45,7 +45,7 @@ test('a tab that is not shown is out of the keyboard’s reach', async ({ page, 
 })
 
 test('badges come from real records, and stay once earned', async ({ page, keeper }) => {
-  const { hives, records } = aYard(2)
+  const { hives, records } = anApiaryWithHives(2)
   const visit = anInspection(hives[0], { miteCount: 0 })
   const account = await keeper([...records, visit])
   const badges = async () => (await account.pull('badge')).map(({ id }) => id).sort()

@@ -1,5 +1,5 @@
 import { createAccount } from '@test/support/account'
-import { aHive, anApiary, anInspection, aYard, daysAgo } from '@test/support/records'
+import { aHive, anApiary, anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { answer, button, goOffline, row, screenshot, shown, signIn } from './support/app'
 import { expect, test } from './support/fixtures'
 
@@ -15,7 +15,7 @@ async function logHive(page) {
 }
 
 test('says what waits and when it last synced, also after a restart', async ({ page, keeper }) => {
-  const account = await keeper(aYard(1).records)
+  const account = await keeper(anApiaryWithHives(1).records)
   await page.goto('/sync-status')
   await expect(shown(page, /^Last synced/)).toBeVisible()
   await page.goto('/')
@@ -38,8 +38,8 @@ test('a refused record says why, opens for editing, and can be retried', async (
   page,
   keeper,
 }) => {
-  const account = await keeper(aYard(1).records)
-  // Spoilt on the way, so that the refusal is the real server's.
+  const account = await keeper(anApiaryWithHives(1).records)
+  // Spoilt on the way, so that the rejection is the real server's.
   await page.context().route('**/sync', route => {
     const postData = route.request().postData()?.replace('"temperament":4', '"temperament":9')
     return route.continue({ postData })
@@ -60,7 +60,7 @@ test('a refused record says why, opens for editing, and can be retried', async (
 })
 
 test('a deleted apiary and hive come back with their history', async ({ page, keeper }) => {
-  const { records, apiary } = aYard(1)
+  const { records, apiary } = anApiaryWithHives(1)
   const hive = aHive(apiary, { name: 'Swarm' })
   const moor = anApiary({ name: 'Moor' })
   const gone = [deleted(hive), anInspection(hive), deleted(moor), aHive(moor)]
@@ -81,7 +81,7 @@ test('a deleted apiary and hive come back with their history', async ({ page, ke
 })
 
 test('restoring counts against the free plan’s caps', async ({ page, keeper }) => {
-  const { records, apiary } = aYard(5)
+  const { records, apiary } = anApiaryWithHives(5)
   await keeper([...records, deleted(aHive(apiary, { name: 'Swarm' }))])
   await page.goto('/sync-status')
   await button(page, 'Restore Swarm').click()
@@ -94,7 +94,7 @@ test('a first download shows progress, survives a restart and allows logging', a
   page,
   server,
 }) => {
-  const { records, hives } = aYard(2)
+  const { records, hives } = anApiaryWithHives(2)
   const history = Array.from({ length: 1496 }, () => anInspection(hives[1]))
   const account = await createAccount(server.url, [...records, ...history])
   const laterPages = url => url.pathname === '/sync' && url.searchParams.has('since')

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { aYard, anInspection } from '@test/support/records'
+import { anApiaryWithHives, anInspection } from '@test/support/records'
 import { aJuneTreatment } from '@test/support/treatments'
 import { button, field, goOffline, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
@@ -16,7 +16,7 @@ for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
       keeper,
     }) => {
       await page.clock.setSystemTime('2024-06-10T12:00:00Z')
-      const account = await keeper(aYard(1).records)
+      const account = await keeper(anApiaryWithHives(1).records)
       await goOffline(page)
       await row(page, 'Orchard').click()
       await row(page, 'Hive 1').click()
@@ -66,7 +66,7 @@ test('several hives are treated from one pack, and one record is then edited and
   keeper,
 }) => {
   await page.clock.setSystemTime('2024-08-01T12:00:00Z')
-  const { hives, records } = aYard(3)
+  const { hives, records } = anApiaryWithHives(3)
   const account = await keeper(records)
   await row(page, 'Orchard').click()
   await button(page, 'Treat hives').click()
@@ -136,7 +136,7 @@ test('reminders show in the app, follow a sync and open their hive or apiary', a
   keeper,
 }) => {
   await page.clock.setSystemTime('2024-06-15T12:00:00Z')
-  const { hives, records } = aYard(5)
+  const { hives, records } = anApiaryWithHives(5)
   const visits = hives.map(hive => anInspection(hive, { at: '2024-06-10T12:00:00Z' }))
   const account = await keeper([...records, ...visits])
   await expect(row(page, 'Orchard')).toBeVisible()

@@ -22,9 +22,9 @@ const WEB_SOURCES = [
   'metro.config.js',
 ]
 
-function filesUnder(place: string): string[] {
-  if (statSync(place).isFile()) return [place]
-  return readdirSync(place).flatMap(name => filesUnder(path.join(place, name)))
+function filesUnder(entry: string): string[] {
+  if (statSync(entry).isFile()) return [entry]
+  return readdirSync(entry).flatMap(name => filesUnder(path.join(entry, name)))
 }
 
 function fingerprint(): string {

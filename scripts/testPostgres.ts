@@ -18,7 +18,7 @@ function newestPrograms(): string {
   throw new Error('Install Debian’s postgresql package, or run jest with TEST_DATABASE_URL set.')
 }
 
-/** PostgreSQL refuses to run as root. */
+/** PostgreSQL rejects to run as root. */
 function clusterOwner(): { uid: number; gid: number } | undefined {
   if (process.getuid?.() !== 0) return undefined
   const id = (flag: string): number => Number(execFileSync('id', [flag, 'postgres']))

@@ -3,8 +3,8 @@ import { z } from 'zod'
 
 export const errorReplySchema = z.object({ code: z.string(), message: z.string() })
 
-/** A refusal whose `code` the app translates. */
-export class Refusal extends Error {
+/** A rejection whose `code` the app translates. */
+export class HttpError extends Error {
   constructor(
     readonly statusCode: number,
     readonly code: string,
@@ -14,20 +14,20 @@ export class Refusal extends Error {
   }
 }
 
-export const signedOut = (): Refusal => new Refusal(401, 'signed_out', 'Sign in again.')
+export const signedOut = (): HttpError => new HttpError(401, 'signed_out', 'Sign in again.')
 
 const MESSAGE_LENGTH = 500
 
 const CODES: Record<number, string> = { 404: 'not_found', 413: 'too_large', 429: 'rate_limited' }
 
 export function sendError(
-  error: FastifyError | Refusal,
+  error: FastifyError | HttpError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
   const status = error.statusCode ?? 500
-  if (error instanceof Refusal || status < 500) {
-    const code = error instanceof Refusal ? error.code : (CODES[status] ?? 'invalid_request')
+  if (error instanceof HttpError || status < 500) {
+    const code = error instanceof HttpError ? error.code : (CODES[status] ?? 'invalid_request')
     return reply.status(status).send({ code, message: error.message.slice(0, MESSAGE_LENGTH) })
   }
   request.log.error({ err: error, req: request }, 'request failed')

@@ -2,7 +2,7 @@ import { existsSync, statSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { sql } from 'kysely'
 import { createAccount, PASSWORD } from '@test/support/account'
-import { callerOf, refusal } from '@test/support/caller'
+import { callerOf, errorReply } from '@test/support/caller'
 import { anApiary } from '@test/support/records'
 import { createTestStore, onPostgres } from '@test/support/server'
 import { buildCommand } from '@test/support/serverCommand'
@@ -145,7 +145,7 @@ test('a backup made under load restores, and phones that are ahead of it get 409
   const stored = ids(await restored.download())
   expect(stored).toEqual(expect.arrayContaining(ids(before)))
   expect(stored).not.toContain(later.id)
-  expect(await restored.call('GET', `/sync?seen=${head}`)).toEqual(refusal(409, 'unknown_head'))
+  expect(await restored.call('GET', `/sync?seen=${head}`)).toEqual(errorReply(409, 'unknown_head'))
   expect((await restored.post('/auth/sign-in', { email, password: PASSWORD })).status).toBe(200)
 })
 
@@ -165,7 +165,7 @@ test('logs hold no token, password or coordinate, even of a request that fails',
     await account.call('POST', '/sync', {
       records: [{ ...anApiary(place), id: key.split('/')[1] }],
     }),
-  ).toEqual(refusal(500, 'server_error'))
+  ).toEqual(errorReply(500, 'server_error'))
 
   const { output } = await server.stop()
   expect(output).toMatch(/SyntaxError.*"route":"\/sync".*request failed/)

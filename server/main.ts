@@ -61,7 +61,7 @@ async function main(): Promise<string> {
   return command.run(process.env, operands[0] ?? '')
 }
 
-// A refused connection to "localhost" is one error for each of its addresses, with no message.
+// A rejected connection to "localhost" is one error for each of its addresses, with no message.
 function describe(error: unknown): string {
   if (error instanceof AggregateError) return error.errors.map(describe).join('\n')
   return error instanceof Error ? error.message : String(error)

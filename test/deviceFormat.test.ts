@@ -1,5 +1,5 @@
-import { findFault } from '@/domain/records/validate'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { rejectionReason } from '@/domain/records/validate'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { Logbook } from '@/services/logbook/logbook'
 import { syncStateOf } from '@/services/logbook/logbookState'
 import { createMemoryStorage } from '@/services/storage/memoryStorage'
@@ -12,7 +12,7 @@ const storageOf = stored =>
 
 test('a device store of format 1 opens whole', async () => {
   const logbook = await Logbook.open(storageOf(formatOne))
-  const held = await logbook.read(logbook.shelfNames())
+  const held = await logbook.read(logbook.partitionNames())
   const state = logbook.state.getState()
 
   expect(Object.fromEntries(held.map(it => [it.id, syncStateOf(state, it)]))).toEqual({
@@ -22,22 +22,22 @@ test('a device store of format 1 opens whole', async () => {
     'hive-2': 'synced',
     frames: 'synced',
     synced: 'synced',
-    refused: 'error',
+    rejected: 'error',
     waiting: 'local',
     unfiled: 'local',
   })
-  expect(held.flatMap(it => findFault(it) ?? [])).toEqual([])
-  expect(yardsOf(state).hivesByApiary.get('orchard')).toMatchObject([{ id: 'hive-1' }])
+  expect(held.flatMap(it => rejectionReason(it) ?? [])).toEqual([])
+  expect(hiveIndexOf(state).hivesByApiary.get('orchard')).toMatchObject([{ id: 'hive-1' }])
   expect(state.summaries.get('hive-1')).toMatchObject({
     inspectionCount: 4,
     latest: { score: 100 },
     lastNote: 'Über ruhig 🐝',
   })
-  expect(logbook.sync.bookmark).toMatchObject({
+  expect(logbook.sync.checkpoint).toMatchObject({
     cursor: formatOne.meta.cursor,
     seen: formatOne.meta.seen,
   })
-  expect(await logbook.sync.nextBatch(0)).toEqual([
+  expect(await logbook.sync.nextChunk(0)).toEqual([
     { number: 2, records: formatOne['op/2-1'] },
     { number: 3, records: formatOne['op/3-1'] },
   ])

@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import * as Haptics from 'expo-haptics'
 import { act, fireEvent, screen, within } from 'expo-router/testing-library'
 import { AccessibilityInfo } from 'react-native'
-import { aYard } from '@test/support/records'
-import { hiveShelf } from '@/services/logbook/shelfNames'
+import { anApiaryWithHives } from '@test/support/records'
+import { hivePartition } from '@/services/logbook/partitionNames'
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -23,10 +23,10 @@ async function answerAll() {
 }
 
 async function openRound(hiveCount) {
-  const { apiary, hives, records } = aYard(hiveCount)
+  const { apiary, hives, records } = anApiaryWithHives(hiveCount)
   const { logbook } = await openApp(records, `/apiary/${apiary.id}`)
   await tap('button', 'Start round')
-  return { stored: () => logbook.read([hiveShelf(hives[0].id)]) }
+  return { stored: () => logbook.read([hivePartition(hives[0].id)]) }
 }
 
 test('one tap on Save stores the answers, buzzes, and shows the next hive blank', async () => {

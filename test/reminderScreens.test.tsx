@@ -1,7 +1,7 @@
 import { screen, waitFor } from 'expo-router/testing-library'
 import { phone } from './support/nativeReminders'
 import { openApp, tap } from './support/phoneApp'
-import { aYard } from './support/records'
+import { anApiaryWithHives } from './support/records'
 import { aJuneTreatment } from './support/treatments'
 
 jest.mock('../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
@@ -10,7 +10,7 @@ jest.mock('../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
 }))
 
 test('a notification that starts the app opens its hive, whose calendar toggle obeys the permission', async () => {
-  const { hives, records } = aYard(1)
+  const { hives, records } = anApiaryWithHives(1)
   phone.tapped = { content: { data: { hiveId: hives[0].id } } }
   await openApp([...records, aJuneTreatment(hives[0], new Date().getFullYear() + 1)])
   await screen.findByText(/Apivar is planned/)

@@ -10,7 +10,7 @@ import {
 } from '@/background/reminders/followReminders'
 import { deleteAccount, openSession, useSessionStore } from '@/stores/sessionStore'
 import { phone, resetPhone, travelTo } from './support/nativeReminders'
-import { anInspection, aYard } from './support/records'
+import { anInspection, anApiaryWithHives } from './support/records'
 import { aJuneTreatment } from './support/treatments'
 
 jest.mock('../node_modules/expo-calendar/src/legacy/ExpoCalendar', () => ({
@@ -35,7 +35,7 @@ async function signedIn(records) {
 }
 
 async function treated(count = 1) {
-  const { hives, records } = aYard(count)
+  const { hives, records } = anApiaryWithHives(count)
   const treatments = hives.map(hive => aJuneTreatment(hive, 2024))
   const all = [...records, ...treatments]
   const session = await signedIn(all)
@@ -201,7 +201,7 @@ test('600 hives treated together make a handful of notifications and one event',
 })
 
 test('a sync reschedules, but not during Quick Log; closing keeps reminders and signing out cancels them', async () => {
-  const { hives, records } = aYard(1)
+  const { hives, records } = anApiaryWithHives(1)
   const session = await signedIn(records)
   const pause = () => jest.advanceTimersByTimeAsync(2000)
   phone.notificationAccess = 'granted'
@@ -209,11 +209,11 @@ test('a sync reschedules, but not during Quick Log; closing keeps reminders and 
   await pause()
   expect(titled('Prepare for winter')).toHaveLength(2)
 
-  await session.quickLog.change({ place: { hiveId: hives[0].id } })
+  await session.quickLog.change({ screen: { hiveId: hives[0].id } })
   await session.logbook.sync.receive([aJuneTreatment(hives[0], 2024)], '2')
   await pause()
   expect(titled('Last day')).toHaveLength(0)
-  await session.quickLog.change({ place: null })
+  await session.quickLog.change({ screen: null })
   await pause()
   close()
   await pause()

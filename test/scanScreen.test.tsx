@@ -2,7 +2,7 @@ import { openApp, tap } from '@test/support/phoneApp'
 import { Camera } from 'expo-camera'
 import { act, screen } from 'expo-router/testing-library'
 import { Linking } from 'react-native'
-import { aYard } from '@test/support/records'
+import { anApiaryWithHives } from '@test/support/records'
 
 jest.mock('expo-camera', () => {
   const { View } = jest.requireActual('react-native')
@@ -16,7 +16,7 @@ const allowCamera = granted => Camera.requestCameraPermissionsAsync.mockResolved
 
 test('of a burst of scans only the first counts, and the camera then stops', async () => {
   allowCamera(true)
-  const { hives, records } = aYard(2)
+  const { hives, records } = anApiaryWithHives(2)
   await openApp(records, '/scan')
   const { onBarcodeScanned } = (await screen.findByTestId('native-camera')).props
   await act(async () => {
@@ -29,7 +29,7 @@ test('of a burst of scans only the first counts, and the camera then stops', asy
 test('a refused camera leads to the settings, and starts once it is allowed', async () => {
   allowCamera(false)
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
-  await openApp(aYard(1).records, '/scan')
+  await openApp(anApiaryWithHives(1).records, '/scan')
   await tap('button', 'Open settings')
   expect(openSettings).toHaveBeenCalled()
   expect(screen.getByLabelText('Enter code')).toBeOnTheScreen()

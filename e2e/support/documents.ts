@@ -28,7 +28,7 @@ export const pdfText = pdf =>
   execFileSync('pdftotext', ['-layout', '-', '-'], { input: pdf }).toString()
 
 /** One PNG for each page. */
-export function pdfPictures(pdf, dpi = 150) {
+export function pdfPageImages(pdf, dpi = 150) {
   const folder = mkdtempSync(path.join(tmpdir(), 'beekeeping-log-pdf-'))
   execFileSync('pdftoppm', ['-png', '-r', String(dpi), '-', path.join(folder, 'page')], {
     input: pdf,

@@ -1,9 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises'
 import { sql } from 'kysely'
 import { createAccount, PASSWORD } from '@test/support/account'
-import { callerOf, refusal } from '@test/support/caller'
+import { callerOf, errorReply } from '@test/support/caller'
 import { aBatch } from '@test/support/honey'
-import { anInspection, aYard, daysAgo } from '@test/support/records'
+import { anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 import { issueResetCode } from '../auth/resetCodes'
 import { closeAccount } from './deletion'
@@ -24,7 +24,7 @@ test('changing the password needs the old one, and signs the other devices out',
   const change = currentPassword =>
     phone.call('POST', '/account/password', { currentPassword, newPassword })
 
-  expect(await change('a guess')).toEqual(refusal(403, 'wrong_password'))
+  expect(await change('a guess')).toEqual(errorReply(403, 'wrong_password'))
   expect((await tablet.call('GET', '/sync')).status).toBe(200)
   expect((await change(PASSWORD)).status).toBe(204)
   expect((await phone.call('GET', '/sync')).status).toBe(200)
@@ -33,11 +33,11 @@ test('changing the password needs the old one, and signs the other devices out',
   expect((await signIn(phone.email, newPassword)).status).toBe(200)
 
   for (let n = 0; n < 10; n++) await change('a guess')
-  expect(await change(newPassword)).toEqual(refusal(429, 'rate_limited'))
+  expect(await change(newPassword)).toEqual(errorReply(429, 'rate_limited'))
 })
 
 test('the download holds every record and every older version, and no secret', async () => {
-  const { hives, records: core } = aYard(1)
+  const { hives, records: core } = anApiaryWithHives(1)
   const history = Array.from({ length: 1100 }, () => anInspection(hives[0]))
   const edits = history.map(edited)
   const ann = await createAccount(server.url, [...core, ...history, ...edits])
@@ -52,7 +52,7 @@ test('the download holds every record and every older version, and no secret', a
 })
 
 test('deleting leaves no row of the user in any table, and all of everyone elseâ€™s', async () => {
-  const { apiary, records } = aYard(2)
+  const { apiary, records } = anApiaryWithHives(2)
   const [ann, bob] = await Promise.all(
     [1, 2].map(() => createAccount(server.url, [...records, edited(apiary)])),
   )
@@ -78,7 +78,9 @@ test('deleting leaves no row of the user in any table, and all of everyone elseâ
     ]),
   )
 
-  expect(await callerOf(server.url).call('DELETE', '/account')).toEqual(refusal(401, 'signed_out'))
+  expect(await callerOf(server.url).call('DELETE', '/account')).toEqual(
+    errorReply(401, 'signed_out'),
+  )
   expect((await ann.call('DELETE', '/account')).status).toBe(204)
   while ((await tablesNaming(ann)).includes('users')) await delay(10)
   expect(await tablesNaming(ann)).toEqual([])
@@ -93,7 +95,7 @@ test('deleting leaves no row of the user in any table, and all of everyone elseâ
 })
 
 test('an account is closed at once, and erased even if the server stopped in between', async () => {
-  const { hives, records } = aYard(1)
+  const { hives, records } = anApiaryWithHives(1)
   const history = Array.from({ length: 1100 }, () => anInspection(hives[0]))
   const ann = await createAccount(server.url, [...records, ...history, aBatch()])
   const [{ data: batch }] = await ann.pull('batchNumber')

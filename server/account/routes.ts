@@ -5,7 +5,7 @@ import { hashPassword, isPasswordOf, storePassword } from '../auth/passwords'
 import { requireUser, revokeOtherTokens } from '../auth/tokens'
 import { DAY_MS, runWhileServing } from '../chores'
 import type { Routes } from '../context'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 import { sendJsonText } from '../web/sendJsonText'
 import { accountData } from './accountData'
 import { closeAccount, eraseClosedAccounts } from './deletion'
@@ -25,7 +25,7 @@ export const accountRoutes: Routes = async (app, { db }) => {
       const { userId, body } = request
       // Not 401, which would tell the app that its token is gone.
       if (!(await isPasswordOf(db, userId, body.currentPassword))) {
-        throw new Refusal(403, 'wrong_password', 'The current password is wrong.')
+        throw new HttpError(403, 'wrong_password', 'The current password is wrong.')
       }
       const hashed = await hashPassword(body.newPassword)
       await db.transaction().execute(async transaction => {

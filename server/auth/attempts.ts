@@ -1,7 +1,7 @@
 import rateLimit from '@fastify/rate-limit'
 import type { FastifyInstance, FastifyRequest } from 'fastify'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 
 const WINDOW_MS = 15 * 60_000
 // Leaves room for a class of beekeepers on one Wi-Fi.
@@ -48,7 +48,7 @@ export async function countAttempt(db: Database, userId: string, kind: Kind): Pr
     .returning('tries')
     .executeTakeFirstOrThrow()
   if (tries > ACCOUNT_LIMITS[kind]) {
-    throw new Refusal(429, 'rate_limited', 'Too many attempts. Try again in 15 minutes.')
+    throw new HttpError(429, 'rate_limited', 'Too many attempts. Try again in 15 minutes.')
   }
 }
 

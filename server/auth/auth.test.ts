@@ -1,5 +1,5 @@
 import { createAccount, PASSWORD } from '@test/support/account'
-import { callerOf, refusal } from '@test/support/caller'
+import { callerOf, errorReply } from '@test/support/caller'
 import { startMailServer } from '@test/support/mailServer'
 import { startTestServer } from '@test/support/server'
 import { issueResetCode } from './resetCodes'
@@ -39,13 +39,13 @@ describe('signing in', () => {
     expect((await signIn('ANN@example.org\n', PASSWORD)).body.user).toEqual(created.body.user)
     expect(
       await stranger.post('/auth/sign-up', { email: 'ann@example.org', password: NEW_PASSWORD }),
-    ).toEqual(refusal(409, 'email_taken'))
+    ).toEqual(errorReply(409, 'email_taken'))
   })
 
   test('a wrong password and an unknown email get the same answer', async () => {
     const { email } = await createAccount(server.url)
     const wrong = await signIn(email, 'not the password')
-    expect(wrong).toEqual(refusal(401, 'wrong_credentials'))
+    expect(wrong).toEqual(errorReply(401, 'wrong_credentials'))
     expect(await signIn('nobody@example.org', PASSWORD)).toEqual(wrong)
   })
 
@@ -67,7 +67,7 @@ describe('signing in', () => {
     const phone = await createAccount(server.url)
     const { token } = (await signIn(phone.email, PASSWORD)).body
     expect((await phone.call('POST', '/auth/sign-out')).status).toBe(204)
-    expect(await phone.call('GET', '/sync')).toEqual(refusal(401, 'signed_out'))
+    expect(await phone.call('GET', '/sync')).toEqual(errorReply(401, 'signed_out'))
     expect((await callerOf(server.url, token).call('GET', '/sync')).status).toBe(200)
     expect(
       JSON.stringify(await server.db.selectFrom('tokens').selectAll().execute()),
@@ -86,7 +86,7 @@ describe('rate limits', () => {
       from(server.url, `192.0.2.${n}`).post('/auth/sign-in', { email, password: 'a guess' }),
     )
     expect(statuses(replies)).toEqual([...Array(10).fill(401), ...Array(4).fill(429)])
-    expect(await signIn(email, PASSWORD)).toEqual(refusal(429, 'rate_limited'))
+    expect(await signIn(email, PASSWORD)).toEqual(errorReply(429, 'rate_limited'))
     expect((await account.call('GET', '/sync')).status).toBe(200)
 
     await server.db.updateTable('attempts').set({ expires_at: LONG_AGO }).execute()
@@ -103,7 +103,7 @@ describe('rate limits', () => {
       from(server.url, `192.0.2.${n}, 198.51.100.1`).post('/auth/sign-in', nobody),
     )
     expect(await from(server.url, '198.51.100.1').post('/auth/sign-up', nobody)).toEqual(
-      refusal(429, 'rate_limited'),
+      errorReply(429, 'rate_limited'),
     )
     expect((await from(server.url, '198.51.100.2').post('/auth/sign-in', nobody)).status).toBe(401)
   })
@@ -145,17 +145,17 @@ describe('a forgotten password', () => {
     const [ann, bob] = await times(2, () => createAccount(server.url))
     const replaced = await issueResetCode(server.db, ann.userId)
     const code = await issueResetCode(server.db, ann.userId)
-    expect(await reset(ann.email, replaced)).toEqual(refusal(400, 'wrong_code'))
-    expect(await reset(bob.email, code)).toEqual(refusal(400, 'wrong_code'))
+    expect(await reset(ann.email, replaced)).toEqual(errorReply(400, 'wrong_code'))
+    expect(await reset(bob.email, code)).toEqual(errorReply(400, 'wrong_code'))
     await server.db.updateTable('reset_codes').set({ expires_at: LONG_AGO }).execute()
-    expect(await reset(ann.email, code)).toEqual(refusal(400, 'wrong_code'))
+    expect(await reset(ann.email, code)).toEqual(errorReply(400, 'wrong_code'))
   })
 
   test('a code cannot be guessed at more than ten times', async () => {
     const { email, userId } = await createAccount(server.url)
     const code = await issueResetCode(server.db, userId)
     await times(10, n => reset(email, String(n).repeat(10)))
-    expect(await reset(email, code)).toEqual(refusal(429, 'rate_limited'))
+    expect(await reset(email, code)).toEqual(errorReply(429, 'rate_limited'))
   })
 
   test('with SMTP the code is mailed, a failure is told, and an inbox cannot be flooded', async () => {
@@ -178,9 +178,9 @@ describe('a forgotten password', () => {
         (await post('/auth/reset-password', { email, code, newPassword: NEW_PASSWORD })).status,
       ).toBe(200)
 
-      mailbox.refusing = true
-      expect(await post('/auth/reset-code', { email })).toEqual(refusal(503, 'mail_failed'))
-      mailbox.refusing = false
+      mailbox.rejecting = true
+      expect(await post('/auth/reset-code', { email })).toEqual(errorReply(503, 'mail_failed'))
+      mailbox.rejecting = false
       expect(statuses(await times(2, () => post('/auth/reset-code', { email })))).toEqual([
         200, 429,
       ])

@@ -2,14 +2,15 @@ import { randomInt } from 'node:crypto'
 import { hash, verify } from '@node-rs/argon2'
 import { RESET_CODE_DIGITS, type PasswordReset } from '@/domain/account/account'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 import { countAttempt, forgetAttempts } from './attempts'
 import { hashPassword, storePassword } from './passwords'
 import { findUserId } from './users'
 
 const VALID_MS = 60 * 60_000
 
-const wrongCode = (): Refusal => new Refusal(400, 'wrong_code', 'The code is wrong or has expired.')
+const wrongCode = (): HttpError =>
+  new HttpError(400, 'wrong_code', 'The code is wrong or has expired.')
 
 /** Replaces the user's earlier code. Gives the new one in two groups, as it is shown. */
 export async function issueResetCode(db: Database, userId: string): Promise<string> {

@@ -10,7 +10,7 @@ import {
   type SignedIn,
 } from '@/domain/account/account'
 import type { Routes } from '../context'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 import { languageOf } from '../language'
 import { entitlementOf } from '../plans/entitlement'
 import { countAttempt, limitByAddress } from './attempts'
@@ -68,7 +68,7 @@ export const authRoutes: Routes = async (app, { db, environment }) => {
         await sendCode(body.email, await issueResetCode(db, userId), texts).catch(
           (err: unknown) => {
             log.error({ err }, 'the reset code could not be mailed')
-            throw new Refusal(503, 'mail_failed', 'The mail could not be sent.')
+            throw new HttpError(503, 'mail_failed', 'The mail could not be sent.')
           },
         )
       }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { Credentials } from '@/domain/account/account'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 import { FIRST_HEAD } from '../sync/heads'
 import { hashPassword, isPasswordOf } from './passwords'
 
@@ -18,7 +18,7 @@ export async function createUser(db: Database, { email, password }: Credentials)
     .onConflict(conflict => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst()
-  if (!created) throw new Refusal(409, 'email_taken', 'That email already has an account.')
+  if (!created) throw new HttpError(409, 'email_taken', 'That email already has an account.')
   return created.id
 }
 
@@ -37,5 +37,5 @@ export async function checkCredentials(
 ): Promise<string> {
   const userId = await findUserId(db, email)
   if (userId && (await isPasswordOf(db, userId, password))) return userId
-  throw new Refusal(401, 'wrong_credentials', 'The email or password is wrong.')
+  throw new HttpError(401, 'wrong_credentials', 'The email or password is wrong.')
 }

@@ -1,6 +1,6 @@
 import { createAccount } from '@test/support/account'
 import { aBatch, aHarvest, aLabel } from '@test/support/honey'
-import { aYard, record } from '@test/support/records'
+import { anApiaryWithHives, record } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 import { numberBatches } from './numberBatches'
 
@@ -56,7 +56,9 @@ test('pushes at the same time get different numbers, past 999', async () => {
 })
 
 test('a push of other records makes no query', async () => {
-  await expect(numberBatches({ userId: 'ann' } as never, aYard(3).records)).resolves.toBeUndefined()
+  await expect(
+    numberBatches({ userId: 'ann' } as never, anApiaryWithHives(3).records),
+  ).resolves.toBeUndefined()
 })
 
 test('a phone can neither change nor delete a number', async () => {
@@ -123,7 +125,7 @@ test('another account cannot take a token, even one that the server has lost', a
 })
 
 test('the buyers’ page shows the public facts as text, and follows edits', async () => {
-  const { hives, records } = aYard(1, { name: 'Secret yard', lat: 51.987 })
+  const { hives, records } = anApiaryWithHives(1, { name: 'Secret yard', lat: 51.987 })
   const batch = aBatch()
   const july = aHarvest(hives[0], batch, { at: '2025-07-02', honeyType: 'Lime' })
   const sale = { at: '2025-08-01', qty: 1, unitPrice: 1, cost: 0, currency: 'GBP' }

@@ -27,7 +27,7 @@ interface RecordRow {
   place: string
   /** When the server received it. Rises strictly for each user. */
   stamp: number
-  /** The record as it travels, in JSON text: jsonb would refuse some of what people type. */
+  /** The record as it travels, in JSON text: jsonb would reject some of what people type. */
   body: string
 }
 

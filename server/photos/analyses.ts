@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import type { Analysis } from '@/domain/records/attachments'
 import { stampAfter } from '@/domain/records/record'
-import type { Ledger } from '../sync/ledger'
+import type { UserTransaction } from '../sync/userTransaction'
 import { findRecord } from '../sync/records'
 import type { Result } from './analyser'
 import type { AnalysisRow } from './tables'
 import { monthWithRoom } from './usage'
 
-// Every change of state holds the user's ledger, so the cap holds across server processes.
+// Every change of state holds the user's transaction, so the cap holds across server processes.
 
 export interface PhotoRef {
   photoId: string
@@ -18,19 +18,19 @@ export type Outcome = Result | 'failed' | 'limited'
 
 /** Tells the user's devices, through their next sync. */
 export async function publish(
-  ledger: Ledger,
+  transaction: UserTransaction,
   { photoId, hiveId }: PhotoRef,
   state: Analysis['state'],
   result: Result = { findings: [] },
 ): Promise<void> {
-  const previous = await findRecord(ledger.db, ledger.userId, 'analysis', photoId)
+  const previous = await findRecord(transaction.db, transaction.userId, 'analysis', photoId)
   const version = { updatedAt: stampAfter(previous, Date.now()), writeId: randomUUID() }
   const data: Analysis = { hiveId, state, ...result }
-  await ledger.write([{ type: 'analysis', id: photoId, ...version, deletedAt: null, data }])
+  await transaction.write([{ type: 'analysis', id: photoId, ...version, deletedAt: null, data }])
 }
 
 export async function queuedState(
-  { db, userId }: Ledger,
+  { db, userId }: UserTransaction,
   photoId: string,
 ): Promise<Analysis['state'] | undefined> {
   const row = await db
@@ -43,7 +43,7 @@ export async function queuedState(
 }
 
 async function setRow(
-  { db, userId }: Ledger,
+  { db, userId }: UserTransaction,
   { photoId, hiveId }: PhotoRef,
   change: Pick<AnalysisRow, 'state' | 'counted_in'>,
 ): Promise<void> {
@@ -55,21 +55,25 @@ async function setRow(
     .execute()
 }
 
-export async function enqueue(ledger: Ledger, photo: PhotoRef): Promise<void> {
-  const state = (await monthWithRoom(ledger.db, ledger.userId)) ? 'pending' : 'limited'
-  await setRow(ledger, photo, { state, counted_in: null })
-  await publish(ledger, photo, state)
+export async function enqueue(transaction: UserTransaction, photo: PhotoRef): Promise<void> {
+  const state = (await monthWithRoom(transaction.db, transaction.userId)) ? 'pending' : 'limited'
+  await setRow(transaction, photo, { state, counted_in: null })
+  await publish(transaction, photo, state)
 }
 
 /** The cap is decided here, because only a finished analysis counts. */
-export async function finish(ledger: Ledger, photo: PhotoRef, outcome: Outcome): Promise<void> {
-  if ((await queuedState(ledger, photo.photoId)) !== 'pending') return
+export async function finish(
+  transaction: UserTransaction,
+  photo: PhotoRef,
+  outcome: Outcome,
+): Promise<void> {
+  if ((await queuedState(transaction, photo.photoId)) !== 'pending') return
   if (typeof outcome === 'string') {
-    await setRow(ledger, photo, { state: outcome, counted_in: null })
-    return publish(ledger, photo, outcome)
+    await setRow(transaction, photo, { state: outcome, counted_in: null })
+    return publish(transaction, photo, outcome)
   }
-  const month = await monthWithRoom(ledger.db, ledger.userId)
-  if (!month) return finish(ledger, photo, 'limited')
-  await setRow(ledger, photo, { state: 'done', counted_in: month })
-  await publish(ledger, photo, 'done', outcome)
+  const month = await monthWithRoom(transaction.db, transaction.userId)
+  if (!month) return finish(transaction, photo, 'limited')
+  await setRow(transaction, photo, { state: 'done', counted_in: month })
+  await publish(transaction, photo, 'done', outcome)
 }

@@ -1,10 +1,10 @@
 import { setTimeout as delay } from 'node:timers/promises'
 import sharp from 'sharp'
-import { findFault } from '@/domain/records/validate'
+import { rejectionReason } from '@/domain/records/validate'
 import { createAccount } from '@test/support/account'
 import { aPhoto, comb, download, upload } from '@test/support/photos'
 import { completion, neverAnswers, startVisionDouble } from '@test/support/providers'
-import { anInspection, aSettings, aYard } from '@test/support/records'
+import { anInspection, aSettings, anApiaryWithHives } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 import { startChore } from '../chores'
 import { withStandIn } from '../standIn/environment'
@@ -35,7 +35,7 @@ const startBeside = ({ config }, environment = {}) =>
   start({ DATA_DIR: config.DATA_DIR, DATABASE_URL: config.DATABASE_URL, ...environment })
 
 async function keeperWithPhotos({ url }, count = 1, locale = 'en') {
-  const { apiary, hives } = aYard(1)
+  const { apiary, hives } = anApiaryWithHives(1)
   const inspection = anInspection(hives[0])
   const photos = Array.from({ length: count }, () => aPhoto(inspection))
   const records = [aSettings({ locale }), apiary, ...hives, inspection, ...photos]
@@ -82,7 +82,7 @@ test('a repeated upload is stored once, upright and without tags, and analysed o
   expect((await metadata(`${id}?size=thumbnail`)).width).toBe(256)
   const [analysis] = await account.pull('analysis')
   expect(analysis).toMatchObject({ id, data: { hiveId: photos[0].data.hiveId, state: 'done' } })
-  expect(findFault(analysis)).toBeNull()
+  expect(rejectionReason(analysis)).toBeNull()
   expect(await account.pull('photo')).toEqual(photos)
 })
 

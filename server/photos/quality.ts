@@ -12,9 +12,9 @@ const LIMITS = { sharpness: 0.06, brightness: 55, glare: 0.15 }
 interface Measures {
   /** Fine detail relative to contrast, so that exposure does not change it. */
   sharpness: number
-  /** The grey level, of 255, that a tenth of the picture exceeds. Dark comb alone is not "dark". */
+  /** The grey level, of 255, that a tenth of the photo file exceeds. Dark comb alone is not "dark". */
   brightness: number
-  /** The share of the picture that is blown out to white. */
+  /** The share of the photo file that is blown out to white. */
   glare: number
 }
 
@@ -55,7 +55,7 @@ export async function measure(picture: Buffer): Promise<Measures> {
 
 export function judgeQuality(measures: Measures): Result {
   const faults: Finding[] = []
-  // A dark picture hides its detail, so blur cannot be told from it.
+  // A dark photo file hides its detail, so blur cannot be told from it.
   if (measures.brightness < LIMITS.brightness) faults.push('dark')
   else if (measures.sharpness < LIMITS.sharpness) faults.push('blurry')
   if (measures.glare > LIMITS.glare) faults.push('glare')

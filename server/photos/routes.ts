@@ -11,14 +11,14 @@ import { requireUser } from '../auth/tokens'
 import { DAY_MS, runWhileServing } from '../chores'
 import type { Routes } from '../context'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
-import { withLedger } from '../sync/ledger'
+import { HttpError } from '../errors'
+import { withUserTransaction } from '../sync/userTransaction'
 import { findRecord } from '../sync/records'
 import { enqueue, queuedState, type PhotoRef } from './analyses'
 import { chooseAnalyser } from './chooseAnalyser'
-import { cleanPicture, MOST_BYTES } from './cleanPicture'
-import { missingPictures, readPicture, receivePicture } from './pictures'
-import { sweepDeletedPictures } from './sweep'
+import { cleanPhoto, MOST_BYTES } from './cleanPhoto'
+import { missingPhotoFiles, readPhotoFile, receivePhotoFile } from './photoFiles'
+import { sweepDeletedPhotos } from './sweep'
 import { analysisWorker } from './worker'
 
 const params = z.object({ id: idField })
@@ -29,18 +29,19 @@ const analysisRoute = { schema: { params, response: { 200: analysisReplySchema }
 /** Another user's photo is as unknown as one that does not exist. */
 async function requirePhoto(db: Database, userId: string, photoId: string): Promise<PhotoRef> {
   const photo = await findRecord(db, userId, 'photo', photoId)
-  if (!photo || photo.deletedAt) throw new Refusal(404, 'not_found', 'There is no such photo.')
+  if (!photo || photo.deletedAt) throw new HttpError(404, 'not_found', 'There is no such photo.')
   return { photoId, hiveId: photo.data.hiveId }
 }
 
-const noPicture = (): Refusal => new Refusal(404, 'no_picture', 'The picture is not uploaded yet.')
+const noPhotoFile = (): HttpError =>
+  new HttpError(404, 'no_picture', 'The picture is not uploaded yet.')
 
 export const photoRoutes: Routes = async (app, { db, environment }) => {
   const wakeWorker = runWhileServing(app, analysisWorker(db, chooseAnalyser(environment), app.log))
   runWhileServing(app, {
     name: 'the sweep of deleted pictures',
     pauseMs: DAY_MS,
-    run: stopping => sweepDeletedPictures(db, stopping),
+    run: stopping => sweepDeletedPhotos(db, stopping),
   })
   app.addHook('onRequest', requireUser(db))
   app.addHook('onRequest', async (_request, reply) => {
@@ -53,7 +54,7 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
 
   async function analysisOf(userId: string, photoId: string): Promise<Analysis> {
     const analysis = await findRecord(db, userId, 'analysis', photoId)
-    if (!analysis) throw noPicture()
+    if (!analysis) throw noPhotoFile()
     return analysis.data
   }
 
@@ -68,10 +69,16 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
     },
     async ({ userId, body }) => {
       const photo = await requirePhoto(db, userId, body.id)
-      const picture = await cleanPicture(body.file)
-      await withLedger(db, userId, ledger => receivePicture(ledger, photo, picture))
+      const picture = await cleanPhoto(body.file)
+      await withUserTransaction(db, userId, transaction =>
+        receivePhotoFile(transaction, photo, picture),
+      )
       if (!picture) {
-        throw new Refusal(422, 'not_a_picture', 'Send a JPEG, PNG or WebP of up to 52 megapixels.')
+        throw new HttpError(
+          422,
+          'not_a_picture',
+          'Send a JPEG, PNG or WebP of up to 52 megapixels.',
+        )
       }
       wakeWorker()
       return { remoteKey: body.id }
@@ -81,7 +88,7 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
   app.get(
     '/photos/missing',
     { schema: { response: { 200: missingReplySchema } } },
-    async ({ userId }) => ({ ids: await missingPictures(db, userId) }),
+    async ({ userId }) => ({ ids: await missingPhotoFiles(db, userId) }),
   )
 
   app.get(
@@ -89,8 +96,8 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
     { schema: { params, querystring: sizeSchema } },
     async ({ userId, params: { id }, query }, reply) => {
       await requirePhoto(db, userId, id)
-      const bytes = await readPicture(db, userId, id, query.size)
-      if (!bytes) throw noPicture()
+      const bytes = await readPhotoFile(db, userId, id, query.size)
+      if (!bytes) throw noPhotoFile()
       return reply.type('image/jpeg').send(bytes)
     },
   )
@@ -103,9 +110,9 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
   // Tries again after a failure or the monthly cap. In any other state it changes nothing.
   app.post('/photos/:id/analysis', analysisRoute, async ({ userId, params: { id } }) => {
     const photo = await requirePhoto(db, userId, id)
-    await withLedger(db, userId, async ledger => {
-      const state = await queuedState(ledger, id)
-      if (state === 'failed' || state === 'limited') await enqueue(ledger, photo)
+    await withUserTransaction(db, userId, async transaction => {
+      const state = await queuedState(transaction, id)
+      if (state === 'failed' || state === 'limited') await enqueue(transaction, photo)
     })
     wakeWorker()
     return analysisOf(userId, id)

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto'
 import { setTimeout as delay } from 'node:timers/promises'
 import { createAccount } from '@test/support/account'
 import { aPhoto, comb, download, upload } from '@test/support/photos'
-import { anInspection, aYard, daysAgo } from '@test/support/records'
+import { anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
-import { sweepDeletedPictures } from './sweep'
+import { sweepDeletedPhotos } from './sweep'
 
 let jpeg, server, ann, apiary, hive, photo
 beforeAll(async () => (jpeg = await (await comb(160, 120)).toBuffer()))
 beforeEach(async () => {
   server = await startTestServer()
-  const yard = aYard(1)
+  const yard = anApiaryWithHives(1)
   apiary = yard.apiary
   hive = yard.hives[0]
   photo = { ...aPhoto(anInspection(hive)), updatedAt: daysAgo(400) }
@@ -21,7 +21,7 @@ afterEach(() => server.stop())
 
 const rewritten = (of, age) => ({ ...of, updatedAt: daysAgo(age), writeId: randomUUID() })
 const deleted = (of, age = -1) => ({ ...rewritten(of, age), deletedAt: daysAgo(age) })
-const sweep = () => sweepDeletedPictures(server.db, new AbortController().signal)
+const sweep = () => sweepDeletedPhotos(server.db, new AbortController().signal)
 const stored = () => server.db.selectFrom('pictures').select(['user_id', 'photo_id']).execute()
 
 const passDays = days =>

@@ -3,13 +3,13 @@ import { DAY_MS } from '../chores'
 import { PAGE_ROWS, pagesOf } from '../database/pages'
 import type { Database } from '../database/tables'
 import { stampAt } from '../sync/heads'
-import { withLedger } from '../sync/ledger'
+import { withUserTransaction } from '../sync/userTransaction'
 import { recordIn } from '../sync/records'
 
 // Undo, or an edit from a phone that had no signal, can bring a deleted photo back.
 const GRACE_MS = 30 * DAY_MS
 
-interface PictureWithRecord {
+interface PhotoWithRecord {
   user_id: string
   photo_id: string
   key: string
@@ -17,7 +17,7 @@ interface PictureWithRecord {
   body: string
 }
 
-function pageAfter(db: Database, last?: PictureWithRecord): Promise<PictureWithRecord[]> {
+function pageAfter(db: Database, last?: PhotoWithRecord): Promise<PhotoWithRecord[]> {
   return db
     .selectFrom('pictures as p')
     .innerJoin('records as r', join =>
@@ -40,8 +40,8 @@ function pageAfter(db: Database, last?: PictureWithRecord): Promise<PictureWithR
 }
 
 /** Under the user's lock, and only if the photo has not been written since it was read. */
-async function removePicture(database: Database, row: PictureWithRecord): Promise<void> {
-  await withLedger(database, row.user_id, ({ db, userId }) =>
+async function removePhotoFile(database: Database, row: PhotoWithRecord): Promise<void> {
+  await withUserTransaction(database, row.user_id, ({ db, userId }) =>
     db
       .deleteFrom('pictures')
       .where('user_id', '=', userId)
@@ -60,11 +60,11 @@ async function removePicture(database: Database, row: PictureWithRecord): Promis
 }
 
 /** The grace runs from when the server received the deletion: a phone's clock may be wrong. */
-export async function sweepDeletedPictures(db: Database, stopping: AbortSignal): Promise<void> {
+export async function sweepDeletedPhotos(db: Database, stopping: AbortSignal): Promise<void> {
   const receivedBy = stampAt(Date.now() - GRACE_MS)
-  for await (const rows of pagesOf<PictureWithRecord>(last => pageAfter(db, last))) {
+  for await (const rows of pagesOf<PhotoWithRecord>(last => pageAfter(db, last))) {
     if (stopping.aborted) return
     const expired = rows.filter(row => row.stamp < receivedBy && recordIn(row).deletedAt)
-    for (const row of expired) await removePicture(db, row)
+    for (const row of expired) await removePhotoFile(db, row)
   }
 }

@@ -3,7 +3,7 @@ import type { Analysis } from '@/domain/records/attachments'
 import { ownedTable } from '../database/ownedTable'
 
 /** In the database, so that one backup holds everything and any server process can serve it. */
-interface PictureRow {
+interface PhotoFileRow {
   user_id: string
   photo_id: string
   thumbnail: Buffer
@@ -24,7 +24,7 @@ export interface AnalysisRow {
 }
 
 export interface PhotoTables {
-  pictures: PictureRow
+  pictures: PhotoFileRow
   analyses: AnalysisRow
 }
 

@@ -2,18 +2,18 @@ import type { FastifyBaseLogger } from 'fastify'
 import { SETTINGS_ID } from '@/domain/records/settings'
 import type { Chore } from '../chores'
 import type { Database } from '../database/tables'
-import { withLedger } from '../sync/ledger'
+import { withUserTransaction } from '../sync/userTransaction'
 import { findRecord } from '../sync/records'
 import type { Analyser } from './analyser'
 import { finish, type Outcome } from './analyses'
-import { readPicture } from './pictures'
+import { readPhotoFile } from './photoFiles'
 import type { AnalysisRow } from './tables'
 import { monthWithRoom } from './usage'
 
 // Finds what another process queued and did not live to finish.
 const POLL_MS = 5000
 const LEASE_MARGIN_MS = 15_000
-// A picture that brings the process down must not do so for ever.
+// A photo file that brings the process down must not do so for ever.
 const MOST_ATTEMPTS = 3
 
 /** Succeeds only if no other process has touched the row since it was read. */
@@ -58,7 +58,7 @@ export function analysisWorker(db: Database, analyser: Analyser, log: FastifyBas
     // Deleted while it waited. If that is undone, the keeper can ask again.
     if ((await findRecord(db, job.user_id, 'photo', job.photo_id))?.deletedAt) return 'failed'
     if (!(await monthWithRoom(db, job.user_id))) return 'limited'
-    const picture = await readPicture(db, job.user_id, job.photo_id, 'full')
+    const picture = await readPhotoFile(db, job.user_id, job.photo_id, 'full')
     const language = await keeperLanguage(db, job.user_id)
     if (!picture || job.attempts > MOST_ATTEMPTS || stopping.aborted) return 'failed'
     // Not `AbortSignal.any`: on Node 20 it lets a timeout be garbage-collected before it fires.
@@ -86,7 +86,10 @@ export function analysisWorker(db: Database, analyser: Analyser, log: FastifyBas
       // Cut short by a shutdown, it goes back for the next process to take at once.
       if (stopping.aborted && outcome === 'failed') {
         await reschedule(db, job, Date.now(), job.attempts - 1)
-      } else await withLedger(db, job.user_id, ledger => finish(ledger, photo, outcome))
+      } else
+        await withUserTransaction(db, job.user_id, transaction =>
+          finish(transaction, photo, outcome),
+        )
     }
   }
 

@@ -32,8 +32,8 @@ test('a local trial flips one account’s plan, and back', async () => {
 test('a public server refuses it, and nothing changes', async () => {
   server = await startTestServer({ PUBLIC_URL: 'https://bees.example.org' })
   const ann = await createAccount(server.url)
-  const refused = await ann.call('POST', '/billing/local', { productId: 'lifetime' })
-  expect(refused).toMatchObject({ status: 403, body: { code: 'billing_unavailable' } })
+  const rejected = await ann.call('POST', '/billing/local', { productId: 'lifetime' })
+  expect(rejected).toMatchObject({ status: 403, body: { code: 'billing_unavailable' } })
   expect(await planOf(ann)).toEqual(FREE)
 })
 

@@ -1,9 +1,9 @@
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 import type { PurchaseRow } from './tables'
 
-export const belongsToAnother = (): Refusal =>
-  new Refusal(409, 'purchase_taken', 'That purchase belongs to another account.')
+export const belongsToAnother = (): HttpError =>
+  new HttpError(409, 'purchase_taken', 'That purchase belongs to another account.')
 
 /** One statement, so that of two accounts that claim a purchase at once only one gets it. */
 export async function keepPurchase(db: Database, row: PurchaseRow): Promise<void> {

@@ -9,7 +9,7 @@ import {
 import { requireUser } from '../auth/tokens'
 import { runWhileServing } from '../chores'
 import type { Routes } from '../context'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 import { claimPurchase } from './claims'
 import { entitlementOf } from './entitlement'
 import { allowsLocalBilling, endLocalGrant, grantLocally } from './localBilling'
@@ -19,8 +19,8 @@ import { openStores } from './stores/openStores'
 
 const RECHECK_EVERY_MS = 60_000
 
-const unavailable = (): Refusal =>
-  new Refusal(403, 'billing_unavailable', 'This server does not accept that way to buy.')
+const unavailable = (): HttpError =>
+  new HttpError(403, 'billing_unavailable', 'This server does not accept that way to buy.')
 
 export const planRoutes: Routes = async (app, { db, config, environment }) => {
   const settings = readBillingSettings(environment)
@@ -58,9 +58,9 @@ export const planRoutes: Routes = async (app, { db, config, environment }) => {
       if (!ask) throw unavailable()
       const finding = await ask(reference, productId).catch((error: unknown) => {
         logFailure(error)
-        throw new Refusal(502, 'store_unreachable', 'The store did not answer.')
+        throw new HttpError(502, 'store_unreachable', 'The store did not answer.')
       })
-      if (!finding) throw new Refusal(422, 'purchase_unknown', 'The store has no such purchase.')
+      if (!finding) throw new HttpError(422, 'purchase_unknown', 'The store has no such purchase.')
       return { state: await claimPurchase(db, userId, store, finding) }
     },
   )

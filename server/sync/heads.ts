@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto'
 import type { Database } from '../database/tables'
-import { Refusal, signedOut } from '../errors'
+import { HttpError, signedOut } from '../errors'
 
 // A head is `<stamp>.<random>`. The random part keeps a restored server from reissuing a lost one.
 export const FIRST_HEAD = '0.0'
@@ -44,6 +44,6 @@ export async function requireKnownHead(
       .where('head', '=', seen)
       .executeTakeFirst())
   if (!known) {
-    throw new Refusal(409, 'unknown_head', 'Push all records again, and pull from the start.')
+    throw new HttpError(409, 'unknown_head', 'Push all records again, and pull from the start.')
   }
 }

@@ -1,6 +1,6 @@
 import type { PullQuery, PullReply } from '@/domain/sync/wire'
 import type { Database } from '../database/tables'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 import { currentHead, requireKnownHead, stampOfHead } from './heads'
 
 const PAGE_RECORDS = 1000
@@ -14,7 +14,7 @@ type Page = Pick<PullReply, 'next' | 'more' | 'head' | 'total'> & { bodies: stri
  */
 function readCursor(since: string): { stamp: number; place?: string } {
   const [, stamp, place] = /^(\d{1,16})(?:~([\w:./-]+))?$/.exec(since) ?? []
-  if (!stamp) throw new Refusal(400, 'invalid_request', '`since` must be the last pull’s `next`.')
+  if (!stamp) throw new HttpError(400, 'invalid_request', '`since` must be the last pull’s `next`.')
   return { stamp: Number(stamp), place }
 }
 

@@ -1,5 +1,5 @@
 import { hiveIdOf, isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
-import { findFault } from '@/domain/records/validate'
+import { rejectionReason } from '@/domain/records/validate'
 import {
   envelopeSchema,
   type PushReply,
@@ -9,17 +9,17 @@ import {
 import { numberBatches } from '../batches/numberBatches'
 import type { Database } from '../database/tables'
 import { requireKnownHead } from './heads'
-import { withLedger } from './ledger'
+import { withUserTransaction } from './userTransaction'
 import { findRecords } from './records'
 import { keepVersions, takeVersions } from './versions'
 
 function faultOf(record: AnyRecord, current: AnyRecord | undefined): string | null {
   const moved = current && hiveIdOf(current) !== hiveIdOf(record)
-  return findFault(record) ?? (moved ? 'hive_changed' : null)
+  return rejectionReason(record) ?? (moved ? 'hive_changed' : null)
 }
 
 /**
- * Deleting must work on a record that was refused, so such a tombstone takes the newest valid data.
+ * Deleting must work on a record that was rejected, so such a tombstone takes the newest valid data.
  * Where there is none, it waits among the versions: after a restore, another phone may send some.
  */
 export async function push(
@@ -29,37 +29,41 @@ export async function push(
 ): Promise<PushReply> {
   const records = request.records.map(sent => envelopeSchema.safeParse(sent).data)
   const keys = records.flatMap(record => (record ? recordKey(record) : []))
-  const { result: results, head } = await withLedger(database, userId, async ledger => {
-    const { db } = ledger
-    await requireKnownHead(db, userId, request.seen)
-    const newest = await findRecords(db, userId, keys)
-    const unknownKeys = keys.filter(key => !newest.has(key))
-    const bareTombstones = await takeVersions(db, userId, unknownKeys)
-    const accepted: AnyRecord[] = []
+  const { result: results, head } = await withUserTransaction(
+    database,
+    userId,
+    async transaction => {
+      const { db } = transaction
+      await requireKnownHead(db, userId, request.seen)
+      const newest = await findRecords(db, userId, keys)
+      const unknownKeys = keys.filter(key => !newest.has(key))
+      const bareTombstones = await takeVersions(db, userId, unknownKeys)
+      const accepted: AnyRecord[] = []
 
-    const verdicts = request.records.map(({ writeId }, index): PushResult => {
-      const record = records[index]
-      if (!record) return { writeId, status: 'rejected', reason: 'invalid_record' }
-      const current = newest.get(recordKey(record))
-      const reason = faultOf(record, current)
-      if (reason && !record.deletedAt) return { writeId, status: 'rejected', reason }
-      if (reason) bareTombstones.push({ ...record, data: {} })
-      else {
-        accepted.push(record)
-        if (!current || isNewer(record, current)) newest.set(recordKey(record), record)
+      const verdicts = request.records.map(({ writeId }, index): PushResult => {
+        const record = records[index]
+        if (!record) return { writeId, status: 'rejected', reason: 'invalid_record' }
+        const current = newest.get(recordKey(record))
+        const reason = faultOf(record, current)
+        if (reason && !record.deletedAt) return { writeId, status: 'rejected', reason }
+        if (reason) bareTombstones.push({ ...record, data: {} })
+        else {
+          accepted.push(record)
+          if (!current || isNewer(record, current)) newest.set(recordKey(record), record)
+        }
+        return { writeId, status: 'ok' }
+      })
+
+      const waiting: AnyRecord[] = []
+      for (const tombstone of bareTombstones) {
+        const data = newest.get(recordKey(tombstone))?.data
+        if (data) accepted.push({ ...tombstone, data })
+        else waiting.push(tombstone)
       }
-      return { writeId, status: 'ok' }
-    })
-
-    const waiting: AnyRecord[] = []
-    for (const tombstone of bareTombstones) {
-      const data = newest.get(recordKey(tombstone))?.data
-      if (data) accepted.push({ ...tombstone, data })
-      else waiting.push(tombstone)
-    }
-    await keepVersions(db, userId, waiting)
-    await numberBatches(ledger, await ledger.write(accepted))
-    return verdicts
-  })
+      await keepVersions(db, userId, waiting)
+      await numberBatches(transaction, await transaction.write(accepted))
+      return verdicts
+    },
+  )
   return { results, head }
 }

@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto'
 import { createAccount } from '@test/support/account'
-import { callerOf, refusal } from '@test/support/caller'
-import { aHive, anApiary, anInspection, aYard, daysAgo, record } from '@test/support/records'
+import { callerOf, errorReply } from '@test/support/caller'
+import {
+  aHive,
+  anApiary,
+  anInspection,
+  anApiaryWithHives,
+  daysAgo,
+  record,
+} from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 
 let server
@@ -39,7 +46,7 @@ test('the wire format, with fields that only a newer app knows', async () => {
     plan: { plan: 'free', proSource: null, proExpiresAt: null },
     usage: { month: expect.stringMatching(/^\d{4}-\d\d$/), aiAnalyses: 0 },
   })
-  expect(await callerOf(server.url).call('GET', '/sync')).toEqual(refusal(401, 'signed_out'))
+  expect(await callerOf(server.url).call('GET', '/sync')).toEqual(errorReply(401, 'signed_out'))
 })
 
 test('each record has its own result, and the valid ones are stored', async () => {
@@ -142,7 +149,7 @@ describe('a refused edit is deleted, and a restored server lacks the record', ()
 })
 
 test('a first download gives hives first, then hive by hive, and misses no write made meanwhile', async () => {
-  const { hives, records: core } = aYard(5)
+  const { hives, records: core } = anApiaryWithHives(5)
   const history = many(2100, n => anInspection(hives[n % 5]))
   const ann = await keeper([...history, ...core])
   const first = (await ann.call('GET', '/sync')).body
@@ -175,10 +182,10 @@ test('a head that the server never gave this user is answered with 409', async (
   const [{ head: foreign }] = await bob.pages()
   for (const seen of [foreign, '99.abc', 'nul\0']) {
     expect(await ann.post('/sync', { records: [anApiary()], seen })).toEqual(
-      refusal(409, 'unknown_head'),
+      errorReply(409, 'unknown_head'),
     )
     expect(await ann.call('GET', `/sync?seen=${encodeURIComponent(seen)}`)).toEqual(
-      refusal(409, 'unknown_head'),
+      errorReply(409, 'unknown_head'),
     )
   }
   expect(await ann.download()).toHaveLength(1)

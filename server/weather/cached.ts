@@ -1,4 +1,4 @@
-import { placeKey, type Forecast } from '@/domain/weather/forecast'
+import { coordinatesKey, type Forecast } from '@/domain/weather/forecast'
 import type { WeatherProvider } from './provider'
 
 const FRESH_MS = 15 * 60_000
@@ -24,7 +24,8 @@ export function cached(provider: WeatherProvider): WeatherProvider {
   }
 
   return {
-    week: place => once(placeKey(place), () => provider.week(place)),
-    hour: (place, hour) => once(`${placeKey(place)}@${hour}`, () => provider.hour(place, hour)),
+    week: coordinates => once(coordinatesKey(coordinates), () => provider.week(coordinates)),
+    hour: (coordinates, hour) =>
+      once(`${coordinatesKey(coordinates)}@${hour}`, () => provider.hour(coordinates, hour)),
   }
 }

@@ -5,7 +5,7 @@ import {
   HOUR_MS,
   WEATHER_REACH_MS,
   type Forecast,
-  type Place,
+  type Coordinates,
 } from '@/domain/weather/forecast'
 import { DAILY_VARIABLES, HOURLY_VARIABLES, OPEN_METEO, readHour, readWeek } from './openMeteoReply'
 import type { WeatherProvider } from './provider'
@@ -27,7 +27,7 @@ export function openMeteo({ url, key, timeoutMs }: Options): WeatherProvider {
   let restUntil = 0
 
   function ask(
-    { lat, lon }: Place,
+    { lat, lon }: Coordinates,
     variables: Record<string, string>,
     read: (reply: unknown) => Forecast,
   ): Promise<Forecast> {
@@ -51,13 +51,13 @@ export function openMeteo({ url, key, timeoutMs }: Options): WeatherProvider {
   }
 
   return {
-    week: place =>
+    week: coordinates =>
       ask(
-        place,
+        coordinates,
         { timezone: 'auto', forecast_days: '7', current: HOURLY_VARIABLES, daily: DAILY_VARIABLES },
         reply => readWeek(reply, Date.now()),
       ),
-    async hour(place, hour) {
+    async hour(coordinates, hour) {
       const now = Date.now()
       // An hour that is still to come has only a forecast, which is not what the weather was.
       if (hour < now - WEATHER_REACH_MS || hour > now + HOUR_MS) {
@@ -66,7 +66,7 @@ export function openMeteo({ url, key, timeoutMs }: Options): WeatherProvider {
       const stamp = (time: number): string => new Date(time).toISOString().slice(0, 16)
       const span = { start_hour: stamp(hour), end_hour: stamp(hour + HOUR_MS) }
       return ask(
-        place,
+        coordinates,
         { timezone: 'GMT', timeformat: 'unixtime', hourly: HOURLY_VARIABLES, ...span },
         reply => readHour(reply, hour, now),
       )

@@ -1,10 +1,15 @@
 import { z } from 'zod'
 import { latitudeField, longitudeField } from '@/domain/records/apiary'
 import { instantField } from '@/domain/records/fields'
-import { coarsePlace, emptyForecast, forecastSchema, nearestHour } from '@/domain/weather/forecast'
+import {
+  coarseCoordinates,
+  emptyForecast,
+  forecastSchema,
+  nearestHour,
+} from '@/domain/weather/forecast'
 import { requireUser } from '../auth/tokens'
 import type { Routes } from '../context'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 import { chooseProvider } from './chooseProvider'
 
 // Coercion alone would read a blank as 0, which is a real place.
@@ -27,13 +32,13 @@ export const weatherRoutes: Routes = async (app, { db, environment }) => {
     },
     async ({ query, log }) => {
       if (!provider) return emptyForecast(null, Date.now())
-      const place = coarsePlace(query)
+      const coordinates = coarseCoordinates(query)
       const answer = query.at
-        ? provider.hour(place, nearestHour(Date.parse(query.at)))
-        : provider.week(place)
+        ? provider.hour(coordinates, nearestHour(Date.parse(query.at)))
+        : provider.week(coordinates)
       return answer.catch((error: unknown) => {
         log.warn({ err: error }, 'the weather provider failed')
-        throw new Refusal(503, 'weather_failed', 'The weather provider did not answer.')
+        throw new HttpError(503, 'weather_failed', 'The weather provider did not answer.')
       })
     },
   )

@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 
 const DEPTH_LIMIT = 16
 const ENTRY_LIMIT = 1000
@@ -7,8 +7,8 @@ const VALUE_LIMIT = 200_000
 
 const isNested = (value: unknown): value is object => typeof value === 'object' && value !== null
 
-function tooComplex(limit: string): Refusal {
-  return new Refusal(400, 'invalid_request', `A JSON body holds at most ${limit}.`)
+function tooComplex(limit: string): HttpError {
+  return new HttpError(400, 'invalid_request', `A JSON body holds at most ${limit}.`)
 }
 
 /** A small body can still overflow the stack, or keep validation busy for seconds. */

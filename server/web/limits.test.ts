@@ -7,7 +7,7 @@ import { json } from 'node:stream/consumers'
 import fc from 'fast-check'
 import { recordSchemas } from '@/domain/records/registry'
 import { createAccount } from '@test/support/account'
-import { callerOf, refusal } from '@test/support/caller'
+import { callerOf, errorReply } from '@test/support/caller'
 import { anApiary, record } from '@test/support/records'
 import { createTestStore } from '@test/support/server'
 import { startServer } from '../app'
@@ -43,7 +43,7 @@ test.each([
   ['a __proto__ key', pushWith('{"__proto__":{}}')],
 ])('a push of %s gets a short 400', async (_, body) => {
   const reply = await client.post('/sync', body)
-  expect(reply).toEqual(refusal(400, 'invalid_request'))
+  expect(reply).toEqual(errorReply(400, 'invalid_request'))
   expect(reply.body.message.length).toBeLessThanOrEqual(500)
 })
 
@@ -52,7 +52,7 @@ test('the largest push allowed is taken, and larger bodies get 413', async () =>
   expect(
     (await client.post('/sync', { records })).body.results.filter(({ status }) => status === 'ok'),
   ).toHaveLength(200)
-  // The size is only announced: the refusal must not wait for the body.
+  // The size is only announced: the rejection must not wait for the body.
   for (const [address, size] of [
     ['/sync', 7_000_000],
     ['/auth/sign-in', 70_000],
@@ -65,14 +65,16 @@ test('the largest push allowed is taken, and larger bodies get 413', async () =>
     const sending = request(server.url + address, { method: 'POST', headers })
     sending.flushHeaders()
     const [reply] = await once(sending, 'response')
-    expect({ status: reply.statusCode, body: await json(reply) }).toEqual(refusal(413, 'too_large'))
+    expect({ status: reply.statusCode, body: await json(reply) }).toEqual(
+      errorReply(413, 'too_large'),
+    )
     sending.destroy()
   }
 })
 
 test('a body that is not JSON gets 415', async () => {
   const xml = callerOf(server.url, token, { 'content-type': 'application/xml' })
-  expect(await xml.post('/sync', '<records/>')).toEqual(refusal(415, 'invalid_request'))
+  expect(await xml.post('/sync', '<records/>')).toEqual(errorReply(415, 'invalid_request'))
 })
 
 test.each(

@@ -1,7 +1,7 @@
 import type { FastifyError, FastifyRequest, FastifyServerOptions } from 'fastify'
 import type { Config } from '../config'
 
-const withoutPlaces = (text: string): string =>
+const withoutCoordinates = (text: string): string =>
   text.replace(/\?\S+/g, '').replace(/(?<![\d.])\d+\.\d+(?!\.?\d)/g, '…')
 
 /** Parsers, drivers and HTTP clients give their errors a name or a code. */
@@ -14,13 +14,13 @@ const serializers = {
   err: (error: FastifyError) => ({
     type: error?.name,
     // What follows a colon may quote a reply, and with it a key.
-    message: isOwn(error) ? withoutPlaces(error.message.replace(/: [^]*/, '')) : '',
+    message: isOwn(error) ? withoutCoordinates(error.message.replace(/: [^]*/, '')) : '',
     // `fetch` says why it failed, such as ECONNREFUSED, only in its error's cause.
     code: error?.code ?? (error?.cause as NodeJS.ErrnoException | undefined)?.code,
     stack: (error?.stack?.replace(error.message, '').match(/^ +at .*$/gm) ?? []).join('\n'),
   }),
   // Fastify's own warnings quote the address.
-  msg: (text: unknown) => withoutPlaces(String(text)),
+  msg: (text: unknown) => withoutCoordinates(String(text)),
 }
 
 export function loggerOptions({ LOG_LEVEL }: Config): FastifyServerOptions['logger'] {

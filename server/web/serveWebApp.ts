@@ -1,7 +1,7 @@
 import path from 'node:path'
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
-import { Refusal } from '../errors'
+import { HttpError } from '../errors'
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/
 
@@ -23,6 +23,6 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
   app.setNotFoundHandler((request, reply) => {
     const wantsPage = request.method === 'GET' && request.headers.accept?.includes('text/html')
     if (root && wantsPage) return reply.sendFile('index.html')
-    throw new Refusal(404, 'not_found', 'There is no such route.')
+    throw new HttpError(404, 'not_found', 'There is no such route.')
   })
 }

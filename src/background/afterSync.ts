@@ -51,7 +51,7 @@ export function whenIdleAfterSync(
   work: (shouldYield: () => boolean) => Promise<void>,
 ): () => void {
   return afterEachSync(async isStopped => {
-    const shouldYield = (): boolean => isStopped() || quickLog.state.getState().place !== null
+    const shouldYield = (): boolean => isStopped() || quickLog.state.getState().screen !== null
     if (!shouldYield()) await work(shouldYield)
   })
 }

@@ -4,7 +4,7 @@ import { afterEachSync, whenIdleAfterSync } from './afterSync'
 import type { Session } from '@/stores/sessionStore'
 import { syncNow } from '@/stores/syncStore'
 
-/** Uploads pictures and attaches weather until the returned function is called. */
+/** Uploads photo files and attaches weather until the returned function is called. */
 export function startAttachmentWork(session: Session): () => void {
   const { logbook, photos, http } = session
   const uploader = new Uploader(logbook, photos, http)
@@ -13,7 +13,7 @@ export function startAttachmentWork(session: Session): () => void {
     afterEachSync(isStopped => uploader.run(isStopped, syncNow)),
     whenIdleAfterSync(session, shouldYield => attacher.run(shouldYield)),
     logbook.state.subscribe(() => {
-      if (logbook.sync.bookmark.resend.length > 0) uploader.doubtServer()
+      if (logbook.sync.checkpoint.resend.length > 0) uploader.recheckUploads()
     }),
   ]
   return () => stops.forEach(stop => stop())

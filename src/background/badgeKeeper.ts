@@ -1,8 +1,8 @@
 import { badgeStandings } from '@/domain/badges/badges'
 import { createSyncApi } from '@/services/api/sync'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { newRecord } from '@/services/writes/recordWrites'
-import { typeShelf } from '@/services/logbook/shelfNames'
+import { typePartition } from '@/services/logbook/partitionNames'
 import { whenIdleAfterSync } from './afterSync'
 import type { Session } from '@/stores/sessionStore'
 
@@ -12,18 +12,18 @@ import type { Session } from '@/stores/sessionStore'
  */
 export function keepEarnedBadges(session: Session): () => void {
   const { logbook, http } = session
-  let checked: { yards?: unknown; summaries?: unknown } = {}
+  let checked: { hiveIndex?: unknown; summaries?: unknown } = {}
   return whenIdleAfterSync(session, async () => {
     const state = logbook.state.getState()
     const { summaries } = state
-    const yards = yardsOf(state)
-    if (checked.yards === yards && checked.summaries === summaries) return
-    const kept = await logbook.read([typeShelf('badge')])
+    const hiveIndex = hiveIndexOf(state)
+    if (checked.hiveIndex === hiveIndex && checked.summaries === summaries) return
+    const kept = await logbook.read([typePartition('badge')])
     const earnedAt = new Date().toISOString()
-    const records = badgeStandings(yards, summaries, kept)
+    const records = badgeStandings(hiveIndex, summaries, kept)
       .filter(standing => standing.earned && !standing.earnedAt)
       .map(({ code }) => newRecord('badge', { code, earnedAt }, { id: code }))
     if (records.length > 0) await createSyncApi(http).push({ records })
-    checked = { yards, summaries }
+    checked = { hiveIndex, summaries }
   })
 }

@@ -1,2 +1,2 @@
-/** `npm run phone` sets this, and a release build refuses to be made without it. */
+/** `npm run phone` sets this, and a release build rejects to be made without it. */
 export const API_URL: string = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '')

@@ -6,15 +6,15 @@ import {
   type NumberedBatch,
 } from '@/domain/harvests/batches'
 import type { RecordOf } from '@/domain/records/record'
-import { hiveShelf, typeShelf } from '@/services/logbook/shelfNames'
-import { useShelves, type Reading } from './useShelf'
+import { hivePartition, typePartition } from '@/services/logbook/partitionNames'
+import { usePartitions, type Reading } from './usePartition'
 import { useSummaries } from './useSummaries'
 
-const BATCH_SHELVES = [typeShelf('batch'), typeShelf('batchNumber')]
+const BATCH_PARTITIONS = [typePartition('batch'), typePartition('batchNumber')]
 
 /** Newest first, deleted ones included. */
 export function useBatches(): Reading & { batches: NumberedBatch[] } {
-  const { contents, ...reading } = useShelves(BATCH_SHELVES)
+  const { contents, ...reading } = usePartitions(BATCH_PARTITIONS)
   return { ...reading, batches: withNumbers(contents.flat()) }
 }
 
@@ -23,6 +23,6 @@ export function useBatchContents(
   batch: RecordOf<'batch'>,
 ): Reading & { contents: BatchContents | null } {
   const hiveIds = hivesOfBatch(useSummaries(), batch.id)
-  const { contents: histories, ...reading } = useShelves(hiveIds.map(hiveShelf))
+  const { contents: histories, ...reading } = usePartitions(hiveIds.map(hivePartition))
   return { ...reading, contents: reading.status === 'ready' ? contentsOf(batch, histories) : null }
 }

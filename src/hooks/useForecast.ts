@@ -1,5 +1,10 @@
 import { useQuery } from '@tanstack/react-query'
-import { forecastSchema, placeKey, type Forecast, type Place } from '@/domain/weather/forecast'
+import {
+  forecastSchema,
+  coordinatesKey,
+  type Forecast,
+  type Coordinates,
+} from '@/domain/weather/forecast'
 import { sampleWeek } from '@/domain/weather/sampleWeek'
 import { fetchWeather } from '@/services/api/weather'
 import { readJson, writeJson } from '@/services/storage/keyValue'
@@ -16,14 +21,14 @@ interface ForecastView {
   now: number
 }
 
-export function useForecast(place: Place): ForecastView {
+export function useForecast(coordinates: Coordinates): ForecastView {
   const { logbook, http } = useSession()
-  const key = `forecast@${placeKey(place)}`
+  const key = `forecast@${coordinatesKey(coordinates)}`
   const live = useQuery({
     queryKey: [key],
     async queryFn() {
       if (logbook.readOnly) return sampleWeek(Date.now())
-      const forecast = await fetchWeather(http, place)
+      const forecast = await fetchWeather(http, coordinates)
       // Only the offline copy is lost if this fails.
       writeJson(logbook.deviceOnly, key, forecast).catch(() => {})
       return forecast

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 import type { HiveSummary } from '@/domain/hives/summary'
-import type { Yards } from '@/domain/hives/yards'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import type { HiveIndex } from '@/domain/hives/hiveIndex'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import type { LogbookState } from '@/services/logbook/logbookState'
 import { useSession } from './useSession'
 
@@ -10,8 +10,8 @@ export function useLogbook<T>(select: (state: LogbookState) => T): T {
   return useStore(useSession().logbook.state, select)
 }
 
-export function useYards(): Yards {
-  return useLogbook(yardsOf)
+export function useHiveIndex(): HiveIndex {
+  return useLogbook(hiveIndexOf)
 }
 
 export function useHiveSummary(hiveId: string): HiveSummary | undefined {

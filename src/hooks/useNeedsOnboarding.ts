@@ -1,4 +1,4 @@
-import { settingsRecordOf, yardsOf } from '@/services/logbook/coreRecords'
+import { settingsRecordOf, hiveIndexOf } from '@/services/logbook/coreRecords'
 import { useSyncStore } from '@/stores/syncStore'
 import { useLogbook } from './useLogbook'
 
@@ -6,7 +6,7 @@ import { useLogbook } from './useLogbook'
 export function useNeedsOnboarding(): boolean | null {
   const trying = useSyncStore(({ outcome }) => outcome === null)
   return useLogbook(state => {
-    if (settingsRecordOf(state) || yardsOf(state).apiaryById.size > 0) return false
+    if (settingsRecordOf(state) || hiveIndexOf(state).apiaryById.size > 0) return false
     return state.hasPulled || (trying ? null : false)
   })
 }

@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react'
 import { analysesUsed, countInUse, type Cap, type Plan } from '@/domain/billing/plans'
 import { currentPlan } from '@/stores/planStore'
 import { useSessionStore } from '@/stores/sessionStore'
-import { useYards } from './useLogbook'
+import { useHiveIndex } from './useLogbook'
 
 const CLOCK_CHECK_MS = 30_000
 
@@ -25,7 +25,7 @@ function currentAnalyses(): number {
 }
 
 export function useCapUsed(cap: Cap): number {
-  const yards = useYards()
+  const hiveIndex = useHiveIndex()
   const analyses = useSyncExternalStore(onAccountOrClock, currentAnalyses)
-  return cap === 'analyses' ? analyses : countInUse(yards, cap)
+  return cap === 'analyses' ? analyses : countInUse(hiveIndex, cap)
 }

@@ -1,5 +1,5 @@
 import { countInUse, hasRoom, PLANS } from '@/domain/billing/plans'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { currentPlan, openUpgrade, type UpgradeReason } from '@/stores/planStore'
 import { useSession } from './useSession'
 
@@ -16,12 +16,12 @@ export function usePlanGate(): PlanGate {
   const { logbook, quickLog } = useSession()
 
   function allow(allowed: boolean, reason: UpgradeReason): boolean {
-    if (!allowed && !quickLog.state.getState().place) openUpgrade(reason)
+    if (!allowed && !quickLog.state.getState().screen) openUpgrade(reason)
     return allowed
   }
 
   function mayAdd(cap: 'apiaries' | 'hives', count: number): boolean {
-    const used = countInUse(yardsOf(logbook.state.getState()), cap)
+    const used = countInUse(hiveIndexOf(logbook.state.getState()), cap)
     return allow(hasRoom(currentPlan(), cap, used, count), cap)
   }
 

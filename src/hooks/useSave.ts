@@ -1,5 +1,5 @@
 import { allOfType, type AnyRecord } from '@/domain/records/record'
-import { forgetPicture } from '@/services/attachments/pictures'
+import { forgetPhotoFile } from '@/services/attachments/photoCache'
 import { notify } from '@/stores/noticeStore'
 import { useSession } from './useSession'
 
@@ -9,7 +9,7 @@ export function useSave(): (records: readonly AnyRecord[], text?: string) => Pro
   return async (records, text) => {
     notify({ receipt: { op: await logbook.save(records), records }, text })
     for (const { id, deletedAt } of allOfType(records, 'photo')) {
-      if (deletedAt) void forgetPicture(photos, id)
+      if (deletedAt) void forgetPhotoFile(photos, id)
     }
   }
 }

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router'
 import { useState } from 'react'
-import type { Holding } from '@/domain/reminders/reminders'
+import type { Overview } from '@/domain/reminders/reminders'
 import type { HiveSummaries } from '@/domain/hives/summary'
-import { useLogbook, useYards } from './useLogbook'
+import { useLogbook, useHiveIndex } from './useLogbook'
 import { useSession } from './useSession'
 import { useSettings } from './useSettings'
 
@@ -16,6 +16,6 @@ export function useSummaries(): HiveSummaries {
   return live ?? held
 }
 
-export function useHolding(): Holding {
-  return { yards: useYards(), summaries: useSummaries(), settings: useSettings() }
+export function useOverview(): Overview {
+  return { hiveIndex: useHiveIndex(), summaries: useSummaries(), settings: useSettings() }
 }

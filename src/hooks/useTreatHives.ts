@@ -1,7 +1,7 @@
 import { useRef } from 'react'
 import type { TreatmentValues } from '@/domain/treatments/treatmentForm'
 import { newId } from '@/services/device/random'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { newRecord } from '@/services/writes/recordWrites'
 import { askForNotifications } from '@/background/reminders/followReminders'
 import { useSave } from './useSave'
@@ -14,7 +14,7 @@ export function useTreatHives(): (values: TreatmentValues) => Promise<void> {
   // A large save is written in parts. With the same ids, trying again doubles none of them.
   const ids = useRef(new Map<string, string>())
   return async ({ hiveIds, ...treatment }) => {
-    const { hiveById, apiaryById } = yardsOf(logbook.state.getState())
+    const { hiveById, apiaryById } = hiveIndexOf(logbook.state.getState())
     const records = hiveIds.map(hiveId => {
       const id = ids.current.get(hiveId) ?? newId()
       ids.current.set(hiveId, id)

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { checklistOf, checklistsByApiary, type Checklist } from '@/domain/winter/checklist'
 import { winterCountdown, type WinterCountdown } from '@/domain/winter/countdown'
-import type { ApiaryRecord } from '@/domain/hives/yards'
+import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useSettings } from './useSettings'
-import { useTypeShelf, type ShelfView } from './useShelf'
+import { useTypePartition, type PartitionView } from './usePartition'
 import { useToday } from './useToday'
 
 export interface ApiaryWinter extends WinterCountdown, Checklist {
@@ -11,8 +11,8 @@ export interface ApiaryWinter extends WinterCountdown, Checklist {
 }
 
 interface WinterView {
-  shelf: ShelfView
-  /** Its checklist is right once the shelf is ready. */
+  partition: PartitionView
+  /** Its checklist is right once the partition is ready. */
   winterOf: (apiary: ApiaryRecord) => ApiaryWinter
 }
 
@@ -20,12 +20,12 @@ export function useWinter(): WinterView {
   const { t } = useTranslation()
   const settings = useSettings()
   const today = useToday()
-  const shelf = useTypeShelf('checklistItem')
-  const byApiary = checklistsByApiary(shelf.records)
+  const partition = useTypePartition('checklistItem')
+  const byApiary = checklistsByApiary(partition.records)
   function winterOf(apiary: ApiaryRecord): ApiaryWinter {
     const winter = { apiaryId: apiary.id, ...winterCountdown(apiary, settings, today) }
     const records = byApiary.get(apiary.id) ?? []
     return { ...winter, ...checklistOf(winter, records, task => t(`winter.task.${task}`)) }
   }
-  return { shelf, winterOf }
+  return { partition, winterOf }
 }

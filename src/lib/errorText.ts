@@ -9,7 +9,7 @@ function lookUp(key: string, fallback: ParseKeys, values?: Record<string, unknow
   return i18n.t((i18n.exists(key) ? key : fallback) as 'invalid.other', { replace: values })
 }
 
-/** What to tell the keeper about a failed save or call. A server code reads `refusal.<code>`. */
+/** What to tell the keeper about a failed save or call. A server code reads `rejection.<code>`. */
 export function describeError(error: unknown): string {
   if (error instanceof ApiFailure) return lookUp(`refusal.${error.code}`, 'refusal.server_error')
   if (error instanceof ReadOnlyError) return i18n.t('failure.readOnly')

@@ -5,7 +5,7 @@ import type { Bundle } from '@/domain/reminders/bundles'
 import { referenceOf, type AllDayEvent, type WithdrawalEnd } from '@/domain/reminders/calendarDays'
 import type { Group } from '@/domain/lists/grouping'
 import { destinationOf, hivesOf, toRows, type Reminder } from '@/domain/reminders/reminders'
-import type { ApiaryRecord, HiveRecord } from '@/domain/hives/yards'
+import type { ApiaryRecord, HiveRecord } from '@/domain/hives/hiveIndex'
 
 const MOST_NAMED_HIVES = 3
 const MOST_LINES = 6

@@ -5,7 +5,7 @@ import { newId } from '@/services/device/random'
 import { keepLatest } from '@/services/storage/keptValue'
 import { readJson, writeJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/logbook/logbook'
-import { hiveShelf } from '@/services/logbook/shelfNames'
+import { hivePartition } from '@/services/logbook/partitionNames'
 
 const GUIDED_KEY = 'inspection-guided'
 
@@ -50,7 +50,7 @@ export async function openInspectionDraft(
     readJson<boolean>(storage, GUIDED_KEY).catch(() => false),
   ])
   // A kill between the save and the clearing of its draft leaves a finished draft behind.
-  const history = stored ? await logbook.read([hiveShelf(hiveId)]).catch(() => []) : []
+  const history = stored ? await logbook.read([hivePartition(hiveId)]).catch(() => []) : []
   const unfinished = history.some(({ id }) => id === stored?.inspectionId) ? null : stored
   const draft = unfinished ?? blankDraft(units)
   const write = keepLatest<InspectionDraft | null>(storage, key)

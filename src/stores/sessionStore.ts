@@ -167,7 +167,7 @@ export async function deleteAccount(
   await eraseAccount(http)
   stopSyncing()
   const { account } = useSessionStore.getState()
-  // With this mark, the next start finishes an erasure that was cut short. A full disk can refuse
+  // With this mark, the next start finishes an erasure that was cut short. A full disk can reject
   // it, and must not stop the erasure.
   await writeJson(deviceStorage, ACCOUNT_KEY, { ...account, deleted: true }).catch(() => {})
   await withdraw().catch(() => {})

@@ -51,7 +51,7 @@ export function syncAndWait(): Promise<void> {
 
 // The time is only for show, so a storage fault in these two is no reason to stop syncing.
 
-async function recallLastSync(logbook: Logbook, forLoop: SyncLoop): Promise<void> {
+async function loadLastSync(logbook: Logbook, forLoop: SyncLoop): Promise<void> {
   const kept = await readJson<number>(logbook.deviceOnly, LAST_SYNCED_KEY).catch(() => null)
   if (loop !== forLoop || kept === null) return
   useSyncStore.setState(({ lastSyncedAt }) => ({ lastSyncedAt: lastSyncedAt ?? kept }))
@@ -74,6 +74,6 @@ export function startSyncing(
     onPage,
     onOutcome: outcome => noteOutcome(logbook, outcome),
   })
-  void recallLastSync(logbook, loop)
+  void loadLastSync(logbook, loop)
   stopListening = onWakeUp(syncNow)
 }

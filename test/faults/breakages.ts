@@ -2,7 +2,7 @@
 export const BREAKAGES = [
   {
     rule: '`since` is the server’s own stamp of receipt',
-    file: 'server/sync/ledger.ts',
+    file: 'server/sync/userTransaction.ts',
     from: 'stamp: firstStamp + index',
     to: 'stamp: Date.parse(record.updatedAt) * 1000',
   },
@@ -14,7 +14,7 @@ export const BREAKAGES = [
   },
   {
     rule: 'A save is acknowledged by its write id, not its record’s id',
-    file: 'src/services/logbook/syncDesk.ts',
+    file: 'src/services/logbook/replica.ts',
     from: 'const numbers = ops.map(({ number }) => number)',
     to: `const numbers = (await Promise.all([...outbox.counts.keys()].map(n => outbox.read(n))))
       .filter(op => op.records.every(record => sent.some(({ id }) => id === record.id)))
@@ -24,7 +24,7 @@ export const BREAKAGES = [
     rule: 'One invalid record does not fail the others',
     file: 'server/sync/push.ts',
     from: 'const accepted: AnyRecord[] = []',
-    to: `if (records.some(record => record && findFault(record))) {
+    to: `if (records.some(record => record && rejectionReason(record))) {
       return request.records.map(({ writeId }) => ({ writeId, status: 'rejected' }))
     }
     const accepted: AnyRecord[] = []`,

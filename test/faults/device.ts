@@ -47,6 +47,6 @@ export class Device {
   /** All that the phone holds, deleted records included. */
   async records() {
     await this.logbook.settled()
-    return this.logbook.read(this.logbook.shelfNames())
+    return this.logbook.read(this.logbook.partitionNames())
   }
 }

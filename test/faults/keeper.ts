@@ -42,7 +42,7 @@ export class Keeper {
     if (act === 'edit' || (act === 'delete' && isSpoilt(target)))
       return [[this.edited(target), target]]
     if (act === 'delete') return [[deletedRecord(target), target]]
-    // As if an older release had let through what the server refuses.
+    // As if an older release had let through what the server rejects.
     const previous = pick % 2 ? choose(held.filter(({ type }) => type !== 'hive')) : undefined
     const valid = previous ? this.edited(previous) : added(anInspection(hive))
     return [[{ ...valid, data: { ...valid.data, temperament: 9 } }, previous]]

@@ -25,7 +25,7 @@ export async function deliver(server, { method, url, headers, payload }) {
   return { status: response.status, body: await response.text() }
 }
 
-export const refusal = (status, code) => ({ status, body: JSON.stringify({ code }) })
+export const errorReply = (status, code) => ({ status, body: JSON.stringify({ code }) })
 
 export const portalPage = (status = 200) => ({ status, body: '<html>Join our Wi-Fi</html>' })
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { toBatches } from '@/domain/sync/batches'
+import { toChunks } from '@/domain/sync/chunks'
 
 export const PASSWORD = 'smoke and frames'
 
@@ -21,10 +21,10 @@ export async function createAccount(url, records = []) {
   }
 
   async function push(sent) {
-    for (const batch of toBatches(sent)) {
+    for (const batch of toChunks(sent)) {
       const { status, body } = await call('POST', '/sync', { records: batch })
-      const refused = status === 200 ? body.results.find(result => result.status !== 'ok') : body
-      if (refused) throw new Error(`Push refused: ${JSON.stringify(refused)}`)
+      const rejected = status === 200 ? body.results.find(result => result.status !== 'ok') : body
+      if (rejected) throw new Error(`Push refused: ${JSON.stringify(rejected)}`)
     }
   }
 

@@ -28,4 +28,7 @@ export function callerOf(url, token = undefined, headers = {}) {
   }
 }
 
-export const refusal = (status, code) => ({ status, body: { code, message: expect.any(String) } })
+export const errorReply = (status, code) => ({
+  status,
+  body: { code, message: expect.any(String) },
+})

@@ -2,9 +2,9 @@ import { once } from 'node:events'
 import { createServer } from 'node:net'
 import { createInterface } from 'node:readline'
 
-/** Just enough SMTP to take a message, or to refuse its recipient while `refusing` is set. */
+/** Just enough SMTP to take a message, or to reject its recipient while `rejecting` is set. */
 export async function startMailServer() {
-  const mailbox = { messages: [], refusing: false }
+  const mailbox = { messages: [], rejecting: false }
   const server = createServer(socket => {
     const say = line => socket.write(`${line}\r\n`)
     let to = ''
@@ -22,7 +22,7 @@ export async function startMailServer() {
         say('354 go on')
       } else if (line.startsWith('RCPT')) {
         to = /<(.*)>/.exec(line)[1]
-        say(mailbox.refusing ? '550 refused' : '250 ok')
+        say(mailbox.rejecting ? '550 refused' : '250 ok')
       } else say('250 ok')
     })
   })

@@ -55,7 +55,7 @@ export const anInspection = (hive, data = {}) =>
   })
 
 /** An apiary with "Hive 1" to "Hive <count>". `records` holds them all, with the settings. */
-export function aYard(count, apiaryData = {}) {
+export function anApiaryWithHives(count, apiaryData = {}) {
   const apiary = anApiary(apiaryData)
   const hives = Array.from({ length: count }, (_, n) => aHive(apiary, { name: `Hive ${n + 1}` }))
   return { apiary, hives, records: [aSettings(), apiary, ...hives] }

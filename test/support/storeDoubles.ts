@@ -11,7 +11,7 @@ const pem = key => key.export({ type: 'pkcs8', format: 'pem' })
 
 /**
  * The few calls we make of Apple's and Google's server APIs, in their documented shapes. Tests
- * put purchases in the maps. Both refuse a caller whose token is not signed with the right key.
+ * put purchases in the maps. Both reject a caller whose token is not signed with the right key.
  */
 export async function startStoreDoubles() {
   const appleKey = generateKeyPairSync('ec', { namedCurve: 'P-256' })

@@ -6,7 +6,7 @@ import type { DeviceAccess } from '@/services/device/deviceAccess'
 import { notifier } from '@/services/device/notifier'
 import type { Logbook } from '@/services/logbook/logbook'
 import { useSessionStore, type Session } from '@/stores/sessionStore'
-import { onHoldingChange } from '@/services/logbook/holding'
+import { onOverviewChange } from '@/services/logbook/overview'
 import {
   keepCalendarChoice,
   mirrorCalendar,
@@ -33,7 +33,7 @@ export const useReminderStore = create<ReminderState>(() => ({
 }))
 
 // Two runs at once would each add the same event.
-const inTurn = pLimit(1)
+const serially = pLimit(1)
 
 const isOpen = (logbook: Logbook): boolean =>
   useSessionStore.getState().session?.logbook === logbook
@@ -59,7 +59,7 @@ async function refreshCalendar(logbook: Logbook): Promise<void> {
 
 /** Never rejects: a failure is shown, and tried again at the next change or return to the app. */
 export function refreshReminders(logbook: Logbook): Promise<void> {
-  return inTurn(async () => {
+  return serially(async () => {
     if (logbook.readOnly || !isOpen(logbook)) return
     const notificationsFailed = await fails(refreshNotifications(logbook))
     const calendarFailed = await fails(refreshCalendar(logbook))
@@ -76,7 +76,7 @@ export async function askForNotifications(logbook: Logbook): Promise<void> {
 export async function chooseCalendarSync(logbook: Logbook, wanted: boolean): Promise<void> {
   const granted = wanted && (await deviceCalendar?.requestPermission()) === 'granted'
   const calendar = granted ? 'on' : wanted ? 'denied' : 'off'
-  await inTurn(() => keepCalendarChoice(logbook, calendar))
+  await serially(() => keepCalendarChoice(logbook, calendar))
   useReminderStore.setState({ calendar })
   await refreshReminders(logbook)
 }
@@ -90,11 +90,11 @@ export function followReminders({
   function refreshSoon(): void {
     clearTimeout(timer)
     // Quick Log gets the whole thread. Closing it, or putting the phone away, catches up.
-    if (!quickLog.state.getState().place) timer = setTimeout(refreshReminders, QUIET_MS, logbook)
+    if (!quickLog.state.getState().screen) timer = setTimeout(refreshReminders, QUIET_MS, logbook)
   }
-  const stopRecords = onHoldingChange(logbook, refreshSoon)
-  const stopQuickLog = quickLog.state.subscribe(({ place }, before) => {
-    if (place !== before.place) refreshSoon()
+  const stopRecords = onOverviewChange(logbook, refreshSoon)
+  const stopQuickLog = quickLog.state.subscribe(({ screen }, before) => {
+    if (screen !== before.screen) refreshSoon()
   })
   const appState = AppState.addEventListener('change', state => {
     if (state === 'background') void refreshReminders(logbook)
@@ -109,7 +109,7 @@ export function followReminders({
     appState.remove()
     // Android also unmounts the app when it is merely closed, and reminders must outlive that.
     if (isOpen(logbook)) return
-    void inTurn(async () => {
+    void serially(async () => {
       useReminderStore.setState(useReminderStore.getInitialState())
       await notifier.clear().catch(() => {})
     })

@@ -3,7 +3,7 @@ import { withdrawalEvent } from '@/lib/reminderText'
 import type { DeviceCalendar } from '@/services/device/calendar'
 import { readJson, writeJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/logbook/logbook'
-import { holdingOf } from '@/services/logbook/holding'
+import { overviewOf } from '@/services/logbook/overview'
 import { wordingFor } from './wording'
 
 const CHOICE_KEY = 'calendar-choice'
@@ -32,9 +32,9 @@ export async function readCalendarChoice(
 }
 
 function wantedEvents({ state }: Logbook): AllDayEvent[] {
-  const holding = holdingOf(state.getState())
-  const words = wordingFor(holding)
-  return withdrawalDays(holding).map(ends => withdrawalEvent(ends, words))
+  const overview = overviewOf(state.getState())
+  const words = wordingFor(overview)
+  return withdrawalDays(overview).map(ends => withdrawalEvent(ends, words))
 }
 
 /** Turning the choice off removes the events: left behind, they would miss the next correction. */

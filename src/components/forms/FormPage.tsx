@@ -11,7 +11,7 @@ import { FormScroll } from './FormScroll'
 
 interface FormPageProps<Typed extends FieldValues, Values> extends Omit<PageProps, 'white'> {
   form: UseFormReturn<Typed, unknown, Values>
-  /** Asked first. If the plan refuses, what was typed is still unsaved. */
+  /** Asked first. If the plan rejects, what was typed is still unsaved. */
   allows?: (values: Values) => boolean
   /** Saves, then navigates. If it rejects, the form stays and says why. */
   onSubmit: (values: Values) => Promise<void>

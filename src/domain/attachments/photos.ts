@@ -2,7 +2,7 @@ import type { Analysis } from '../records/attachments'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 
 export type PhotoRecord = RecordOf<'photo'>
-export type PictureSize = 'full' | 'thumbnail'
+export type PhotoSize = 'full' | 'thumbnail'
 
 const FINDINGS = ['clear', 'blurry', 'dark', 'glare'] as const
 export type Finding = (typeof FINDINGS)[number]
@@ -14,7 +14,7 @@ export function photosOf(inspectionId: string, history: readonly AnyRecord[]): P
     .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt) || (a.id < b.id ? -1 : 1))
 }
 
-/** Undefined until the picture has reached the server. */
+/** Undefined until the photo file has reached the server. */
 export function analysisOf(photoId: string, history: readonly AnyRecord[]): Analysis | undefined {
   return liveOfType(history, 'analysis').find(({ id }) => id === photoId)?.data
 }

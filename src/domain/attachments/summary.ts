@@ -10,7 +10,7 @@ interface Backlog {
 }
 
 export interface AttachmentSummary {
-  /** Photos whose picture has not reached the server. */
+  /** Photos whose photo file has not reached the server. */
   photos: Backlog | null
   /** Inspections that lack the weather of their time. */
   weather: Backlog | null

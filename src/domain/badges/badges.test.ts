@@ -1,19 +1,19 @@
-import { anInspection, aYard, daysAgo, record } from '@test/support/records'
+import { anInspection, anApiaryWithHives, daysAgo, record } from '@test/support/records'
 import { summarizeHive } from '../hives/summary'
-import { indexYards } from '../hives/yards'
+import { indexHives } from '../hives/hiveIndex'
 import { badgeStandings } from './badges'
 
 const {
   hives: [hive],
   records: core,
-} = aYard(1)
+} = anApiaryWithHives(1)
 const visits = count => Array.from({ length: count }, () => anInspection(hive))
 const perfect = { broodPattern: 5, strength: 5, temperament: 5 }
 const day = '2027-06-01'
 
 function earned(history, { yard = core, kept = [] } = {}) {
   const summaries = new Map([[hive.id, summarizeHive(history)]])
-  return badgeStandings(indexYards(yard), summaries, kept)
+  return badgeStandings(indexHives(yard), summaries, kept)
     .filter(badge => badge.earned)
     .map(({ code }) => code)
 }
@@ -43,7 +43,7 @@ test.each([
 })
 
 test('a badge with a record outlasts what earned it', () => {
-  expect(earned([], { yard: aYard(3).records })).toEqual(['growing'])
+  expect(earned([], { yard: anApiaryWithHives(3).records })).toEqual(['growing'])
   const kept = [record('badge', { code: 'growing', earnedAt: daysAgo(30) })]
   expect(earned([], { kept })).toEqual(['growing'])
 })

@@ -1,8 +1,8 @@
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { HiveSummaries, HiveSummary } from '../hives/summary'
-import { activeHives, type Yards } from '../hives/yards'
+import { activeHives, type HiveIndex } from '../hives/hiveIndex'
 
-type Measure = (summaries: readonly HiveSummary[], yards: Yards) => number
+type Measure = (summaries: readonly HiveSummary[], hiveIndex: HiveIndex) => number
 
 const total =
   (count: (summary: HiveSummary) => number | boolean): Measure =>
@@ -22,7 +22,7 @@ const BADGES = [
   { code: 'firstInspection', goal: 1, measure: inspections },
   { code: 'regular', goal: 25, measure: inspections },
   { code: 'seasoned', goal: 250, measure: inspections },
-  { code: 'growing', goal: 3, measure: (_, yards) => activeHives(yards).length },
+  { code: 'growing', goal: 3, measure: (_, hiveIndex) => activeHives(hiveIndex).length },
   { code: 'miteCount', goal: 1, measure: total(({ lastMites }) => !!lastMites) },
   { code: 'thriving', goal: 90, measure: bestUnflaggedScore },
   { code: 'firstTreatment', goal: 1, measure: total(({ treatments }) => treatments.length) },
@@ -41,14 +41,14 @@ export interface BadgeStanding {
 }
 
 export function badgeStandings(
-  yards: Yards,
+  hiveIndex: HiveIndex,
   summaries: HiveSummaries,
   records: readonly AnyRecord[],
 ): BadgeStanding[] {
   const kept = new Map(liveOfType(records, 'badge').map(({ data }) => [data.code, data.earnedAt]))
   const all = [...summaries.values()]
   return BADGES.map(({ code, goal, measure }) => {
-    const reached = measure(all, yards)
+    const reached = measure(all, hiveIndex)
     const earnedAt = kept.get(code) ?? null
     return { code, goal, reached, earnedAt, earned: earnedAt !== null || reached >= goal }
   })

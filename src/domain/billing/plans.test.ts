@@ -8,7 +8,7 @@ import {
   planAt,
   planOnDevice,
 } from './plans'
-import { indexYards } from '../hives/yards'
+import { indexHives } from '../hives/hiveIndex'
 
 const END = Date.parse('2027-06-01T12:00:00Z')
 const monthly = { plan: 'pro', proSource: 'monthly', proExpiresAt: new Date(END).toISOString() }
@@ -41,8 +41,8 @@ test('a meter turns amber at 80%', () => {
 test('only active hives of live apiaries count', () => {
   const [kept, gone] = [anApiary(), { ...anApiary(), deletedAt: new Date().toISOString() }]
   const hives = ['active', 'archived', 'dead'].map(status => aHive(kept, { status }))
-  const yards = indexYards([kept, gone, ...hives, aHive(gone)])
-  expect([countInUse(yards, 'apiaries'), countInUse(yards, 'hives')]).toEqual([1, 1])
+  const hiveIndex = indexHives([kept, gone, ...hives, aHive(gone)])
+  expect([countInUse(hiveIndex, 'apiaries'), countInUse(hiveIndex, 'hives')]).toEqual([1, 1])
 })
 
 test('last month’s analyses no longer count', () => {

@@ -1,5 +1,5 @@
 import type { Entitlement, Usage } from '../account/account'
-import { activeHives, type Yards } from '../hives/yards'
+import { activeHives, type HiveIndex } from '../hives/hiveIndex'
 
 export type Cap = 'apiaries' | 'hives' | 'analyses'
 
@@ -35,8 +35,8 @@ export function analysesUsed(usage: Usage | null | undefined, now: number): numb
   return usage?.month === new Date(now).toISOString().slice(0, 7) ? usage.aiAnalyses : 0
 }
 
-export function countInUse(yards: Yards, cap: 'apiaries' | 'hives'): number {
-  return cap === 'apiaries' ? yards.apiaries.length : activeHives(yards).length
+export function countInUse(hiveIndex: HiveIndex, cap: 'apiaries' | 'hives'): number {
+  return cap === 'apiaries' ? hiveIndex.apiaries.length : activeHives(hiveIndex).length
 }
 
 /** Adding nothing is always allowed, even to an account that is over its cap. */

@@ -1,6 +1,6 @@
 import { addDays, dayOf } from '../time/days'
 import { liveOfType, recordKey } from '../records/record'
-import { findFault } from '../records/validate'
+import { rejectionReason } from '../records/validate'
 import { summarizeHive } from '../hives/summary'
 import { isInWithdrawal } from '../treatments/withdrawal'
 import { demoRecords } from './demoRecords'
@@ -12,7 +12,7 @@ test('on any day, the demo is valid, lies in the past and tells the same story',
   for (const today of DAYS) {
     const records = demoRecords(today, { locale: 'en', units: 'metric' }, word => word)
     const all = type => liveOfType(records, type).map(({ data }) => data)
-    expect(records.map(findFault).filter(Boolean)).toEqual([])
+    expect(records.map(rejectionReason).filter(Boolean)).toEqual([])
     expect(new Set(records.map(recordKey)).size).toBe(records.length)
     expect(records.filter(({ data: { at } }) => at && dayOf(at) > today)).toEqual([])
 

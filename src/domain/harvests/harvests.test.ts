@@ -1,7 +1,7 @@
 import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
 import { aHive, anApiary } from '@test/support/records'
 import { summarizeHive } from '../hives/summary'
-import { indexYards } from '../hives/yards'
+import { indexHives } from '../hives/hiveIndex'
 import { batchWith, contentsOf, hivesOfBatch, soleHoneyType, warnedBatchIds } from './batches'
 import { confirmationOf, harvestFormSchema, isTooMoist, typedHarvest } from './harvestForm'
 import { isPrivateAddress } from './provenance'
@@ -71,7 +71,7 @@ test('seasons follow each apiary’s hemisphere', () => {
       ]),
     ],
   ])
-  const yields = listYields(summaries, indexYards([north, south, hive, southern]), {})
+  const yields = listYields(summaries, indexHives([north, south, hive, southern]), {})
   expect(totalYields(yields, 'season')).toEqual([
     { key: '2025/26', kg: 24 },
     { key: '2025', kg: 3 },
@@ -90,7 +90,7 @@ test('a moved hive leaves its honey with the apiary that gave it', () => {
     aHarvest(hive, batch, { apiaryId: north.id, weightKg: 2 }),
   ]
   const summaries = new Map([[hive.id, summarizeHive(history)]])
-  const yields = listYields(summaries, indexYards([north, south, hive]), {})
+  const yields = listYields(summaries, indexHives([north, south, hive]), {})
   expect(totalYields(yields, 'apiary')).toEqual([
     { key: south.id, kg: 7 },
     { key: north.id, kg: 2 },

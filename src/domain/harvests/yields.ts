@@ -1,7 +1,7 @@
 import type { Settings } from '../records/settings'
 import { hemisphereOf, seasonOf } from '../time/seasons'
 import type { HiveSummaries } from '../hives/summary'
-import type { Yards } from '../hives/yards'
+import type { HiveIndex } from '../hives/hiveIndex'
 import type { HarvestSummary } from './summary'
 
 export type Grouping = 'season' | 'apiary' | 'hive'
@@ -22,7 +22,7 @@ export function lifetimeKg(summary: HarvestSummary | undefined): number {
 /** Deleted hives and apiaries count too. */
 export function listYields(
   summaries: HiveSummaries,
-  { hiveById, apiaryById }: Yards,
+  { hiveById, apiaryById }: HiveIndex,
   settings: Pick<Settings, 'hemisphere'>,
 ): Yield[] {
   const yields: Yield[] = []

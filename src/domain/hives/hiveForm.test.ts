@@ -1,12 +1,12 @@
 import { aHive, anApiary } from '@test/support/records'
 import { freeHiveName, hiveEditSchema, typedHive } from './hiveForm'
-import { indexYards } from './yards'
+import { indexHives } from './hiveIndex'
 
 test('a hive cannot be moved or reactivated into a name that is in use', () => {
   const [home, away] = [anApiary(), anApiary()]
   const hive = aHive(home)
   const schema = hiveEditSchema(
-    indexYards([home, away, hive, aHive(away, { name: 'hive 1' })]),
+    indexHives([home, away, hive, aHive(away, { name: 'hive 1' })]),
     hive.id,
   )
   const accepts = changes => schema.safeParse({ ...typedHive(hive.data), ...changes }).success

@@ -3,7 +3,7 @@ import { HIVES_AT_ONCE_LIMIT, isNameTaken, numberedNames } from './hiveNames'
 import { idField } from '../records/fields'
 import { HIVE_NAME_LIMIT, hiveSchema, queenYearField, type Hive } from '../records/hive'
 import { optionalNumber, problem, requiredNumber } from '../typing/formFields'
-import { activeHives, type Yards } from './yards'
+import { activeHives, type HiveIndex } from './hiveIndex'
 
 const hiveFields = z.object({
   name: hiveSchema.shape.name,
@@ -45,11 +45,11 @@ export function typedHive({ name, type, queenYear, apiaryId, status }: Hive): Hi
 
 /** Whether the hive, so changed, would share its name with another active one in its apiary. */
 export function wouldClash(
-  yards: Yards,
+  hiveIndex: HiveIndex,
   hiveId: string,
   { name, apiaryId, status }: Pick<Hive, 'name' | 'apiaryId' | 'status'>,
 ): boolean {
-  const others = activeHives(yards, apiaryId).filter(({ id }) => id !== hiveId)
+  const others = activeHives(hiveIndex, apiaryId).filter(({ id }) => id !== hiveId)
   return (
     status === 'active' &&
     isNameTaken(
@@ -59,10 +59,16 @@ export function wouldClash(
   )
 }
 
-export function hiveEditSchema(yards: Yards, hiveId: string): z.ZodType<HiveValues, HiveTyped> {
+export function hiveEditSchema(
+  hiveIndex: HiveIndex,
+  hiveId: string,
+): z.ZodType<HiveValues, HiveTyped> {
   return editFields
-    .refine(({ apiaryId }) => yards.hivesByApiary.has(apiaryId), problem('required', 'apiaryId'))
-    .refine(values => !wouldClash(yards, hiveId, values), problem('nameTaken', 'name'))
+    .refine(
+      ({ apiaryId }) => hiveIndex.hivesByApiary.has(apiaryId),
+      problem('required', 'apiaryId'),
+    )
+    .refine(values => !wouldClash(hiveIndex, hiveId, values), problem('nameTaken', 'name'))
 }
 
 export const moveFormSchema = z.object({

@@ -1,6 +1,6 @@
 import { aHive, anApiary } from '@test/support/records'
 import { searchHives } from './hiveSearch'
-import { indexYards } from './yards'
+import { indexHives } from './hiveIndex'
 
 const [pond, moor] = [anApiary({ name: 'Étang Bas' }), anApiary({ name: 'Moor' })]
 const hives = [
@@ -15,6 +15,6 @@ test.each([
   ['hive 1', ['Hive 1', 'Hive 12', 'Hive 21']],
   ['moor 2', []],
 ])('%j finds %j', (typed, names) => {
-  const found = searchHives(indexYards([pond, moor, ...hives]), typed)
+  const found = searchHives(indexHives([pond, moor, ...hives]), typed)
   expect(found.map(({ data }) => data.name)).toEqual(names)
 })

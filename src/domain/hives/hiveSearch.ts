@@ -1,4 +1,4 @@
-import { hivesForListing, type HiveRecord, type Yards } from './yards'
+import { hivesForListing, type HiveRecord, type HiveIndex } from './hiveIndex'
 
 const plain = (text: string): string =>
   text
@@ -15,11 +15,11 @@ function fitOf(names: string, words: readonly string[]): 'exact' | 'partial' | n
 }
 
 /** Hives that have every typed word in their own name or their apiary's. */
-export function searchHives(yards: Yards, typed: string): HiveRecord[] {
+export function searchHives(hiveIndex: HiveIndex, typed: string): HiveRecord[] {
   const words = plain(typed).split(/\s+/).filter(Boolean)
   const found: Record<'exact' | 'partial', HiveRecord[]> = { exact: [], partial: [] }
-  for (const apiary of yards.apiaries) {
-    for (const hive of hivesForListing(yards, apiary.id)) {
+  for (const apiary of hiveIndex.apiaries) {
+    for (const hive of hivesForListing(hiveIndex, apiary.id)) {
       const fit = words.length
         ? fitOf(plain(`${hive.data.name} ${apiary.data.name}`), words)
         : 'exact'

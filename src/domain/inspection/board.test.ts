@@ -1,11 +1,11 @@
-import { anInspection, aYard, daysAgo, record } from '@test/support/records'
+import { anInspection, anApiaryWithHives, daysAgo, record } from '@test/support/records'
 import { dayOf } from '../time/days'
 import { summarizeHive } from '../hives/summary'
 import { healthBoard } from './board'
 import { timelineOf } from './timeline'
 import { trendsOf } from './trends'
 
-const { hives } = aYard(4)
+const { hives } = anApiaryWithHives(4)
 const [unscored, mity, weak, fine] = hives
 const perfect = { temperament: 5, strength: 5 }
 

@@ -1,5 +1,5 @@
 import type { HiveSummaries } from '../hives/summary'
-import type { HiveRecord } from '../hives/yards'
+import type { HiveRecord } from '../hives/hiveIndex'
 import { MITE_ALERT_PER_100 } from './score'
 import { needsAttention } from './summary'
 

@@ -15,10 +15,10 @@ export const weatherSchema = z.object({
   observedAt: instantField,
 })
 
-/** Under its photo's id. The server writes it from the moment it holds the picture. */
+/** Under its photo's id. The server writes it from the moment it holds the photo file. */
 export const analysisSchema = z.object({
   hiveId: idField,
-  /** "limited": the plan's analyses for the month are used up. "refused": not a usable picture. */
+  /** "limited": the plan's analyses for the month are used up. "refused": not a usable photo file. */
   state: z.enum(['pending', 'done', 'failed', 'limited', 'refused']),
   /** What was measured, as codes that are put into words on display. */
   findings: z.array(z.string().max(40)).max(20),

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { idField } from './fields'
 
-/** The picture itself is a file named after the record's id. */
+/** The photo file itself is a file named after the record's id. */
 export const photoSchema = z.object({
   hiveId: idField,
   inspectionId: idField,

@@ -6,8 +6,8 @@ export const RECORD_BYTES_LIMIT = 32 * 1024
 
 const utf8 = new TextEncoder()
 
-/** Why the server would refuse this record, as `code` or `code:field`; null if it would not. */
-export function findFault(record: AnyRecord): string | null {
+/** Why the server would reject this record, as `code` or `code:field`; null if it would not. */
+export function rejectionReason(record: AnyRecord): string | null {
   if (!isKnownType(record.type)) return 'unknown_type'
   if (utf8.encode(JSON.stringify(record)).length > RECORD_BYTES_LIMIT) return 'too_large'
   if (!idField.nullish().safeParse(record.data.hiveId).success) return 'invalid_field:hiveId'

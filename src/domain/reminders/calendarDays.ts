@@ -1,8 +1,8 @@
 import { withheldThrough } from '../treatments/summary'
 import { sortByName } from '../lists/naturalOrder'
-import type { ApiaryRecord, HiveRecord } from '../hives/yards'
+import type { ApiaryRecord, HiveRecord } from '../hives/hiveIndex'
 import { groupsOf, type Group } from '../lists/grouping'
-import type { Holding } from './reminders'
+import type { Overview } from './reminders'
 
 export interface WithdrawalEnd {
   day: string
@@ -26,9 +26,9 @@ export function referenceOf({ apiary, day }: WithdrawalEnd): string {
 }
 
 /** Hives of an apiary that end on one day share an event, so that 40 hives do not make 40. */
-export function withdrawalDays({ yards, summaries }: Holding): Group<WithdrawalEnd>[] {
-  const ends = yards.apiaries.flatMap(apiary =>
-    sortByName(yards.hivesByApiary.get(apiary.id) ?? []).flatMap(hive => {
+export function withdrawalDays({ hiveIndex, summaries }: Overview): Group<WithdrawalEnd>[] {
+  const ends = hiveIndex.apiaries.flatMap(apiary =>
+    sortByName(hiveIndex.hivesByApiary.get(apiary.id) ?? []).flatMap(hive => {
       const windows = summaries.get(hive.id)?.treatments ?? []
       return windows.map(window => {
         const day = window.lastDay

@@ -1,8 +1,8 @@
-import { aHive, anApiary, anInspection, aYard } from '@test/support/records'
+import { aHive, anApiary, anInspection, anApiaryWithHives } from '@test/support/records'
 import { aJuneTreatment } from '@test/support/treatments'
 import { addDays } from '../time/days'
 import { summarizeHive } from '../hives/summary'
-import { indexYards } from '../hives/yards'
+import { indexHives } from '../hives/hiveIndex'
 import { bundleReminders } from './bundles'
 import { withdrawalDays } from './calendarDays'
 import { groupsOf } from '../lists/grouping'
@@ -20,10 +20,10 @@ import { lastAlerts } from './swarm'
 const noon = day => new Date(`${day}T12:00:00`).toISOString()
 const createdAt = noon('2023-01-01')
 
-function holdingOf(core, history = [], settings = {}) {
+function overviewOf(core, history = [], settings = {}) {
   const histories = groupsOf(history, ({ data }) => data.hiveId)
   const summaries = new Map(histories.map(own => [own[0].data.hiveId, summarizeHive(own)]))
-  return { yards: indexYards(core), summaries, settings }
+  return { hiveIndex: indexHives(core), summaries, settings }
 }
 
 const steps = reminders => reminders.map(({ day, topic }) => `${day} ${topic}`)
@@ -34,11 +34,11 @@ describe('swarm alerts', () => {
     const hive = aHive(apiary, { createdAt, ...hiveData })
     return {
       hive,
-      holding: holdingOf([apiary, hive], visit ? [anInspection(hive, visit)] : [], settings),
+      overview: overviewOf([apiary, hive], visit ? [anInspection(hive, visit)] : [], settings),
     }
   }
   const alerts = (setUp, day) =>
-    standingSwarmAlerts(yard(setUp).holding, day).map(({ topic }) => topic)
+    standingSwarmAlerts(yard(setUp).overview, day).map(({ topic }) => topic)
 
   test.each(['00:01', '23:59'])('day 9 is quiet and day 10 alerts, after a visit at %s', time => {
     const visit = { at: new Date(`2024-05-01T${time}`).toISOString() }
@@ -79,20 +79,20 @@ describe('swarm alerts', () => {
   })
 
   test('a gap that opens after the season waits for the next', () => {
-    const { holding } = yard({ lat: -37, visit: { at: noon('2024-12-22') } })
-    expect(steps(upcomingReminders(holding, '2024-12-23').filter(isSwarmAlert))).toEqual([
+    const { overview } = yard({ lat: -37, visit: { at: noon('2024-12-22') } })
+    expect(steps(upcomingReminders(overview, '2024-12-23').filter(isSwarmAlert))).toEqual([
       '2025-10-01 swarmCheck',
     ])
   })
 
   test('rescheduled every day, a hive is notified once in 7 days', () => {
-    const { hive, holding } = yard({ visit: { at: noon('2024-05-01'), swarmCells: true } })
-    let ledger = { alerted: {}, scheduled: {} }
+    const { hive, overview } = yard({ visit: { at: noon('2024-05-01'), swarmCells: true } })
+    let alertLog = { alerted: {}, scheduled: {} }
     const fired = []
     for (let day = '2024-05-02'; day <= '2024-05-22'; day = addDays(day, 1)) {
-      const alerted = lastAlerts(ledger, day)
-      const next = upcomingReminders(holding, day, alerted).find(isSwarmAlert)
-      ledger = { alerted, scheduled: { [hive.id]: next.day } }
+      const alerted = lastAlerts(alertLog, day)
+      const next = upcomingReminders(overview, day, alerted).find(isSwarmAlert)
+      alertLog = { alerted, scheduled: { [hive.id]: next.day } }
       if (next.day === day) fired.push(day)
     }
     expect(fired).toEqual(['2024-05-02', '2024-05-09', '2024-05-16'])
@@ -103,14 +103,14 @@ describe('treatment and winter reminders', () => {
   const apiary = anApiary()
   const hive = aHive(apiary, { createdAt })
   const treated = (...data) =>
-    holdingOf(
+    overviewOf(
       [apiary, hive],
       data.map(own => aJuneTreatment(hive, 2024, own)),
     )
 
   test('cover each repeat, the end and the last day of withdrawal', () => {
-    const holding = treated({ applications: [{ at: '2024-05-08', quantity: '' }] })
-    expect(steps(treatmentReminders(holding, '2024-05-01'))).toEqual([
+    const overview = treated({ applications: [{ at: '2024-05-08', quantity: '' }] })
+    expect(steps(treatmentReminders(overview, '2024-05-01'))).toEqual([
       '2024-05-08 application',
       '2024-06-01 treatmentEnd',
       '2024-06-15 withdrawal',
@@ -124,9 +124,9 @@ describe('treatment and winter reminders', () => {
   })
 
   test('announce no end while another withdrawal runs on, and the calendar knows', () => {
-    const holding = treated({}, { product: 'MAQS', withdrawalDays: 28 })
-    expect(steps(treatmentReminders(holding, '2024-06-02'))).toEqual(['2024-06-29 withdrawal'])
-    expect(withdrawalDays(holding).flat()).toMatchObject([
+    const overview = treated({}, { product: 'MAQS', withdrawalDays: 28 })
+    expect(steps(treatmentReminders(overview, '2024-06-02'))).toEqual(['2024-06-29 withdrawal'])
+    expect(withdrawalDays(overview).flat()).toMatchObject([
       { day: '2024-06-29', heldThrough: '2024-06-29' },
       { day: '2024-06-15', heldThrough: '2024-06-29' },
     ])
@@ -143,11 +143,11 @@ describe('treatment and winter reminders', () => {
   })
 
   test('the end of a treatment stays due until a visit, for two weeks at most', () => {
-    const { hives, records } = aYard(1)
+    const { hives, records } = anApiaryWithHives(1)
     function due(day, ...visits) {
       const history = visits.map(visit => anInspection(hives[0], { at: noon(visit) }))
-      const holding = holdingOf(records, [aJuneTreatment(hives[0], 2024), ...history])
-      return dueReminders(holding, day).some(({ topic }) => topic === 'treatmentEnd')
+      const overview = overviewOf(records, [aJuneTreatment(hives[0], 2024), ...history])
+      return dueReminders(overview, day).some(({ topic }) => topic === 'treatmentEnd')
     }
     expect(due('2024-06-15', '2024-05-31')).toBe(true)
     expect(due('2024-06-15', '2024-06-01')).toBe(false)
@@ -155,7 +155,7 @@ describe('treatment and winter reminders', () => {
   })
 
   test('go with a deleted hive', () => {
-    const gone = holdingOf(
+    const gone = overviewOf(
       [apiary, { ...hive, deletedAt: createdAt }],
       [aJuneTreatment(hive, 2024)],
     )
@@ -184,7 +184,7 @@ describe.each([
       anInspection(hive, { at: noon(addDays('2024-04-22', n % 9)) }),
       aJuneTreatment(hive, 2024, { withdrawalDays: n % endDates }),
     ])
-    const reminders = upcomingReminders(holdingOf([...apiaries, ...hives], history), '2024-05-02')
+    const reminders = upcomingReminders(overviewOf([...apiaries, ...hives], history), '2024-05-02')
     const bundles = bundleReminders(reminders)
 
     expect(reminders).toHaveLength(600 * 3 + apiaryCount * 2)

@@ -9,20 +9,20 @@ import {
   isActive,
   type ApiaryRecord,
   type HiveRecord,
-  type Yards,
-} from '../hives/yards'
+  type HiveIndex,
+} from '../hives/hiveIndex'
 import { groupsOf, type Group } from '../lists/grouping'
 import { firstPeakDay, nextSwarmAlert } from './swarm'
 
 const WINTER_NOTICE_DAYS = [30, 7]
 /** A reminder stays due in the app this much longer, for keepers who get no notifications. */
 const LINGER_DAYS = 2
-/** One that needs a visit waits this long for it, so that strips are not left in a far yard. */
+/** One that needs a visit waits this long for it, so that strips are not left in a far apiary. */
 const VISIT_DAYS = 14
 
 /** What reminders are derived from. None is stored. */
-export interface Holding {
-  yards: Yards
+export interface Overview {
+  hiveIndex: HiveIndex
   summaries: HiveSummaries
   settings: Settings
 }
@@ -53,10 +53,10 @@ function stepsOf(windows: TreatmentSummary, from: string): Step[] {
   })
 }
 
-export function treatmentReminders({ yards, summaries }: Holding, from: string): Reminder[] {
-  return yards.apiaries
+export function treatmentReminders({ hiveIndex, summaries }: Overview, from: string): Reminder[] {
+  return hiveIndex.apiaries
     .flatMap(apiary =>
-      (yards.hivesByApiary.get(apiary.id) ?? []).flatMap(hive =>
+      (hiveIndex.hivesByApiary.get(apiary.id) ?? []).flatMap(hive =>
         stepsOf(summaries.get(hive.id)?.treatments ?? [], from)
           // A dead colony needs no dose, but its honey can still be taken.
           .filter(({ topic }) => topic === 'withdrawal' || isActive(hive))
@@ -67,22 +67,22 @@ export function treatmentReminders({ yards, summaries }: Holding, from: string):
 }
 
 function swarmReminders(
-  { yards, summaries, settings }: Holding,
+  { hiveIndex, summaries, settings }: Overview,
   apiary: ApiaryRecord,
   from: string,
   alerted: Record<string, string> = {},
 ): Reminder[] {
   const hemisphere = hemisphereOf(apiary.data, settings)
-  return activeHives(yards, apiary.id).flatMap(hive => {
+  return activeHives(hiveIndex, apiary.id).flatMap(hive => {
     const summary = summaries.get(hive.id)
     const alert = nextSwarmAlert({ hive, summary, hemisphere, alertedOn: alerted[hive.id] }, from)
     return alert ? [{ ...alert, apiary, hive }] : []
   })
 }
 
-function winterReminders({ yards, settings }: Holding, from: string): Reminder[] {
-  return yards.apiaries.flatMap(apiary => {
-    if (!yards.hivesByApiary.get(apiary.id)?.some(isActive)) return []
+function winterReminders({ hiveIndex, settings }: Overview, from: string): Reminder[] {
+  return hiveIndex.apiaries.flatMap(apiary => {
+    if (!hiveIndex.hivesByApiary.get(apiary.id)?.some(isActive)) return []
     const winterDate = winterCountdown(apiary, settings, from).date
     return WINTER_NOTICE_DAYS.map(days => addDays(winterDate, -days))
       .filter(day => day >= from)
@@ -92,49 +92,51 @@ function winterReminders({ yards, settings }: Holding, from: string): Reminder[]
 
 /** Every reminder on or after `from`, soonest first. `alerted` is each hive's last swarm alert. */
 export function upcomingReminders(
-  holding: Holding,
+  overview: Overview,
   from: string,
   alerted?: Record<string, string>,
 ): Reminder[] {
   return [
-    ...treatmentReminders(holding, from),
-    ...holding.yards.apiaries.flatMap(apiary => swarmReminders(holding, apiary, from, alerted)),
-    ...winterReminders(holding, from),
+    ...treatmentReminders(overview, from),
+    ...overview.hiveIndex.apiaries.flatMap(apiary =>
+      swarmReminders(overview, apiary, from, alerted),
+    ),
+    ...winterReminders(overview, from),
   ].sort(byDay)
 }
 
 /** In the app an alert stands until the hive is seen to: the 7-day limit is for notifications. */
-export function standingSwarmAlerts(holding: Holding, today: string): Reminder[] {
-  const alerts = holding.yards.apiaries
-    .filter(({ data }) => firstPeakDay(today, hemisphereOf(data, holding.settings)) === today)
-    .flatMap(apiary => swarmReminders(holding, apiary, today))
+export function standingSwarmAlerts(overview: Overview, today: string): Reminder[] {
+  const alerts = overview.hiveIndex.apiaries
+    .filter(({ data }) => firstPeakDay(today, hemisphereOf(data, overview.settings)) === today)
+    .flatMap(apiary => swarmReminders(overview, apiary, today))
     .filter(({ day }) => day === today)
   return ['swarmCells', 'swarmCheck'].flatMap(first =>
     alerts.filter(({ topic }) => topic === first),
   )
 }
 
-function awaitsVisit({ summaries }: Holding, { topic, hive, day }: Reminder): boolean {
+function awaitsVisit({ summaries }: Overview, { topic, hive, day }: Reminder): boolean {
   const visitedAt = hive && summaries.get(hive.id)?.latest?.at
   return topic !== 'withdrawal' && (!visitedAt || dayOf(visitedAt) < day)
 }
 
-export function dueReminders(holding: Holding, today: string): Reminder[] {
+export function dueReminders(overview: Overview, today: string): Reminder[] {
   const from = addDays(today, -LINGER_DAYS)
   return [
-    ...treatmentReminders(holding, addDays(today, -VISIT_DAYS)).filter(
-      reminder => reminder.day >= from || awaitsVisit(holding, reminder),
+    ...treatmentReminders(overview, addDays(today, -VISIT_DAYS)).filter(
+      reminder => reminder.day >= from || awaitsVisit(overview, reminder),
     ),
-    ...standingSwarmAlerts(holding, today),
-    ...winterReminders(holding, from),
+    ...standingSwarmAlerts(overview, today),
+    ...winterReminders(overview, from),
   ].filter(({ day }) => day <= today)
 }
 
 /** What is due, then what is planned. A swarm alert is listed only when it stands. */
-export function listedReminders(holding: Holding, today: string): Reminder[] {
+export function listedReminders(overview: Overview, today: string): Reminder[] {
   const from = addDays(today, 1)
-  const planned = [...treatmentReminders(holding, from), ...winterReminders(holding, from)]
-  return [...dueReminders(holding, today), ...planned.sort(byDay)]
+  const planned = [...treatmentReminders(overview, from), ...winterReminders(overview, from)]
+  return [...dueReminders(overview, today), ...planned.sort(byDay)]
 }
 
 export function isSwarmAlert({ topic }: Reminder): boolean {

@@ -1,7 +1,7 @@
 import { addDays, dayOf } from '../time/days'
 import type { InspectionSummary } from '../inspection/summary'
 import type { Hemisphere } from '../time/seasons'
-import type { HiveRecord } from '../hives/yards'
+import type { HiveRecord } from '../hives/hiveIndex'
 
 const LONGEST_GAP_DAYS = 9
 const DAYS_BETWEEN_ALERTS = 7
@@ -38,14 +38,14 @@ export function nextSwarmAlert(
 }
 
 /** Days by hive: of its last alert, and of the one that is scheduled. */
-export interface SwarmLedger {
+export interface SwarmAlertLog {
   alerted: Record<string, string>
   scheduled: Record<string, string>
 }
 
 /** A notification fires with the app closed, so one scheduled before `from` counts as sent. */
 export function lastAlerts(
-  { alerted, scheduled }: SwarmLedger,
+  { alerted, scheduled }: SwarmAlertLog,
   from: string,
 ): Record<string, string> {
   const fired = Object.entries(scheduled).filter(([, day]) => day < from)

@@ -4,12 +4,12 @@ import { namedSigns } from '../inspection/diseases'
 import { healthScore, mitesPer100 } from '../inspection/score'
 import { allOfType, liveOfType, type AnyRecord } from '../records/record'
 import { fromMetric } from '../display/units'
-import { findLiveHive } from '../hives/yards'
+import { findLiveHive } from '../hives/hiveIndex'
 import { inRange, oldestFirst, placeOf, type ReportContext } from './request'
 import { rounded, tabulate, type Table } from './table'
 
 export function inspectionsTable(records: readonly AnyRecord[], context: ReportContext): Table {
-  const { words, units, yards } = context
+  const { words, units, hiveIndex } = context
   const readings = new Map(allOfType(records, 'weather').map(reading => [reading.id, [reading]]))
   const rows = liveOfType(records, 'inspection')
     .map(record => ({
@@ -19,7 +19,8 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
       local: dayjs(record.data.at).format('YYYY-MM-DDTHH:mm'),
     }))
     .filter(
-      ({ hiveId, local }) => findLiveHive(yards, hiveId) && inRange(context, local.slice(0, 10)),
+      ({ hiveId, local }) =>
+        findLiveHive(hiveIndex, hiveId) && inRange(context, local.slice(0, 10)),
     )
   const yesNo = (answer: boolean | null | undefined): string | null =>
     answer == null ? null : words(answer ? 'common.yes' : 'common.no')

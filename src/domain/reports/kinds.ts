@@ -7,7 +7,7 @@ import type { ReportContext, ReportKind } from './request'
 import type { Table } from './table'
 
 interface Report {
-  /** The types that it reads from hives' histories, and from shelves of their own. */
+  /** The types that it reads from hives' histories, and from partitions of their own. */
   ofHives: RecordType[]
   others: RecordType[]
   table: (records: readonly AnyRecord[], context: ReportContext) => Table

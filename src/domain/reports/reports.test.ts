@@ -1,20 +1,20 @@
 import Papa from 'papaparse'
-import { anInspection, aYard, record } from '@test/support/records'
+import { anInspection, anApiaryWithHives, record } from '@test/support/records'
 import { printableHtml } from '../documents/printable'
 import { formatsFor } from '../display/formats'
-import { indexYards } from '../hives/yards'
+import { indexHives } from '../hives/hiveIndex'
 import { toCsv, toPrintable } from './files'
 import { REPORTS } from './kinds'
 import { registerGaps } from './register'
 
-const { hives, records: core } = aYard(1)
+const { hives, records: core } = anApiaryWithHives(1)
 const [hive] = hives
 const context = {
   from: '2026-06-01',
   to: '2026-06-30',
   units: 'imperial',
   words: key => key,
-  yards: indexYards(core),
+  hiveIndex: indexHives(core),
 }
 const csvOf = (kind, records) => toCsv(REPORTS[kind].table(records, context), key => key)
 const rowsOf = (kind, records) =>

@@ -3,7 +3,7 @@ import { compareNames } from '../lists/naturalOrder'
 import type { Units } from '../records/settings'
 import { dayField } from '../records/fields'
 import { problem } from '../typing/formFields'
-import type { Yards } from '../hives/yards'
+import type { HiveIndex } from '../hives/hiveIndex'
 
 /** About 100 pages. A phone's PDF renderer holds the whole document in memory. */
 export const PDF_ROW_LIMIT = 3000
@@ -21,7 +21,7 @@ export type ReportRequest = z.infer<typeof reportRequestSchema>
 export type ReportKind = ReportRequest['kind']
 
 export interface ReportContext extends Pick<ReportRequest, 'from' | 'to'> {
-  yards: Yards
+  hiveIndex: HiveIndex
   units: Units
   /** The keeper's words for a key of the locale file. */
   words: (key: string) => string
@@ -44,16 +44,16 @@ interface OfHive {
 }
 
 /** The names or the apiary that the record was made under, or else today's. */
-export function placeOf({ yards }: ReportContext, record: OfHive): Place {
-  const hive = yards.hiveById.get(record.hiveId)?.data
+export function placeOf({ hiveIndex }: ReportContext, record: OfHive): Place {
+  const hive = hiveIndex.hiveById.get(record.hiveId)?.data
   const apiaryId = record.apiaryId ?? hive?.apiaryId ?? ''
   return {
-    apiary: record.apiaryName ?? yards.apiaryById.get(apiaryId)?.data.name,
+    apiary: record.apiaryName ?? hiveIndex.apiaryById.get(apiaryId)?.data.name,
     hive: record.hiveName ?? hive?.name,
   }
 }
 
-/** Rows of one moment, such as a whole yard treated in a day, follow their apiary's and hive's names. */
+/** Rows of one moment, such as a whole apiary treated in a day, follow their apiary's and hive's names. */
 export function oldestFirst<T extends object>(
   items: readonly T[],
   timeOf: (item: T) => string,

@@ -1,18 +1,20 @@
 import { z } from 'zod'
 import { isResumable, type Round } from '../quickLog/round'
 import { plainTagCode } from './tagCode'
-import { findLiveHive, isActive, type HiveRecord, type Yards } from '../hives/yards'
+import { findLiveHive, isActive, type HiveRecord, type HiveIndex } from '../hives/hiveIndex'
 
 export const codeFormSchema = z.object({ code: z.string().trim().min(1) })
 
 export type TagMiss = 'unknown' | 'deleted'
 
 /** The hive of a scanned or typed tag. Archived and dead hives are found too. */
-export function findTag(yards: Yards, text: string): HiveRecord | TagMiss {
+export function findTag(hiveIndex: HiveIndex, text: string): HiveRecord | TagMiss {
   const code = plainTagCode(text)
-  const hive = [...yards.hiveById.values()].find(({ data }) => plainTagCode(data.qrCode) === code)
+  const hive = [...hiveIndex.hiveById.values()].find(
+    ({ data }) => plainTagCode(data.qrCode) === code,
+  )
   if (!hive) return 'unknown'
-  return findLiveHive(yards, hive.id) ?? 'deleted'
+  return findLiveHive(hiveIndex, hive.id) ?? 'deleted'
 }
 
 /** Whether a round under way takes in this hive. */

@@ -3,7 +3,7 @@ import type { Printable } from '../documents/printable'
 import { qrMarkup } from '../documents/qr'
 import { onSheets, type SheetName } from '../documents/sheets'
 import { printedTagCode } from './tagCode'
-import type { HiveRecord } from '../hives/yards'
+import type { HiveRecord } from '../hives/hiveIndex'
 
 /** The sheets whose labels are tall enough for the code and its quiet zone. */
 export type TagSheet = Extract<SheetName, 'L7165' | '5163'>

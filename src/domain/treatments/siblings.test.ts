@@ -1,9 +1,9 @@
 import { aSpringTreatment } from '@test/support/honey'
-import { aYard } from '@test/support/records'
+import { anApiaryWithHives } from '@test/support/records'
 import { changesTo, siblingsOf } from './siblings'
 import { treatmentFormSchema, typedTreatment } from './treatmentForm'
 
-const [first, second] = aYard(2).hives
+const [first, second] = anApiaryWithHives(2).hives
 const treatment = aSpringTreatment(first)
 
 test('siblings are other hives’ records of the same product, place and dates', () => {

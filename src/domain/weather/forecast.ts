@@ -8,7 +8,7 @@ export const HOUR_MS = 3_600_000
 export const WEATHER_REACH_MS = 92 * 24 * HOUR_MS
 export const SAMPLE_SOURCE = 'sample'
 
-export interface Place {
+export interface Coordinates {
   lat: number
   lon: number
 }
@@ -44,15 +44,15 @@ export function emptyForecast(source: string | null, now: number): Forecast {
 }
 
 /** To about a kilometre: enough for weather, and no provider learns where the hives stand. */
-export function coarsePlace({ lat, lon }: Place): Place {
+export function coarseCoordinates({ lat, lon }: Coordinates): Coordinates {
   return { lat: Math.round(lat * 100) / 100, lon: Math.round(lon * 100) / 100 }
 }
 
-export function placeOfApiary({ lat, lon }: Pick<Apiary, 'lat' | 'lon'>): Place | null {
-  return lat == null || lon == null ? null : coarsePlace({ lat, lon })
+export function coordinatesOf({ lat, lon }: Pick<Apiary, 'lat' | 'lon'>): Coordinates | null {
+  return lat == null || lon == null ? null : coarseCoordinates({ lat, lon })
 }
 
-export function placeKey({ lat, lon }: Place): string {
+export function coordinatesKey({ lat, lon }: Coordinates): string {
   return `${lat},${lon}`
 }
 

@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from '../time/days'
 import type { Settings } from '../records/settings'
 import { hemisphereOf } from '../time/seasons'
-import type { ApiaryRecord } from '../hives/yards'
+import type { ApiaryRecord } from '../hives/hiveIndex'
 
 const USUAL_START = { N: '11-01', S: '05-01' }
 const WINTER_DAYS = 90

@@ -1,4 +1,4 @@
-import type { PictureSize } from '@/domain/attachments/photos'
+import type { PhotoSize } from '@/domain/attachments/photos'
 import {
   analysisReplySchema,
   missingReplySchema,
@@ -7,13 +7,13 @@ import {
 import type { Analysis } from '@/domain/records/attachments'
 import { ApiFailure, request, type Http } from './http'
 
-// A picture is about a megabyte, and the signal in a bee yard is weak.
+// A photo file is about a megabyte, and the signal in an apiary is weak.
 const TRANSFER_DEADLINE_MS = 120_000
 
-export async function uploadPicture(http: Http, photoId: string, picture: Blob): Promise<void> {
+export async function uploadPhoto(http: Http, photoId: string, file: Blob): Promise<void> {
   const data = new FormData()
   data.append('id', photoId)
-  data.append('file', picture)
+  data.append('file', file)
   await request(http, uploadReplySchema, {
     method: 'POST',
     url: '/photos',
@@ -24,22 +24,22 @@ export async function uploadPicture(http: Http, photoId: string, picture: Blob):
   })
 }
 
-export async function downloadPicture(
+export async function downloadPhoto(
   http: Http,
   photoId: string,
-  size: PictureSize,
+  size: PhotoSize,
 ): Promise<ArrayBuffer> {
   const { data, headers } = await http.get<ArrayBuffer>(`/photos/${photoId}`, {
     params: { size },
     responseType: 'arraybuffer',
     timeout: TRANSFER_DEADLINE_MS,
   })
-  // A captive portal's page must not be kept as the picture.
+  // A captive portal's page must not be kept as the photo file.
   if (headers['content-type'] !== 'image/jpeg') throw new ApiFailure('unreachable')
   return data
 }
 
-export async function listMissingPictures(http: Http): Promise<string[]> {
+export async function listMissingPhotoFiles(http: Http): Promise<string[]> {
   return (await request(http, missingReplySchema, { url: '/photos/missing' })).ids
 }
 

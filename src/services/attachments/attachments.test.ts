@@ -3,7 +3,7 @@ import { liveOfType } from '@/domain/records/record'
 import { createAccount } from '@test/support/account'
 import { aPhoto, comb, download } from '@test/support/photos'
 import { noCoverage, startWeatherDouble, temperatureAt } from '@test/support/providers'
-import { anInspection, aYard, daysAgo } from '@test/support/records'
+import { anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 import { createHttp } from '../api/http'
 import { createSyncApi } from '../api/sync'
@@ -11,8 +11,8 @@ import { Logbook } from '../logbook/logbook'
 import { createMemoryStorage } from '../storage/memoryStorage'
 import type { PhotoFiles } from '../storage/photoFiles'
 import { editedRecord } from '../writes/recordWrites'
-import { hiveShelf } from '../logbook/shelfNames'
-import { editedHive } from '../writes/yardWrites'
+import { hivePartition } from '../logbook/partitionNames'
+import { editedHive } from '../writes/hiveWrites'
 import { exchange } from '../sync/exchange'
 import { Uploader } from './uploader'
 import { WeatherAttacher } from './weatherAttacher'
@@ -45,7 +45,7 @@ async function aDevice(records, settings: object = { WEATHER_URL: provider.url }
     newAttacher: () => new WeatherAttacher(logbook, http),
     newUploader: () => new Uploader(logbook, files, http),
     async weatherOf({ id, data }) {
-      const history = await logbook.read([hiveShelf(data.hiveId)])
+      const history = await logbook.read([hivePartition(data.hiveId)])
       const inspection = liveOfType(history, 'inspection').find(other => other.id === id)
       return weatherOf(inspection, history)?.data
     },
@@ -54,7 +54,7 @@ async function aDevice(records, settings: object = { WEATHER_URL: provider.url }
 
 describe('weather', () => {
   test('Saturday’s visit entered on Monday gets Saturday’s weather, or none', async () => {
-    const { hives, records } = aYard(1)
+    const { hives, records } = anApiaryWithHives(1)
     const visit = anInspection(hives[0])
     const device = await aDevice([...records, visit])
     const attacher = device.newAttacher()
@@ -73,7 +73,7 @@ describe('weather', () => {
   })
 
   test('a hive moved while offline does not give its earlier visit the new yard’s weather', async () => {
-    const [from, to] = [aYard(1), aYard(0, { lat: 44, lon: 5 })]
+    const [from, to] = [anApiaryWithHives(1), anApiaryWithHives(0, { lat: 44, lon: 5 })]
     const before = anInspection(from.hives[0], { at: daysAgo(2) })
     const moved = editedHive(from.hives[0] as never, { apiaryId: to.apiary.id })
     const after = anInspection(moved, { at: new Date().toISOString() })
@@ -84,7 +84,7 @@ describe('weather', () => {
   })
 
   test('a round shares one call, and nothing is written while Quick Log is open', async () => {
-    const { hives, records } = aYard(30)
+    const { hives, records } = anApiaryWithHives(30)
     const at = daysAgo(1)
     const device = await aDevice([...records, ...hives.map(hive => anInspection(hive, { at }))])
     const attacher = device.newAttacher()
@@ -103,7 +103,7 @@ describe('weather', () => {
     ['a failing provider', 1, () => ({ WEATHER_URL: `${provider.url}/wrong` })],
     ['sample weather', 1, () => ({ STAND_IN: 'true', DATABASE_URL: ':memory:' })],
   ])('with %s, a long history makes %i calls in a minute', async (_name, calls, settings) => {
-    const { hives, records } = aYard(5)
+    const { hives, records } = anApiaryWithHives(5)
     const visits = Array.from({ length: 500 }, (_, n) =>
       anInspection(hives[n % 5], { at: daysAgo(n / 4) }),
     )
@@ -116,8 +116,8 @@ describe('weather', () => {
 
   test('what cannot be had is asked for once at most, also after a restart', async () => {
     provider.answer = noCoverage
-    const located = aYard(1)
-    const unlocated = aYard(1, { lat: null, lon: null })
+    const located = anApiaryWithHives(1)
+    const unlocated = anApiaryWithHives(1, { lat: null, lon: null })
     const waiting = anInspection(unlocated.hives[0], { at: daysAgo(9) })
     const visits = [5, 100].map(days => anInspection(located.hives[0], { at: daysAgo(days) }))
     const device = await aDevice([...located.records, ...unlocated.records, ...visits, waiting])
@@ -134,7 +134,7 @@ describe('weather', () => {
 })
 
 test('pictures go up after their records, once, and again to a server that lost them', async () => {
-  const { hives, records } = aYard(1)
+  const { hives, records } = anApiaryWithHives(1)
   const visit = anInspection(hives[0])
   const [broken, mine, anotherDevices] = [1, 2, 3].map(() => aPhoto(visit))
   const device = await aDevice([...records, visit, broken, mine, anotherDevices])
@@ -157,7 +157,7 @@ test('pictures go up after their records, once, and again to a server that lost 
   await server.db.deleteFrom('pictures').execute()
   await server.db.deleteFrom('analyses').execute()
   await device.sync()
-  uploader.doubtServer()
+  uploader.recheckUploads()
   await pass()
   expect((await download(server.url, device.account, mine.id)).status).toBe(200)
   expect((await device.account.call('GET', analysisPath)).body).toEqual(analysis)

@@ -1,15 +1,15 @@
 import { unsentPhotos } from '@/domain/attachments/photos'
 import { ApiFailure, type Http } from '../api/http'
-import { listMissingPictures, uploadPicture } from '../api/photos'
+import { listMissingPhotoFiles, uploadPhoto } from '../api/photos'
 import type { Logbook } from '../logbook/logbook'
 import { syncStateOf } from '../logbook/logbookState'
 import type { PhotoFiles } from '../storage/photoFiles'
-import { hiveShelf } from '../logbook/shelfNames'
+import { hivePartition } from '../logbook/partitionNames'
 
-const REFUSED_FOR_GOOD = ['not_found', 'not_a_picture', 'too_large']
+const REJECTED_FOR_GOOD = ['not_found', 'not_a_picture', 'too_large']
 
 /**
- * Sends the pictures that this device holds and the server lacks. It stores nothing itself: a
+ * Sends the photo files that this device holds and the server lacks. It stores nothing itself: a
  * photo is unsent for as long as it has no analysis record, so closing the app loses no upload.
  */
 export class Uploader {
@@ -17,7 +17,7 @@ export class Uploader {
   /** Queued at some time in this run. Their analysis records may not have arrived yet. */
   private readonly seen = new Set<string>()
   private readonly marksRead = new Map<string, number>()
-  private inDoubt = true
+  private needsRecheck = true
 
   constructor(
     private readonly logbook: Logbook,
@@ -25,35 +25,35 @@ export class Uploader {
     private readonly http: Http,
   ) {}
 
-  /** The server may have lost pictures that it once had, so the next pass asks it. */
-  doubtServer(): void {
-    this.inDoubt = true
+  /** The server may have lost photo files that it once had, so the next pass asks it. */
+  recheckUploads(): void {
+    this.needsRecheck = true
   }
 
   /** Call after a sync. Rejects at the first failure, and the next pass carries on. */
   async run(isStopped: () => boolean, onSent: () => void): Promise<void> {
     await this.queueUnsent()
-    if (this.inDoubt) {
-      for (const id of await listMissingPictures(this.http)) {
+    if (this.needsRecheck) {
+      for (const id of await listMissingPhotoFiles(this.http)) {
         this.seen.add(id)
         this.queue.add(id)
       }
-      this.inDoubt = false
+      this.needsRecheck = false
     }
     for (const id of [...this.queue]) {
       if (isStopped()) return
       this.queue.delete(id)
       try {
-        const picture = await this.files.formPartOf(id)
-        if (!picture) continue
-        await uploadPicture(this.http, id, picture)
+        const file = await this.files.formPartOf(id)
+        if (!file) continue
+        await uploadPhoto(this.http, id, file)
       } catch (error) {
-        if (error instanceof ApiFailure && REFUSED_FOR_GOOD.includes(error.code)) {
+        if (error instanceof ApiFailure && REJECTED_FOR_GOOD.includes(error.code)) {
           // Deleted meanwhile. If that is undone, it is found again.
           if (error.code === 'not_found') this.seen.delete(id)
           continue
         }
-        // To the back, so that one troublesome picture holds up no other.
+        // To the back, so that one troublesome photo file holds up no other.
         this.queue.add(id)
         throw error
       }
@@ -65,11 +65,11 @@ export class Uploader {
     for (const [hiveId, { attachments }] of this.logbook.state.getState().summaries) {
       const mark = attachments.photos?.mark
       if (mark === undefined || mark === this.marksRead.get(hiveId)) continue
-      const history = await this.logbook.read([hiveShelf(hiveId)]).catch(() => null)
+      const history = await this.logbook.read([hivePartition(hiveId)]).catch(() => null)
       if (!history) continue
       const state = this.logbook.state.getState()
       const unsent = unsentPhotos(history).filter(({ id }) => !this.seen.has(id))
-      // The server takes a picture only once it has the photo's record.
+      // The server takes a photo file only once it has the photo's record.
       const ready = unsent.filter(photo => syncStateOf(state, photo) !== 'local')
       for (const { id } of ready) {
         this.seen.add(id)

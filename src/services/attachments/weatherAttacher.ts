@@ -1,19 +1,24 @@
 import { weatherGaps } from '@/domain/attachments/weather'
 import type { AnyRecord } from '@/domain/records/record'
-import { placeKey, placeOfApiary, WEATHER_REACH_MS, type Place } from '@/domain/weather/forecast'
-import { findLiveHive } from '@/domain/hives/yards'
+import {
+  coordinatesKey,
+  coordinatesOf,
+  WEATHER_REACH_MS,
+  type Coordinates,
+} from '@/domain/weather/forecast'
+import { findLiveHive } from '@/domain/hives/hiveIndex'
 import type { Http } from '../api/http'
-import { yardsOf } from '../logbook/coreRecords'
+import { hiveIndexOf } from '../logbook/coreRecords'
 import type { Logbook } from '../logbook/logbook'
 import { newRecord } from '../writes/recordWrites'
-import { hiveShelf } from '../logbook/shelfNames'
+import { hivePartition } from '../logbook/partitionNames'
 import { WeatherLookup } from './weatherLookup'
 
 const HIVES_PER_PASS = 25
 
 interface Task {
   hiveId: string
-  place: Place
+  coordinates: Coordinates
   newest: number
   /** Inspections before this time are out of the provider's reach, or were made elsewhere. */
   from: number
@@ -47,34 +52,37 @@ export class WeatherAttacher {
 
   private tasks(): Task[] {
     const state = this.logbook.state.getState()
-    const yards = yardsOf(state)
+    const hiveIndex = hiveIndexOf(state)
     const oldest = Date.now() - WEATHER_REACH_MS
     const tasks: Task[] = []
     for (const [hiveId, { attachments }] of state.summaries) {
       const backlog = attachments.weather
-      const hive = backlog && findLiveHive(yards, hiveId)?.data
+      const hive = backlog && findLiveHive(hiveIndex, hiveId)?.data
       if (!hive) continue
       const from = Math.max(oldest, hive.movedAt ? Date.parse(hive.movedAt) : 0)
       if (backlog.newest < from) continue
-      const apiary = yards.apiaryById.get(hive.apiaryId)
-      const place = apiary && placeOfApiary(apiary.data)
-      if (!place) continue
-      const mark = `${backlog.mark}@${placeKey(place)}`
+      const apiary = hiveIndex.apiaryById.get(hive.apiaryId)
+      const coordinates = apiary && coordinatesOf(apiary.data)
+      if (!coordinates) continue
+      const mark = `${backlog.mark}@${coordinatesKey(coordinates)}`
       if (mark === this.exhausted.get(hiveId)) continue
-      tasks.push({ hiveId, place, newest: backlog.newest, from, mark })
+      tasks.push({ hiveId, coordinates, newest: backlog.newest, from, mark })
     }
     return tasks.sort((a, b) => b.newest - a.newest).slice(0, HIVES_PER_PASS)
   }
 
   /** Adds the hive's new weather records to `found`. False if the rest must wait. */
-  private async collect({ hiveId, place, from, mark }: Task, found: AnyRecord[]): Promise<boolean> {
-    const history = await this.logbook.read([hiveShelf(hiveId)]).catch(() => [])
+  private async collect(
+    { hiveId, coordinates, from, mark }: Task,
+    found: AnyRecord[],
+  ): Promise<boolean> {
+    const history = await this.logbook.read([hivePartition(hiveId)]).catch(() => [])
     const gaps = weatherGaps(history)
       .filter(({ time }) => time >= from)
       .sort((a, b) => b.time - a.time)
     const before = found.length
     for (const { inspectionId, time, outdated } of gaps) {
-      const reading = await this.lookup.find(place, time)
+      const reading = await this.lookup.find(coordinates, time)
       if (reading === 'later') return false
       if (!reading) continue
       const { summary: _summary, ...weather } = reading

@@ -1,10 +1,10 @@
 import {
   HOUR_MS,
   nearestHour,
-  placeKey,
+  coordinatesKey,
   SAMPLE_SOURCE,
   WEATHER_REACH_MS,
-  type Place,
+  type Coordinates,
   type Reading,
 } from '@/domain/weather/forecast'
 import type { Http } from '../api/http'
@@ -38,9 +38,9 @@ export class WeatherLookup {
   }
 
   /** Null if there is no weather to be had for that place and time. */
-  async find(place: Place, time: number): Promise<Reading | null | 'later'> {
+  async find(coordinates: Coordinates, time: number): Promise<Reading | null | 'later'> {
     const hour = nearestHour(time)
-    const key = `${placeKey(place)}@${hour / HOUR_MS}`
+    const key = `${coordinatesKey(coordinates)}@${hour / HOUR_MS}`
     const known = this.readings.get(key)
     if (known) return known
     this.misses ??= (await readJson<typeof this.misses>(this.storage, MISSES_KEY)) ?? []
@@ -48,7 +48,7 @@ export class WeatherLookup {
     if (this.isResting) return 'later'
 
     this.recentCalls.push(Date.now())
-    const reply = await fetchWeather(this.http, place, hour).catch(() => null)
+    const reply = await fetchWeather(this.http, coordinates, hour).catch(() => null)
     this.failures = reply ? 0 : this.failures + 1
     if (!reply) return this.rest(Math.min(HOUR_MS, 5000 * 2 ** this.failures))
     // Sample weather never goes on a real record.

@@ -12,18 +12,18 @@ export interface KeptPhoto {
   height: number
 }
 
-/** A picture in the purgeable cache, as the camera or the library gave it. */
+/** A photo file in the purgeable cache, as the camera or the library gave it. */
 export type Shot = { uri: string } | 'cancelled' | 'denied'
 
 const firstShot = (result: ImagePicker.ImagePickerResult): Shot => result.assets?.[0] ?? 'cancelled'
 
-export async function takePicture(): Promise<Shot> {
+export async function takePhoto(): Promise<Shot> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync()
   return granted ? firstShot(await ImagePicker.launchCameraAsync()) : 'denied'
 }
 
 /** The system's picker needs no permission. Empty if the keeper cancels. */
-export async function choosePictures(): Promise<Shot[]> {
+export async function choosePhotos(): Promise<Shot[]> {
   const { assets } = await ImagePicker.launchImageLibraryAsync({
     allowsMultipleSelection: true,
     selectionLimit: PICKED_AT_ONCE,
@@ -31,14 +31,14 @@ export async function choosePictures(): Promise<Shot[]> {
   return assets ?? []
 }
 
-/** Android may kill the app while the camera is open, and hands over the picture at next start. */
-export async function recoverPicture(): Promise<Shot> {
+/** Android may kill the app while the camera is open, and hands over the photo file at next start. */
+export async function recoverShot(): Promise<Shot> {
   const result = await ImagePicker.getPendingResultAsync()
   return result && 'assets' in result ? firstShot(result) : 'cancelled'
 }
 
 /** Re-encoding turns the pixels upright and drops every tag, GPS included. */
-export async function keepPicture(files: PhotoFiles, uri: string): Promise<KeptPhoto> {
+export async function keepPhoto(files: PhotoFiles, uri: string): Promise<KeptPhoto> {
   const context = ImageManipulator.manipulate(uri)
   const upright = await context.renderAsync()
   const { width, height } = upright

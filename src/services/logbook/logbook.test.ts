@@ -1,17 +1,17 @@
 import { faultyStorage } from '@test/faults/faultyStorage'
-import { anInspection, aYard, daysAgo, record } from '@test/support/records'
+import { anInspection, anApiaryWithHives, daysAgo, record } from '@test/support/records'
 import { withPrefix } from '../storage/keyValue'
 import { Logbook } from './logbook'
 import { countWaiting } from './logbookState'
 import { createMemoryStorage } from '../storage/memoryStorage'
 import { editedRecord } from '../writes/recordWrites'
-import { hiveShelf, typeShelf } from './shelfNames'
+import { hivePartition, typePartition } from './partitionNames'
 
 const VISITS_A_SEASON = 20
 
 async function storedSeasons(seasons, hiveCount = 30) {
   const values = new Map()
-  const { records, hives } = aYard(hiveCount)
+  const { records, hives } = anApiaryWithHives(hiveCount)
   const history = hives.flatMap(hive =>
     Array.from({ length: seasons * VISITS_A_SEASON }, (_, n) =>
       anInspection(hive, { at: daysAgo(n + 1) }),
@@ -56,28 +56,30 @@ test('a save is confirmed by its one write, even while reads hang', async () => 
 test('two users of one device see nothing of each other, even under the same ids', async () => {
   const device = createMemoryStorage()
   const open = user => Logbook.open(withPrefix(device, `${user}/`))
-  const { apiary } = aYard(0)
+  const { apiary } = anApiaryWithHives(0)
   await (await open('ann')).save([apiary])
   const other = await open('ann2')
-  expect(other.state.getState().shelves.core).toEqual([])
-  expect(await other.sync.nextBatch(0)).toEqual([])
+  expect(other.state.getState().partitions.core).toEqual([])
+  expect(await other.sync.nextChunk(0)).toEqual([])
   await other.save([editedRecord(apiary, { name: 'Moor' })])
 
   const again = await open('ann')
-  expect(again.state.getState().shelves.core).toMatchObject([apiary])
-  expect(await again.sync.nextBatch(0)).toEqual([{ number: 1, records: [apiary] }])
+  expect(again.state.getState().partitions.core).toMatchObject([apiary])
+  expect(await again.sync.nextChunk(0)).toEqual([{ number: 1, records: [apiary] }])
 })
 
 test('types and fields from a newer app are kept, also through an edit', async () => {
   const storage = createMemoryStorage()
-  const [hive] = aYard(1).hives
+  const [hive] = anApiaryWithHives(1).hives
   const inspection = anInspection(hive, { pollen: { colour: 'blue' } })
   const [feeding, van] = [record('feeding', { hiveId: hive.id }), record('van', { seats: 2 })]
   const logbook = await Logbook.open(storage)
   await logbook.sync.receive([hive, inspection, feeding, van], '1')
   await logbook.save([editedRecord(inspection, { strength: 5 })])
 
-  const held = await (await Logbook.open(storage)).read([hiveShelf(hive.id), typeShelf('van')])
+  const held = await (
+    await Logbook.open(storage)
+  ).read([hivePartition(hive.id), typePartition('van')])
   expect(held).toEqual(expect.arrayContaining([feeding, van]))
   expect(held.find(({ id }) => id === inspection.id).data).toMatchObject({
     strength: 5,
@@ -102,18 +104,18 @@ test.each(['read', 'write'])('a history that fails to %s holds up no other', asy
   const reopened = await Logbook.open(storage)
   expect(reopened.state.getState().stuck).toBe(0)
   for (const { id } of hives) {
-    expect(await reopened.read([hiveShelf(id)])).toHaveLength(VISITS_A_SEASON + 1)
+    expect(await reopened.read([hivePartition(id)])).toHaveLength(VISITS_A_SEASON + 1)
   }
 })
 
 test('an unreadable history is shown as such, never as empty', async () => {
   const { values, hives } = await storedSeasons(1, 1)
-  const name = hiveShelf(hives[0].id)
+  const name = hivePartition(hives[0].id)
   values.set(`${name}/0`, '[{"type":"insp')
   const logbook = await Logbook.open(createMemoryStorage(values))
   logbook.watch([name])
   await logbook.save([anInspection(hives[0])])
-  expect(logbook.state.getState().shelves[name]).toBe('unreadable')
+  expect(logbook.state.getState().partitions[name]).toBe('unreadable')
   expect(values.get(`${name}/0`)).toBe('[{"type":"insp')
 })
 

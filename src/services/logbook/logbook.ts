@@ -1,34 +1,34 @@
 import pLimit from 'p-limit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { AnyRecord } from '@/domain/records/record'
-import { toBatches } from '@/domain/sync/batches'
-import { Filing, type Parts } from './filing'
+import { toChunks } from '@/domain/sync/chunks'
+import { OpApplier, type Parts } from './opApplier'
 import { withPrefix, type KeyValue } from '../storage/keyValue'
 import type { LogbookState, StoredRecord } from './logbookState'
 import { readMeta, type Meta } from './meta'
 import { Outbox } from './outbox'
 import { PageFiles } from './pageFiles'
 import { Rejections } from './rejections'
-import { CORE_SHELF } from './shelfNames'
-import { Shelves } from './shelves'
+import { CORE_PARTITION } from './partitionNames'
+import { Partitions } from './partitions'
 import { Summaries } from './summaries'
-import { SyncDesk } from './syncDesk'
+import { Replica } from './replica'
 
 export class ReadOnlyError extends Error {}
 
 /**
  * One user's records on this device. A save is committed by writing one op, and is filed on its
- * shelves afterwards, so its cost does not depend on how much is stored.
+ * partitions afterwards, so its cost does not depend on how much is stored.
  */
 export class Logbook {
-  /** Set on a sandbox: every later commit is refused. */
+  /** Set on a sandbox: every later commit is rejected. */
   readOnly = false
   readonly state: StoreApi<LogbookState>
   /** For what stays on this device: drafts, calendar event ids. Keys must not end in `/<digits>`. */
   readonly deviceOnly: KeyValue
-  readonly sync: SyncDesk
+  readonly sync: Replica
 
-  private readonly filing: Filing
+  private readonly applier: OpApplier
   // Commits have a lane of their own, so that a download never delays a save.
   private readonly commitLane = pLimit(1)
 
@@ -38,8 +38,8 @@ export class Logbook {
   ) {
     this.state = parts.state
     this.deviceOnly = withPrefix(parts.storage, 'device/')
-    this.filing = new Filing(parts, meta)
-    this.sync = new SyncDesk(parts, this.filing, records => this.commit(records))
+    this.applier = new OpApplier(parts, meta)
+    this.sync = new Replica(parts, this.applier, records => this.commit(records))
   }
 
   static async open(storage: KeyValue): Promise<Logbook> {
@@ -47,7 +47,7 @@ export class Logbook {
     const files = new PageFiles(storage, keys)
     const outbox = new Outbox(storage, keys, meta.filedThrough)
     const state = createStore<LogbookState>(() => ({
-      shelves: {},
+      partitions: {},
       summaries: new Map(),
       hiveOps: new Map(),
       waiting: new Map(outbox.counts),
@@ -56,19 +56,19 @@ export class Logbook {
       hasPulled: meta.cursor !== null,
       download: meta.download,
     }))
-    const shelves = new Shelves(files, state)
+    const partitions = new Partitions(files, state)
     const [core, summaries, rejections] = await Promise.all([
-      shelves.open([CORE_SHELF]),
+      partitions.open([CORE_PARTITION]),
       Summaries.open(files, state),
       Rejections.open(files, state),
     ])
-    shelves.show(core)
+    partitions.show(core)
 
-    const parts = { state, storage, files, outbox, shelves, summaries, rejections }
+    const parts = { state, storage, files, outbox, partitions, summaries, rejections }
     const logbook = new Logbook(parts, meta)
-    if (rejections.wereLost) await logbook.sync.moveBookmark({ resend: shelves.names() })
-    await logbook.fileLeftovers()
-    void logbook.filing.rebuildSummaries()
+    if (rejections.wereLost) await logbook.sync.saveCheckpoint({ resend: partitions.names() })
+    await logbook.applyLeftovers()
+    void logbook.applier.rebuildSummaries()
     return logbook
   }
 
@@ -78,11 +78,11 @@ export class Logbook {
     return this.commitLane(async () => {
       if (this.readOnly) throw new ReadOnlyError()
       let number = 0
-      for (const batch of toBatches(records)) {
-        const op = await outbox.add(batch)
+      for (const chunk of toChunks(records)) {
+        const op = await outbox.add(chunk)
         number = op.number
         this.state.setState({ waiting: outbox.distinctCounts() })
-        void this.filing.inTurn(() => this.filing.file(op.number, op))
+        void this.applier.serially(() => this.applier.apply(op.number, op))
       }
       return number
     })
@@ -96,35 +96,35 @@ export class Logbook {
   }
 
   settled(): Promise<void> {
-    return this.filing.inTurn(async () => {})
+    return this.applier.serially(async () => {})
   }
 
-  /** Files the ops that a kill or a storage fault kept off their shelves. */
-  fileLeftovers(): Promise<void> {
-    return this.filing.inTurn(async () => {
-      for (const number of this.filing.meta.unfiled) await this.filing.file(number)
+  /** Files the ops that a kill or a storage fault kept out of their partitions. */
+  applyLeftovers(): Promise<void> {
+    return this.applier.serially(async () => {
+      for (const number of this.applier.meta.unfiled) await this.applier.apply(number)
     })
   }
 
-  shelfNames(): string[] {
-    return this.parts.shelves.names()
+  partitionNames(): string[] {
+    return this.parts.partitions.names()
   }
 
-  /** The records of these shelves, deleted ones included. Read a few dozen hives at a time. */
+  /** The records of these partitions, deleted ones included. Read a few dozen hives at a time. */
   read(names: readonly string[]): Promise<StoredRecord[]> {
-    return this.filing.inTurn(async () =>
-      (await this.parts.shelves.open(names)).flatMap(shelf => shelf.values()),
+    return this.applier.serially(async () =>
+      (await this.parts.partitions.open(names)).flatMap(partition => partition.values()),
     )
   }
 
-  /** Keeps these shelves in `state.shelves` until the returned function is called. */
+  /** Keeps these partitions in `state.partitions` until the returned function is called. */
   watch(names: readonly string[]): () => void {
-    const { shelves } = this.parts
-    shelves.countWatchers(names, 1)
-    const absent = names.filter(name => !Array.isArray(this.state.getState().shelves[name]))
-    if (absent.length > 0) void this.filing.inTurn(() => shelves.openAndShow(absent))
+    const { partitions } = this.parts
+    partitions.countWatchers(names, 1)
+    const absent = names.filter(name => !Array.isArray(this.state.getState().partitions[name]))
+    if (absent.length > 0) void this.applier.serially(() => partitions.openAndShow(absent))
     return () => {
-      shelves.countWatchers(names, -1)
+      partitions.countWatchers(names, -1)
       void this.settled()
     }
   }

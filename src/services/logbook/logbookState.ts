@@ -14,14 +14,14 @@ export interface Rejection {
 
 /** What screens see. Every value is replaced, never changed. */
 export interface LogbookState {
-  /** The core, each watched hive and each type shelf read so far. Includes deleted records. */
-  shelves: Readonly<Record<string, readonly StoredRecord[] | 'unreadable' | undefined>>
+  /** The core, each watched hive and each type partition read so far. Includes deleted records. */
+  partitions: Readonly<Record<string, readonly StoredRecord[] | 'unreadable' | undefined>>
   summaries: HiveSummaries
   /** The newest save on this device that touched each hive's history. */
   hiveOps: ReadonlyMap<string, number>
   /** Saves that the server has not acknowledged, with how many records each holds. */
   waiting: ReadonlyMap<number, number>
-  /** How many waiting records a storage fault keeps off their shelves. */
+  /** How many waiting records a storage fault keeps out of their partitions. */
   stuck: number
   /** By record key. */
   rejections: ReadonlyMap<string, Rejection>

@@ -6,18 +6,18 @@ export const META_KEY = 'meta'
 /** Raise this, with a migration and a fixture, when the stored layout changes. */
 const FORMAT_VERSION = 1
 
-export interface Bookmark {
+export interface Checkpoint {
   /** Where the next pull starts; null before the first. */
   cursor: string | null
   /** The server's newest head that this device knows of. */
   seen: string | null
-  /** The shelves still to be sent again, as when the server has lost data. */
+  /** The partitions still to be sent again, as when the server has lost data. */
   resend: readonly string[]
 }
 
-export interface Meta extends Bookmark {
+export interface Meta extends Checkpoint {
   format: number
-  /** Ops up to this one are on their shelves, except those in `unfiled`. */
+  /** Ops up to this one are in their partitions, except those in `unfiled`. */
   filedThrough: number
   unfiled: number[]
   download: Download | null

@@ -1,5 +1,5 @@
 import { recordKey, type AnyRecord } from '@/domain/records/record'
-import { toBatches } from '@/domain/sync/batches'
+import { toChunks } from '@/domain/sync/chunks'
 import { PUSH_LIMIT } from '@/domain/sync/wire'
 import { readJson, writeJson, type KeyValue } from '../storage/keyValue'
 
@@ -52,7 +52,7 @@ export class Outbox {
   }
 
   /** The oldest ops after `after` that fit one push, less those for which `read` gives null. */
-  async nextBatch(after: number, read: (number: number) => Promise<Op | null>): Promise<Op[]> {
+  async nextChunk(after: number, read: (number: number) => Promise<Op | null>): Promise<Op[]> {
     const ops: Op[] = []
     let count = 0
     for (const [number, size] of this.counts) {
@@ -63,7 +63,7 @@ export class Outbox {
       ops.push(op)
       count += size
     }
-    return toBatches(ops)[0] ?? []
+    return toChunks(ops)[0] ?? []
   }
 
   async remove(numbers: readonly number[]): Promise<void> {

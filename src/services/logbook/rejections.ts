@@ -7,12 +7,12 @@ import type { Pages } from './pages'
 const NAME = 'rejected'
 const keyOf = ({ record }: Rejection): string => recordKey(record)
 
-/** The records that the server refused, each until a later version replaces it. */
+/** The records that the server rejected, each until a later version replaces it. */
 export class Rejections {
   private constructor(
     readonly pages: Pages<Rejection>,
     private readonly state: StoreApi<LogbookState>,
-    /** The stored list could not be read, so only the server can say again what it refuses. */
+    /** The stored list could not be read, so only the server can say again what it rejects. */
     readonly wereLost: boolean,
   ) {
     this.publish()
@@ -31,8 +31,8 @@ export class Rejections {
   /** `accepted` says that the server holds these versions, so an equal one also settles it. */
   settle(records: readonly AnyRecord[], accepted: boolean): void {
     const settled = records.filter(record => {
-      const refused = this.pages.get(recordKey(record))?.record
-      return refused && (accepted ? !isNewer(refused, record) : isNewer(record, refused))
+      const rejected = this.pages.get(recordKey(record))?.record
+      return rejected && (accepted ? !isNewer(rejected, record) : isNewer(record, rejected))
     })
     settled.forEach(record => this.pages.delete(recordKey(record)))
     if (settled.length > 0) this.publish()

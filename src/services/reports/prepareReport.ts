@@ -7,7 +7,7 @@ import type { ReportContext, ReportRequest } from '@/domain/reports/request'
 import { unitSymbol } from '@/domain/display/units'
 import { i18n } from '@/lib/i18n'
 import { sharePdf, shareText } from '../device/documents'
-import { yardsOf } from '../logbook/coreRecords'
+import { hiveIndexOf } from '../logbook/coreRecords'
 import type { Logbook } from '../logbook/logbook'
 import { collectRecords } from './collectRecords'
 
@@ -50,7 +50,7 @@ export async function prepareReport(
     to,
     units,
     words,
-    yards: yardsOf(logbook.state.getState()),
+    hiveIndex: hiveIndexOf(logbook.state.getState()),
   }
   const records = await collectRecords(logbook, kind, onProgress)
   const { table, appendix } = REPORTS[kind]

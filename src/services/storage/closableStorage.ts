@@ -1,7 +1,7 @@
 import type { KeyValue } from './keyValue'
 
 export interface ClosableStorage extends KeyValue {
-  /** Waits for the writes under way, and refuses all later ones. */
+  /** Waits for the writes under way, and rejects all later ones. */
   close(): Promise<void>
 }
 

@@ -1,9 +1,9 @@
 import { createPhoneStorage } from '@test/faults/phoneStorage'
-import { anInspection, aYard } from '@test/support/records'
+import { anInspection, anApiaryWithHives } from '@test/support/records'
 import { deviceStorage } from './deviceStorage'
 import { Logbook } from '../logbook/logbook'
 import { countWaiting } from '../logbook/logbookState'
-import { hiveShelf } from '../logbook/shelfNames'
+import { hivePartition } from '../logbook/partitionNames'
 
 let mockPhone
 jest.mock('@react-native-async-storage/async-storage', () => ({
@@ -13,10 +13,10 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
   },
 }))
 
-const { records, hives } = aYard(1)
+const { records, hives } = anApiaryWithHives(1)
 const [hive] = hives
 const open = () => Logbook.open(deviceStorage)
-const history = async () => (await open()).read([hiveShelf(hive.id)])
+const history = async () => (await open()).read([hivePartition(hive.id)])
 const longVisits = count =>
   Array.from({ length: count }, () => anInspection(hive, { notes: '蜂'.repeat(4000) }))
 

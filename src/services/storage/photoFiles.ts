@@ -1,14 +1,14 @@
 import { Directory, File, Paths } from 'expo-file-system'
 
-/** One user's pictures, by photo id. */
+/** One user's photo files, by photo id. */
 export interface PhotoFiles {
   /** Takes the JPEG at `uri` out of the purgeable cache. */
   keep(photoId: string, uri: string): Promise<void>
-  /** Null if this device does not hold the picture. Never store it: iOS moves the app's folder. */
+  /** Null if this device does not hold the photo file. Never store it: iOS moves the app's folder. */
   uriOf(photoId: string): Promise<string | null>
   /** Stores a downloaded JPEG. */
   write(photoId: string, bytes: ArrayBuffer): Promise<void>
-  /** The picture as this platform's `FormData` takes it; null if this device does not hold it. */
+  /** The photo file as this platform's `FormData` takes it; null if this device does not hold it. */
   formPartOf(photoId: string): Promise<Blob | null>
   remove(photoId: string): Promise<void>
   removeAll(): Promise<void>
@@ -27,7 +27,7 @@ export function openPhotoFiles(userId: string): PhotoFiles {
       return file.exists ? file.uri : null
     },
     async write(photoId, bytes) {
-      // Written aside and then moved, so that a kill leaves no half picture.
+      // Written aside and then moved, so that a kill leaves no half photo file.
       const partial = new File(Paths.cache, `${photoId}.partial`)
       partial.create({ overwrite: true })
       partial.write(new Uint8Array(bytes))

@@ -1,37 +1,37 @@
 import { openDB, type IDBPDatabase } from 'idb'
 import type { PhotoFiles } from './photoFiles'
 
-const PICTURES = 'pictures'
+const PHOTO_FILES = 'pictures'
 
 export function openPhotoFiles(userId: string): PhotoFiles {
   const urls = new Map<string, string>()
   let opened: Promise<IDBPDatabase> | undefined
   const database = (): Promise<IDBPDatabase> =>
-    (opened ??= openDB(`photos-${userId}`, 1, { upgrade: db => db.createObjectStore(PICTURES) }))
+    (opened ??= openDB(`photos-${userId}`, 1, { upgrade: db => db.createObjectStore(PHOTO_FILES) }))
 
-  async function put(photoId: string, picture: Blob): Promise<void> {
-    const { store, done } = (await database()).transaction(PICTURES, 'readwrite', {
+  async function put(photoId: string, file: Blob): Promise<void> {
+    const { store, done } = (await database()).transaction(PHOTO_FILES, 'readwrite', {
       durability: 'strict',
     })
-    await Promise.all([done, store.put(picture, photoId)])
+    await Promise.all([done, store.put(file, photoId)])
   }
 
   async function get(photoId: string): Promise<Blob | null> {
-    return ((await (await database()).get(PICTURES, photoId)) as Blob | undefined) ?? null
+    return ((await (await database()).get(PHOTO_FILES, photoId)) as Blob | undefined) ?? null
   }
 
   return {
     keep: async (photoId, uri) => put(photoId, await (await fetch(uri)).blob()),
     async uriOf(photoId) {
-      const picture = await get(photoId)
-      if (!picture) return null
-      const url = urls.get(photoId) ?? URL.createObjectURL(picture)
+      const file = await get(photoId)
+      if (!file) return null
+      const url = urls.get(photoId) ?? URL.createObjectURL(file)
       urls.set(photoId, url)
       return url
     },
     write: (photoId, bytes) => put(photoId, new Blob([bytes], { type: 'image/jpeg' })),
     formPartOf: get,
-    remove: async photoId => (await database()).delete(PICTURES, photoId),
-    removeAll: async () => (await database()).clear(PICTURES),
+    remove: async photoId => (await database()).delete(PHOTO_FILES, photoId),
+    removeAll: async () => (await database()).clear(PHOTO_FILES),
   }
 }

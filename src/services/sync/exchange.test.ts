@@ -1,18 +1,18 @@
 import { backUp } from '@test/faults/backups'
 import { Device } from '@test/faults/device'
-import { refusal } from '@test/faults/network'
+import { errorReply } from '@test/faults/network'
 import { createAccount } from '@test/support/account'
-import { anInspection, aYard } from '@test/support/records'
+import { anInspection, anApiaryWithHives } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
 import { countWaiting } from '../logbook/logbookState'
 import { deletedRecord } from '../writes/recordWrites'
-import { hiveShelf } from '../logbook/shelfNames'
+import { hivePartition } from '../logbook/partitionNames'
 
 let server, account, phone, hives
 
 beforeEach(async () => {
   server = await startTestServer()
-  const yard = aYard(45)
+  const yard = anApiaryWithHives(45)
   hives = yard.hives
   account = await createAccount(server.url, yard.records)
   phone = new Device(server, account.token, 0)
@@ -43,7 +43,7 @@ test.each([400, 413, 422])(
     const saved = await log(...hives.slice(0, 5).map(hive => anInspection(hive)))
     const [bad] = saved.splice(3, 1)
     await phone.sync(async (request, pass) =>
-      request.payload?.includes(bad.id) ? refusal(status, 'invalid_request') : pass(request),
+      request.payload?.includes(bad.id) ? errorReply(status, 'invalid_request') : pass(request),
     )
     expect(await onServer()).toEqual(ids(saved))
     await phone.restart()
@@ -87,13 +87,13 @@ test('a save whose queue entry cannot be read is sent from its shelf', async () 
 test('an unreadable history stops neither push nor pull, and is whole once mended', async () => {
   const [old] = await log(anInspection(hives[0]))
   await phone.sync()
-  const mend = damage(`${hiveShelf(hives[0].id)}/0`)
+  const mend = damage(`${hivePartition(hives[0].id)}/0`)
   const [here, bad] = await log(anInspection(hives[0]), anInspection(hives[0], { strength: 9 }))
   const [there, elsewhere] = [anInspection(hives[0]), anInspection(hives[1])]
   await account.push([there, elsewhere])
   await phone.sync()
   expect(await onServer()).toContain(here.id)
-  expect(await phone.logbook.read([hiveShelf(hives[1].id)])).toEqual([elsewhere])
+  expect(await phone.logbook.read([hivePartition(hives[1].id)])).toEqual([elsewhere])
   expect(state().stuck).toBeGreaterThan(0)
 
   await phone.sync()
@@ -103,7 +103,7 @@ test('an unreadable history stops neither push nor pull, and is whole once mende
 
   mend()
   await phone.sync()
-  const history = await phone.logbook.read([hiveShelf(hives[0].id)])
+  const history = await phone.logbook.read([hivePartition(hives[0].id)])
   expect(ids(history)).toEqual(ids([old, here, bad, there]))
   expect([state().stuck, countWaiting(state()), state().rejections.size]).toEqual([0, 0, 1])
 })
@@ -113,20 +113,20 @@ test('resending to a restored server resumes, and goes round an unreadable histo
   const saved = await log(...hives.map(hive => anInspection(hive)))
   await phone.sync()
   await restore()
-  const mend = damage(`${hiveShelf(hives[0].id)}/0`)
+  const mend = damage(`${hivePartition(hives[0].id)}/0`)
 
   let pushes = 0
   const weakSignal = async (request, pass) =>
-    request.method === 'POST' && ++pushes % 2 === 0 ? refusal(503, 'busy') : pass(request)
+    request.method === 'POST' && ++pushes % 2 === 0 ? errorReply(503, 'busy') : pass(request)
   for (let attempt = 0; attempt < 3; attempt++) {
     await phone.sync(weakSignal).catch(() => phone.restart())
   }
   expect(await onServer()).toEqual(ids(saved.slice(1)))
-  expect(phone.logbook.sync.bookmark.resend).not.toEqual([])
+  expect(phone.logbook.sync.checkpoint.resend).not.toEqual([])
   mend()
   await phone.sync()
   expect(await onServer()).toEqual(ids(saved))
-  expect(phone.logbook.sync.bookmark.resend).toEqual([])
+  expect(phone.logbook.sync.checkpoint.resend).toEqual([])
 })
 
 test('a first download brings hives first, counts its progress and survives a kill', async () => {
@@ -134,7 +134,7 @@ test('a first download brings hives first, counts its progress and survives a ki
   phone = new Device(server, account.token, 0)
   await phone.restart()
   await phone.sync()
-  expect(state().shelves.core).toHaveLength(47)
+  expect(state().partitions.core).toHaveLength(47)
 
   phone.fault = { kind: 'kill', after: 5 }
   await expect(phone.sync()).rejects.toThrow()

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit'
 import type { AnyRecord } from '@/domain/records/record'
-import { toBatches } from '@/domain/sync/batches'
+import { toChunks } from '@/domain/sync/chunks'
 import type { PullReply, PushResult } from '@/domain/sync/wire'
 import { ApiFailure } from '../api/http'
 import type { SyncApi } from '../api/sync'
@@ -8,29 +8,29 @@ import type { Logbook } from '../logbook/logbook'
 import { toWire } from '../logbook/logbookState'
 import type { Op } from '../logbook/outbox'
 
-const SHELVES_PER_STEP = 20
+const PARTITIONS_PER_STEP = 20
 // Our server's verdicts on what a push holds: sending the same again would never help.
-const REFUSED_CONTENT = [400, 413, 422]
+const REJECTED_CONTENT = [400, 413, 422]
 
 // Signing in again starts a new loop while the old one's request may still be out.
 const lanes = new WeakMap<Logbook, pLimit.Limit>()
 
 /** Stored before anything that rests on it, so that a server restored later is always noticed. */
 async function noteHead(logbook: Logbook, head: string): Promise<void> {
-  if (head !== logbook.sync.bookmark.seen) await logbook.sync.moveBookmark({ seen: head })
+  if (head !== logbook.sync.checkpoint.seen) await logbook.sync.saveCheckpoint({ seen: head })
 }
 
-/** A push refused as a whole is halved until the records at fault stand alone. */
+/** A push rejected as a whole is halved until the records at fault stand alone. */
 async function push(logbook: Logbook, api: SyncApi, records: AnyRecord[]): Promise<PushResult[]> {
   try {
     const { results, head } = await api.push({
       records,
-      seen: logbook.sync.bookmark.seen ?? undefined,
+      seen: logbook.sync.checkpoint.seen ?? undefined,
     })
     await noteHead(logbook, head)
     return results
   } catch (error) {
-    if (!(error instanceof ApiFailure && REFUSED_CONTENT.includes(error.status ?? 0))) throw error
+    if (!(error instanceof ApiFailure && REJECTED_CONTENT.includes(error.status ?? 0))) throw error
     if (records.length <= 1) {
       return records.map(({ writeId }) => ({ writeId, status: 'rejected', reason: error.code }))
     }
@@ -50,31 +50,31 @@ async function send(
 }
 
 async function pushQueue(logbook: Logbook, api: SyncApi): Promise<void> {
-  let ops = await logbook.sync.nextBatch(0)
+  let ops = await logbook.sync.nextChunk(0)
   while (ops.length > 0) {
     const records = ops.flatMap(op => op.records)
     await send(logbook, api, records, ops)
-    ops = await logbook.sync.nextBatch(ops.at(-1)?.number ?? Infinity)
+    ops = await logbook.sync.nextChunk(ops.at(-1)?.number ?? Infinity)
   }
 }
 
-/** Each step is noted, so a lost signal repeats little. An unreadable shelf waits for next time. */
-async function resendShelves(logbook: Logbook, api: SyncApi): Promise<void> {
-  const ahead = [...logbook.sync.bookmark.resend]
+/** Each step is noted, so a lost signal repeats little. An unreadable partition waits for next time. */
+async function resendPartitions(logbook: Logbook, api: SyncApi): Promise<void> {
+  const ahead = [...logbook.sync.checkpoint.resend]
   while (ahead.length > 0) {
-    const step = ahead.splice(0, SHELVES_PER_STEP)
+    const step = ahead.splice(0, PARTITIONS_PER_STEP)
     const held = await Promise.all(step.map(name => logbook.read([name]).catch(() => null)))
-    const records = held.flatMap(shelf => shelf ?? []).map(toWire)
-    for (const batch of toBatches(records)) await send(logbook, api, batch, [])
+    const records = held.flatMap(partition => partition ?? []).map(toWire)
+    for (const chunk of toChunks(records)) await send(logbook, api, chunk, [])
     const sent = new Set(step.filter((_, index) => held[index]))
-    await logbook.sync.moveBookmark({
-      resend: logbook.sync.bookmark.resend.filter(it => !sent.has(it)),
+    await logbook.sync.saveCheckpoint({
+      resend: logbook.sync.checkpoint.resend.filter(it => !sent.has(it)),
     })
   }
 }
 
 async function pullPage(logbook: Logbook, api: SyncApi): Promise<PullReply> {
-  const { cursor, seen } = logbook.sync.bookmark
+  const { cursor, seen } = logbook.sync.checkpoint
   const page = await api.pull({ since: cursor ?? undefined, seen: seen ?? undefined })
   await noteHead(logbook, page.head)
   await logbook.sync.receive(page.records, page.next, page)
@@ -82,9 +82,9 @@ async function pullPage(logbook: Logbook, api: SyncApi): Promise<PullReply> {
 }
 
 async function pushThenPull(logbook: Logbook, api: SyncApi): Promise<PullReply> {
-  await logbook.fileLeftovers()
+  await logbook.applyLeftovers()
   try {
-    await resendShelves(logbook, api)
+    await resendPartitions(logbook, api)
     await pushQueue(logbook, api)
     return await pullPage(logbook, api)
   } catch (error) {

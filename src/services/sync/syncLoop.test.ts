@@ -1,4 +1,4 @@
-import { apiOver, portalPage, refusal } from '@test/faults/network'
+import { apiOver, portalPage, errorReply } from '@test/faults/network'
 import { anApiary } from '@test/support/records'
 import { Logbook } from '../logbook/logbook'
 import { countWaiting } from '../logbook/logbookState'
@@ -40,9 +40,9 @@ test.each([
   ['a captive portal', () => portalPage(), 'unreachable'],
   ['a portal’s own 401', () => portalPage(401), 'unreachable'],
   ['a proxy’s own 400', () => portalPage(400), 'unreachable'],
-  ['408', () => refusal(408, 'invalid_request'), 'failed'],
-  ['429', () => refusal(429, 'rate_limited'), 'failed'],
-  ['500', () => refusal(500, 'server_error'), 'failed'],
+  ['408', () => errorReply(408, 'invalid_request'), 'failed'],
+  ['429', () => errorReply(429, 'rate_limited'), 'failed'],
+  ['500', () => errorReply(500, 'server_error'), 'failed'],
 ])('%s is retried with a jittered backoff of at most 15 s', async (_name, answer, outcome) => {
   const run = await start(answer)
   await jest.advanceTimersByTimeAsync(200_000)
@@ -60,7 +60,7 @@ test.each([
 })
 
 test('a 401 stops the sending, and keeps the queue and the logging', async () => {
-  const run = await start(() => refusal(401, 'signed_out'))
+  const run = await start(() => errorReply(401, 'signed_out'))
   await jest.advanceTimersByTimeAsync(1000)
   await run.logbook.save([anApiary()])
   await jest.advanceTimersByTimeAsync(60_000)

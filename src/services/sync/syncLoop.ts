@@ -31,7 +31,7 @@ function outcomeOf(error: unknown): SyncOutcome {
   return error.status === null ? 'unreachable' : 'failed'
 }
 
-/** The one sender. It runs until stopped or refused with 401, and never drops a record. */
+/** The one sender. It runs until stopped or rejected with 401, and never drops a record. */
 export function startSyncLoop(logbook: Logbook, api: SyncApi, listener: SyncListener): SyncLoop {
   let timer: ReturnType<typeof setTimeout> | undefined
   let dueAt = Infinity

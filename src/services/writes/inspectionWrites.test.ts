@@ -1,8 +1,8 @@
 import { photosOf } from '@/domain/attachments/photos'
-import { anInspection, aYard } from '@test/support/records'
+import { anInspection, anApiaryWithHives } from '@test/support/records'
 import { newInspection } from './inspectionWrites'
 
-const [hive] = aYard(1).hives
+const [hive] = anApiaryWithHives(1).hives
 
 test('photos keep the order in which they were added', () => {
   const ids = ['e', 'a', 'd', 'b', 'c']

@@ -1,7 +1,7 @@
 import { photosOf, type PhotoRecord } from '@/domain/attachments/photos'
 import type { FormPhoto, InspectionValues } from '@/domain/inspection/form'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { deletedRecord, editedRecord, newRecord } from './recordWrites'
 
 type InspectionRecord = RecordOf<'inspection'>

@@ -1,6 +1,6 @@
 import { hiveIdOf, stampAfter, type RecordOf, type Version } from '@/domain/records/record'
 import type { DataOf, RecordType } from '@/domain/records/registry'
-import { findFault } from '@/domain/records/validate'
+import { rejectionReason } from '@/domain/records/validate'
 import { newId } from '../device/random'
 
 // These build the next version of a record. Nothing is stored until the logbook commits it.
@@ -8,7 +8,7 @@ import { newId } from '../device/random'
 export class InvalidRecordError extends Error {}
 
 function checked<T extends RecordType>(record: RecordOf<T>): RecordOf<T> {
-  const fault = findFault(record)
+  const fault = rejectionReason(record)
   if (fault) throw new InvalidRecordError(fault)
   return record
 }
@@ -33,7 +33,7 @@ export function editedRecord<T extends RecordType>(
 ): RecordOf<T> {
   const data = { ...previous.data, ...changes }
   const record = newRecord(previous.type, data, { id: previous.id, after: previous })
-  // Other devices would keep the old version on the old hive's shelf: delete and add instead.
+  // Other devices would keep the old version in the old hive's partition: delete and add instead.
   if (hiveIdOf(record) !== hiveIdOf(previous)) throw new InvalidRecordError('hive_changed')
   return record
 }

@@ -1,6 +1,6 @@
 import { withAnswer, type QuickAnswers } from '@/domain/quickLog/answers'
-import { forgetPicture } from '@/services/attachments/pictures'
-import { keepPicture, recoverPicture, takePicture, type Shot } from '@/services/device/camera'
+import { forgetPhotoFile } from '@/services/attachments/photoCache'
+import { keepPhoto, recoverShot, takePhoto, type Shot } from '@/services/device/camera'
 import { newId } from '@/services/device/random'
 import { NO_PROBLEMS, withoutDraft, type Draft } from './quickLogState'
 import type { QuickLog } from './quickLogStore'
@@ -32,7 +32,7 @@ async function replacePhoto(
 ): Promise<void> {
   const old = quickLog.state.getState().drafts[hiveId]?.photo
   await reviseDraft(quickLog, hiveId, () => ({ photo }))
-  if (old) await forgetPicture(quickLog.photos, old.id)
+  if (old) await forgetPhotoFile(quickLog.photos, old.id)
 }
 
 export function removePhoto(quickLog: QuickLog, hiveId: string): Promise<void> {
@@ -51,7 +51,7 @@ async function attach(quickLog: QuickLog, hiveId: string, getShot: Promise<Shot>
     if (shot === 'denied') quickLog.state.setState({ failure: 'cameraDenied' })
     if (typeof shot === 'string') return
     // Done now, while the keeper is still answering, so that Save has nothing left to wait for.
-    const work = keepPicture(quickLog.photos, shot.uri).then(photo =>
+    const work = keepPhoto(quickLog.photos, shot.uri).then(photo =>
       replacePhoto(quickLog, hiveId, photo),
     )
     quickLog.photoWork = work
@@ -66,10 +66,10 @@ async function attach(quickLog: QuickLog, hiveId: string, getShot: Promise<Shot>
 
 export function addPhoto(quickLog: QuickLog, hiveId: string): Promise<void> {
   // Stored first, because Android may kill the app while the camera is open.
-  return attach(quickLog, hiveId, quickLog.change({ cameraFor: hiveId }).then(takePicture))
+  return attach(quickLog, hiveId, quickLog.change({ cameraFor: hiveId }).then(takePhoto))
 }
 
 export async function recoverPhoto(quickLog: QuickLog): Promise<void> {
   const { cameraFor } = quickLog.state.getState()
-  if (cameraFor) await attach(quickLog, cameraFor, recoverPicture())
+  if (cameraFor) await attach(quickLog, cameraFor, recoverShot())
 }

@@ -1,22 +1,22 @@
-import { aYard } from '@test/support/records'
+import { anApiaryWithHives } from '@test/support/records'
 import { liveOfType } from '@/domain/records/record'
 import { Logbook } from '@/services/logbook/logbook'
 import { countWaiting } from '@/services/logbook/logbookState'
 import { createMemoryStorage } from '@/services/storage/memoryStorage'
-import { hiveShelf } from '@/services/logbook/shelfNames'
-import { recoverPicture, takePicture } from '@/services/device/camera'
+import { hivePartition } from '@/services/logbook/partitionNames'
+import { recoverShot, takePhoto } from '@/services/device/camera'
 import { addPhoto, answer, recoverPhoto } from './draftActions'
 import { openQuickLog } from './quickLogStore'
 import { enterRound } from './roundActions'
 import { saveDraft, undoSave } from './saveActions'
 
 jest.mock('@/services/device/camera', () => ({
-  takePicture: jest.fn(),
-  recoverPicture: jest.fn(),
-  keepPicture: async (_files, uri) => ({ id: uri, width: 4, height: 3 }),
+  takePhoto: jest.fn(),
+  recoverShot: jest.fn(),
+  keepPhoto: async (_files, uri) => ({ id: uri, width: 4, height: 3 }),
 }))
 
-const { apiary, hives, records } = aYard(2)
+const { apiary, hives, records } = anApiaryWithHives(2)
 const [first, second] = hives.map(({ id }) => id)
 const ANSWERS = { queen: 'yes', temperament: 4, strength: 3 }
 const noSpeech = () => ({})
@@ -34,7 +34,7 @@ async function startPhone(values = new Map()) {
   }
   const logbook = await Logbook.open({ ...memory, set })
   const quickLog = await openQuickLog(logbook, { remove: async () => {} })
-  const saved = async () => liveOfType(await logbook.read([hiveShelf(first)]), 'inspection')
+  const saved = async () => liveOfType(await logbook.read([hivePartition(first)]), 'inspection')
   return { logbook, quickLog, kills, saved }
 }
 
@@ -77,7 +77,7 @@ test('a hive saved, undone and saved again is one record waiting, also after a r
   await idle()
   expect(countWaiting(logbook.state.getState())).toBe(1)
   const restarted = await startPhone(kills.at(-1))
-  await restarted.logbook.sync.nextBatch(0)
+  await restarted.logbook.sync.nextChunk(0)
   expect(countWaiting(restarted.logbook.state.getState())).toBe(1)
 })
 
@@ -89,12 +89,12 @@ test('Save tapped three times makes one record', async () => {
 
 test('answers and picture come back when Android kills the app behind the camera', async () => {
   const { quickLog, kills } = await atFirstHive()
-  takePicture.mockReturnValue(new Promise(() => {}))
+  takePhoto.mockReturnValue(new Promise(() => {}))
   void addPhoto(quickLog, first)
   await idle()
 
   const restarted = await startPhone(kills.at(-1))
-  recoverPicture.mockResolvedValue({ uri: 'picture' })
+  recoverShot.mockResolvedValue({ uri: 'picture' })
   await recoverPhoto(restarted.quickLog)
   expect(restarted.quickLog.state.getState().drafts[first]).toMatchObject({
     answers: ANSWERS,

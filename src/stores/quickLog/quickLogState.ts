@@ -15,7 +15,7 @@ export interface Draft {
   undone?: Record<string, Version>
 }
 
-export type QuickLogPlace = { hiveId: string } | { apiaryId: string }
+export type QuickLogScreen = { hiveId: string } | { apiaryId: string }
 
 /** What comes back after the app is killed. */
 export interface KeptQuickLog {
@@ -23,7 +23,7 @@ export interface KeptQuickLog {
   drafts: Readonly<Record<string, Draft>>
   round: Round | null
   /** The screen that was open. */
-  place: QuickLogPlace | null
+  screen: QuickLogScreen | null
   /** The hive that the camera was opened for. */
   cameraFor: string | null
 }
@@ -42,7 +42,7 @@ export interface QuickLogState extends KeptQuickLog {
   failure: QuickFailure | null
 }
 
-export const NOTHING_KEPT: KeptQuickLog = { drafts: {}, round: null, place: null, cameraFor: null }
+export const NOTHING_KEPT: KeptQuickLog = { drafts: {}, round: null, screen: null, cameraFor: null }
 
 export const NO_PROBLEMS: readonly QuickProblem[] = []
 
@@ -59,15 +59,15 @@ export function withoutDraft({ drafts }: KeptQuickLog, hiveId: string): KeptQuic
 export function afterSave(
   kept: KeptQuickLog,
   hiveId: string,
-): Pick<KeptQuickLog, 'drafts' | 'round' | 'place'> {
+): Pick<KeptQuickLog, 'drafts' | 'round' | 'screen'> {
   const { round } = kept
   // A hive logged on its own counts toward a round under way, but does not revive yesterday's.
-  const inRound = kept.place !== null && 'apiaryId' in kept.place
+  const inRound = kept.screen !== null && 'apiaryId' in kept.screen
   const counts = round && (inRound || isResumable(round, round.apiaryId, Date.now()))
   return {
     drafts: withoutDraft(kept, hiveId),
     // Saving one hive closes its screen, so a kill from here on must not reopen it.
-    place: inRound ? kept.place : null,
+    screen: inRound ? kept.screen : null,
     round: counts ? { ...markSaved(round, hiveId), touchedAt: Date.now() } : round,
   }
 }

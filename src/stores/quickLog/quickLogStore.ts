@@ -4,7 +4,7 @@ import { keepLatest } from '@/services/storage/keptValue'
 import { readJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/logbook/logbook'
 import type { PhotoFiles } from '@/services/storage/photoFiles'
-import { hiveShelf } from '@/services/logbook/shelfNames'
+import { hivePartition } from '@/services/logbook/partitionNames'
 import {
   afterSave,
   NO_PROBLEMS,
@@ -23,7 +23,7 @@ export interface QuickLog {
   change(changes: Partial<QuickLogState>): Promise<void>
   /** A save or an Undo is under way. */
   busy: boolean
-  /** Settles when the last picture taken is safe on the device. */
+  /** Settles when the last photo file taken is safe on the device. */
   photoWork: Promise<void>
 }
 
@@ -34,7 +34,7 @@ async function withoutFinishedDrafts(
 ): Promise<KeptQuickLog> {
   let kept = stored
   for (const [hiveId, { inspectionId }] of Object.entries(stored.drafts)) {
-    const history = await logbook.read([hiveShelf(hiveId)]).catch(() => [])
+    const history = await logbook.read([hivePartition(hiveId)]).catch(() => [])
     if (history.some(({ id, deletedAt }) => id === inspectionId && !deletedAt)) {
       kept = { ...kept, ...afterSave(kept, hiveId) }
     }
@@ -43,15 +43,21 @@ async function withoutFinishedDrafts(
 }
 
 /** Reopening last week's round would pass over the hives that were logged then. */
-function withoutStalePlace(kept: KeptQuickLog): KeptQuickLog {
-  const { place, round } = kept
-  const stale = place && 'apiaryId' in place && !isResumable(round, place.apiaryId, Date.now())
-  return stale ? { ...kept, place: null } : kept
+function withoutStaleScreen(kept: KeptQuickLog): KeptQuickLog {
+  const { screen, round } = kept
+  const stale = screen && 'apiaryId' in screen && !isResumable(round, screen.apiaryId, Date.now())
+  return stale ? { ...kept, screen: null } : kept
+}
+
+/** Device format 1 stored the open screen as `place`. */
+async function readKept({ deviceOnly }: Logbook): Promise<KeptQuickLog | null> {
+  const stored = await readJson<KeptQuickLog & { place?: KeptQuickLog['screen'] }>(deviceOnly, KEY)
+  return stored && { ...stored, screen: stored.screen ?? stored.place ?? null }
 }
 
 export async function openQuickLog(logbook: Logbook, photos: PhotoFiles): Promise<QuickLog> {
-  const stored = await readJson<KeptQuickLog>(logbook.deviceOnly, KEY).catch(() => undefined)
-  const kept = await withoutFinishedDrafts(logbook, withoutStalePlace(stored ?? NOTHING_KEPT))
+  const stored = await readKept(logbook).catch(() => undefined)
+  const kept = await withoutFinishedDrafts(logbook, withoutStaleScreen(stored ?? NOTHING_KEPT))
   const state = createStore<QuickLogState>(() => ({
     ...kept,
     lastSave: null,
@@ -69,9 +75,9 @@ export async function openQuickLog(logbook: Logbook, photos: PhotoFiles): Promis
     photoWork: Promise.resolve(),
     change(changes) {
       state.setState(changes)
-      const { drafts, round, place, cameraFor } = state.getState()
+      const { drafts, round, screen, cameraFor } = state.getState()
       // The answers stay on screen, and Save reports a storage fault if it lasts.
-      return keep({ drafts, round, place, cameraFor }).catch(() => {})
+      return keep({ drafts, round, screen, cameraFor }).catch(() => {})
     },
   }
 }

@@ -8,8 +8,8 @@ import {
   withHives,
   type Round,
 } from '@/domain/quickLog/round'
-import { activeHives } from '@/domain/hives/yards'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { activeHives } from '@/domain/hives/hiveIndex'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { readJson, writeJson } from '@/services/storage/keyValue'
 import { raiseShield } from '../shieldStore'
 import { NO_PROBLEMS } from './quickLogState'
@@ -18,7 +18,9 @@ import type { QuickLog } from './quickLogStore'
 const walkKey = (apiaryId: string): string => `walk:${apiaryId}`
 
 function activeIds({ logbook }: QuickLog, apiaryId: string): string[] {
-  return sortByName(activeHives(yardsOf(logbook.state.getState()), apiaryId)).map(({ id }) => id)
+  return sortByName(activeHives(hiveIndexOf(logbook.state.getState()), apiaryId)).map(
+    ({ id }) => id,
+  )
 }
 
 function setRound(quickLog: QuickLog, round: Round | null): Promise<void> {

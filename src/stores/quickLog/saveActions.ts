@@ -4,7 +4,7 @@ import type { SpokenAnswers } from '@/domain/quickLog/voice'
 import type { Inspection } from '@/domain/records/inspection'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import type { RecordType } from '@/domain/records/registry'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { ReadOnlyError } from '@/services/logbook/logbook'
 import { deletedRecord, newRecord } from '@/services/writes/recordWrites'
 import { raiseShield } from '../shieldStore'
@@ -40,7 +40,7 @@ export async function saveDraft(
     const draft = state.getState().drafts[hiveId]
     const tapped = draft?.answers ?? {}
     const at = new Date(draft?.touchedAt ?? 0).toISOString()
-    const hive = yardsOf(quickLog.logbook.state.getState()).hiveById.get(hiveId)
+    const hive = hiveIndexOf(quickLog.logbook.state.getState()).hiveById.get(hiveId)
     const visit = { hiveId, apiaryId: hive?.data.apiaryId, at }
     const result = toInspection(withSpeech(tapped, readSpeech(tapped.notes ?? '')), visit)
     if ('problems' in result) state.setState({ problems: result.problems })

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, EmptyState, Page, PageList, RoundButton } from '@/components/ui'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { DemoBanner } from '../demo/DemoBanner'
 import { DueReminders } from '../reminders/DueReminders'
@@ -11,7 +11,7 @@ import { ApiaryRow } from './ApiaryRow'
 
 export function ApiariesPage(): ReactElement {
   const { t } = useTranslation()
-  const { apiaries } = useYards()
+  const { apiaries } = useHiveIndex()
   const { mayAddApiary } = usePlanGate()
   function add(): void {
     if (mayAddApiary()) router.push('/apiary/new')

@@ -25,7 +25,7 @@ export function ApiaryFields({ form }: ApiaryFieldsProps): ReactElement {
   const [lat, lon] = useWatch({ control, name: ['lat', 'lon'] })
   const [search, setSearch] = useState<'searching' | 'denied' | 'unavailable' | null>(null)
 
-  function place(position: Position): void {
+  function movePin(position: Position): void {
     for (const axis of ['lat', 'lon'] as const) {
       setValue(axis, position[axis].toFixed(COORDINATE_DIGITS), { shouldDirty: true })
       clearErrors(axis)
@@ -36,7 +36,7 @@ export function ApiaryFields({ form }: ApiaryFieldsProps): ReactElement {
     setSearch('searching')
     const fix = await findCurrentLocation()
     setSearch(typeof fix === 'string' ? fix : null)
-    if (typeof fix !== 'string') place(fix)
+    if (typeof fix !== 'string') movePin(fix)
   }
 
   return (
@@ -52,7 +52,7 @@ export function ApiaryFields({ form }: ApiaryFieldsProps): ReactElement {
       {search && search !== 'searching' && (
         <Banner tone="warning" text={t(`apiary.location.${search}`)} />
       )}
-      <PinPicker position={typedPosition(lat, lon)} onChange={place} />
+      <PinPicker position={typedPosition(lat, lon)} onChange={movePin} />
       {/* The decimal keypad has no minus sign. */}
       <TextEntry
         control={control}

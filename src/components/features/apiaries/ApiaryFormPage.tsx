@@ -4,13 +4,13 @@ import { FormPage, useSchemaForm } from '@/components/forms'
 import { RoundButton } from '@/components/ui'
 import { apiaryFormSchema, typedApiary, type ApiaryValues } from '@/domain/apiaries/apiaryForm'
 import { isNameTaken } from '@/domain/hives/hiveNames'
-import type { ApiaryRecord } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { editedRecord } from '@/services/writes/recordWrites'
-import { newApiary } from '@/services/writes/yardWrites'
+import { newApiary } from '@/services/writes/hiveWrites'
 import { CapMeter } from '../plans/CapMeter'
 import { ApiaryFields } from './ApiaryFields'
 import { DeleteApiarySheet } from './DeleteApiarySheet'
@@ -21,7 +21,7 @@ export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElem
   const [deleting, setDeleting] = useState(false)
   const { mayAddApiary } = usePlanGate()
   // Its own name is always allowed: two phones may have given it to two apiaries.
-  const taken = useYards()
+  const taken = useHiveIndex()
     .apiaries.map(({ data }) => data.name)
     .filter(name => !apiary || !isNameTaken(name, [apiary.data.name]))
   const form = useSchemaForm(apiaryFormSchema(taken), typedApiary(apiary?.data))

@@ -11,8 +11,8 @@ import {
   PageList,
   RoundButton,
 } from '@/components/ui'
-import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { HiveRow } from '../hives/HiveRow'
 import { CapMeter } from '../plans/CapMeter'
@@ -23,8 +23,8 @@ import { ApiaryWeather } from '../weather/ApiaryWeather'
 export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const { id, data } = apiary
-  const yards = useYards()
-  const hives = hivesForListing(yards, id)
+  const hiveIndex = useHiveIndex()
+  const hives = hivesForListing(hiveIndex, id)
   const anyActive = hives.some(isActive)
   const { mayAddHives } = usePlanGate()
   function addHive(): void {
@@ -65,7 +65,7 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
                   label={t('apiaryDetail.treat')}
                   onPress={() => router.push(`/apiary/${id}/treat`)}
                 />
-                {yards.apiaries.length > 1 && (
+                {hiveIndex.apiaries.length > 1 && (
                   <Button
                     look="secondary"
                     label={t('apiaryDetail.move')}

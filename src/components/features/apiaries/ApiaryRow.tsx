@@ -3,9 +3,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, LinkRow, Row } from '@/components/ui'
 import { FLAGS } from '@/domain/inspection/flags'
-import { activeHives, worstVisit, type ApiaryRecord } from '@/domain/hives/yards'
+import { activeHives, worstVisit, type ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useSummaries } from '@/hooks/useSummaries'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { FlagPills } from '../scores/FlagPills'
 import { ScoreChip } from '../scores/ScoreChip'
@@ -13,7 +13,7 @@ import { ScoreChip } from '../scores/ScoreChip'
 export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const age = useAge()
-  const hives = activeHives(useYards(), apiary.id)
+  const hives = activeHives(useHiveIndex(), apiary.id)
   const summaries = useSummaries()
   const worst = worstVisit(hives, summaries)
   const flags = FLAGS.filter(flag =>

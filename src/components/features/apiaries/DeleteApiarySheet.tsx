@@ -2,11 +2,11 @@ import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, Button, Choice, ConfirmSheet } from '@/components/ui'
-import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
 import { deletedRecord, editedRecord } from '@/services/writes/recordWrites'
-import { movedHives } from '@/services/writes/yardWrites'
+import { movedHives } from '@/services/writes/hiveWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 
 interface DeleteApiarySheetProps {
@@ -17,10 +17,10 @@ interface DeleteApiarySheetProps {
 export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const yards = useYards()
+  const hiveIndex = useHiveIndex()
   const { name } = apiary.data
-  const hives = hivesForListing(yards, apiary.id)
-  const others = hives.length > 0 ? yards.apiaries.filter(({ id }) => id !== apiary.id) : []
+  const hives = hivesForListing(hiveIndex, apiary.id)
+  const others = hives.length > 0 ? hiveIndex.apiaries.filter(({ id }) => id !== apiary.id) : []
   // Moving is the default, because it loses nothing.
   const [chosenId, setChosenId] = useState(others[0]?.id ?? null)
   const fates = [
@@ -33,7 +33,7 @@ export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): 
 
   async function remove(): Promise<void> {
     // Hives that stay go with their apiary's tombstone, and need none of their own.
-    const moved = chosenId ? movedHives(yards, hives, chosenId) : []
+    const moved = chosenId ? movedHives(hiveIndex, hives, chosenId) : []
     await save([...moved, deletedRecord(apiary)], t('hiveDetail.deleted', { name }))
     router.dismissTo('/')
   }

@@ -6,7 +6,7 @@ import { honeyTypesOf, type BatchContents, type NumberedBatch } from '@/domain/h
 import { warningKey } from '@/domain/harvests/warnings'
 import { useBuyersLink } from '@/hooks/useBuyersLink'
 import { useFormats } from '@/hooks/useFormats'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { SyncBadge } from '../sync/SyncBadge'
 import { BuyersCode } from './BuyersCode'
 
@@ -20,7 +20,7 @@ interface BatchFactsProps {
 export function BatchFacts({ batch, contents }: BatchFactsProps): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
-  const { hiveById } = useYards()
+  const { hiveById } = useHiveIndex()
   const { url, caution } = useBuyersLink(batch.issued)
   const { harvests, kg, warnings } = contents
   const hiveNameOf = (harvestId: string): string | undefined =>

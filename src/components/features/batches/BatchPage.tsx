@@ -10,12 +10,12 @@ import {
   PageList,
   RoundButton,
   SectionTitle,
-  ShelfStatus,
+  PartitionStatus,
 } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import { useBatchContents } from '@/hooks/useBatches'
 import { useBatchNames } from '@/hooks/useBatchNames'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
@@ -27,7 +27,7 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
   const names = useBatchNames()
-  const { hiveById } = useYards()
+  const { hiveById } = useHiveIndex()
   const { mayUsePro } = usePlanGate()
   const { record, issued } = batch
   const { contents, ...reading } = useBatchContents(record)
@@ -62,7 +62,7 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
         </ActionRow>
       }
     >
-      <ShelfStatus shelf={reading}>
+      <PartitionStatus partition={reading}>
         <PageList
           items={contents?.harvests ?? []}
           keyOf={({ id }) => id}
@@ -87,7 +87,7 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
             </EmptyState>
           }
         />
-      </ShelfStatus>
+      </PartitionStatus>
     </Page>
   )
 }

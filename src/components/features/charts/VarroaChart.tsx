@@ -9,7 +9,7 @@ import type { MiteReading } from '@/domain/inspection/board'
 import { MITE_ALERT_PER_100 } from '@/domain/inspection/score'
 import { miteScale } from '@/domain/inspection/trends'
 import { useFormats } from '@/hooks/useFormats'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 
 const BARS_LIMIT = 8
@@ -20,7 +20,7 @@ export function VarroaChart({ readings }: { readings: readonly MiteReading[] }):
   const { t } = useTranslation()
   const formats = useFormats()
   const age = useAge()
-  const { apiaryById } = useYards()
+  const { apiaryById } = useHiveIndex()
   const shown = readings.slice(0, BARS_LIMIT)
   const scale = miteScale(shown.map(({ per100 }) => per100))
   const across = (per100: number): string => `${(per100 * 100) / scale}%`

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/ui'
 import { hivesOfBatch } from '@/domain/harvests/batches'
-import { isActive, type HiveRecord } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSummaries } from '@/hooks/useSummaries'
 import { HiveSearch } from '../hives/HiveSearch'
 
@@ -12,7 +12,7 @@ import { HiveSearch } from '../hives/HiveSearch'
 export function ChooseHivePage(): ReactElement {
   const { t } = useTranslation()
   const { batchId } = useLocalSearchParams<{ batchId?: string }>()
-  const { hiveById } = useYards()
+  const { hiveById } = useHiveIndex()
   const summaries = useSummaries()
   const taken = new Set(batchId ? hivesOfBatch(summaries, batchId) : [])
   const apiaryIds = new Set([...taken].map(id => hiveById.get(id)?.data.apiaryId))

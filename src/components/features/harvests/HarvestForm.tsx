@@ -23,9 +23,9 @@ import {
 } from '@/domain/harvests/harvestForm'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import { unitSymbol } from '@/domain/display/units'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useBatchNames } from '@/hooks/useBatchNames'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { useSettings } from '@/hooks/useSettings'
@@ -51,7 +51,7 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
   const { units } = useSettings()
   const { mayUsePro } = usePlanGate()
   const names = useBatchNames()
-  const apiaryName = useYards().apiaryById.get(hive.data.apiaryId)?.data.name
+  const apiaryName = useHiveIndex().apiaryById.get(hive.data.apiaryId)?.data.name
   const records = batches.map(({ record }) => record)
   const batch = batches.find(({ record }) => record.id === harvest?.data.batchId)
   const parent = `/hive/${hive.id}` as const

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AbsentPage } from '@/components/ui'
+import { MissingPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useBatches } from '@/hooks/useBatches'
-import { useHiveHistory } from '@/hooks/useShelf'
+import { useHiveHistory } from '@/hooks/usePartition'
 import { HarvestForm } from './HarvestForm'
 
 interface HarvestPageProps {
@@ -23,7 +23,7 @@ export function HarvestPage({ hive, harvestId, batchId }: HarvestPageProps): Rea
   const unread = [history, batches].find(({ status }) => status !== 'ready')
   if (unread || (harvestId && !harvest)) {
     const title = t(harvestId ? 'harvest.edit' : 'harvest.add')
-    return <AbsentPage title={title} shelf={unread ?? history} />
+    return <MissingPage title={title} partition={unread ?? history} />
   }
   return (
     <HarvestForm

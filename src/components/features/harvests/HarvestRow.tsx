@@ -6,7 +6,7 @@ import { treatmentsCovering } from '@/domain/harvests/warnings'
 import { liveOfType, type RecordOf } from '@/domain/records/record'
 import { useBatchNames } from '@/hooks/useBatchNames'
 import { useFormats } from '@/hooks/useFormats'
-import { useHiveHistory, useTypeShelf } from '@/hooks/useShelf'
+import { useHiveHistory, useTypePartition } from '@/hooks/usePartition'
 import { SyncBadge } from '../sync/SyncBadge'
 
 interface HarvestRowProps {
@@ -20,7 +20,7 @@ export function HarvestRow({ record, hiveName }: HarvestRowProps): ReactElement 
   const formats = useFormats()
   const names = useBatchNames()
   const { hiveId, at, weightKg, honeyType, moisturePct, batchId, apiaryName } = record.data
-  const numbers = useTypeShelf('batchNumber')
+  const numbers = useTypePartition('batchNumber')
   const issued = liveOfType(numbers.records, 'batchNumber').find(({ id }) => id === batchId)
   const warned = treatmentsCovering(useHiveHistory(hiveId).records, at).length > 0
   const facts = [

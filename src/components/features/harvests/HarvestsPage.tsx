@@ -9,7 +9,7 @@ import {
   Figure,
   Page,
   PageScroll,
-  ShelfStatus,
+  PartitionStatus,
 } from '@/components/ui'
 import { lifetimeKg } from '@/domain/harvests/yields'
 import { useBatches } from '@/hooks/useBatches'
@@ -27,8 +27,8 @@ export function HarvestsPage(): ReactElement {
   const formats = useFormats()
   const { mayUsePro } = usePlanGate()
   const [view, setView] = useState<(typeof VIEWS)[number]>('batches')
-  const shelf = useBatches()
-  const batches = shelf.batches.filter(({ record }) => !record.deletedAt)
+  const partition = useBatches()
+  const batches = partition.batches.filter(({ record }) => !record.deletedAt)
   const summaries = useSummaries()
   const kg = [...summaries.values()].reduce((sum, { harvests }) => sum + lifetimeKg(harvests), 0)
 
@@ -65,7 +65,7 @@ export function HarvestsPage(): ReactElement {
       parent="/more"
       footer={<Button icon="plus" label={t('harvest.add')} onPress={add} />}
     >
-      <ShelfStatus shelf={shelf}>
+      <PartitionStatus partition={partition}>
         {batches.length > 0 || kg > 0 ? (
           <ProGate feature="harvests" hasRecords>
             {list}
@@ -81,7 +81,7 @@ export function HarvestsPage(): ReactElement {
             </ProGate>
           </PageScroll>
         )}
-      </ShelfStatus>
+      </PartitionStatus>
     </Page>
   )
 }

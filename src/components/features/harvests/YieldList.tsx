@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next'
 import { Card, Choice, Figure, PageList } from '@/components/ui'
 import { listYields, totalYields, type Grouping } from '@/domain/harvests/yields'
 import { useFormats } from '@/hooks/useFormats'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSettings } from '@/hooks/useSettings'
 import { useSummaries } from '@/hooks/useSummaries'
 
 export function YieldList({ by, header }: { by: Grouping; header: ReactNode }): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
-  const yards = useYards()
+  const hiveIndex = useHiveIndex()
   const summaries = useSummaries()
-  const yields = listYields(summaries, yards, useSettings())
+  const yields = listYields(summaries, hiveIndex, useSettings())
   const [season, setSeason] = useState('')
   const seasons = totalYields(yields, 'season')
   const chosen = season ? yields.filter(one => one.season === season) : yields
 
   function namesOf(key: string): { name: string; detail?: string } {
     if (by === 'season') return { name: key }
-    const hive = yards.hiveById.get(key)?.data
-    const apiary = yards.apiaryById.get(hive?.apiaryId ?? key)?.data.name
+    const hive = hiveIndex.hiveById.get(key)?.data
+    const apiary = hiveIndex.apiaryById.get(hive?.apiaryId ?? key)?.data.name
     return { name: (by === 'hive' ? hive?.name : apiary) ?? '—', detail: hive && apiary }
   }
 

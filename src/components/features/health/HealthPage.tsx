@@ -5,9 +5,9 @@ import { Banner, Button, EmptyState, Page, PageList, SectionTitle } from '@/comp
 import { healthBoard } from '@/domain/inspection/board'
 import { MITE_ALERT_PER_100 } from '@/domain/inspection/score'
 import { sortByName } from '@/domain/lists/naturalOrder'
-import { activeHives } from '@/domain/hives/yards'
+import { activeHives } from '@/domain/hives/hiveIndex'
 import { useSummaries } from '@/hooks/useSummaries'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { VarroaChart } from '../charts/VarroaChart'
 import { SwarmAlerts } from '../reminders/SwarmAlerts'
 import { TreatmentSchedule } from '../treatments/TreatmentSchedule'
@@ -16,9 +16,9 @@ import { RankedHive } from './RankedHive'
 
 export function HealthPage(): ReactElement {
   const { t } = useTranslation()
-  const yards = useYards()
+  const hiveIndex = useHiveIndex()
   const summaries = useSummaries()
-  const hives = yards.apiaries.flatMap(({ id }) => sortByName(activeHives(yards, id)))
+  const hives = hiveIndex.apiaries.flatMap(({ id }) => sortByName(activeHives(hiveIndex, id)))
   const { ranked, attention, mites, miteAlerts } = healthBoard(hives, summaries)
   return (
     <Page kind="tab" title={t('tabs.health')}>

@@ -1,13 +1,13 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { LinkRow } from '@/components/ui'
-import type { HiveRecord } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { HiveStanding } from '../scores/HiveStanding'
 
 export function RankedHive({ hive }: { hive: HiveRecord }): ReactElement {
   const { id, data } = hive
-  const apiary = useYards().apiaryById.get(data.apiaryId)
+  const apiary = useHiveIndex().apiaryById.get(data.apiaryId)
   return (
     <LinkRow
       title={data.name}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
 import { newHivesSchema, type NewHives } from '@/domain/hives/hiveForm'
 import { numberedNames } from '@/domain/hives/hiveNames'
-import { activeHives } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import { activeHives } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
-import { newHives } from '@/services/writes/yardWrites'
+import { newHives } from '@/services/writes/hiveWrites'
 import { CapMeter } from '../plans/CapMeter'
 import { HiveDetailEntries } from './HiveDetailEntries'
 
@@ -17,7 +17,7 @@ export function AddHivesPage({ apiaryId }: { apiaryId: string }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
   const { mayAddHives } = usePlanGate()
-  const taken = activeHives(useYards(), apiaryId).map(({ data }) => data.name)
+  const taken = activeHives(useHiveIndex(), apiaryId).map(({ data }) => data.name)
   const schema = newHivesSchema(taken)
   const form = useSchemaForm(schema, {
     name: numberedNames(t('hive.defaultName'), 1, taken)[0],

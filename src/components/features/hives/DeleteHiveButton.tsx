@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ConfirmSheet, RoundButton } from '@/components/ui'
-import { isActive, type HiveRecord } from '@/domain/hives/yards'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord, editedRecord } from '@/services/writes/recordWrites'

@@ -6,24 +6,24 @@ import { Figure } from '@/components/ui'
 import { hiveEditSchema, typedHive, type HiveValues } from '@/domain/hives/hiveForm'
 import { hiveSchema } from '@/domain/records/hive'
 import { printedTagCode } from '@/domain/tags/tagCode'
-import { isActive, type HiveRecord } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
-import { editedHive } from '@/services/writes/yardWrites'
+import { editedHive } from '@/services/writes/hiveWrites'
 import { PrintTagsButton } from '../scan/PrintTagsButton'
 import { HiveDetailEntries } from './HiveDetailEntries'
 
 export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const yards = useYards()
+  const hiveIndex = useHiveIndex()
   const { mayAddHives } = usePlanGate()
-  const form = useSchemaForm(hiveEditSchema(yards, hive.id), typedHive(hive.data))
+  const form = useSchemaForm(hiveEditSchema(hiveIndex, hive.id), typedHive(hive.data))
   const { control } = form
   const { isDirty } = useFormState({ control })
-  const apiary = yards.apiaryById.get(hive.data.apiaryId)
+  const apiary = hiveIndex.apiaryById.get(hive.data.apiaryId)
 
   async function submit(values: HiveValues): Promise<void> {
     await save([editedHive(hive, values)])
@@ -44,7 +44,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
         name="apiaryId"
         label={t('hiveDetail.apiary')}
         help={t('hiveDetail.apiaryHelp')}
-        options={yards.apiaries.map(({ id, data }) => ({ value: id, label: data.name }))}
+        options={hiveIndex.apiaries.map(({ id, data }) => ({ value: id, label: data.name }))}
       />
       <ChoiceEntry
         control={control}

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActionRow, Banner, Button } from '@/components/ui'
-import { isActive, type HiveRecord } from '@/domain/hives/yards'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 

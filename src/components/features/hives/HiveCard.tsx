@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Card, RoundButton, Row, Sheet } from '@/components/ui'
 import { space } from '@/constants/theme'
-import type { HiveRecord } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { HiveStanding } from '../scores/HiveStanding'
 
 export function HiveCard({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const [explaining, setExplaining] = useState(false)
   const { apiaryId, type, queenYear: year } = hive.data
-  const apiary = useYards().apiaryById.get(apiaryId)
+  const apiary = useHiveIndex().apiaryById.get(apiaryId)
   const details = [apiary?.data.name, type, year && t('hiveDetail.queenOf', { year })]
   return (
     <Card>

@@ -1,11 +1,18 @@
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState, Page, PageList, RoundButton, ShelfStatus, ViewSwitch } from '@/components/ui'
+import {
+  EmptyState,
+  Page,
+  PageList,
+  RoundButton,
+  PartitionStatus,
+  ViewSwitch,
+} from '@/components/ui'
 import { timelineOf } from '@/domain/inspection/timeline'
 import { recordKey } from '@/domain/records/record'
-import { isActive, type HiveRecord } from '@/domain/hives/yards'
-import { useHiveHistory } from '@/hooks/useShelf'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { useHiveHistory } from '@/hooks/usePartition'
 import { HiveTrends } from '../charts/HiveTrends'
 import { LifetimeYield } from '../harvests/LifetimeYield'
 import { OpenQuickLogButton } from '../quickLog/OpenQuickLogButton'
@@ -58,13 +65,13 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
         }
         empty={
           charted ? undefined : (
-            <ShelfStatus shelf={history}>
+            <PartitionStatus partition={history}>
               <EmptyState
                 icon="clipboard-text-outline"
                 title={t('hive.noHistory')}
                 text={t('hive.noHistoryText')}
               />
-            </ShelfStatus>
+            </PartitionStatus>
           )
         }
       />

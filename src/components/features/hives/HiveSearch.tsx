@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native'
 import { EmptyState, LinkRow, PageList, Pill, Row, OutlinedInput } from '@/components/ui'
 import { space } from '@/constants/theme'
 import { searchHives } from '@/domain/hives/hiveSearch'
-import { isActive, type HiveRecord } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 
 interface HiveSearchProps {
   onChoose: (hive: HiveRecord) => void
@@ -15,9 +15,9 @@ interface HiveSearchProps {
 
 export function HiveSearch({ onChoose, isLikely = isActive }: HiveSearchProps): ReactElement {
   const { t } = useTranslation()
-  const yards = useYards()
+  const hiveIndex = useHiveIndex()
   const [typed, setTyped] = useState('')
-  const found = searchHives(yards, typed)
+  const found = searchHives(hiveIndex, typed)
   return (
     <>
       <OutlinedInput
@@ -37,7 +37,7 @@ export function HiveSearch({ onChoose, isLikely = isActive }: HiveSearchProps): 
         renderItem={hive => (
           <LinkRow
             title={hive.data.name}
-            detail={yards.apiaryById.get(hive.data.apiaryId)?.data.name}
+            detail={hiveIndex.apiaryById.get(hive.data.apiaryId)?.data.name}
             onPress={() => onChoose(hive)}
           >
             {!isActive(hive) && (

@@ -3,7 +3,7 @@ import { useController, type FieldValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Revealable, type EntryProps } from '@/components/forms'
 import { Button, FieldMessage, OptionRow, Sheet } from '@/components/ui'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 
 /** A field that holds the ids of some of `hives`. */
 export function HivesEntry<Typed extends FieldValues, Values>({

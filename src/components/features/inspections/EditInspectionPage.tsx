@@ -40,7 +40,7 @@ export function EditInspectionPage({
   const parent = `/hive/${hive.id}/inspection/${inspection.id}` as const
 
   const freePhotos = useAddedPhotos(form, photos)
-  // Set before the write, so that leaving in mid-save frees no picture that it is storing.
+  // Set before the write, so that leaving in mid-save frees no photo file that it is storing.
   const submitted = useRef(false)
   const onLeave = useEffectEvent(() => {
     if (!submitted.current) void freePhotos()

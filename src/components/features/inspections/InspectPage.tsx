@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useInspectionDraft } from '@/hooks/useInspectionDraft'
 import { InspectionSteps } from './InspectionSteps'
 

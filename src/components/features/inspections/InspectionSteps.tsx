@@ -6,7 +6,7 @@ import { AppText, Banner, Page, PageScroll, RoundButton, Row } from '@/component
 import { space } from '@/constants/theme'
 import type { InspectionValues } from '@/domain/inspection/form'
 import { firstStepAsking, STEP_FIELDS, STEPS } from '@/domain/inspection/steps'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveRow } from '@/components/glove'
 import { FieldMessage, RoundButton, Row } from '@/components/ui'
 import { colors, radii, space } from '@/constants/theme'
-import { usePicture } from '@/hooks/usePhotoUri'
+import { usePhotoFile } from '@/hooks/usePhotoUri'
 import { useSession } from '@/hooks/useSession'
-import { choosePictures, takePicture } from '@/services/device/camera'
+import { choosePhotos, takePhoto } from '@/services/device/camera'
 import { attachPhotos } from './attachPhotos'
 import type { InspectionEntryProps } from './inspectionForm'
 
@@ -20,11 +20,11 @@ interface ThumbnailProps {
 
 function Thumbnail({ id, number, onRemove }: ThumbnailProps): ReactElement {
   const { t } = useTranslation()
-  // A picture that is not on this device came from another, so the server is asked for it.
-  const { uri } = usePicture(id, 'thumbnail', true)
+  // A photo file that is not on this device came from another, so the server is asked for it.
+  const { uri } = usePhotoFile(id, 'thumbnail', true)
   return (
     <View>
-      <Image source={uri} alt={t('inspection.photo', { number })} style={styles.picture} />
+      <Image source={uri} alt={t('inspection.photo', { number })} style={styles.image} />
       <View style={styles.remove}>
         <RoundButton
           icon="close"
@@ -50,13 +50,13 @@ export function PhotosEntry({ form }: InspectionEntryProps): ReactElement {
           icon="camera"
           label={t('inspection.takePhoto')}
           disabled={keeping}
-          onPress={() => attachPhotos(form, files, takePicture)}
+          onPress={() => attachPhotos(form, files, takePhoto)}
         />
         <GloveButton
           icon="image-multiple"
           label={t('inspection.choosePhotos')}
           disabled={keeping}
-          onPress={() => attachPhotos(form, files, choosePictures)}
+          onPress={() => attachPhotos(form, files, choosePhotos)}
         />
       </GloveRow>
       <FieldMessage
@@ -78,6 +78,6 @@ export function PhotosEntry({ form }: InspectionEntryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 104, height: 104, borderRadius: radii.card, backgroundColor: colors.border },
+  image: { width: 104, height: 104, borderRadius: radii.card, backgroundColor: colors.border },
   remove: { position: 'absolute', top: space.xs, right: space.xs },
 })

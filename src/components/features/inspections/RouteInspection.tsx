@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ComponentType, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AbsentPage, MissingPage } from '@/components/ui'
+import { MissingPage } from '@/components/ui'
 import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useRouteHive } from '@/hooks/useRouteRecords'
-import { useHiveHistory } from '@/hooks/useShelf'
+import { useHiveHistory } from '@/hooks/usePartition'
 
 export interface InspectionPageProps {
   hive: HiveRecord
@@ -26,7 +26,7 @@ export function RouteInspection({
   const inspection = liveOfType(history.records, 'inspection').find(({ id }) => id === inspectionId)
   if (!hive) return <MissingPage />
   if (!inspection) {
-    return <AbsentPage title={t('inspection.of', { hive: hive.data.name })} shelf={history} />
+    return <MissingPage title={t('inspection.of', { hive: hive.data.name })} partition={history} />
   }
   return <Shown hive={hive} inspection={inspection} history={history.records} />
 }

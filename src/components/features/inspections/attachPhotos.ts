@@ -1,10 +1,10 @@
 import { i18n } from '@/lib/i18n'
-import { keepPicture, type Shot } from '@/services/device/camera'
+import { keepPhoto, type Shot } from '@/services/device/camera'
 import type { PhotoFiles } from '@/services/storage/photoFiles'
 import { notify } from '@/stores/noticeStore'
 import type { InspectionForm } from './inspectionForm'
 
-/** Adds what the camera or the library gives to the form, once each picture is safe on the device. */
+/** Adds what the camera or the library gives to the form, once each photo file is safe on the device. */
 export async function attachPhotos(
   form: InspectionForm,
   files: PhotoFiles,
@@ -18,7 +18,7 @@ export async function attachPhotos(
     for (const shot of shots) {
       if (shot === 'denied') notify({ failed: true, text: i18n.t('quickLog.failure.cameraDenied') })
       if (typeof shot === 'string') continue
-      const photo = await keepPicture(files, shot.uri)
+      const photo = await keepPhoto(files, shot.uri)
       form.setValue('photos', [...form.getValues('photos'), photo], { shouldDirty: true })
     }
   } catch {

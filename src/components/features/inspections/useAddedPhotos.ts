@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react'
 import type { FormPhoto } from '@/domain/inspection/form'
 import { useSession } from '@/hooks/useSession'
-import { forgetPicture } from '@/services/attachments/pictures'
+import { forgetPhotoFile } from '@/services/attachments/photoCache'
 import type { InspectionForm } from './inspectionForm'
 
 /**
@@ -16,7 +16,7 @@ export function useAddedPhotos(
 
   async function free(photos: readonly FormPhoto[]): Promise<void> {
     const added = photos.filter(({ id }) => !saved.some(photo => photo.id === id))
-    await Promise.all(added.map(({ id }) => forgetPicture(files, id)))
+    await Promise.all(added.map(({ id }) => forgetPhotoFile(files, id)))
   }
   const onDropped = useEffectEvent(free)
 

@@ -3,7 +3,7 @@ import { useSchemaForm } from '@/components/forms'
 import { inspectionFormSchema } from '@/domain/inspection/form'
 import type { Step } from '@/domain/inspection/steps'
 import { useSession } from '@/hooks/useSession'
-import { recoverPicture } from '@/services/device/camera'
+import { recoverShot } from '@/services/device/camera'
 import type { OpenDraft } from '@/stores/inspectionDraft'
 import { raiseShield } from '@/stores/shieldStore'
 import { attachPhotos } from './attachPhotos'
@@ -33,7 +33,7 @@ export function useDraftForm(opened: OpenDraft): DraftForm {
     [form, opened, step],
   )
   useEffect(() => {
-    if (typed.photoWork !== 'idle') void attachPhotos(form, photos, recoverPicture)
+    if (typed.photoWork !== 'idle') void attachPhotos(form, photos, recoverShot)
   }, [form, photos, typed])
 
   function goTo(next: Step): void {

@@ -1,15 +1,15 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Page, PageList, ShelfStatus } from '@/components/ui'
+import { Button, EmptyState, Page, PageList, PartitionStatus } from '@/components/ui'
 import { stockForListing } from '@/domain/inventory/stock'
-import { useTypeShelf } from '@/hooks/useShelf'
+import { useTypePartition } from '@/hooks/usePartition'
 import { ItemRow } from './ItemRow'
 
 export function InventoryPage(): ReactElement {
   const { t } = useTranslation()
-  const shelf = useTypeShelf('inventoryItem')
-  const items = stockForListing(shelf.records)
+  const partition = useTypePartition('inventoryItem')
+  const items = stockForListing(partition.records)
   return (
     <Page
       title={t('more.inventory')}
@@ -27,13 +27,13 @@ export function InventoryPage(): ReactElement {
         keyOf={({ id }) => id}
         renderItem={item => <ItemRow item={item} />}
         empty={
-          <ShelfStatus shelf={shelf}>
+          <PartitionStatus partition={partition}>
             <EmptyState
               icon="package-variant-closed"
               title={t('inventory.none')}
               text={t('inventory.noneText')}
             />
-          </ShelfStatus>
+          </PartitionStatus>
         }
       />
     </Page>

@@ -1,28 +1,28 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AbsentPage } from '@/components/ui'
+import { MissingPage } from '@/components/ui'
 import { soleHoneyType, type NumberedBatch } from '@/domain/harvests/batches'
 import { saysHoney, typedLabel } from '@/domain/labels/labelForm'
 import { liveOfType } from '@/domain/records/record'
 import { useBatchContents } from '@/hooks/useBatches'
 import { useSettings } from '@/hooks/useSettings'
-import { useTypeShelf } from '@/hooks/useShelf'
+import { useTypePartition } from '@/hooks/usePartition'
 import { inUnitedStates } from '@/services/device/region'
 import { LabelForm } from './LabelForm'
 
 export function LabelStudioPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const { t } = useTranslation()
   const settings = useSettings()
-  const shelf = useTypeShelf('label')
+  const partition = useTypePartition('label')
   const { contents, ...reading } = useBatchContents(batch.record)
   // Kept, because a sync that adds a hive to the batch must not take the form away meanwhile.
   const [type, setType] = useState<string | null>(null)
   if (type === null && contents) setType(soleHoneyType(contents.harvests) ?? '')
-  if (shelf.status !== 'ready' || type === null) {
-    return <AbsentPage title={t('label.studio')} shelf={type === null ? reading : shelf} />
+  if (partition.status !== 'ready' || type === null) {
+    return <MissingPage title={t('label.studio')} partition={type === null ? reading : partition} />
   }
 
-  const labels = liveOfType(shelf.records, 'label').sort((a, b) =>
+  const labels = liveOfType(partition.records, 'label').sort((a, b) =>
     a.updatedAt < b.updatedAt ? 1 : -1,
   )
   const stored = labels.find(({ id }) => id === batch.record.id)

@@ -1,14 +1,14 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Page, PageList, ShelfStatus } from '@/components/ui'
+import { Button, EmptyState, Page, PageList, PartitionStatus } from '@/components/ui'
 import { purchasesNewestFirst } from '@/domain/treatments/purchaseForm'
-import { useTypeShelf } from '@/hooks/useShelf'
+import { useTypePartition } from '@/hooks/usePartition'
 import { PurchaseRow } from './PurchaseRow'
 
 export function MedicinesPage(): ReactElement {
   const { t } = useTranslation()
-  const shelf = useTypeShelf('medicinePurchase')
+  const partition = useTypePartition('medicinePurchase')
   return (
     <Page
       title={t('more.medicines')}
@@ -22,13 +22,13 @@ export function MedicinesPage(): ReactElement {
       }
     >
       <PageList
-        items={purchasesNewestFirst(shelf.records)}
+        items={purchasesNewestFirst(partition.records)}
         keyOf={({ id }) => id}
         renderItem={record => <PurchaseRow record={record} />}
         empty={
-          <ShelfStatus shelf={shelf}>
+          <PartitionStatus partition={partition}>
             <EmptyState icon="pill" title={t('medicines.none')} text={t('medicines.noneText')} />
-          </ShelfStatus>
+          </PartitionStatus>
         }
       />
     </Page>

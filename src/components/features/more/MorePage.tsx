@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LinkRow, Page, PageScroll } from '@/components/ui'
 
-const PLACES = [
+const LINKS = [
   { name: 'harvests', icon: 'water-outline' },
   { name: 'sales', icon: 'cash-multiple' },
   { name: 'medicines', icon: 'medical-bag' },
@@ -20,7 +20,7 @@ export function MorePage(): ReactElement {
   return (
     <Page kind="tab" title={t('tabs.more')}>
       <PageScroll>
-        {PLACES.map(({ name, icon }) => (
+        {LINKS.map(({ name, icon }) => (
           <LinkRow
             key={name}
             icon={icon}

@@ -8,7 +8,7 @@ import type { AnyRecord } from '@/domain/records/record'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useSession } from '@/hooks/useSession'
 import { useRevisedSettings, useSettings } from '@/hooks/useSettings'
-import { newApiary } from '@/services/writes/yardWrites'
+import { newApiary } from '@/services/writes/hiveWrites'
 import { ApiaryFields } from '../apiaries/ApiaryFields'
 import { PreferenceFields } from './PreferenceFields'
 

@@ -61,7 +61,7 @@ function Retry({ photoId }: { photoId: string }): ReactElement {
 
 interface AnalysisPanelProps {
   photoId: string
-  /** Undefined until the picture has reached the server. */
+  /** Undefined until the photo file has reached the server. */
   analysis: Analysis | undefined
 }
 

@@ -7,7 +7,7 @@ import { Icon, Row } from '@/components/ui'
 import { colors, radii } from '@/constants/theme'
 import { analysisOf, photosOf, type PhotoRecord } from '@/domain/attachments/photos'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
-import { usePicture } from '@/hooks/usePhotoUri'
+import { usePhotoFile } from '@/hooks/usePhotoUri'
 
 const THUMBNAIL_SIDE = 72
 
@@ -18,7 +18,7 @@ interface ThumbnailProps {
 }
 
 function Thumbnail({ photo, label, isUploaded }: ThumbnailProps): ReactElement {
-  const { uri } = usePicture(photo.id, 'thumbnail', isUploaded)
+  const { uri } = usePhotoFile(photo.id, 'thumbnail', isUploaded)
   return (
     <Pressable
       role="button"

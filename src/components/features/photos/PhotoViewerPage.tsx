@@ -2,16 +2,16 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { AbsentPage, DeleteButton, Page } from '@/components/ui'
+import { MissingPage, DeleteButton, Page } from '@/components/ui'
 import { space } from '@/constants/theme'
 import { analysisOf, photosOf } from '@/domain/attachments/photos'
 import { liveOfType } from '@/domain/records/record'
 import { useSave } from '@/hooks/useSave'
-import { useHiveHistory } from '@/hooks/useShelf'
+import { useHiveHistory } from '@/hooks/usePartition'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord } from '@/services/writes/recordWrites'
 import { AnalysisPanel } from './AnalysisPanel'
-import { PictureStage } from './PictureStage'
+import { PhotoStage } from './PhotoStage'
 
 interface PhotoViewerPageProps {
   hiveId: string
@@ -25,7 +25,7 @@ export function PhotoViewerPage({ hiveId, photoId }: PhotoViewerPageProps): Reac
   const parent = `/hive/${hiveId}` as const
 
   const photo = liveOfType(history.records, 'photo').find(({ id }) => id === photoId)
-  if (!photo) return <AbsentPage title={t('quickLog.photo')} shelf={history} />
+  if (!photo) return <MissingPage title={t('quickLog.photo')} partition={history} />
 
   const photos = photosOf(photo.data.inspectionId, history.records)
   const index = photos.findIndex(({ id }) => id === photoId)
@@ -54,7 +54,7 @@ export function PhotoViewerPage({ hiveId, photoId }: PhotoViewerPageProps): Reac
         />
       }
     >
-      <PictureStage
+      <PhotoStage
         photo={photo}
         isUploaded={analysis !== undefined}
         onPrevious={showing(index - 1)}

@@ -13,7 +13,7 @@ export function UpgradeHost(): ReactElement | null {
   const session = useSession()
   const reason = useUpgradeStore(state => state.reason)
   const isFree = usePlan() === 'free'
-  const unwanted = useQuickLog(({ place }) => reason !== null && place !== null) || !isFree
+  const unwanted = useQuickLog(({ screen }) => reason !== null && screen !== null) || !isFree
   useEffect(() => closeUpgrade, [session])
   useEffect(() => {
     if (reason && unwanted) closeUpgrade()

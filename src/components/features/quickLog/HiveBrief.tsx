@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from 'react-native'
 import { GloveText } from '@/components/glove'
 import { fonts, tones } from '@/constants/theme'
 import { dayOf } from '@/domain/time/days'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
@@ -29,7 +29,7 @@ export function HiveBrief({ hive }: { hive: HiveRecord }): ReactElement {
     return touchedAt && dayOf(touchedAt) < today ? touchedAt : null
   })
   const logged = useQuickLog(
-    ({ round, place }) => !!place && 'apiaryId' in place && !!round?.done.includes(hive.id),
+    ({ round, screen }) => !!screen && 'apiaryId' in screen && !!round?.done.includes(hive.id),
   )
   const treatment = useTreatmentNote(hive.id)
   const warnings = [

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveRow, PagedGrid } from '@/components/glove'
 import type { Round } from '@/domain/quickLog/round'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { raiseShield } from '@/stores/shieldStore'
 import { RoundScanPanel } from '../scan/RoundScanPanel'
 import { PanelTitle } from './PanelTitle'
@@ -19,7 +19,7 @@ interface JumpPanelProps {
 
 export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
   const { t } = useTranslation()
-  const { hiveById } = useYards()
+  const { hiveById } = useHiveIndex()
   const hives = round.hiveIds.flatMap(id => hiveById.get(id) ?? [])
   const done = new Set(round.done)
   const [scanning, setScanning] = useState(false)

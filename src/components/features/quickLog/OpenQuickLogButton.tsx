@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { GloveButton, GloveRow } from '@/components/glove'
-import type { HiveRecord } from '@/domain/hives/yards'
-import { goToQuickLog } from '@/hooks/useQuickLogPlace'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { goToQuickLog } from '@/hooks/useQuickLogScreen'
 
 interface OpenQuickLogButtonProps {
   hive: HiveRecord

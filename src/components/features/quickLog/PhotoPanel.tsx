@@ -21,7 +21,7 @@ export function PhotoPanel({ hive, show }: PanelProps): ReactElement {
   return (
     <>
       <PanelTitle>{hive.data.name}</PanelTitle>
-      <Image source={uri} alt={t('quickLog.photo')} contentFit="contain" style={styles.picture} />
+      <Image source={uri} alt={t('quickLog.photo')} contentFit="contain" style={styles.image} />
       <GloveRow>
         <GloveButton icon="delete-outline" label={t('common.remove')} onPress={remove} />
         <GloveButton
@@ -35,4 +35,4 @@ export function PhotoPanel({ hive, show }: PanelProps): ReactElement {
   )
 }
 
-const styles = StyleSheet.create({ picture: { flex: 1 } })
+const styles = StyleSheet.create({ image: { flex: 1 } })

@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { HiveRecord } from '@/domain/hives/yards'
-import { goToQuickLog, useQuickLogPlace } from '@/hooks/useQuickLogPlace'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { goToQuickLog, useQuickLogScreen } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'
 import { notify } from '@/stores/noticeStore'
@@ -18,7 +18,7 @@ export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
   const navigation = useNavigation()
-  useQuickLogPlace('hiveId', hive.id)
+  useQuickLogScreen('hiveId', hive.id)
 
   function close(): void {
     // Close may be tapped while Save waits for a photo, and Save then closes too.

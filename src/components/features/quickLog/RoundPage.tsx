@@ -2,11 +2,11 @@ import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GloveButton } from '@/components/glove'
 import { isResumable } from '@/domain/quickLog/round'
-import type { ApiaryRecord } from '@/domain/hives/yards'
+import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { useQuickLogPlace } from '@/hooks/useQuickLogPlace'
+import { useQuickLogScreen } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'
 import { useClockStore } from '@/stores/clockStore'
@@ -24,14 +24,14 @@ import { StatusRow } from './StatusRow'
 export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
-  const yards = useYards()
+  const hiveIndex = useHiveIndex()
   // A screen left open since the last visit must not pass over the hives that were logged then.
   const kept = useQuickLog(state => state.round)
   const round = useClockStore(({ now }) => (isResumable(kept, apiary.id, now) ? kept : null))
   const [jumping, setJumping] = useState(false)
-  const hive = yards.hiveById.get(round?.current ?? '')
-  useQuickLogPlace('apiaryId', apiary.id)
-  useEffect(() => followHives(quickLog), [quickLog, yards])
+  const hive = hiveIndex.hiveById.get(round?.current ?? '')
+  useQuickLogScreen('apiaryId', apiary.id)
+  useEffect(() => followHives(quickLog), [quickLog, hiveIndex])
 
   function showJump(shown: boolean): void {
     raiseShield()
@@ -52,7 +52,7 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   function close(): void {
     raiseShield()
     goBack(`/apiary/${apiary.id}`)
-    // Closing in mid-round keeps the place; closing its summary ends it.
+    // Closing in mid-round keeps the position; closing its summary ends it.
     if (!hive) void finishRound(quickLog, apiary.id)
   }
 
@@ -60,7 +60,7 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
     if (!round) return <StartRoundButton apiaryId={apiary.id} inPlace />
     if (!hive) return <RoundSummary round={round} onJump={jump} onFinish={close} />
     if (jumping) return <JumpPanel round={round} onJump={jump} />
-    const place = t('round.place', {
+    const position = t('round.place', {
       position: round.hiveIds.indexOf(hive.id) + 1,
       total: round.hiveIds.length,
     })
@@ -71,8 +71,8 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
           share={1.4}
           icon="view-grid"
           size={15}
-          label={place}
-          name={`${place}, ${t('round.jump')}`}
+          label={position}
+          name={`${position}, ${t('round.jump')}`}
           onPress={() => showJump(true)}
         />
       </HivePad>

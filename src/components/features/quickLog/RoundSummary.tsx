@@ -4,7 +4,7 @@ import { GloveButton, GloveText, PagedGrid } from '@/components/glove'
 import { tones } from '@/constants/theme'
 import { needsAttention } from '@/domain/inspection/summary'
 import { missedHives, type Round } from '@/domain/quickLog/round'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSummaries } from '@/hooks/useSummaries'
 import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
 
@@ -16,7 +16,7 @@ interface RoundSummaryProps {
 
 export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): ReactElement {
   const { t } = useTranslation()
-  const { hiveById } = useYards()
+  const { hiveById } = useHiveIndex()
   const summaries = useSummaries()
   const unsynced = useUnsyncedCount()
   const missed = missedHives(round)

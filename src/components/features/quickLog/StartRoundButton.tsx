@@ -4,7 +4,7 @@ import { GloveButton, GloveRow } from '@/components/glove'
 import { isResumable } from '@/domain/quickLog/round'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { goToQuickLog } from '@/hooks/useQuickLogPlace'
+import { goToQuickLog } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
 import { enterRound } from '@/stores/quickLog/roundActions'
 

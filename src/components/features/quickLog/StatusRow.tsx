@@ -5,7 +5,7 @@ import { GloveButton, GloveRow, GloveText } from '@/components/glove'
 import { colors, glove, radii, space, tones } from '@/constants/theme'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { syncStateOfSave } from '@/services/logbook/logbookState'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
 
@@ -22,7 +22,9 @@ export function StatusRow({ title, onClose, onUndo }: StatusRowProps): ReactElem
   const failure = useQuickLog(state => state.failure)
   const save = useQuickLog(state => state.lastSave)
   const syncState = useLogbook(state => save && syncStateOfSave(state, save))
-  const hiveName = useLogbook(state => save && yardsOf(state).hiveById.get(save.hiveId)?.data.name)
+  const hiveName = useLogbook(
+    state => save && hiveIndexOf(state).hiveById.get(save.hiveId)?.data.name,
+  )
 
   const failureText = failure && t(`quickLog.failure.${failure}`)
   const spoken = failureText ?? (hiveName && `${t('saveState.local')}: ${hiveName}`)

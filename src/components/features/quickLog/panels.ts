@@ -1,4 +1,4 @@
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 
 export type Panel = 'answers' | 'notes' | 'photo' | 'exceptions' | 'mites'
 

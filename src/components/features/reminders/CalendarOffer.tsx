@@ -10,7 +10,7 @@ import { withdrawalEvent } from '@/lib/reminderText'
 import { deviceCalendar } from '@/services/device/calendar'
 import { shareText } from '@/services/device/documents'
 import { notify, notifyFailure } from '@/stores/noticeStore'
-import { holdingOf } from '@/services/logbook/holding'
+import { overviewOf } from '@/services/logbook/overview'
 import { CalendarToggle } from './CalendarToggle'
 
 /** The toggle on a phone. In a browser, a file of one hive's coming dates, or of every hive's. */
@@ -22,7 +22,7 @@ export function CalendarOffer({ hiveId }: { hiveId?: string }): ReactElement {
   if (deviceCalendar) return <CalendarToggle />
 
   async function download(): Promise<void> {
-    const events = withdrawalDays(holdingOf(logbook.state.getState()))
+    const events = withdrawalDays(overviewOf(logbook.state.getState()))
       .filter(ends => ends[0].day >= today)
       .filter(ends => !hiveId || ends.some(({ hive }) => hive.id === hiveId))
       .map(ends => withdrawalEvent(ends, { t, formats }))

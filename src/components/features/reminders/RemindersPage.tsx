@@ -2,19 +2,19 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState, Page, PageList } from '@/components/ui'
 import { listedReminders, rowKey, toRows } from '@/domain/reminders/reminders'
-import { useHolding } from '@/hooks/useSummaries'
+import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { NotificationAccess } from './NotificationAccess'
 import { ReminderRow } from './ReminderRow'
 
 export function RemindersPage(): ReactElement {
   const { t } = useTranslation()
-  const holding = useHolding()
+  const overview = useOverview()
   const today = useToday()
   return (
     <Page title={t('reminders.title')} parent="/more">
       <PageList
-        items={toRows(listedReminders(holding, today))}
+        items={toRows(listedReminders(overview, today))}
         keyOf={([first]) => rowKey(first)}
         renderItem={row => <ReminderRow row={row} />}
         header={<NotificationAccess />}

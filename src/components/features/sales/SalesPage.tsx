@@ -1,18 +1,18 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Page, PageScroll, ShelfStatus } from '@/components/ui'
+import { Button, EmptyState, Page, PageScroll, PartitionStatus } from '@/components/ui'
 import { salesNewestFirst } from '@/domain/sales/periods'
 import { usePlanGate } from '@/hooks/usePlanGate'
-import { useTypeShelf } from '@/hooks/useShelf'
+import { useTypePartition } from '@/hooks/usePartition'
 import { ProGate } from '../plans/ProGate'
 import { SalesList } from './SalesList'
 
 export function SalesPage(): ReactElement {
   const { t } = useTranslation()
   const { mayUsePro } = usePlanGate()
-  const shelf = useTypeShelf('sale')
-  const sales = salesNewestFirst(shelf.records)
+  const partition = useTypePartition('sale')
+  const sales = salesNewestFirst(partition.records)
   return (
     <Page
       title={t('more.sales')}
@@ -25,7 +25,7 @@ export function SalesPage(): ReactElement {
         />
       }
     >
-      <ShelfStatus shelf={shelf}>
+      <PartitionStatus partition={partition}>
         {sales.length > 0 ? (
           <ProGate feature="sales" hasRecords>
             <SalesList sales={sales} />
@@ -37,7 +37,7 @@ export function SalesPage(): ReactElement {
             </ProGate>
           </PageScroll>
         )}
-      </ShelfStatus>
+      </PartitionStatus>
     </Page>
   )
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
 import { isResumable } from '@/domain/quickLog/round'
-import { findLiveApiary } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import { findLiveApiary } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
 import { finishRound } from '@/stores/quickLog/roundActions'
@@ -15,7 +15,7 @@ export function RoundNote(): ReactElement | null {
   const apiaryId = useQuickLog(({ round }) =>
     round && isResumable(round, round.apiaryId, Date.now()) ? round.apiaryId : '',
   )
-  const apiary = findLiveApiary(useYards(), apiaryId)
+  const apiary = findLiveApiary(useHiveIndex(), apiaryId)
   if (!apiary) return null
   return (
     <Banner tone="info" text={t('scan.roundUnderWay', { apiary: apiary.data.name })}>

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native'
 import { GloveButton, GloveRow, GloveText } from '@/components/glove'
 import { colors, tones } from '@/constants/theme'
 import { findTag, type TagMiss } from '@/domain/tags/findTag'
-import { isActive, type HiveRecord } from '@/domain/hives/yards'
-import { goToQuickLog } from '@/hooks/useQuickLogPlace'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { goToQuickLog } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { TagCamera } from './TagCamera'
 
 interface RoundScanPanelProps {
@@ -23,7 +23,7 @@ export function RoundScanPanel({ apiaryId, onJump, onBack }: RoundScanPanelProps
   const [stray, setStray] = useState<HiveRecord | TagMiss | null>(null)
 
   function scan(text: string): boolean {
-    const hive = findTag(yardsOf(logbook.state.getState()), text)
+    const hive = findTag(hiveIndexOf(logbook.state.getState()), text)
     const found = typeof hive === 'object' && hive.data.apiaryId === apiaryId && isActive(hive)
     if (found) onJump(hive.id)
     else setStray(hive)

@@ -5,9 +5,9 @@ import { Keyboard, StyleSheet } from 'react-native'
 import { FormScroll } from '@/components/forms'
 import { AppText, Banner, Page } from '@/components/ui'
 import { findTag, isOnRound, type TagMiss } from '@/domain/tags/findTag'
-import { goToQuickLog } from '@/hooks/useQuickLogPlace'
+import { goToQuickLog } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
-import { yardsOf } from '@/services/logbook/coreRecords'
+import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import type { QuickLog } from '@/stores/quickLog/quickLogStore'
 import { jumpToHive } from '@/stores/quickLog/roundActions'
 import { CameraNote } from './CameraNote'
@@ -17,7 +17,7 @@ import { TagCamera } from './TagCamera'
 
 /** Goes to the tag's hive, or says why it cannot. */
 function openTag(quickLog: QuickLog, text: string): TagMiss | null {
-  const hive = findTag(yardsOf(quickLog.logbook.state.getState()), text)
+  const hive = findTag(hiveIndexOf(quickLog.logbook.state.getState()), text)
   if (typeof hive === 'string') return hive
   Keyboard.dismiss()
   if (isOnRound(quickLog.state.getState().round, hive, Date.now())) {

@@ -12,7 +12,7 @@ interface TagCameraProps {
   style: StyleProp<ViewStyle>
 }
 
-// A refused tag is looked up again after this long, since a sync may have brought its hive.
+// A rejected tag is looked up again after this long, since a sync may have brought its hive.
 const REREAD_MS = 3000
 const QR_ONLY = { barcodeTypes: ['qr' as const] }
 
@@ -36,7 +36,7 @@ function LiveCamera({ onCode, renderTrouble, style }: TagCameraProps): ReactElem
     <View testID="tag-camera" style={[styles.window, style]}>
       {camera && (
         <camera.CameraView
-          style={styles.picture}
+          style={styles.image}
           facing="back"
           barcodeScannerSettings={QR_ONLY}
           onBarcodeScanned={read}
@@ -54,5 +54,5 @@ export function TagCamera(props: TagCameraProps): ReactElement {
 
 const styles = StyleSheet.create({
   window: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.slate },
-  picture: { flex: 1 },
+  image: { flex: 1 },
 })

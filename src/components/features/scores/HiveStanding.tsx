@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, Pill, Row } from '@/components/ui'
-import { isActive, type HiveRecord } from '@/domain/hives/yards'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { DraftPill } from './DraftPill'

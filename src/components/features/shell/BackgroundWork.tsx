@@ -4,7 +4,7 @@ import { useSession } from '@/hooks/useSession'
 import { notifier } from '@/services/device/notifier'
 import { startAttachmentWork } from '@/background/attachmentWork'
 import { keepEarnedBadges } from '@/background/badgeKeeper'
-import { followPurchases } from '@/stores/planStore'
+import { followPurchases } from '@/background/followPurchases'
 import { followReminders } from '@/background/reminders/followReminders'
 import { UpgradeHost } from '../plans/UpgradeHost'
 import { openDestination } from '../reminders/openDestination'
@@ -22,7 +22,7 @@ export function BackgroundWork(): ReactElement {
     () =>
       notifier.listen({
         onOpen: openDestination,
-        mayInterrupt: () => quickLog.state.getState().place === null,
+        mayInterrupt: () => quickLog.state.getState().screen === null,
       }),
     [quickLog],
   )

@@ -8,12 +8,12 @@ import { SyncNotices } from './SyncNotices'
 /** Speaks up only during a first download, or when syncing needs the keeper. */
 export function SyncBanner(): ReactElement {
   const { t } = useTranslation()
-  const refused = useLogbook(({ rejections }) => rejections.size)
+  const rejected = useLogbook(({ rejections }) => rejections.size)
   return (
     <>
       <SyncNotices />
-      {refused > 0 && (
-        <Banner tone="warning" text={t('sync.refused', { count: refused })}>
+      {rejected > 0 && (
+        <Banner tone="warning" text={t('sync.refused', { count: rejected })}>
           <Button label={t('sync.review')} onPress={() => router.push('/sync-status')} />
         </Banner>
       )}

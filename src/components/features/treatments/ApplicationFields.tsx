@@ -14,22 +14,22 @@ export function ApplicationFields({ form }: TreatmentFormProps): ReactElement {
     <>
       {fields.map(({ id }, index) => {
         // The first application is the start date and its dose.
-        const place = { number: index + 2 }
+        const ordinal = { number: index + 2 }
         return (
           <Fragment key={id}>
             <DayEntry
               control={control}
               name={`applications.${index}.at`}
-              label={t('treatment.repeatDate', place)}
+              label={t('treatment.repeatDate', ordinal)}
             />
             <TextEntry
               control={control}
               name={`applications.${index}.quantity`}
-              label={t('treatment.repeatDose', place)}
+              label={t('treatment.repeatDose', ordinal)}
             />
             <Button
               look="link"
-              label={t('treatment.removeRepeat', place)}
+              label={t('treatment.removeRepeat', ordinal)}
               onPress={() => remove(index)}
             />
           </Fragment>

@@ -10,7 +10,7 @@ import {
   typedTreatment,
   type TreatmentValues,
 } from '@/domain/treatments/treatmentForm'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useSave } from '@/hooks/useSave'
 import { useSiblingTreatments } from '@/hooks/useSiblingTreatments'
 import { useToday } from '@/hooks/useToday'

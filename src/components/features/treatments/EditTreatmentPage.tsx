@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AbsentPage } from '@/components/ui'
+import { MissingPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
-import type { HiveRecord } from '@/domain/hives/yards'
-import { useHiveHistory } from '@/hooks/useShelf'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { useHiveHistory } from '@/hooks/usePartition'
 import { EditTreatmentForm } from './EditTreatmentForm'
 
 interface EditTreatmentPageProps {
@@ -15,6 +15,6 @@ export function EditTreatmentPage({ hive, treatmentId }: EditTreatmentPageProps)
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
   const record = liveOfType(history.records, 'treatment').find(({ id }) => id === treatmentId)
-  if (!record) return <AbsentPage title={t('treatment.edit')} shelf={history} />
+  if (!record) return <MissingPage title={t('treatment.edit')} partition={history} />
   return <EditTreatmentForm hive={hive} record={record} />
 }

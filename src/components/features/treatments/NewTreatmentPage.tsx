@@ -8,7 +8,7 @@ import {
   typedTreatment,
   type TreatmentValues,
 } from '@/domain/treatments/treatmentForm'
-import type { HiveRecord } from '@/domain/hives/yards'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useToday } from '@/hooks/useToday'
 import { useTreatHives } from '@/hooks/useTreatHives'
 import { goBack } from '@/lib/navigation'

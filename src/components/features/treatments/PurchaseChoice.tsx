@@ -2,17 +2,17 @@ import { router, useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Button, Choice, ShelfStatus } from '@/components/ui'
+import { Button, Choice, PartitionStatus } from '@/components/ui'
 import { purchasesNewestFirst } from '@/domain/treatments/purchaseForm'
 import { useFormats } from '@/hooks/useFormats'
-import { useTypeShelf } from '@/hooks/useShelf'
+import { useTypePartition } from '@/hooks/usePartition'
 import { AS_TYPED, type TreatmentFormProps } from './treatmentFormProps'
 
 export function PurchaseChoice({ form }: TreatmentFormProps): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
-  const shelf = useTypeShelf('medicinePurchase')
-  const purchases = purchasesNewestFirst(shelf.records)
+  const partition = useTypePartition('medicinePurchase')
+  const purchases = purchasesNewestFirst(partition.records)
   const purchaseId = useWatch({ control: form.control, name: 'purchaseId' })
 
   function choose(id: string | null): void {
@@ -46,7 +46,7 @@ export function PurchaseChoice({ form }: TreatmentFormProps): ReactElement {
     label: [data.product, data.batchOfProduct, formats.day(data.at)].filter(Boolean).join(' · '),
   }))
   return (
-    <ShelfStatus shelf={shelf}>
+    <PartitionStatus partition={partition}>
       <>
         {options.length > 0 && (
           <Choice<string | null>
@@ -59,6 +59,6 @@ export function PurchaseChoice({ form }: TreatmentFormProps): ReactElement {
         )}
         <Button look="link" icon="plus" label={t('medicines.add')} onPress={add} />
       </>
-    </ShelfStatus>
+    </PartitionStatus>
   )
 }

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState, Page } from '@/components/ui'
 import { sortByName } from '@/domain/lists/naturalOrder'
-import { activeHives } from '@/domain/hives/yards'
-import { useYards } from '@/hooks/useLogbook'
+import { activeHives } from '@/domain/hives/hiveIndex'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { NewTreatmentPage } from './NewTreatmentPage'
 
 export function TreatApiaryPage({ apiaryId }: { apiaryId: string }): ReactElement {
   const { t } = useTranslation()
-  const hives = sortByName(activeHives(useYards(), apiaryId))
+  const hives = sortByName(activeHives(useHiveIndex(), apiaryId))
   const parent = `/apiary/${apiaryId}` as const
   if (hives.length > 0) return <NewTreatmentPage hives={hives} parent={parent} />
   return (

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { treatmentReminders } from '@/domain/reminders/reminders'
-import { useHolding } from '@/hooks/useSummaries'
+import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { ReminderSection } from '../reminders/ReminderSection'
 
 export function TreatmentSchedule(): ReactElement {
   const { t } = useTranslation()
-  const holding = useHolding()
+  const overview = useOverview()
   const today = useToday()
-  const steps = treatmentReminders(holding, today)
+  const steps = treatmentReminders(overview, today)
   return <ReminderSection title={t('treatment.schedule')} reminders={steps} />
 }

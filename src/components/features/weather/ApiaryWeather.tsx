@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText, Card, Pill, Row } from '@/components/ui'
 import { colors, sizes, space, typeScale } from '@/constants/theme'
-import { placeOfApiary, SAMPLE_SOURCE, type Place } from '@/domain/weather/forecast'
+import { coordinatesOf, SAMPLE_SOURCE, type Coordinates } from '@/domain/weather/forecast'
 import { nectarOutlook } from '@/domain/weather/nectar'
-import type { ApiaryRecord } from '@/domain/hives/yards'
+import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useForecast } from '@/hooks/useForecast'
 import { useFormats } from '@/hooks/useFormats'
 import { useSettings } from '@/hooks/useSettings'
@@ -16,11 +16,11 @@ import { WeatherLine } from './WeatherLine'
 // The data's licence asks for this link wherever it is shown.
 const CREDIT_URL = 'https://open-meteo.com/'
 
-function PlaceForecast({ place }: { place: Place }): ReactElement {
+function LocalForecast({ coordinates }: { coordinates: Coordinates }): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
   const age = useAge()
-  const { forecast, status, now } = useForecast(place)
+  const { forecast, status, now } = useForecast(coordinates)
   if (status === 'loading') return <AppText variant="caption">{t('weather.loading')}</AppText>
   if (!forecast) return <AppText variant="caption">{t('weather.failed')}</AppText>
   const { weather, source, fetchedAt } = forecast
@@ -64,12 +64,12 @@ function PlaceForecast({ place }: { place: Place }): ReactElement {
 
 export function ApiaryWeather({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
-  const place = placeOfApiary(apiary.data)
+  const coordinates = coordinatesOf(apiary.data)
   const guessed = (useSettings().hemisphere ?? 'auto') === 'auto'
   return (
     <Card>
-      {place ? (
-        <PlaceForecast place={place} />
+      {coordinates ? (
+        <LocalForecast coordinates={coordinates} />
       ) : (
         <AppText variant="caption">
           {t('weather.noLocation')}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, Card, Page, PageScroll } from '@/components/ui'
 import type { WinterTask } from '@/domain/winter/checklist'
-import type { ApiaryRecord } from '@/domain/hives/yards'
+import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { useWinter } from '@/hooks/useWinter'
@@ -18,7 +18,7 @@ export function ChecklistPage({ apiary }: { apiary: ApiaryRecord }): ReactElemen
   const { t } = useTranslation()
   const save = useSave()
   const { mayUsePro } = usePlanGate()
-  const { shelf, winterOf } = useWinter()
+  const { partition, winterOf } = useWinter()
   const winter = winterOf(apiary)
 
   function toggle(task: WinterTask): void {
@@ -45,7 +45,7 @@ export function ChecklistPage({ apiary }: { apiary: ApiaryRecord }): ReactElemen
 
   return (
     <Page title={apiary.data.name} parent="/winter">
-      <WinterGate shelf={shelf}>
+      <WinterGate partition={partition}>
         <PageScroll>
           <Card title={t('more.winter')}>
             <WinterStanding winter={winter} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AbsentPage } from '@/components/ui'
-import type { ApiaryRecord } from '@/domain/hives/yards'
+import { MissingPage } from '@/components/ui'
+import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useWinter } from '@/hooks/useWinter'
 import { TaskFormPage } from './TaskFormPage'
 
@@ -13,11 +13,13 @@ export function TaskPage({
   taskId?: string
 }): ReactElement {
   const { t } = useTranslation()
-  const { shelf, winterOf } = useWinter()
+  const { partition, winterOf } = useWinter()
   const winter = winterOf(apiary)
   const task = winter.tasks.find(({ id }) => id === taskId)
-  if (shelf.status !== 'ready' || (taskId && !task)) {
-    return <AbsentPage title={t(taskId ? 'winter.editTask' : 'winter.addTask')} shelf={shelf} />
+  if (partition.status !== 'ready' || (taskId && !task)) {
+    return (
+      <MissingPage title={t(taskId ? 'winter.editTask' : 'winter.addTask')} partition={partition} />
+    )
   }
   return <TaskFormPage winter={winter} task={task} />
 }

@@ -1,23 +1,23 @@
 import type { ReactElement, ReactNode } from 'react'
-import { ShelfStatus } from '@/components/ui'
-import { useYards } from '@/hooks/useLogbook'
-import type { ShelfView } from '@/hooks/useShelf'
+import { PartitionStatus } from '@/components/ui'
+import { useHiveIndex } from '@/hooks/useLogbook'
+import type { PartitionView } from '@/hooks/usePartition'
 import { ProGate } from '../plans/ProGate'
 
 interface WinterGateProps {
-  shelf: ShelfView
+  partition: PartitionView
   children: ReactNode
 }
 
 /** Shows its children once the checklists are read, if the plan allows. */
-export function WinterGate({ shelf, children }: WinterGateProps): ReactElement {
-  const { apiaries } = useYards()
-  const hasRecords = shelf.records.length > 0 || apiaries.some(({ data }) => data.winterDate)
+export function WinterGate({ partition, children }: WinterGateProps): ReactElement {
+  const { apiaries } = useHiveIndex()
+  const hasRecords = partition.records.length > 0 || apiaries.some(({ data }) => data.winterDate)
   return (
-    <ShelfStatus shelf={shelf}>
+    <PartitionStatus partition={partition}>
       <ProGate feature="winter" hasRecords={hasRecords}>
         {children}
       </ProGate>
-    </ShelfStatus>
+    </PartitionStatus>
   )
 }

@@ -2,18 +2,18 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, EmptyState, LinkRow, Page, PageList } from '@/components/ui'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useWinter } from '@/hooks/useWinter'
 import { WinterGate } from './WinterGate'
 import { WinterStanding } from './WinterStanding'
 
 export function WinterPage(): ReactElement {
   const { t } = useTranslation()
-  const { apiaries } = useYards()
-  const { shelf, winterOf } = useWinter()
+  const { apiaries } = useHiveIndex()
+  const { partition, winterOf } = useWinter()
   return (
     <Page title={t('more.winter')} parent="/more">
-      <WinterGate shelf={shelf}>
+      <WinterGate partition={partition}>
         <PageList
           items={apiaries}
           keyOf={({ id }) => id}

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { HarvestPage } from '@/components/features/harvests/HarvestPage'
 import { MissingPage } from '@/components/ui'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 
 /** A deleted hive's harvests stay in their batches, so they stay editable. */
 export default function EditHarvest(): ReactElement {
   const { hiveId, harvestId } = useLocalSearchParams<{ hiveId: string; harvestId: string }>()
-  const hive = useYards().hiveById.get(hiveId)
+  const hive = useHiveIndex().hiveById.get(hiveId)
   return hive ? <HarvestPage hive={hive} harvestId={harvestId} /> : <MissingPage />
 }

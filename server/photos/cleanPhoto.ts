@@ -10,14 +10,14 @@ const THUMBNAIL_SIDE = 256
 const SIGNATURES = /^(ffd8ff|89504e47|52494646.{8}57454250)/
 
 // Decoding takes much memory, so uploads take turns.
-const inTurn = pLimit(2)
+const serially = pLimit(2)
 
-export interface CleanPicture {
+export interface CleanPhoto {
   picture: Buffer
   thumbnail: Buffer
 }
 
-async function reencode(upload: Buffer): Promise<CleanPicture> {
+async function reencode(upload: Buffer): Promise<CleanPhoto> {
   const picture = await sharp(upload, { limitInputPixels: MOST_PIXELS, failOn: 'error' })
     .rotate()
     .resize(STORED_SIDE, STORED_SIDE, { fit: 'inside', withoutEnlargement: true })
@@ -28,8 +28,8 @@ async function reencode(upload: Buffer): Promise<CleanPicture> {
   return { picture, thumbnail }
 }
 
-/** Upright JPEGs with no metadata; null for anything but a whole picture of bounded size. */
-export async function cleanPicture(upload: Buffer): Promise<CleanPicture | null> {
+/** Upright JPEGs with no metadata; null for anything but a whole photo file of bounded size. */
+export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto | null> {
   if (!SIGNATURES.test(upload.toString('hex', 0, 12))) return null
-  return inTurn(reencode, upload).catch(() => null)
+  return serially(reencode, upload).catch(() => null)
 }

@@ -1,16 +1,16 @@
 import { sql } from 'kysely'
-import type { PictureSize } from '@/domain/attachments/photos'
+import type { PhotoSize } from '@/domain/attachments/photos'
 import type { Database } from '../database/tables'
-import type { Ledger } from '../sync/ledger'
+import type { UserTransaction } from '../sync/userTransaction'
 import { findRecord, recordIn } from '../sync/records'
 import { enqueue, publish, type PhotoRef } from './analyses'
-import type { CleanPicture } from './cleanPicture'
+import type { CleanPhoto } from './cleanPhoto'
 
-export async function readPicture(
+export async function readPhotoFile(
   db: Database,
   userId: string,
   photoId: string,
-  size: PictureSize,
+  size: PhotoSize,
 ): Promise<Buffer | undefined> {
   const row = await db
     .selectFrom('pictures')
@@ -21,27 +21,27 @@ export async function readPicture(
   return row?.bytes
 }
 
-/** The first picture of a photo stays, so an upload is safe to repeat. Null is an unusable one. */
-export async function receivePicture(
-  ledger: Ledger,
+/** The first photo file of a photo stays, so an upload is safe to repeat. Null is an unusable one. */
+export async function receivePhotoFile(
+  transaction: UserTransaction,
   photo: PhotoRef,
-  picture: CleanPicture | null,
+  picture: CleanPhoto | null,
 ): Promise<void> {
-  const { db, userId } = ledger
+  const { db, userId } = transaction
   const analysis = await findRecord(db, userId, 'analysis', photo.photoId)
-  if (!picture) return analysis ? undefined : publish(ledger, photo, 'refused')
+  if (!picture) return analysis ? undefined : publish(transaction, photo, 'refused')
   const stored = await db
     .insertInto('pictures')
     .values({ user_id: userId, photo_id: photo.photoId, ...picture })
     .onConflict(conflict => conflict.doNothing())
     .returning('photo_id')
     .executeTakeFirst()
-  // After a restore from backup, a device brings back the findings and then the picture.
-  if (stored && analysis?.data.state !== 'done') await enqueue(ledger, photo)
+  // After a restore from backup, a device brings back the findings and then the photo file.
+  if (stored && analysis?.data.state !== 'done') await enqueue(transaction, photo)
 }
 
-/** Ids of the live photos whose picture this server does not hold. */
-export async function missingPictures(db: Database, userId: string): Promise<string[]> {
+/** Ids of the live photos whose photo file this server does not hold. */
+export async function missingPhotoFiles(db: Database, userId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('records')
     .select('body')

@@ -7,8 +7,8 @@ import {
   isActive,
   type ApiaryRecord,
   type HiveRecord,
-  type Yards,
-} from '@/domain/hives/yards'
+  type HiveIndex,
+} from '@/domain/hives/hiveIndex'
 import { randomBytes } from '../device/random'
 import { editedRecord, newRecord } from './recordWrites'
 
@@ -37,11 +37,11 @@ export function editedHive(hive: HiveRecord, changes: Partial<Hive>): HiveRecord
 
 /** Moves hives to another apiary, renaming an active one whose name is taken there. */
 export function movedHives(
-  yards: Yards,
+  hiveIndex: HiveIndex,
   hives: readonly HiveRecord[],
   apiaryId: string,
 ): HiveRecord[] {
-  const taken = activeHives(yards, apiaryId).map(({ data }) => data.name)
+  const taken = activeHives(hiveIndex, apiaryId).map(({ data }) => data.name)
   return hives.map(hive => {
     if (!isActive(hive)) return editedHive(hive, { apiaryId })
     const name = freeHiveName(hive.data.name, taken)

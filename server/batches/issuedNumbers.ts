@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { BatchNumber } from '@/domain/records/harvests'
 import { stampAfter, type AnyRecord } from '@/domain/records/record'
-import type { Ledger } from '../sync/ledger'
+import type { UserTransaction } from '../sync/userTransaction'
 import { findRecord } from '../sync/records'
 import type { NumberRow } from './tables'
 
@@ -17,8 +17,8 @@ function firstWinsStamp(issuedAt: string): string {
 }
 
 /** One user's batch numbers, under that user's lock. */
-export class Register {
-  constructor(private readonly ledger: Ledger) {}
+export class IssuedNumbers {
+  constructor(private readonly transaction: UserTransaction) {}
 
   find(batchId: string): Promise<NumberRow | undefined> {
     return this.where('batch_id', batchId).then(([row]) => row)
@@ -26,20 +26,20 @@ export class Register {
 
   /** Earliest issued first. */
   where(column: 'batch_id' | 'number', value: string): Promise<NumberRow[]> {
-    return this.ledger.db
+    return this.transaction.db
       .selectFrom('batch_numbers')
       .selectAll()
-      .where('user_id', '=', this.ledger.userId)
+      .where('user_id', '=', this.transaction.userId)
       .where(column, '=', value)
       .orderBy('issued_at')
       .execute()
   }
 
   async nextNumber(year: string): Promise<string> {
-    const counter = await this.ledger.db
+    const counter = await this.transaction.db
       .selectFrom('batch_counters')
       .select('highest')
-      .where('user_id', '=', this.ledger.userId)
+      .where('user_id', '=', this.transaction.userId)
       .where('year', '=', year)
       .executeTakeFirst()
     return `${year}-${String((counter?.highest ?? 0) + 1).padStart(3, '0')}`
@@ -47,7 +47,7 @@ export class Register {
 
   /** Gives the batch this number and token, and sends them to the user's devices. */
   async enter(entry: Omit<NumberRow, 'user_id'>): Promise<void> {
-    const { db, userId: user_id } = this.ledger
+    const { db, userId: user_id } = this.transaction
     const { batch_id, number, token, issued_at } = entry
     const highest = Number(number.slice(5))
     await db
@@ -76,12 +76,12 @@ export class Register {
   }
 
   private async publish(id: string, data: BatchNumber, issuedAt: string): Promise<void> {
-    const { db, userId } = this.ledger
+    const { db, userId } = this.transaction
     const current: AnyRecord | undefined = await findRecord(db, userId, 'batchNumber', id)
     const agrees = Object.entries(data).every(([name, value]) => current?.data[name] === value)
     if (agrees && !current?.deletedAt) return
     const updatedAt = current ? stampAfter(current, 0) : firstWinsStamp(issuedAt)
-    await this.ledger.write([
+    await this.transaction.write([
       { type: 'batchNumber', id, updatedAt, writeId: randomUUID(), deletedAt: null, data },
     ])
   }

@@ -1,31 +1,31 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, Button, Card } from '@/components/ui'
-import { hivesRestoredWith, type YardRecord } from '@/domain/hives/deletedYards'
+import { hivesRestoredWith, type Restorable } from '@/domain/hives/restorable'
 import { useFormats } from '@/hooks/useFormats'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { editedRecord } from '@/services/writes/recordWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 
-export function DeletedYardCard({ record }: { record: YardRecord }): ReactElement {
+export function RestorableCard({ record }: { record: Restorable }): ReactElement {
   const { t } = useTranslation()
   const { moment } = useFormats()
-  const yards = useYards()
+  const hiveIndex = useHiveIndex()
   const save = useSave()
   const { mayAddApiary, mayAddHives } = usePlanGate()
   const { name } = record.data
   const place =
     record.type === 'hive'
-      ? yards.apiaryById.get(record.data.apiaryId)?.data.name
+      ? hiveIndex.apiaryById.get(record.data.apiaryId)?.data.name
       : t('sync.kind.apiary')
 
   async function restore(): Promise<void> {
-    const hives = hivesRestoredWith(yards, record)
+    const hives = hivesRestoredWith(hiveIndex, record)
     if (record.type === 'apiary' && !mayAddApiary()) return
     if (hives > 0 && !mayAddHives(hives)) return
-    await save([editedRecord<YardRecord['type']>(record, {})], t('sync.restored', { name }))
+    await save([editedRecord<Restorable['type']>(record, {})], t('sync.restored', { name }))
   }
 
   return (

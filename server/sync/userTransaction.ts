@@ -6,16 +6,16 @@ import { findRecords } from './records'
 import { keepVersions } from './versions'
 
 /** One user's records, inside a transaction that holds that user's lock. */
-export interface Ledger {
+export interface UserTransaction {
   userId: string
-  /** The transaction. Use no other connection while the ledger is open. */
+  /** The transaction. Use no other connection while the transaction is open. */
   db: Database
   /** Applies last write wins, keeps each loser, and gives the records that won. */
   write(records: readonly AnyRecord[]): Promise<AnyRecord[]>
 }
 
 /** Settings and apiaries, then hives, then each hive's history in one run, then the rest. */
-function placeOf(record: AnyRecord): string {
+function downloadOrderOf(record: AnyRecord): string {
   const key = recordKey(record)
   if (isCoreType(record.type)) return `${record.type === 'hive' ? 1 : 0}/${key}`
   const hiveId = hiveIdOf(record)
@@ -48,7 +48,7 @@ async function storeWinners(
   const rows = winners.map((record, index) => ({
     user_id: userId,
     key: recordKey(record),
-    place: placeOf(record),
+    place: downloadOrderOf(record),
     stamp: firstStamp + index,
     body: JSON.stringify(record),
   }))
@@ -65,10 +65,10 @@ async function storeWinners(
 }
 
 /** The only way to write records. The lock makes stamps visible in the order they were given. */
-export function withLedger<T>(
+export function withUserTransaction<T>(
   database: Database,
   userId: string,
-  work: (ledger: Ledger) => Promise<T>,
+  work: (transaction: UserTransaction) => Promise<T>,
 ): Promise<{ result: T; head: string }> {
   return database.transaction().execute(async db => {
     const user = await db
@@ -81,7 +81,7 @@ export function withLedger<T>(
 
     let stamp = stampOfHead(user.head)
     let changed = false
-    const write: Ledger['write'] = async records => {
+    const write: UserTransaction['write'] = async records => {
       const stored = await findRecords(db, userId, records.map(recordKey))
       const { winners, losers } = settle(records, stored)
       await keepVersions(db, userId, losers)

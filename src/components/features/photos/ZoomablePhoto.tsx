@@ -14,7 +14,7 @@ const MOST_ZOOM = 8
 const DOUBLE_TAP_ZOOM = 3
 const SWIPE_DISTANCE = 60
 
-export interface ZoomablePictureProps {
+export interface ZoomablePhotoProps {
   uri: string
   label: string
   /** Width over height. */
@@ -25,7 +25,7 @@ export interface ZoomablePictureProps {
 }
 
 /** A default export, for `lazy`. */
-export default function ZoomablePicture(props: ZoomablePictureProps): ReactElement {
+export default function ZoomablePhoto(props: ZoomablePhotoProps): ReactElement {
   const { uri, label, shape, zoom, onZoom, onSwipe } = props
   const frame = useSharedValue({ width: 0, height: 0 })
   const scale = useSharedValue(1)
@@ -35,7 +35,7 @@ export default function ZoomablePicture(props: ZoomablePictureProps): ReactEleme
 
   useEffect(() => scale.set(withTiming(zoom)), [scale, zoom])
 
-  /** Keeps the picture's edges from coming inside the frame. */
+  /** Keeps the photo file's edges from coming inside the frame. */
   const bounded = (x: number, y: number): { x: number; y: number } => {
     'worklet'
     const { width, height } = frame.get()

@@ -6,37 +6,35 @@ import { ActivityIndicator } from 'react-native-paper'
 import { AppText, RoundButton } from '@/components/ui'
 import { colors, sizes, space } from '@/constants/theme'
 import type { PhotoRecord } from '@/domain/attachments/photos'
-import { usePicture } from '@/hooks/usePhotoUri'
-import type { ZoomablePictureProps } from './ZoomablePicture'
+import { usePhotoFile } from '@/hooks/usePhotoUri'
+import type { ZoomablePhotoProps } from './ZoomablePhoto'
 
-function StillPicture({ uri, label, zoom }: ZoomablePictureProps): ReactElement {
+function StillPhoto({ uri, label, zoom }: ZoomablePhotoProps): ReactElement {
   const style = [StyleSheet.absoluteFill, { transform: [{ scale: zoom }] }]
   return <Image source={uri} accessibilityLabel={label} contentFit="contain" style={style} />
 }
 
 // A browser that lost its signal before it had stored the whole app still has the buttons.
-const ZoomablePicture = lazy(() =>
-  import('./ZoomablePicture').catch(() => ({ default: StillPicture })),
-)
+const ZoomablePhoto = lazy(() => import('./ZoomablePhoto').catch(() => ({ default: StillPhoto })))
 
 const BUTTON_ZOOM = 3
 
-interface PictureStageProps {
+interface PhotoStageProps {
   photo: PhotoRecord
   isUploaded: boolean
   onPrevious: (() => void) | undefined
   onNext: (() => void) | undefined
 }
 
-/** The picture, with a button for each gesture. */
-export function PictureStage(props: PictureStageProps): ReactElement {
+/** The photo file, with a button for each gesture. */
+export function PhotoStage(props: PhotoStageProps): ReactElement {
   const { photo, isUploaded, onPrevious, onNext } = props
   const { t } = useTranslation()
-  const { uri, isLoading } = usePicture(photo.id, 'full', isUploaded)
+  const { uri, isLoading } = usePhotoFile(photo.id, 'full', isUploaded)
   const [zoomed, setZoomed] = useState({ photoId: photo.id, by: 1 })
   const zoom = zoomed.photoId === photo.id ? zoomed.by : 1
   const setZoom = (by: number): void => setZoomed({ photoId: photo.id, by })
-  const picture: ZoomablePictureProps | null = uri
+  const image: ZoomablePhotoProps | null = uri
     ? {
         uri,
         label: t('photoViewer.picture'),
@@ -49,9 +47,9 @@ export function PictureStage(props: PictureStageProps): ReactElement {
 
   return (
     <View style={styles.stage}>
-      {picture && (
-        <Suspense fallback={<StillPicture {...picture} label="" />}>
-          <ZoomablePicture key={photo.id} {...picture} />
+      {image && (
+        <Suspense fallback={<StillPhoto {...image} label="" />}>
+          <ZoomablePhoto key={photo.id} {...image} />
         </Suspense>
       )}
       {!uri && isLoading && (

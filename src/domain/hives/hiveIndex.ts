@@ -5,7 +5,7 @@ import type { HiveSummaries } from './summary'
 export type ApiaryRecord = RecordOf<'apiary'>
 export type HiveRecord = RecordOf<'hive'>
 
-export interface Yards {
+export interface HiveIndex {
   /** Live apiaries, in name order. */
   apiaries: ApiaryRecord[]
   /** Live hives of live apiaries, of any status, unsorted. */
@@ -15,7 +15,7 @@ export interface Yards {
   hiveById: ReadonlyMap<string, HiveRecord>
 }
 
-export function indexYards(core: readonly AnyRecord[]): Yards {
+export function indexHives(core: readonly AnyRecord[]): HiveIndex {
   const apiaries = sortByName(liveOfType(core, 'apiary'))
   const hivesByApiary = new Map(apiaries.map(({ id }) => [id, [] as HiveRecord[]]))
   for (const hive of liveOfType(core, 'hive')) hivesByApiary.get(hive.data.apiaryId)?.push(hive)
@@ -28,13 +28,15 @@ export function indexYards(core: readonly AnyRecord[]): Yards {
 }
 
 /** The hive, unless it or its apiary is deleted. */
-export function findLiveHive(yards: Yards, hiveId: string): HiveRecord | undefined {
-  const hive = yards.hiveById.get(hiveId)
-  return hive && !hive.deletedAt && yards.hivesByApiary.has(hive.data.apiaryId) ? hive : undefined
+export function findLiveHive(hiveIndex: HiveIndex, hiveId: string): HiveRecord | undefined {
+  const hive = hiveIndex.hiveById.get(hiveId)
+  return hive && !hive.deletedAt && hiveIndex.hivesByApiary.has(hive.data.apiaryId)
+    ? hive
+    : undefined
 }
 
-export function findLiveApiary(yards: Yards, apiaryId: string): ApiaryRecord | undefined {
-  return yards.hivesByApiary.has(apiaryId) ? yards.apiaryById.get(apiaryId) : undefined
+export function findLiveApiary(hiveIndex: HiveIndex, apiaryId: string): ApiaryRecord | undefined {
+  return hiveIndex.hivesByApiary.has(apiaryId) ? hiveIndex.apiaryById.get(apiaryId) : undefined
 }
 
 export function isActive(hive: HiveRecord): boolean {
@@ -42,14 +44,16 @@ export function isActive(hive: HiveRecord): boolean {
 }
 
 /** The active hives of one apiary or of all, unsorted. */
-export function activeHives(yards: Yards, apiaryId?: string): HiveRecord[] {
-  const hives = apiaryId ? yards.hivesByApiary.get(apiaryId) : [...yards.hivesByApiary.values()]
+export function activeHives(hiveIndex: HiveIndex, apiaryId?: string): HiveRecord[] {
+  const hives = apiaryId
+    ? hiveIndex.hivesByApiary.get(apiaryId)
+    : [...hiveIndex.hivesByApiary.values()]
   return (hives ?? []).flat().filter(isActive)
 }
 
 /** An apiary's active hives in name order, then its archived and dead ones. */
-export function hivesForListing(yards: Yards, apiaryId: string): HiveRecord[] {
-  const hives = sortByName(yards.hivesByApiary.get(apiaryId) ?? [])
+export function hivesForListing(hiveIndex: HiveIndex, apiaryId: string): HiveRecord[] {
+  const hives = sortByName(hiveIndex.hivesByApiary.get(apiaryId) ?? [])
   return [...hives.filter(isActive), ...hives.filter(hive => !isActive(hive))]
 }
 

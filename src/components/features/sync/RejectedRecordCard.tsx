@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next'
 import { AppText, Button, Card, Row } from '@/components/ui'
 import { hiveIdOf } from '@/domain/records/record'
 import { useFormats } from '@/hooks/useFormats'
-import { useYards } from '@/hooks/useLogbook'
+import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
 import type { Rejection } from '@/services/logbook/logbookState'
 import { notifyFailure } from '@/stores/noticeStore'
 import { syncNow } from '@/stores/syncStore'
-import { describeReason, editorOf, kindOf } from './refusals'
+import { describeReason, editorOf, kindOf } from './rejections'
 
-export function RefusedRecordCard({ record, reason }: Rejection): ReactElement {
+export function RejectedRecordCard({ record, reason }: Rejection): ReactElement {
   const { t } = useTranslation()
   const { moment } = useFormats()
   const save = useSave()
-  const hive = useYards().hiveById.get(hiveIdOf(record) ?? '')
+  const hive = useHiveIndex().hiveById.get(hiveIdOf(record) ?? '')
   const editor = editorOf(record)
   const details = [hive?.data.name, record.data.name, record.data.product, moment(record.updatedAt)]
   // The same version is queued again, so a retry never outranks an edit made elsewhere.

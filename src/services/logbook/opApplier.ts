@@ -6,8 +6,8 @@ import { META_KEY, type Meta } from './meta'
 import type { Op, Outbox } from './outbox'
 import type { PageFiles } from './pageFiles'
 import type { Rejections } from './rejections'
-import { hiveOfShelf } from './shelfNames'
-import type { Shelf, Shelves } from './shelves'
+import { hiveOfPartition } from './partitionNames'
+import type { Partition, Partitions } from './partitions'
 import type { Summaries } from './summaries'
 
 const HIVES_PER_REBUILD_STEP = 20
@@ -17,13 +17,13 @@ export interface Parts {
   storage: KeyValue
   files: PageFiles
   outbox: Outbox
-  shelves: Shelves
+  partitions: Partitions
   summaries: Summaries
   rejections: Rejections
 }
 
-/** Puts committed and pulled records on their shelves. All work on shelves goes through `inTurn`. */
-export class Filing {
+/** Puts committed and pulled records in their partitions. All work on partitions goes through `serially`. */
+export class OpApplier {
   meta: Meta
   /** Unfiled ops that the server already has. They are sent once more when filed. */
   readonly delivered = new Set<number>()
@@ -41,18 +41,18 @@ export class Filing {
     }
   }
 
-  inTurn<T>(work: () => Promise<T>): Promise<T> {
-    return this.lane(() => work().finally(() => this.parts.shelves.release()))
+  serially<T>(work: () => Promise<T>): Promise<T> {
+    return this.lane(() => work().finally(() => this.parts.partitions.release()))
   }
 
   /** Never rejects: the op is committed, and stays in the outbox until it has been filed. */
-  async file(number: number, op?: Op): Promise<void> {
+  async apply(number: number, op?: Op): Promise<void> {
     const { outbox, state } = this.parts
     const unfiled = this.meta.unfiled.filter(other => other !== number)
     const filedThrough = Math.max(this.meta.filedThrough, number)
     try {
       const { records } = op ?? (await outbox.read(number))
-      await this.shelve(
+      await this.store(
         records.map(record => ({ ...record, op: number })),
         false,
       )
@@ -65,15 +65,15 @@ export class Filing {
     if (stuck !== state.getState().stuck) state.setState({ stuck })
   }
 
-  async shelve(records: readonly StoredRecord[], fromServer: boolean): Promise<void> {
-    const touched = await this.parts.shelves.merge(records)
+  async store(records: readonly StoredRecord[], fromServer: boolean): Promise<void> {
+    const touched = await this.parts.partitions.merge(records)
     this.summarize(touched)
     this.parts.rejections.settle(records, fromServer)
     await this.flush(touched)
   }
 
-  /** Only the shelves at hand, so that one which cannot be written holds up no other. */
-  flush(touched: readonly Shelf[]): Promise<void> {
+  /** Only the partitions at hand, so that one which cannot be written holds up no other. */
+  flush(touched: readonly Partition[]): Promise<void> {
     const { files, summaries, rejections } = this.parts
     return files.save([...touched, summaries.pages, rejections.pages])
   }
@@ -86,25 +86,25 @@ export class Filing {
 
   /** In small steps, so that the app stays usable. A step that fails is tried at the next start. */
   async rebuildSummaries(): Promise<void> {
-    const { shelves, state } = this.parts
+    const { partitions, state } = this.parts
     const { summaries } = state.getState()
-    const stale = shelves.names().filter(name => {
-      const hiveId = hiveOfShelf(name)
+    const stale = partitions.names().filter(name => {
+      const hiveId = hiveOfPartition(name)
       return hiveId && !summaries.has(hiveId)
     })
     while (stale.length > 0) {
       const step = stale.splice(0, HIVES_PER_REBUILD_STEP)
-      await this.inTurn(async () => {
-        this.summarize(await shelves.openReadable(step))
+      await this.serially(async () => {
+        this.summarize(await partitions.openReadable(step))
         await this.flush([])
       }).catch(() => {})
     }
   }
 
-  private summarize(touched: readonly Shelf[]): void {
-    const histories = touched.flatMap(shelf => {
-      const hiveId = hiveOfShelf(shelf.name)
-      return hiveId ? [[hiveId, shelf.values()] as const] : []
+  private summarize(touched: readonly Partition[]): void {
+    const histories = touched.flatMap(partition => {
+      const hiveId = hiveOfPartition(partition.name)
+      return hiveId ? [[hiveId, partition.values()] as const] : []
     })
     this.parts.summaries.update(new Map(histories))
   }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit'
-import type { PictureSize } from '@/domain/attachments/photos'
+import type { PhotoSize } from '@/domain/attachments/photos'
 import type { Http } from '../api/http'
-import { downloadPicture } from '../api/photos'
+import { downloadPhoto } from '../api/photos'
 import type { PhotoFiles } from '../storage/photoFiles'
 
 // Leaves connections free for syncing while a long timeline loads.
@@ -9,22 +9,22 @@ const thumbnailTurns = pLimit(2)
 
 const thumbnailName = (photoId: string): string => `${photoId}.thumbnail`
 
-/** Where a picture can be shown from. With `http`, one that is not here is downloaded and kept. */
-export async function findPicture(
+/** Where a photo file can be shown from. With `http`, one that is not here is downloaded and kept. */
+export async function findPhotoFile(
   files: PhotoFiles,
   http: Http | null,
   photoId: string,
-  size: PictureSize,
+  size: PhotoSize,
 ): Promise<string | null> {
   const name = size === 'full' ? photoId : thumbnailName(photoId)
   const held = (await files.uriOf(name)) ?? (await files.uriOf(photoId))
   if (held || !http) return held
-  const download = (): Promise<ArrayBuffer> => downloadPicture(http, photoId, size)
+  const download = (): Promise<ArrayBuffer> => downloadPhoto(http, photoId, size)
   await files.write(name, await (size === 'full' ? download() : thumbnailTurns(download)))
   return files.uriOf(name)
 }
 
 /** Never rejects: a leftover file costs only space. */
-export async function forgetPicture(files: PhotoFiles, photoId: string): Promise<void> {
+export async function forgetPhotoFile(files: PhotoFiles, photoId: string): Promise<void> {
   await Promise.allSettled([files.remove(photoId), files.remove(thumbnailName(photoId))])
 }

@@ -1,5 +1,5 @@
 import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
-import { aHive, anApiary, aSettings, aYard, daysAgo } from '@test/support/records'
+import { aHive, anApiary, aSettings, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { button, choose, field, goOffline, heading, row, screenshot, shown } from './support/app'
 import { pdfText, printFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
@@ -9,7 +9,7 @@ const pulled = (account, type, pick) =>
   expect.poll(async () => (await account.pull(type)).map(pick).sort(), { timeout: 30_000 })
 
 test('a covered list of 600 hives stays short, and keeps its place', async ({ page, keeper }) => {
-  await keeper(aYard(600).records)
+  await keeper(anApiaryWithHives(600).records)
   await row(page, 'Orchard').click()
   await row(page, 'Hive 1').hover()
   await page.mouse.wheel(0, 1500)
@@ -25,7 +25,7 @@ test('hives are moved together, found by search, and one tag is printed again', 
   page,
   server,
 }) => {
-  const { hives, records } = aYard(3)
+  const { hives, records } = anApiaryWithHives(3)
   const moor = anApiary({ name: 'Étang Bas' })
   const account = await signInAsPro(page, server, [...records, moor, aHive(moor)])
   await row(page, 'Orchard').click()
@@ -90,7 +90,7 @@ test('a yard’s treatment shows on its hives, and is corrected for all at once'
   page,
   keeper,
 }) => {
-  const { hives, records } = aYard(3)
+  const { hives, records } = anApiaryWithHives(3)
   const dates = { startAt: daysAgo(5).slice(0, 10), endAt: daysAgo(-5).slice(0, 10) }
   const account = await keeper([
     ...records,

@@ -1,9 +1,13 @@
-import { isActive, type ApiaryRecord, type HiveRecord, type Yards } from './yards'
+import { isActive, type ApiaryRecord, type HiveRecord, type HiveIndex } from './hiveIndex'
 
-export type YardRecord = ApiaryRecord | HiveRecord
+export type Restorable = ApiaryRecord | HiveRecord
 
 /** Newest first. A hive of a deleted apiary is offered once that apiary is back. */
-export function restorableYards({ apiaryById, hiveById, hivesByApiary }: Yards): YardRecord[] {
+export function restorableRecords({
+  apiaryById,
+  hiveById,
+  hivesByApiary,
+}: HiveIndex): Restorable[] {
   const hives = [...hiveById.values()].filter(({ data }) => hivesByApiary.has(data.apiaryId))
   return [...apiaryById.values(), ...hives]
     .filter(({ deletedAt }) => deletedAt)
@@ -11,7 +15,7 @@ export function restorableYards({ apiaryById, hiveById, hivesByApiary }: Yards):
 }
 
 /** How many active hives come back with this record, to be counted against the plan's cap. */
-export function hivesRestoredWith({ hiveById }: Yards, record: YardRecord): number {
+export function hivesRestoredWith({ hiveById }: HiveIndex, record: Restorable): number {
   if (record.type === 'hive') return isActive(record) ? 1 : 0
   return [...hiveById.values()].filter(
     hive => hive.data.apiaryId === record.id && !hive.deletedAt && isActive(hive),

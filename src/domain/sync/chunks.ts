@@ -1,22 +1,22 @@
 import { PUSH_LIMIT } from './wire'
 
 // In characters: under 1 MB of UTF-8, which suits a stored value, a weak signal and a proxy.
-const BATCH_SIZE = 256_000
+const CHUNK_SIZE = 256_000
 
 /** Splits items into runs that each fit one push. */
-export function toBatches<T>(items: readonly T[]): T[][] {
-  const batches: T[][] = []
+export function toChunks<T>(items: readonly T[]): T[][] {
+  const chunks: T[][] = []
   let size = 0
   for (const item of items) {
     const length = JSON.stringify(item).length
-    const last = batches.at(-1)
-    if (last && last.length < PUSH_LIMIT && size + length <= BATCH_SIZE) {
+    const last = chunks.at(-1)
+    if (last && last.length < PUSH_LIMIT && size + length <= CHUNK_SIZE) {
       last.push(item)
       size += length
     } else {
-      batches.push([item])
+      chunks.push([item])
       size = length
     }
   }
-  return batches
+  return chunks
 }

@@ -1,0 +1,93 @@
+import type { StoreApi } from 'zustand/vanilla'
+import { isNewer, recordKey } from '@/domain/records/record'
+import type { LogbookState, StoredRecord } from './logbookState'
+import type { PageFiles } from './pageFiles'
+import type { Pages } from './pages'
+import { hiveOfPartition, isPartition, partitionOf } from './partitionNames'
+
+export type Partition = Pages<StoredRecord>
+
+/** The partitions in memory. A hive's stays only while it is watched or has unsaved changes. */
+export class Partitions {
+  private readonly held = new Map<string, Partition>()
+  private readonly watchers = new Map<string, number>()
+
+  constructor(
+    private readonly files: PageFiles,
+    private readonly state: StoreApi<LogbookState>,
+  ) {}
+
+  names(): string[] {
+    return [...new Set([...this.files.names().filter(isPartition), ...this.held.keys()])]
+  }
+
+  /** Opens all or none, so that a failure leaves no read still running. */
+  async open(names: readonly string[]): Promise<Partition[]> {
+    const partitions = await Promise.all(
+      names.map(name => this.held.get(name) ?? this.files.load<StoredRecord>(name, recordKey)),
+    )
+    partitions.forEach(partition => this.held.set(partition.name, partition))
+    return partitions
+  }
+
+  /** Opens those that can be read. */
+  async openReadable(names: readonly string[]): Promise<Partition[]> {
+    return (await Promise.all(names.map(name => this.open([name]).catch(() => [])))).flat()
+  }
+
+  /** Puts each record in its partition unless a later version is there. Gives the partitions touched. */
+  async merge(records: readonly StoredRecord[]): Promise<Partition[]> {
+    const partitions = await this.open([...new Set(records.map(partitionOf))])
+    const changed = new Set<Partition>()
+    for (const record of records) {
+      const partition = this.held.get(partitionOf(record))
+      const current = partition?.get(recordKey(record))
+      if (!partition || (current && !isNewer(record, current))) continue
+      partition.put(record)
+      changed.add(partition)
+    }
+    this.show([...changed])
+    return partitions
+  }
+
+  countWatchers(names: readonly string[], change: 1 | -1): void {
+    for (const name of names) {
+      const count = (this.watchers.get(name) ?? 0) + change
+      if (count > 0) this.watchers.set(name, count)
+      else this.watchers.delete(name)
+    }
+  }
+
+  async openAndShow(names: readonly string[]): Promise<void> {
+    const opened = new Map(
+      (await this.openReadable(names)).map(partition => [partition.name, partition]),
+    )
+    this.publish(names.map(name => [name, opened.get(name)?.values() ?? 'unreadable']))
+  }
+
+  show(partitions: readonly Partition[]): void {
+    const wanted = partitions.filter(({ name }) => this.isWanted(name))
+    this.publish(wanted.map(partition => [partition.name, partition.values()]))
+  }
+
+  release(): void {
+    for (const [name, partition] of this.held) {
+      if (!this.isWanted(name) && partition.isSaved) this.held.delete(name)
+    }
+    const shown = Object.entries(this.state.getState().partitions)
+    const kept = shown.filter(([name]) => this.isWanted(name))
+    if (kept.length < shown.length) this.state.setState({ partitions: Object.fromEntries(kept) })
+  }
+
+  /** As one change, so that a screen that watches many partitions is drawn once. */
+  private publish(entries: readonly [string, LogbookState['partitions'][string]][]): void {
+    if (entries.length === 0) return
+    this.state.setState(({ partitions }) => ({
+      partitions: { ...partitions, ...Object.fromEntries(entries) },
+    }))
+  }
+
+  private isWanted(name: string): boolean {
+    return !hiveOfPartition(name) || this.watchers.has(name)
+  }
+}
