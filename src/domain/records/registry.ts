@@ -9,6 +9,7 @@ import { photoSchema } from './photo'
 import { settingsSchema } from './settings'
 import { supplySchemas } from './supplies'
 import { treatmentSchemas } from './treatments'
+import { workSchemas } from './work'
 
 /** A type listed here is stored, synced and validated with no further code. */
 export const recordSchemas = {
@@ -19,6 +20,7 @@ export const recordSchemas = {
   photo: photoSchema,
   badge: badgeSchema,
   ...attachmentSchemas,
+  ...workSchemas,
   ...treatmentSchemas,
   ...harvestSchemas,
   ...supplySchemas,
