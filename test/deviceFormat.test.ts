@@ -22,7 +22,7 @@ test('a device store of format 1 opens whole', async () => {
     'hive-2': 'synced',
     frames: 'synced',
     synced: 'synced',
-    rejected: 'error',
+    refused: 'error',
     waiting: 'local',
     unfiled: 'local',
   })
