@@ -2,10 +2,9 @@ import { typedInspection, type InspectionTyped } from '@/domain/inspection/form'
 import type { Step } from '@/domain/inspection/steps'
 import type { Units } from '@/domain/records/settings'
 import { newId } from '@/services/device/random'
-import { keepLatest } from '@/services/storage/keptValue'
 import { readJson, writeJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/logbook/logbook'
-import { hivePartition } from '@/services/logbook/partitionNames'
+import { openDraftSlot, savedFromDraft } from './draftRecovery'
 
 const GUIDED_KEY = 'inspection-guided'
 
@@ -44,27 +43,23 @@ export async function openInspectionDraft(
   units: Units,
 ): Promise<OpenDraft> {
   const storage = logbook.deviceOnly
-  const key = `inspection-draft:${hiveId}`
-  const [stored, guided] = await Promise.all([
-    readJson<InspectionDraft>(storage, key).catch(() => undefined),
+  const [{ stored, unreadable, keep: write }, guided] = await Promise.all([
+    openDraftSlot<InspectionDraft>(logbook, `inspection-draft:${hiveId}`),
     readJson<boolean>(storage, GUIDED_KEY).catch(() => false),
   ])
-  // A kill between the save and the clearing of its draft leaves a finished draft behind.
-  const history = stored ? await logbook.read([hivePartition(hiveId)]).catch(() => []) : []
-  const unfinished = history.some(({ id }) => id === stored?.inspectionId) ? null : stored
+  const saved = stored ? await savedFromDraft(logbook, hiveId, stored) : []
+  const unfinished = saved.length > 0 ? null : stored
   const draft = unfinished ?? blankDraft(units)
-  const write = keepLatest<InspectionDraft | null>(storage, key)
   let closed = false
   let touched = !!unfinished
   return {
     draft,
-    origin: unfinished ? 'resumed' : stored === undefined ? 'unreadable' : 'new',
+    origin: unfinished ? 'resumed' : unreadable ? 'unreadable' : 'new',
     firstTime: !guided,
     isPending: () => touched && !closed,
     keep(progress) {
       touched = true
-      // The answers stay on screen, and Save reports a storage fault if it lasts.
-      if (!closed) write({ ...draft, ...progress }).catch(() => {})
+      if (!closed) void write({ ...draft, ...progress })
     },
     async close(outcome) {
       closed = true

@@ -1,10 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { isResumable } from '@/domain/quickLog/round'
-import { keepLatest } from '@/services/storage/keptValue'
-import { readJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/logbook/logbook'
 import type { PhotoFiles } from '@/services/storage/photoFiles'
-import { hivePartition } from '@/services/logbook/partitionNames'
+import { openDraftSlot, savedFromDraft } from '../draftRecovery'
 import {
   afterSave,
   NO_PROBLEMS,
@@ -33,9 +31,9 @@ async function withoutFinishedDrafts(
   stored: KeptQuickLog,
 ): Promise<KeptQuickLog> {
   let kept = stored
-  for (const [hiveId, { inspectionId }] of Object.entries(stored.drafts)) {
-    const history = await logbook.read([hivePartition(hiveId)]).catch(() => [])
-    if (history.some(({ id, deletedAt }) => id === inspectionId && !deletedAt)) {
+  for (const [hiveId, draft] of Object.entries(stored.drafts)) {
+    const saved = await savedFromDraft(logbook, hiveId, draft)
+    if (saved.some(({ deletedAt }) => !deletedAt)) {
       kept = { ...kept, ...afterSave(kept, hiveId) }
     }
   }
@@ -50,22 +48,22 @@ function withoutStaleScreen(kept: KeptQuickLog): KeptQuickLog {
 }
 
 /** Device format 1 stored the open screen as `place`. */
-async function readKept({ deviceOnly }: Logbook): Promise<KeptQuickLog | null> {
-  const stored = await readJson<KeptQuickLog & { place?: KeptQuickLog['screen'] }>(deviceOnly, KEY)
-  return stored && { ...stored, screen: stored.screen ?? stored.place ?? null }
+function upgraded(stored: KeptQuickLog & { place?: KeptQuickLog['screen'] }): KeptQuickLog {
+  return { ...stored, screen: stored.screen ?? stored.place ?? null }
 }
 
 export async function openQuickLog(logbook: Logbook, photos: PhotoFiles): Promise<QuickLog> {
-  const stored = await readKept(logbook).catch(() => undefined)
-  const kept = await withoutFinishedDrafts(logbook, withoutStaleScreen(stored ?? NOTHING_KEPT))
+  const { stored, unreadable, keep } = await openDraftSlot<KeptQuickLog>(logbook, KEY)
+  const kept = await withoutFinishedDrafts(
+    logbook,
+    withoutStaleScreen(upgraded(stored ?? NOTHING_KEPT)),
+  )
   const state = createStore<QuickLogState>(() => ({
     ...kept,
     lastSave: null,
     problems: NO_PROBLEMS,
-    // A draft that cannot be read must not block logging, but the keeper is told.
-    failure: stored === undefined ? 'draft' : null,
+    failure: unreadable ? 'draft' : null,
   }))
-  const keep = keepLatest<KeptQuickLog>(logbook.deviceOnly, KEY)
 
   return {
     state,
@@ -76,8 +74,7 @@ export async function openQuickLog(logbook: Logbook, photos: PhotoFiles): Promis
     change(changes) {
       state.setState(changes)
       const { drafts, round, screen, cameraFor } = state.getState()
-      // The answers stay on screen, and Save reports a storage fault if it lasts.
-      return keep({ drafts, round, screen, cameraFor }).catch(() => {})
+      return keep({ drafts, round, screen, cameraFor })
     },
   }
 }
