@@ -54,6 +54,12 @@ export const anInspection = (hive, data = {}) =>
     ...data,
   })
 
+export const anAction = (hive, kind, data = {}) =>
+  record('action', { hiveId: hive.id, at: daysAgo(0), kind, ...data })
+
+export const aJob = (hive, data = {}) =>
+  record('job', { hiveId: hive.id, kind: null, text: '', dueOn: null, doneAt: null, ...data })
+
 /** An apiary with "Hive 1" to "Hive <count>". `records` holds them all, with the settings. */
 export function anApiaryWithHives(count, apiaryData = {}) {
   const apiary = anApiary(apiaryData)

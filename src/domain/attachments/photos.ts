@@ -7,10 +7,15 @@ export type PhotoSize = 'full' | 'thumbnail'
 const FINDINGS = ['clear', 'blurry', 'dark', 'glare'] as const
 export type Finding = (typeof FINDINGS)[number]
 
+/** The id of the inspection or action that a photo belongs to. */
+export function ownerIdOf({ data }: PhotoRecord): string {
+  return data.inspectionId ?? data.actionId ?? ''
+}
+
 /** In the same order on every device. */
-export function photosOf(inspectionId: string, history: readonly AnyRecord[]): PhotoRecord[] {
+export function photosOf(ownerId: string, history: readonly AnyRecord[]): PhotoRecord[] {
   return liveOfType(history, 'photo')
-    .filter(({ data }) => data.inspectionId === inspectionId)
+    .filter(photo => ownerIdOf(photo) === ownerId)
     .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt) || (a.id < b.id ? -1 : 1))
 }
 
@@ -28,6 +33,7 @@ export function unsentPhotos(history: readonly AnyRecord[]): PhotoRecord[] {
   const received = new Set(liveOfType(history, 'analysis').map(({ id }) => id))
   const unsent = liveOfType(history, 'photo').filter(({ id }) => !received.has(id))
   if (unsent.length === 0) return unsent
-  const inspections = new Set(liveOfType(history, 'inspection').map(({ id }) => id))
-  return unsent.filter(({ data }) => inspections.has(data.inspectionId))
+  const owners = [...liveOfType(history, 'inspection'), ...liveOfType(history, 'action')]
+  const ownerIds = new Set(owners.map(({ id }) => id))
+  return unsent.filter(photo => ownerIds.has(ownerIdOf(photo)))
 }

@@ -2,13 +2,20 @@ import { summarizeAttachments, type AttachmentSummary } from '../attachments/sum
 import { summarizeHarvests, type HarvestSummary } from '../harvests/summary'
 import { summarizeInspections, type InspectionSummary } from '../inspection/summary'
 import type { AnyRecord } from '../records/record'
+import { latestOf } from '../time/newestFirst'
 import { summarizeTreatments, type TreatmentSummary } from '../treatments/summary'
+import { itineraryOf, type Itinerary } from '../work/place'
+import { summarizeWork, type WorkSummary } from '../work/summary'
 
 /** Raise this when a summary's shape or rules change: devices then rebuild theirs. */
-export const SUMMARY_VERSION = 2
+export const SUMMARY_VERSION = 3
 
 /** All that lists need of a hive, so that they never read its history. Keep it small. */
 export interface HiveSummary extends InspectionSummary {
+  /** The later of `inspectedAt` and `work.workedAt`. */
+  lastVisitAt: string | null
+  work: WorkSummary
+  itinerary: Itinerary
   treatments: TreatmentSummary
   harvests: HarvestSummary
   attachments: AttachmentSummary
@@ -18,8 +25,13 @@ export type HiveSummaries = ReadonlyMap<string, HiveSummary>
 
 /** Must depend on the records alone, not on today's date. */
 export function summarizeHive(history: readonly AnyRecord[]): HiveSummary {
+  const inspections = summarizeInspections(history)
+  const work = summarizeWork(history)
   return {
-    ...summarizeInspections(history),
+    ...inspections,
+    lastVisitAt: latestOf([inspections.inspectedAt, work.workedAt]) ?? null,
+    work,
+    itinerary: itineraryOf(history),
     treatments: summarizeTreatments(history),
     harvests: summarizeHarvests(history),
     attachments: summarizeAttachments(history),

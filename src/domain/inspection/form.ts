@@ -1,7 +1,12 @@
 import { z } from 'zod'
 import { dayOf } from '../time/days'
 import { ratingField } from '../records/fields'
-import { DEFAULT_SAMPLE_BEES, inspectionSchema, type Inspection } from '../records/inspection'
+import {
+  DEFAULT_SAMPLE_BEES,
+  inspectionSchema,
+  QUEEN_STATUSES,
+  type Inspection,
+} from '../records/inspection'
 import { photoSchema } from '../records/photo'
 import type { Units } from '../records/settings'
 import { optionalNumber, problem, typedDay, typedNotes } from '../typing/formFields'
@@ -17,7 +22,7 @@ const typedNumber = (
 const formPhoto = photoSchema.pick({ width: true, height: true }).extend({ id: z.string() })
 
 const fields = z.object({
-  queenStatus: shape.queenStatus.nullable().pipe(shape.queenStatus),
+  queenStatus: z.enum(QUEEN_STATUSES).nullable().pipe(z.enum(QUEEN_STATUSES)),
   swarmCells: z.boolean().nullable(),
   broodPattern: ratingField.nullable(),
   temperament: ratingField.nullable().pipe(ratingField),

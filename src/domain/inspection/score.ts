@@ -1,4 +1,9 @@
-import { DEFAULT_SAMPLE_BEES, type Inspection, type QueenStatus } from '../records/inspection'
+import {
+  DEFAULT_SAMPLE_BEES,
+  queenEvidence,
+  type Inspection,
+  type QueenStatus,
+} from '../records/inspection'
 
 export const MITE_ALERT_PER_100 = 3
 const MITES_HARMLESS_PER_100 = 1
@@ -12,7 +17,7 @@ const QUEEN_SHARE: Record<QueenStatus, number> = {
 
 type MiteSample = Pick<Inspection, 'miteCount' | 'sampleBees'>
 type Scored = MiteSample &
-  Pick<Inspection, 'queenStatus' | 'broodPattern' | 'strength' | 'temperament'>
+  Pick<Inspection, 'queenStatus' | 'eggsSeen' | 'broodPattern' | 'strength' | 'temperament'>
 
 export function mitesPer100({ miteCount, sampleBees }: MiteSample): number | null {
   return miteCount == null ? null : (miteCount * 100) / (sampleBees ?? DEFAULT_SAMPLE_BEES)
@@ -28,10 +33,11 @@ function miteShare(per100: number | null): number | null {
   return Math.min(1, Math.max(0, share))
 }
 
-/** 0–100. Parts that were not recorded are left out and the rest rescaled. */
-export function healthScore(inspection: Scored): number {
+/** 0–100. Parts that were not recorded are left out and the rest rescaled; null if none was. */
+export function healthScore(inspection: Scored): number | null {
+  const queen = queenEvidence(inspection)
   const parts: [weight: number, share: number | null][] = [
-    [25, QUEEN_SHARE[inspection.queenStatus]],
+    [25, queen && QUEEN_SHARE[queen]],
     [20, ratingShare(inspection.broodPattern)],
     [20, ratingShare(inspection.strength)],
     [10, ratingShare(inspection.temperament)],
@@ -44,7 +50,7 @@ export function healthScore(inspection: Scored): number {
     earned += weight * share
     possible += weight
   }
-  return Math.round((earned * 100) / possible)
+  return possible > 0 ? Math.round((earned * 100) / possible) : null
 }
 
 export type ScoreBand = 'good' | 'fair' | 'poor'

@@ -1,23 +1,32 @@
+import type { Inspection } from '../records/inspection'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
+import { newestFirst } from '../time/newestFirst'
 import { standingFlags, type Flag } from './flags'
 import { healthScore, mitesPer100, scoreBand } from './score'
 
 const NOTE_EXCERPT_LENGTH = 80
 
 export interface InspectionSummary {
-  latest: { at: string; score: number; temperament: number; strength: number } | null
+  /** The latest inspection that has a scored part, and each rating as it was last given. */
+  latest: { at: string; score: number; temperament?: number; strength?: number } | null
+  /** The time of the latest inspection, scored or not. */
+  inspectedAt: string | null
   flags: Flag[]
-  /** The start of the newest note, which may be older than the latest visit. */
-  lastNote: string
+  /** The start of the newest note on an inspection or an action. */
+  lastNote: { at: string; text: string } | null
   lastMites: { at: string; per100: number } | null
   inspectionCount: number
 }
 
+export type VisitRecord = RecordOf<'inspection'> | RecordOf<'action'>
+
 export function inspectionsNewestFirst(history: readonly AnyRecord[]): RecordOf<'inspection'>[] {
-  return liveOfType(history, 'inspection')
-    .map(record => ({ record, time: Date.parse(record.data.at) }))
-    .sort((a, b) => b.time - a.time || (a.record.id < b.record.id ? 1 : -1))
-    .map(({ record }) => record)
+  return newestFirst(liveOfType(history, 'inspection'))
+}
+
+/** Inspections and actions together: either can hold a note or a mite count. */
+export function visitsNewestFirst(history: readonly AnyRecord[]): VisitRecord[] {
+  return newestFirst([...liveOfType(history, 'inspection'), ...liveOfType(history, 'action')])
 }
 
 function excerpt(notes: string): string {
@@ -26,27 +35,36 @@ function excerpt(notes: string): string {
   return characters.slice(0, NOTE_EXCERPT_LENGTH).join('') + (cut ? '…' : '')
 }
 
+function latestScored(inspections: readonly Inspection[]): InspectionSummary['latest'] {
+  for (const inspection of inspections) {
+    const score = healthScore(inspection)
+    if (score === null) continue
+    const [temperament, strength] = (['temperament', 'strength'] as const).map(
+      scale => inspections.find(given => given[scale])?.[scale] ?? undefined,
+    )
+    return { at: inspection.at, score, temperament, strength }
+  }
+  return null
+}
+
 export function summarizeInspections(history: readonly AnyRecord[]): InspectionSummary {
-  const inspections = inspectionsNewestFirst(history).map(({ data }) => data)
-  const [latest] = inspections
-  const counted = inspections.find(({ miteCount }) => miteCount != null)
+  const visits = visitsNewestFirst(history)
+  const inspections = liveOfType(visits, 'inspection').map(({ data }) => data)
+  const counted = visits.find(({ data }) => data.miteCount != null)?.data
+  const noted = visits.find(({ data }) => data.notes)?.data
+  const lastMites = counted ? { at: counted.at, per100: mitesPer100(counted) ?? 0 } : null
   return {
-    latest: latest
-      ? {
-          at: latest.at,
-          score: healthScore(latest),
-          temperament: latest.temperament,
-          strength: latest.strength,
-        }
-      : null,
-    flags: standingFlags(inspections),
-    lastNote: excerpt(inspections.find(({ notes }) => notes)?.notes ?? ''),
-    lastMites: counted ? { at: counted.at, per100: mitesPer100(counted) ?? 0 } : null,
+    latest: latestScored(inspections),
+    inspectedAt: inspections[0]?.at ?? null,
+    flags: standingFlags(inspections, lastMites?.per100),
+    lastNote: noted?.notes ? { at: noted.at, text: excerpt(noted.notes) } : null,
+    lastMites,
     inspectionCount: inspections.length,
   }
 }
 
 export function needsAttention(summary: InspectionSummary | undefined): boolean {
-  if (!summary?.latest) return false
-  return summary.flags.length > 0 || scoreBand(summary.latest.score) === 'poor'
+  if (!summary) return false
+  const { flags, latest } = summary
+  return flags.length > 0 || (!!latest && scoreBand(latest.score) === 'poor')
 }

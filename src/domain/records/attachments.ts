@@ -6,6 +6,8 @@ import { idField, instantField } from './fields'
 /** Under its inspection's id. */
 export const weatherSchema = z.object({
   hiveId: idField,
+  /** Whose weather it is. It no longer fits once a corrected move puts the hive elsewhere. */
+  apiaryId: idField.nullish(),
   tempC: z.number(),
   humidity: z.number(),
   windKph: z.number(),

@@ -21,6 +21,11 @@ export const ACTION_KINDS = [
   'note',
 ] as const
 
+/** The work that can be planned, and recorded by ticking its job. */
+export const JOB_KINDS = ACTION_KINDS.filter(
+  kind => !['swarmed', 'moved', 'died', 'note'].includes(kind),
+)
+
 export const FEEDS = ['syrup', 'fondant', 'pollen'] as const
 
 /** Work done on a hive, or something that befell it. Only its kind is needed, and it is never scored. */
@@ -33,13 +38,15 @@ export const actionSchema = z.object({
   feed: z.enum(FEEDS).nullish(),
   /** The other side of a split, union or swarm, or the hive that a queen came from. */
   otherHiveId: idField.nullish(),
+  /** Which hive of a union was left empty. */
+  archivedHiveId: idField.nullish(),
   queenYear: queenYearField.nullish(),
   queenSource: textField(120).nullish(),
   miteCount: inspectionSchema.shape.miteCount,
   sampleBees: inspectionSchema.shape.sampleBees,
   fromApiaryId: idField.nullish(),
   toApiaryId: idField.nullish(),
-  /** Of a death. */
+  /** Of a death, in the keeper's words. */
   cause: textField(120).nullish(),
   notes: notesField.nullish(),
 })
@@ -59,4 +66,5 @@ export const workSchemas = { action: actionSchema, job: jobSchema }
 
 export type Action = z.infer<typeof actionSchema>
 export type ActionKind = Action['kind']
+export type Feed = (typeof FEEDS)[number]
 export type Job = z.infer<typeof jobSchema>

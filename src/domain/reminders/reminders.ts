@@ -117,7 +117,7 @@ export function standingSwarmAlerts(overview: Overview, today: string): Reminder
 }
 
 function awaitsVisit({ summaries }: Overview, { topic, hive, day }: Reminder): boolean {
-  const visitedAt = hive && summaries.get(hive.id)?.latest?.at
+  const visitedAt = hive && summaries.get(hive.id)?.inspectedAt
   return topic !== 'withdrawal' && (!visitedAt || dayOf(visitedAt) < day)
 }
 

@@ -17,7 +17,7 @@ export function firstPeakDay(day: string, hemisphere: Hemisphere): string {
 
 interface SwarmCase {
   hive: HiveRecord
-  summary: Pick<InspectionSummary, 'latest' | 'flags'> | undefined
+  summary: Pick<InspectionSummary, 'inspectedAt' | 'flags'> | undefined
   hemisphere: Hemisphere
   /** The day of this hive's last alert. */
   alertedOn?: string
@@ -30,7 +30,7 @@ export function nextSwarmAlert(
 ): { day: string; topic: 'swarmCells' | 'swarmCheck' } | null {
   if (hive.data.status !== 'active') return null
   const hasCells = summary?.flags.includes('swarmCells')
-  const lastSeen = summary?.latest?.at ?? hive.data.createdAt ?? hive.updatedAt
+  const lastSeen = summary?.inspectedAt ?? hive.data.createdAt ?? hive.updatedAt
   const risky = hasCells ? from : addDays(dayOf(lastSeen), LONGEST_GAP_DAYS + 1)
   const allowed = alertedOn ? addDays(alertedOn, DAYS_BETWEEN_ALERTS) : from
   const earliest = [risky, allowed].reduce((a, b) => (a > b ? a : b), from)

@@ -31,7 +31,7 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
       { key: 'apiary', value: row => row.apiary },
       { key: 'hive', value: row => row.hive },
       { key: 'score', value: healthScore },
-      { key: 'queen', value: row => words(`queenStatus.${row.queenStatus}`) },
+      { key: 'queen', value: row => row.queenStatus && words(`queenStatus.${row.queenStatus}`) },
       { key: 'broodPattern', value: row => row.broodPattern },
       { key: 'temperament', value: row => row.temperament },
       { key: 'strength', value: row => row.strength },

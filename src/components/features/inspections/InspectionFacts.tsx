@@ -13,13 +13,14 @@ export function InspectionFacts({ data }: { data: Inspection }): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
   const { swarmCells, storesKg, diseaseSigns: signs } = data
+  const queen = queenFinding(data)
   const mites = mitesPer100(data)
   const yesNo = (yes: boolean): string => t(yes ? 'common.yes' : 'common.no')
   const rated = (rating?: number | null): string | null =>
     rating ? t('inspection.outOfFive', { rating }) : null
   const named = namedSigns(signs ?? []).map(sign => t(`diseaseSign.${sign}`))
   const facts: [string, string | number | null | undefined][] = [
-    [t('inspection.step.queen'), t(`queenStatus.${queenFinding(data)}`)],
+    [t('inspection.step.queen'), queen && t(`queenStatus.${queen}`)],
     [t('flag.swarmCells'), swarmCells == null ? null : yesNo(swarmCells)],
     [t('rating.broodPattern.name'), rated(data.broodPattern)],
     [t('rating.temperament.name'), rated(data.temperament)],

@@ -21,11 +21,12 @@ export function InspectionRow({ record, history }: InspectionRowProps): ReactEle
   const { t } = useTranslation()
   const formats = useFormats()
   const { data } = record
+  const queen = queenFinding(data)
   const mites = mitesPer100(data)
   const findings = [
-    t(`queenStatus.${queenFinding(data)}`),
-    `${t('rating.temperament.name')} ${data.temperament}`,
-    `${t('rating.strength.name')} ${data.strength}`,
+    queen && t(`queenStatus.${queen}`),
+    data.temperament && `${t('rating.temperament.name')} ${data.temperament}`,
+    data.strength && `${t('rating.strength.name')} ${data.strength}`,
     mites !== null && t('mites.per100', { value: formats.number(mites, 2) }),
   ]
   return (

@@ -10,7 +10,7 @@ import { SyncBadge } from '../sync/SyncBadge'
 export function InspectionStanding({ record }: { record: RecordOf<'inspection'> }): ReactElement {
   return (
     <Row>
-      <ScoreChip score={healthScore(record.data)} />
+      <ScoreChip score={healthScore(record.data) ?? undefined} />
       <FlagPills flags={standingFlags([record.data])} />
       <SyncBadge record={record} />
     </Row>

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { YesNoChoice } from '@/components/glove'
 import { FieldMessage } from '@/components/ui'
-import { inspectionSchema } from '@/domain/records/inspection'
+import { QUEEN_STATUSES } from '@/domain/records/inspection'
 import { GlovePairs } from './GlovePairs'
 import type { InspectionEntryProps } from './inspectionForm'
 
@@ -16,7 +16,7 @@ export function QueenEntry({ form: { control } }: InspectionEntryProps): ReactEl
       <GlovePairs
         role="radio"
         label={t('inspection.step.queen')}
-        buttons={inspectionSchema.shape.queenStatus.options.map(status => ({
+        buttons={QUEEN_STATUSES.map(status => ({
           label: t(`queenStatus.${status}`),
           checked: field.value === status,
           invalid: fieldState.invalid,

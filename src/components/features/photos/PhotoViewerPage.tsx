@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { MissingPage, DeleteButton, Page } from '@/components/ui'
 import { space } from '@/constants/theme'
-import { analysisOf, photosOf } from '@/domain/attachments/photos'
+import { analysisOf, ownerIdOf, photosOf } from '@/domain/attachments/photos'
 import { liveOfType } from '@/domain/records/record'
 import { useSave } from '@/hooks/useSave'
 import { useHiveHistory } from '@/hooks/usePartition'
@@ -27,7 +27,7 @@ export function PhotoViewerPage({ hiveId, photoId }: PhotoViewerPageProps): Reac
   const photo = liveOfType(history.records, 'photo').find(({ id }) => id === photoId)
   if (!photo) return <MissingPage title={t('quickLog.photo')} partition={history} />
 
-  const photos = photosOf(photo.data.inspectionId, history.records)
+  const photos = photosOf(ownerIdOf(photo), history.records)
   const index = photos.findIndex(({ id }) => id === photoId)
   const analysis = analysisOf(photoId, history.records)
   const showing = (at: number): (() => void) | undefined => {

@@ -52,7 +52,9 @@ export function HiveBrief({ hive }: { hive: HiveRecord }): ReactElement {
       >
         {summary?.latest ? age(summary.latest.at) : t('age.never')}
         <Text style={styles.warning}>{warnings.map(warning => ` · ${warning}`).join('')}</Text>
-        {summary?.lastNote ? <Text style={styles.note}>{` · ${summary.lastNote}`}</Text> : null}
+        {summary?.lastNote ? (
+          <Text style={styles.note}>{` · ${summary.lastNote.text}`}</Text>
+        ) : null}
       </GloveText>
     </View>
   )

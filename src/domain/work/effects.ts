@@ -1,0 +1,84 @@
+import type { HiveIndex } from '../hives/hiveIndex'
+import type { Hive } from '../records/hive'
+import { liveOfType, type AnyRecord } from '../records/record'
+import type { Action } from '../records/work'
+import type { ActionRecord } from './actions'
+import { movesOldestFirst } from './place'
+
+/** One action before and after a write. A new one has no `before`, and a deleted one no `after`. */
+export interface ActionChange {
+  before?: ActionRecord
+  after?: ActionRecord
+}
+
+export interface Story {
+  hiveIndex: HiveIndex
+  /** The history of the action's hive, before the write. Only moves and deaths read it. */
+  history: readonly AnyRecord[]
+}
+
+export interface Effects {
+  hives: Map<string, Partial<Pick<Hive, 'status' | 'apiaryId'>>>
+  /** By action id, the moves that now begin somewhere else. */
+  moveStarts: Map<string, string>
+}
+
+/** The hive that an action leaves empty, and the status that this gives it. */
+function ending(action: Action | undefined): { hiveId: string; status: Hive['status'] } | null {
+  if (action?.kind === 'died') return { hiveId: action.hiveId, status: 'dead' }
+  const hiveId = action?.kind === 'united' && action.archivedHiveId
+  return hiveId ? { hiveId, status: 'archived' } : null
+}
+
+/** Only a change counts: correcting an old death must not kill the colony that now has its box. */
+function statusEffects({ before, after }: ActionChange, story: Story): Effects['hives'] {
+  const hives: Effects['hives'] = new Map()
+  const [was, is] = [ending(before?.data), ending(after?.data)]
+  if (was?.hiveId === is?.hiveId && was?.status === is?.status) return hives
+  const statusOf = (id: string): string | undefined => story.hiveIndex.hiveById.get(id)?.data.status
+  if (before && was && statusOf(was.hiveId) === was.status) {
+    const endedAgain = liveOfType(story.history, 'action').some(
+      ({ id, data }) =>
+        id !== before.id &&
+        ending(data)?.hiveId === was.hiveId &&
+        Date.parse(data.at) >= Date.parse(before.data.at),
+    )
+    if (!endedAgain) hives.set(was.hiveId, { status: 'active' })
+  }
+  if (is && (statusOf(is.hiveId) !== 'dead' || hives.has(is.hiveId))) {
+    hives.set(is.hiveId, { status: is.status })
+  }
+  return hives
+}
+
+/** What a write does to hives and to the other moves, so that both agree with the story. */
+export function effectsOf(change: ActionChange, story: Story): Effects {
+  const { before, after } = change
+  const effects: Effects = { hives: statusEffects(change, story), moveStarts: new Map() }
+  const [move] = movesOldestFirst([before, after].flatMap(action => action ?? []))
+  const hive = move && story.hiveIndex.hiveById.get(move.data.hiveId)
+  if (!hive) return effects
+
+  const previous = movesOldestFirst(story.history)
+  const others = previous.filter(({ id }) => id !== move.id)
+  const moves = movesOldestFirst(after ? [...others, after] : others)
+  const start = after?.data.fromApiaryId
+  const saysOrigin = moves[0] === after && start !== before?.data.fromApiaryId
+  let apiaryId = (saysOrigin && start) || previous[0]?.data.fromApiaryId || hive.data.apiaryId
+  for (const { id, data } of moves) {
+    if (data.fromApiaryId !== apiaryId) effects.moveStarts.set(id, apiaryId)
+    apiaryId = data.toApiaryId ?? apiaryId
+  }
+  // A move made with the first release is not among these, and may be later than all of them.
+  const movedAt = Date.parse(hive.data.movedAt ?? '')
+  const overtaken = [...previous, ...moves].every(({ data }) => Date.parse(data.at) < movedAt)
+  // In a deleted apiary the hive would drop out of every list.
+  if (
+    !overtaken &&
+    apiaryId !== hive.data.apiaryId &&
+    story.hiveIndex.hivesByApiary.has(apiaryId)
+  ) {
+    effects.hives.set(hive.id, { ...effects.hives.get(hive.id), apiaryId })
+  }
+  return effects
+}

@@ -1,0 +1,94 @@
+import { photosOf } from '@/domain/attachments/photos'
+import { freeHiveName } from '@/domain/hives/hiveForm'
+import { activeHives } from '@/domain/hives/hiveIndex'
+import { liveOfType, type AnyRecord } from '@/domain/records/record'
+import { JOB_KINDS, type Action, type Job } from '@/domain/records/work'
+import type { ActionRecord } from '@/domain/work/actions'
+import { effectsOf, type ActionChange, type Story } from '@/domain/work/effects'
+import type { JobRecord } from '@/domain/work/jobs'
+import { deletedRecord, editedRecord, newRecord } from './recordWrites'
+
+type Identity = Parameters<typeof newRecord>[2]
+
+/** The action comes first, then the hives and other moves that it changes. */
+export type ActionWrite = [ActionRecord, ...AnyRecord[]]
+
+/** The records that follow from a change, and what it settles of the action itself. */
+function consequences(change: ActionChange, story: Story): [Partial<Action>, AnyRecord[]] {
+  const { hives, moveStarts } = effectsOf(change, story)
+  const ownId = change.after?.id ?? ''
+  const records: AnyRecord[] = []
+  for (const [hiveId, changes] of hives) {
+    const hive = story.hiveIndex.hiveById.get(hiveId)
+    if (!hive) continue
+    const { name, status, apiaryId } = { ...hive.data, ...changes }
+    const neighbours = status === 'active' ? activeHives(story.hiveIndex, apiaryId) : []
+    const free = freeHiveName(
+      name,
+      neighbours.map(({ data }) => data.name),
+    )
+    records.push(editedRecord(hive, free === name ? changes : { ...changes, name: free }))
+  }
+  for (const move of liveOfType(story.history, 'action')) {
+    const fromApiaryId = moveStarts.get(move.id)
+    if (fromApiaryId && move.id !== ownId) records.push(editedRecord(move, { fromApiaryId }))
+  }
+  return [moveStarts.has(ownId) ? { fromApiaryId: moveStarts.get(ownId) } : {}, records]
+}
+
+export function newAction(data: Action, story: Story, identity?: Identity): ActionWrite {
+  const after = newRecord('action', data, identity)
+  const [settled, others] = consequences({ after }, story)
+  return [{ ...after, data: { ...after.data, ...settled } }, ...others]
+}
+
+export function editedAction(
+  before: ActionRecord,
+  changes: Partial<Action>,
+  story: Story,
+): ActionWrite {
+  const after = { ...before, data: { ...before.data, ...changes } }
+  const [settled, others] = consequences({ before, after }, story)
+  return [editedRecord(before, { ...changes, ...settled }), ...others]
+}
+
+export function deletedAction(before: ActionRecord, story: Story): ActionWrite {
+  const [, others] = consequences({ before }, story)
+  const photos = photosOf(before.id, story.history).map(photo => deletedRecord(photo))
+  return [deletedRecord(before), ...photos, ...others]
+}
+
+/** Work done at `createdAt` itself leaves the job standing: "fed, and feed again next time". */
+export function newJob(data: Omit<Job, 'doneAt'>, identity?: Identity): JobRecord {
+  const blank = { kind: null, dueOn: null, doneAt: null, createdAt: new Date().toISOString() }
+  return newRecord('job', { ...blank, ...data }, identity)
+}
+
+/** The job, done, and then its action if it has a kind. `work` may add details such as a feed. */
+export function tickedJob(
+  job: JobRecord,
+  work: Omit<Action, 'hiveId' | 'kind'>,
+  identity?: Identity,
+): [JobRecord, ...ActionRecord[]] {
+  const { hiveId, kind } = job.data
+  const done = editedRecord(job, { doneAt: work.at })
+  if (!kind || !JOB_KINDS.includes(kind)) return [done]
+  return [done, newRecord('action', { ...work, hiveId, kind }, identity)]
+}
+
+/**
+ * Takes back the work among the records of one save: its actions, with their photos and effects,
+ * its new jobs and its ticks. `story` must already hold that save.
+ */
+export function undoneWork(saved: readonly AnyRecord[], story: Story): AnyRecord[] {
+  const actionIds = new Set(liveOfType(saved, 'action').map(({ id }) => id))
+  const ticked = new Map(liveOfType(saved, 'job').map(({ id, data }) => [id, !!data.doneAt]))
+  return [
+    ...liveOfType(story.history, 'action')
+      .filter(({ id }) => actionIds.has(id))
+      .flatMap(action => deletedAction(action, story)),
+    ...liveOfType(story.history, 'job')
+      .filter(({ id }) => ticked.has(id))
+      .map(job => (ticked.get(job.id) ? editedRecord(job, { doneAt: null }) : deletedRecord(job))),
+  ]
+}
