@@ -1,4 +1,5 @@
-import { hiveIdOf, isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
+import { mergeRecords } from '@/domain/records/merge'
+import { hiveIdOf, recordKey, type AnyRecord } from '@/domain/records/record'
 import { rejectionReason } from '@/domain/records/validate'
 import {
   envelopeSchema,
@@ -13,9 +14,11 @@ import { withUserTransaction } from './userTransaction'
 import { findRecords } from './records'
 import { keepVersions, takeVersions } from './versions'
 
-function faultOf(record: AnyRecord, current: AnyRecord | undefined): string | null {
-  const moved = current && hiveIdOf(current) !== hiveIdOf(record)
-  return rejectionReason(record) ?? (moved ? 'hive_changed' : null)
+function faultOf(record: AnyRecord, current: AnyRecord, merged: AnyRecord): string | null {
+  const moved = hiveIdOf(current) !== hiveIdOf(record)
+  const reason = rejectionReason(record) ?? (moved ? 'hive_changed' : null)
+  // Fields that no schema bounds can make two versions too large together.
+  return reason ?? (merged === record || merged === current ? null : rejectionReason(merged))
 }
 
 /**
@@ -43,13 +46,14 @@ export async function push(
       const verdicts = request.records.map(({ writeId }, index): PushResult => {
         const record = records[index]
         if (!record) return { writeId, status: 'rejected', reason: 'invalid_record' }
-        const current = newest.get(recordKey(record))
-        const reason = faultOf(record, current)
+        const current = newest.get(recordKey(record)) ?? record
+        const merged = mergeRecords(current, record)
+        const reason = faultOf(record, current, merged)
         if (reason && !record.deletedAt) return { writeId, status: 'rejected', reason }
-        if (reason) bareTombstones.push({ ...record, data: {} })
+        if (reason) bareTombstones.push({ ...record, data: {}, stamps: undefined })
         else {
           accepted.push(record)
-          if (!current || isNewer(record, current)) newest.set(recordKey(record), record)
+          newest.set(recordKey(record), merged)
         }
         return { writeId, status: 'ok' }
       })

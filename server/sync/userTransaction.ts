@@ -1,4 +1,5 @@
-import { hiveIdOf, isCoreType, isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
+import { mergeRecords } from '@/domain/records/merge'
+import { hiveIdOf, isCoreType, recordKey, type AnyRecord } from '@/domain/records/record'
 import type { Database } from '../database/tables'
 import { signedOut } from '../errors'
 import { newHead, stampAt, stampOfHead } from './heads'
@@ -10,7 +11,7 @@ export interface UserTransaction {
   userId: string
   /** The transaction. Use no other connection while the transaction is open. */
   db: Database
-  /** Applies last write wins, keeps each loser, and gives the records that won. */
+  /** Merges each with the stored version, keeps those that gave way, and gives what changed. */
   write(records: readonly AnyRecord[]): Promise<AnyRecord[]>
 }
 
@@ -31,10 +32,12 @@ function settle(
   for (const record of records) {
     const key = recordKey(record)
     const current = winners.get(key) ?? stored.get(key)
-    if (!current || isNewer(record, current)) {
-      winners.set(key, record)
-      if (current) losers.push(current)
-    } else if (record.writeId !== current.writeId) losers.push(record)
+    const merged = current ? mergeRecords(current, record) : record
+    if (merged === current && record.writeId === current.writeId) continue
+    if (merged !== record) losers.push(record)
+    if (merged === current) continue
+    winners.set(key, merged)
+    if (current) losers.push(current)
   }
   return { winners: [...winners.values()], losers }
 }

@@ -2,7 +2,7 @@ import type { RecordOf } from '@/domain/records/record'
 import { SETTINGS_ID, type Settings } from '@/domain/records/settings'
 import { deviceDefaults } from '@/services/device/locale'
 import { settingsRecordOf } from '@/services/logbook/coreRecords'
-import { editedRecord, newRecord } from '@/services/writes/recordWrites'
+import { editedRecord, sharedRecord } from '@/services/writes/recordWrites'
 import { useLogbook } from './useLogbook'
 
 export function useSettings(): Settings {
@@ -15,5 +15,5 @@ export function useRevisedSettings(): (changes: Partial<Settings>) => RecordOf<'
   return changes =>
     current
       ? editedRecord(current, changes)
-      : newRecord('settings', { ...deviceDefaults, ...changes }, { id: SETTINGS_ID })
+      : sharedRecord('settings', SETTINGS_ID, deviceDefaults, changes)
 }

@@ -5,12 +5,23 @@ export interface Version {
   writeId: string
 }
 
+/** Which write each part of an edited record comes from. */
+export interface Stamps {
+  /** Of all that is not named below. */
+  base: Version
+  fields: Record<string, Version>
+  /** Of the last Delete or Restore. */
+  deletion?: Version
+}
+
 /** A record of any type, including those that only a newer app knows. */
 export interface AnyRecord extends Version {
   type: string
   id: string
   deletedAt: string | null
   data: Record<string, unknown>
+  /** Without them, the whole record comes from one write: its own `updatedAt` and `writeId`. */
+  stamps?: Stamps
 }
 
 export interface RecordOf<T extends RecordType> extends AnyRecord {
@@ -20,12 +31,6 @@ export interface RecordOf<T extends RecordType> extends AnyRecord {
 
 export function recordKey({ type, id }: Pick<AnyRecord, 'type' | 'id'>): string {
   return `${type}/${id}`
-}
-
-/** Last write wins: the greater (updatedAt, writeId), on the device and on the server. */
-export function isNewer(candidate: Version, current: Version): boolean {
-  const gap = Date.parse(candidate.updatedAt) - Date.parse(current.updatedAt)
-  return gap === 0 ? candidate.writeId > current.writeId : gap > 0
 }
 
 /** An edit outranks what it edits, even on a phone whose clock is slow. */

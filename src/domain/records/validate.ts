@@ -1,4 +1,5 @@
 import { idField } from './fields'
+import { hasStampAhead } from './merge'
 import type { AnyRecord } from './record'
 import { isKnownType, recordSchemas } from './registry'
 
@@ -10,6 +11,7 @@ const utf8 = new TextEncoder()
 export function rejectionReason(record: AnyRecord): string | null {
   if (!isKnownType(record.type)) return 'unknown_type'
   if (utf8.encode(JSON.stringify(record)).length > RECORD_BYTES_LIMIT) return 'too_large'
+  if (hasStampAhead(record)) return 'invalid_record'
   if (!idField.nullish().safeParse(record.data.hiveId).success) return 'invalid_field:hiveId'
   const { error } = recordSchemas[record.type].safeParse(record.data)
   return error ? `invalid_field:${error.issues[0]?.path.join('.')}` : null

@@ -6,6 +6,8 @@ export const PUSH_LIMIT = 200
 
 const marker = z.string().min(1).max(400)
 
+const stamp = z.object({ updatedAt: instantField, writeId: idField })
+
 export const envelopeSchema = z.object({
   type: idField,
   id: idField,
@@ -13,6 +15,9 @@ export const envelopeSchema = z.object({
   writeId: idField,
   deletedAt: instantField.nullable().default(null),
   data: z.record(z.string(), z.unknown()),
+  stamps: z
+    .object({ base: stamp, fields: z.record(z.string(), stamp), deletion: stamp.optional() })
+    .optional(),
 })
 
 /** Only `writeId` is checked up front, so that one bad record cannot fail the others. */

@@ -1,5 +1,4 @@
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
-import type { Treatment } from '../records/treatments'
 
 type TreatmentRecord = RecordOf<'treatment'>
 
@@ -24,14 +23,5 @@ export function siblingsOf(
   return liveOfType(records, 'treatment').filter(
     ({ data: other }) =>
       other.hiveId !== data.hiveId && SHARED.every(key => textOf(other[key]) === textOf(data[key])),
-  )
-}
-
-/** What an edit changed, so that a sibling keeps its own dose or notes. */
-export function changesTo(before: Treatment, edit: Partial<Treatment>): Partial<Treatment> {
-  return Object.fromEntries(
-    Object.entries(edit).filter(
-      ([key, value]) => textOf(value) !== textOf(before[key as keyof Treatment]),
-    ),
   )
 }

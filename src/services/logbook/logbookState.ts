@@ -1,3 +1,4 @@
+import { includesVersion } from '@/domain/records/merge'
 import { recordKey, type AnyRecord } from '@/domain/records/record'
 import type { HiveSummaries } from '@/domain/hives/summary'
 import type { Download } from './download'
@@ -33,7 +34,8 @@ export interface LogbookState {
 export type SyncState = 'local' | 'synced' | 'error'
 
 export function syncStateOf(state: LogbookState, record: StoredRecord): SyncState {
-  if (state.rejections.get(recordKey(record))?.record.writeId === record.writeId) return 'error'
+  const rejected = state.rejections.get(recordKey(record))?.record
+  if (rejected && includesVersion(record, rejected)) return 'error'
   return state.waiting.has(record.op ?? 0) ? 'local' : 'synced'
 }
 

@@ -1,11 +1,19 @@
 import type { StoreApi } from 'zustand/vanilla'
-import { isNewer, recordKey } from '@/domain/records/record'
+import { mergeRecords } from '@/domain/records/merge'
+import { recordKey } from '@/domain/records/record'
 import type { LogbookState, StoredRecord } from './logbookState'
 import type { PageFiles } from './pageFiles'
 import type { Pages } from './pages'
 import { hiveOfPartition, isPartition, partitionOf } from './partitionNames'
 
 export type Partition = Pages<StoredRecord>
+
+/** A mix of two versions is waiting for as long as this device's part of it is. */
+function mergeStored(current: StoredRecord, record: StoredRecord): StoredRecord {
+  const merged = mergeRecords(current, record)
+  const op = Math.max(current.op ?? 0, record.op ?? 0)
+  return merged === current || merged === record || !op ? merged : { ...merged, op }
+}
 
 /** The partitions in memory. A hive's stays only while it is watched or has unsaved changes. */
 export class Partitions {
@@ -35,15 +43,16 @@ export class Partitions {
     return (await Promise.all(names.map(name => this.open([name]).catch(() => [])))).flat()
   }
 
-  /** Puts each record in its partition unless a later version is there. Gives the partitions touched. */
+  /** Merges each record with the version in its partition. Gives the partitions touched. */
   async merge(records: readonly StoredRecord[]): Promise<Partition[]> {
     const partitions = await this.open([...new Set(records.map(partitionOf))])
     const changed = new Set<Partition>()
     for (const record of records) {
       const partition = this.held.get(partitionOf(record))
       const current = partition?.get(recordKey(record))
-      if (!partition || (current && !isNewer(record, current))) continue
-      partition.put(record)
+      const merged = current ? mergeStored(current, record) : record
+      if (!partition || merged === current) continue
+      partition.put(merged)
       changed.add(partition)
     }
     this.show([...changed])

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla'
-import { isNewer, recordKey, type AnyRecord } from '@/domain/records/record'
+import { includesVersion } from '@/domain/records/merge'
+import { recordKey, type AnyRecord } from '@/domain/records/record'
 import type { LogbookState, Rejection } from './logbookState'
 import type { PageFiles } from './pageFiles'
 import type { Pages } from './pages'
@@ -7,7 +8,7 @@ import type { Pages } from './pages'
 const NAME = 'rejected'
 const keyOf = ({ record }: Rejection): string => recordKey(record)
 
-/** The records that the server rejected, each until a later version replaces it. */
+/** The records that the server rejected, each until a later version includes it. */
 export class Rejections {
   private constructor(
     readonly pages: Pages<Rejection>,
@@ -32,7 +33,8 @@ export class Rejections {
   settle(records: readonly AnyRecord[], accepted: boolean): void {
     const settled = records.filter(record => {
       const rejected = this.pages.get(recordKey(record))?.record
-      return rejected && (accepted ? !isNewer(rejected, record) : isNewer(record, rejected))
+      if (!rejected || !includesVersion(record, rejected)) return false
+      return accepted || record.writeId !== rejected.writeId
     })
     settled.forEach(record => this.pages.delete(recordKey(record)))
     if (settled.length > 0) this.publish()

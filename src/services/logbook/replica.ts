@@ -53,7 +53,10 @@ export class Replica {
           if (ops.some(op => unfiled.includes(op.number) && op.records.includes(record))) return []
           throw error
         })
-        if (partition?.get(recordKey(record))?.writeId === record.writeId) {
+        const held = partition?.get(recordKey(record))
+        // Merged with another device's later edit, it has that one's writeId but still this op.
+        const lastSave = ops.find(({ number }) => number === held?.op)
+        if (held?.writeId === record.writeId || lastSave?.records.includes(record)) {
           rejections.add({ record, reason: verdict.reason ?? 'rejected' })
         }
       }

@@ -30,7 +30,7 @@ export function newInspection(
 export function editedInspection(
   inspection: InspectionRecord,
   shown: readonly PhotoRecord[],
-  { findings, photos }: InspectionValues,
+  { findings, photos }: { findings: Partial<InspectionValues['findings']>; photos: FormPhoto[] },
 ): AnyRecord[] {
   const added = photos.filter(({ id }) => !shown.some(photo => photo.id === id))
   const removed = shown.filter(({ id }) => !photos.some(photo => photo.id === id))

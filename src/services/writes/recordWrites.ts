@@ -1,3 +1,4 @@
+import { changedFields, patchRecord } from '@/domain/records/merge'
 import { hiveIdOf, stampAfter, type RecordOf, type Version } from '@/domain/records/record'
 import type { DataOf, RecordType } from '@/domain/records/registry'
 import { rejectionReason } from '@/domain/records/validate'
@@ -6,6 +7,8 @@ import { newId } from '../device/random'
 // These build the next version of a record. Nothing is stored until the logbook commits it.
 
 export class InvalidRecordError extends Error {}
+
+const BEFORE_ANY_WRITE = new Date(0).toISOString()
 
 function checked<T extends RecordType>(record: RecordOf<T>): RecordOf<T> {
   const fault = rejectionReason(record)
@@ -17,7 +20,7 @@ function version(previous?: Version): Version {
   return { updatedAt: stampAfter(previous, Date.now()), writeId: newId() }
 }
 
-/** Pass `id` for a record that two phones may both make, and `after` if that id was used before. */
+/** With the `id` of an earlier record and its version as `after`, it replaces that one whole. */
 export function newRecord<T extends RecordType>(
   type: T,
   data: DataOf<T>,
@@ -26,13 +29,28 @@ export function newRecord<T extends RecordType>(
   return checked({ type, id, ...version(after), deletedAt: null, data })
 }
 
-/** Keeps fields that this release does not know, and brings a deleted record back. */
+/**
+ * A record with a fixed id, which another device may have made already. Only `chosen` counts as
+ * written: `defaults` give way to whatever that device stored.
+ */
+export function sharedRecord<T extends RecordType>(
+  type: T,
+  id: string,
+  defaults: DataOf<T>,
+  chosen: Partial<DataOf<T>> = {},
+): RecordOf<T> {
+  const unwritten = { updatedAt: BEFORE_ANY_WRITE, writeId: newId() }
+  const blank: RecordOf<T> = { type, id, ...unwritten, deletedAt: null, data: defaults }
+  return checked(patchRecord(blank, { changes: chosen }, version()))
+}
+
+/** Stamps only the fields that differ, so that edits made elsewhere stand. So does a deletion. */
 export function editedRecord<T extends RecordType>(
   previous: RecordOf<T>,
-  changes: Partial<DataOf<T>>,
+  values: Partial<DataOf<T>>,
 ): RecordOf<T> {
-  const data = { ...previous.data, ...changes }
-  const record = newRecord(previous.type, data, { id: previous.id, after: previous })
+  const changes = changedFields<Record<string, unknown>>(previous.data, values)
+  const record = checked(patchRecord(previous, { changes }, version(previous)))
   // Other devices would keep the old version in the old hive's partition: delete and add instead.
   if (hiveIdOf(record) !== hiveIdOf(previous)) throw new InvalidRecordError('hive_changed')
   return record
@@ -40,7 +58,9 @@ export function editedRecord<T extends RecordType>(
 
 /** A tombstone keeps its data, so that it can be restored and reports can still name it. */
 export function deletedRecord<T extends RecordType>(previous: RecordOf<T>): RecordOf<T> {
-  const { type, id, data } = previous
-  const next = version(previous)
-  return { type, id, ...next, deletedAt: next.updatedAt, data }
+  return patchRecord(previous, { deleted: true }, version(previous))
+}
+
+export function restoredRecord<T extends RecordType>(previous: RecordOf<T>): RecordOf<T> {
+  return checked(patchRecord(previous, { deleted: false }, version(previous)))
 }

@@ -1,10 +1,10 @@
 import type { ChecklistRecord, WinterTask } from '@/domain/winter/checklist'
-import { deletedRecord, editedRecord, newRecord } from './recordWrites'
+import { deletedRecord, editedRecord, newRecord, sharedRecord } from './recordWrites'
 
 type Checklist = Pick<ChecklistRecord['data'], 'apiaryId' | 'season'>
 
 function recordOf({ id, record }: WinterTask, { apiaryId, season }: Checklist): ChecklistRecord {
-  return record ?? newRecord('checklistItem', { apiaryId, season, done: false }, { id })
+  return record ?? sharedRecord('checklistItem', id, { apiaryId, season, done: false })
 }
 
 export function newTask({ apiaryId, season }: Checklist, label: string): ChecklistRecord {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FormPage, useSchemaForm } from '@/components/forms'
+import { FormPage, useEditForm } from '@/components/forms'
 import { RoundButton } from '@/components/ui'
 import { apiaryFormSchema, typedApiary, type ApiaryValues } from '@/domain/apiaries/apiaryForm'
 import { isNameTaken } from '@/domain/hives/hiveNames'
@@ -24,10 +24,10 @@ export function ApiaryFormPage({ apiary }: { apiary?: ApiaryRecord }): ReactElem
   const taken = useHiveIndex()
     .apiaries.map(({ data }) => data.name)
     .filter(name => !apiary || !isNameTaken(name, [apiary.data.name]))
-  const form = useSchemaForm(apiaryFormSchema(taken), typedApiary(apiary?.data))
+  const { form, changesIn } = useEditForm(apiaryFormSchema(taken), typedApiary(apiary?.data))
 
   async function submit(values: ApiaryValues): Promise<void> {
-    await save([apiary ? editedRecord(apiary, values) : newApiary(values)])
+    await save([apiary ? editedRecord(apiary, changesIn(values)) : newApiary(values)])
     goBack()
   }
 

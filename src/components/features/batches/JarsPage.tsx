@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { jarsFormSchema } from '@/domain/harvests/harvestForm'
 import type { RecordOf } from '@/domain/records/record'
 import { useSave } from '@/hooks/useSave'
@@ -10,11 +10,13 @@ import { editedRecord } from '@/services/writes/recordWrites'
 export function JarsPage({ batch }: { batch: RecordOf<'batch'> }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const form = useSchemaForm(jarsFormSchema, { jarsFilled: String(batch.data.jarsFilled) })
+  const { form, changesIn } = useEditForm(jarsFormSchema, {
+    jarsFilled: String(batch.data.jarsFilled),
+  })
   const parent = `/batch/${batch.id}` as const
 
   async function submit(values: { jarsFilled: number }): Promise<void> {
-    await save([editedRecord(batch, values)])
+    await save([editedRecord(batch, changesIn(values))])
     goBack(parent)
   }
 

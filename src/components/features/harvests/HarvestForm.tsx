@@ -8,7 +8,7 @@ import {
   DecimalEntry,
   FormPage,
   TextEntry,
-  useSchemaForm,
+  useEditForm,
 } from '@/components/forms'
 import { AppText, Banner, Button, DeleteButton } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
@@ -56,7 +56,7 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
   const batch = batches.find(({ record }) => record.id === harvest?.data.batchId)
   const parent = `/hive/${hive.id}` as const
 
-  const form = useSchemaForm(harvestFormSchema(units, history, harvest?.data), {
+  const { form } = useEditForm(harvestFormSchema(units, history, harvest?.data), {
     ...typedHarvest(harvest?.data ?? (joining && startOfNext(joining)), units, today),
     confirmed: (batch?.record.data.warnings ?? [])
       .filter(({ harvestId }) => harvestId === harvest?.id)

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { ChoiceEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { ChoiceEntry, FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { Figure } from '@/components/ui'
 import { hiveEditSchema, typedHive, type HiveValues } from '@/domain/hives/hiveForm'
 import { hiveSchema } from '@/domain/records/hive'
@@ -20,13 +20,13 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const save = useSave()
   const hiveIndex = useHiveIndex()
   const { mayAddHives } = usePlanGate()
-  const form = useSchemaForm(hiveEditSchema(hiveIndex, hive.id), typedHive(hive.data))
+  const { form, changesIn } = useEditForm(hiveEditSchema(hiveIndex, hive.id), typedHive(hive.data))
   const { control } = form
   const { isDirty } = useFormState({ control })
   const apiary = hiveIndex.apiaryById.get(hive.data.apiaryId)
 
   async function submit(values: HiveValues): Promise<void> {
-    await save([editedHive(hive, values)])
+    await save([editedHive(hive, changesIn(values))])
     goBack(`/hive/${hive.id}`)
   }
 

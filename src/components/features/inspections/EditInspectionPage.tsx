@@ -1,6 +1,6 @@
 import { Fragment, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FormPage, useSchemaForm } from '@/components/forms'
+import { FormPage, useEditForm } from '@/components/forms'
 import { AppText } from '@/components/ui'
 import { space } from '@/constants/theme'
 import { photosOf } from '@/domain/attachments/photos'
@@ -30,13 +30,16 @@ export function EditInspectionPage({
   const save = useSave()
   const settings = useSettings()
   // What the fields were filled from, whatever a sync brings while they are open.
-  const [{ data, units, photos }] = useState(() => ({
-    data: inspection.data,
+  const [{ units, photos }] = useState(() => ({
     units: settings.units,
     photos: photosOf(inspection.id, history),
   }))
+  const { data } = inspection
   const shown = photos.map(({ id, data: { width, height } }) => ({ id, width, height }))
-  const form = useSchemaForm(inspectionFormSchema(data, units), typedInspection(data, units, shown))
+  const { form, changesIn } = useEditForm(
+    inspectionFormSchema(data, units),
+    typedInspection(data, units, shown),
+  )
   const parent = `/hive/${hive.id}/inspection/${inspection.id}` as const
 
   const freePhotos = useAddedPhotos(form, photos)
@@ -49,7 +52,8 @@ export function EditInspectionPage({
 
   async function submit(values: InspectionValues): Promise<void> {
     submitted.current = true
-    await save(editedInspection(inspection, photos, values))
+    const findings = changesIn(values, all => all.findings)
+    await save(editedInspection(inspection, photos, { ...values, findings }))
     goBack(parent)
   }
 

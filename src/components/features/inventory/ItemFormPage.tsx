@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { DecimalEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { DecimalEntry, FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
 import { itemFormSchema, typedItem } from '@/domain/inventory/itemForm'
 import type { InventoryRecord } from '@/domain/inventory/stock'
@@ -11,7 +11,7 @@ import { deletedRecord, editedRecord, newRecord } from '@/services/writes/record
 export function ItemFormPage({ item }: { item?: InventoryRecord }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const form = useSchemaForm(itemFormSchema, typedItem(item?.data))
+  const { form, changesIn } = useEditForm(itemFormSchema, typedItem(item?.data))
   const { control } = form
 
   async function keep(record: InventoryRecord): Promise<void> {
@@ -25,7 +25,7 @@ export function ItemFormPage({ item }: { item?: InventoryRecord }): ReactElement
       parent="/inventory"
       form={form}
       onSubmit={values =>
-        keep(item ? editedRecord(item, values) : newRecord('inventoryItem', values))
+        keep(item ? editedRecord(item, changesIn(values)) : newRecord('inventoryItem', values))
       }
     >
       <TextEntry control={control} name="name" label={t('inventory.name')} />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { FormPage, useSchemaForm } from '@/components/forms'
+import { FormPage, useEditForm } from '@/components/forms'
 import { Banner, ConfirmSheet } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import {
@@ -18,7 +18,7 @@ import { useBuyersLink } from '@/hooks/useBuyersLink'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { sharePdf } from '@/services/device/documents'
-import { editedRecord, newRecord } from '@/services/writes/recordWrites'
+import { editedRecord, sharedRecord } from '@/services/writes/recordWrites'
 import { notify } from '@/stores/noticeStore'
 import { ProGate } from '../plans/ProGate'
 import { LabelFields } from './LabelFields'
@@ -51,7 +51,7 @@ export function LabelForm({
     return layOutLabel(label, text)
   }
 
-  const form = useSchemaForm(
+  const { form, changesIn } = useEditForm(
     labelFormSchema(label => layoutOf(label).fits),
     start,
   )
@@ -68,8 +68,9 @@ export function LabelForm({
 
   async function submit(values: LabelValues): Promise<void> {
     const { copies: _copies, ...label } = values
+    const { copies: _changed, ...changes } = changesIn(values)
     await save([
-      stored ? editedRecord(stored, label) : newRecord('label', label, { id: record.id }),
+      stored ? editedRecord(stored, changes) : sharedRecord('label', record.id, label, changes),
     ])
     if (url && caution) setAsking(values)
     else await print(values)

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { CheckEntry, DayEntry, FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { CheckEntry, DayEntry, FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
 import type { RecordOf } from '@/domain/records/record'
 import { purchaseFormSchema, typedPurchase } from '@/domain/treatments/purchaseForm'
@@ -25,7 +25,7 @@ export function PurchaseFormPage({
     product?: string
     batchOfProduct?: string
   }>()
-  const form = useSchemaForm(
+  const { form, changesIn } = useEditForm(
     purchaseFormSchema,
     typedPurchase(today, record?.data ?? { product, batchOfProduct }),
   )
@@ -43,7 +43,9 @@ export function PurchaseFormPage({
       parent="/medicines"
       form={form}
       onSubmit={values =>
-        store(record ? editedRecord(record, values) : newRecord('medicinePurchase', values))
+        store(
+          record ? editedRecord(record, changesIn(values)) : newRecord('medicinePurchase', values),
+        )
       }
     >
       <ProductEntry control={control} name="product" />

@@ -7,7 +7,7 @@ import {
   DecimalEntry,
   FormPage,
   TextEntry,
-  useSchemaForm,
+  useEditForm,
 } from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
@@ -34,7 +34,10 @@ export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactEleme
   const save = useSave()
   const { mayUsePro } = usePlanGate()
   const batchOptions = useBatchNames().options(batches, sale?.data.batchId)
-  const form = useSchemaForm(saleFormSchema, typedSale(sale?.data, useToday(), currency))
+  const { form, changesIn } = useEditForm(
+    saleFormSchema,
+    typedSale(sale?.data, useToday(), currency),
+  )
   const { control } = form
   const selling = useWatch({ control, name: 'kind' }) === 'sale'
 
@@ -49,7 +52,9 @@ export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactEleme
       parent="/sales"
       form={form}
       allows={() => !!sale || mayUsePro()}
-      onSubmit={values => store(sale ? editedRecord(sale, values) : newRecord('sale', values))}
+      onSubmit={values =>
+        store(sale ? editedRecord(sale, changesIn(values)) : newRecord('sale', values))
+      }
     >
       <ProGate feature="sales" hasRecords={!!sale}>
         <ChoiceEntry

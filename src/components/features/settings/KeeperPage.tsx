@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { AppText } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import { settingsSchema, type Settings } from '@/domain/records/settings'
@@ -15,13 +15,13 @@ export function KeeperPage(): ReactElement {
   const { keeperName, keeperAddress } = useSettings()
   const revised = useRevisedSettings()
   const save = useSave()
-  const form = useSchemaForm(keeperSchema, {
+  const { form, changesIn } = useEditForm(keeperSchema, {
     keeperName: keeperName ?? '',
     keeperAddress: keeperAddress ?? '',
   })
 
-  async function submit(changes: Partial<Settings>): Promise<void> {
-    await save([revised(changes)])
+  async function submit(values: Partial<Settings>): Promise<void> {
+    await save([revised(changesIn(values))])
     goBack('/settings')
   }
 

@@ -6,7 +6,7 @@ import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
-import { editedRecord } from '@/services/writes/recordWrites'
+import { restoredRecord } from '@/services/writes/recordWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 
 export function RestorableCard({ record }: { record: Restorable }): ReactElement {
@@ -25,13 +25,16 @@ export function RestorableCard({ record }: { record: Restorable }): ReactElement
     const hives = hivesRestoredWith(hiveIndex, record)
     if (record.type === 'apiary' && !mayAddApiary()) return
     if (hives > 0 && !mayAddHives(hives)) return
-    await save([editedRecord<Restorable['type']>(record, {})], t('sync.restored', { name }))
+    await save([restoredRecord<Restorable['type']>(record)], t('sync.restored', { name }))
   }
 
   return (
     <Card title={name}>
       <AppText variant="caption">
-        {[place, t('sync.deletedOn', { moment: moment(record.updatedAt) })].join(' · ')}
+        {[
+          place,
+          t('sync.deletedOn', { moment: moment(record.deletedAt ?? record.updatedAt) }),
+        ].join(' · ')}
       </AppText>
       <Button
         look="secondary"

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { FormPage, useSchemaForm } from '@/components/forms'
+import { FormPage, useEditForm } from '@/components/forms'
 import { AppText, DeleteButton, OptionRow } from '@/components/ui'
 import type { RecordOf } from '@/domain/records/record'
-import { changesTo } from '@/domain/treatments/siblings'
 import {
   treatmentFormSchema,
   typedTreatment,
@@ -27,17 +26,20 @@ export function EditTreatmentForm({ hive, record }: EditTreatmentFormProps): Rea
   const { t } = useTranslation()
   const save = useSave()
   const today = useToday()
-  const form = useSchemaForm(treatmentFormSchema, typedTreatment([hive.id], today, record.data))
+  const { form, changesIn } = useEditForm(
+    treatmentFormSchema,
+    typedTreatment([hive.id], today, record.data),
+  )
   const siblings = useSiblingTreatments(record, hive.data.apiaryId)
   const { isDirty } = useFormState({ control: form.control })
   const [together, setTogether] = useState({ edit: false, delete: false })
   const parent = `/hive/${hive.id}` as const
 
-  async function submit({ hiveIds: _fixed, ...edit }: TreatmentValues): Promise<void> {
-    const changes = changesTo(record.data, edit)
+  async function submit(values: TreatmentValues): Promise<void> {
+    const { hiveIds: _fixed, ...changes } = changesIn(values)
     const others = together.edit && isDirty ? siblings : []
     // This one goes last: a large save is written in parts, and a retry must find the same changes.
-    await save([...others.map(other => editedRecord(other, changes)), editedRecord(record, edit)])
+    await save([...others, record].map(treatment => editedRecord(treatment, changes)))
     goBack(parent)
   }
 

@@ -7,7 +7,7 @@ import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { useWinter } from '@/hooks/useWinter'
-import { editedRecord } from '@/services/writes/recordWrites'
+import { restoredRecord } from '@/services/writes/recordWrites'
 import { toggledTask } from '@/services/writes/winterWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 import { TaskRow } from './TaskRow'
@@ -40,7 +40,7 @@ export function ChecklistPage({ apiary }: { apiary: ApiaryRecord }): ReactElemen
   }
 
   function restore(): void {
-    save(winter.removed.map(record => editedRecord(record, {}))).catch(notifyFailure)
+    save(winter.removed.map(restoredRecord)).catch(notifyFailure)
   }
 
   return (

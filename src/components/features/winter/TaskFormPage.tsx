@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FormPage, TextEntry, useSchemaForm } from '@/components/forms'
+import { FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
 import type { WinterTask } from '@/domain/winter/checklist'
 import { taskFormSchema } from '@/domain/winter/forms'
@@ -17,7 +17,7 @@ interface TaskFormPageProps {
 export function TaskFormPage({ winter, task }: TaskFormPageProps): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const form = useSchemaForm(taskFormSchema, { label: task?.label ?? '' })
+  const { form } = useEditForm(taskFormSchema, { label: task?.label ?? '' })
   const parent = `/winter/${winter.apiaryId}` as const
 
   async function submit({ label }: { label: string }): Promise<void> {

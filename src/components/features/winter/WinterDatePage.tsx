@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { DayEntry, FormPage, useSchemaForm } from '@/components/forms'
+import { DayEntry, FormPage, useEditForm } from '@/components/forms'
 import { Button } from '@/components/ui'
 import { winterCountdown } from '@/domain/winter/countdown'
 import { winterDateFormSchema } from '@/domain/winter/forms'
@@ -16,7 +16,7 @@ export function WinterDatePage({ apiary }: { apiary: ApiaryRecord }): ReactEleme
   const { t } = useTranslation()
   const save = useSave()
   const { date } = winterCountdown(apiary, useSettings(), useToday())
-  const form = useSchemaForm(winterDateFormSchema, { winterDate: date })
+  const { form } = useEditForm(winterDateFormSchema, { winterDate: date })
   const parent = `/winter/${apiary.id}` as const
 
   async function keep(winterDate: string | null): Promise<void> {
