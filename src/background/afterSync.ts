@@ -1,3 +1,4 @@
+import { backoff, RetryScheduler } from '@/services/sync/retryScheduler'
 import type { Session } from '@/stores/sessionStore'
 import { useSyncStore } from '@/stores/syncStore'
 
@@ -7,40 +8,22 @@ const LONGEST_BACKOFF_MS = 120_000
 
 /** Runs `work` shortly after each complete sync, one run at a time, and less often while it fails. */
 export function afterEachSync(work: (isStopped: () => boolean) => Promise<void>): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined
-  let phase: 'idle' | 'busy' | 'wantedAgain' = 'idle'
-  let stopped = false
-  let failures = 0
-
-  async function run(): Promise<void> {
-    phase = 'busy'
-    failures = await work(() => stopped).then(
-      () => 0,
-      () => failures + 1,
-    )
-    ended()
-  }
-
-  function ended(): void {
-    const again = phase === 'wantedAgain'
-    phase = 'idle'
-    if (again) request()
-  }
-
-  function request(): void {
-    if (phase === 'idle' && !stopped) {
-      timer = setTimeout(run, Math.min(LONGEST_BACKOFF_MS, AFTER_SYNC_MS * 2 ** failures))
-    }
-    phase = phase === 'idle' ? 'busy' : 'wantedAgain'
-  }
+  const scheduler: RetryScheduler = new RetryScheduler({
+    work: () =>
+      work(() => scheduler.isStopped).then(
+        () => true,
+        () => false,
+      ),
+  })
+  const request = (): void =>
+    scheduler.runWithin(backoff(AFTER_SYNC_MS, LONGEST_BACKOFF_MS, scheduler.failures))
 
   const unsubscribe = useSyncStore.subscribe(({ syncedAt }, before) => {
     if (syncedAt && syncedAt !== before.syncedAt) request()
   })
   if (useSyncStore.getState().syncedAt) request()
   return () => {
-    stopped = true
-    clearTimeout(timer)
+    scheduler.stop()
     unsubscribe()
   }
 }

@@ -28,7 +28,7 @@ let loop: SyncLoop | undefined
 let stopListening: (() => void) | undefined
 
 export function syncNow(): void {
-  loop?.syncNow()
+  void loop?.syncNow()
 }
 
 export function stopSyncing(): void {
@@ -38,15 +38,9 @@ export function stopSyncing(): void {
   useSyncStore.setState(useSyncStore.getInitialState())
 }
 
-/** Syncs now, and resolves when an attempt has ended. */
-export function syncAndWait(): Promise<void> {
-  return new Promise(resolve => {
-    const stop = useSyncStore.subscribe(() => {
-      stop()
-      resolve()
-    })
-    syncNow()
-  })
+/** Syncs now, and resolves when the attempt has ended. Signed out, it resolves at once. */
+export async function syncAndWait(): Promise<void> {
+  await loop?.syncNow()
 }
 
 // The time is only for show, so a storage fault in these two is no reason to stop syncing.

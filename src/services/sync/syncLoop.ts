@@ -3,6 +3,7 @@ import { ApiFailure } from '../api/http'
 import type { SyncApi } from '../api/sync'
 import type { Logbook } from '../logbook/logbook'
 import { exchange } from './exchange'
+import { backoff, RetryScheduler } from './retryScheduler'
 
 const POLL_MS = 20_000
 const LONGEST_BACKOFF_MS = 15_000
@@ -17,12 +18,14 @@ interface SyncListener {
 }
 
 export interface SyncLoop {
-  syncNow(): void
+  /** Resolves when the attempt has ended, however it went. */
+  syncNow(): Promise<void>
   stop(): void
 }
 
-function backoff(failures: number): number {
-  return Math.min(LONGEST_BACKOFF_MS, 1000 * 2 ** failures) * (0.5 + Math.random() / 2)
+function pauseAfter(failures: number): number {
+  if (failures === 0) return POLL_MS
+  return backoff(1000, LONGEST_BACKOFF_MS, failures) * (0.5 + Math.random() / 2)
 }
 
 function outcomeOf(error: unknown): SyncOutcome {
@@ -33,49 +36,33 @@ function outcomeOf(error: unknown): SyncOutcome {
 
 /** The one sender. It runs until stopped or rejected with 401, and never drops a record. */
 export function startSyncLoop(logbook: Logbook, api: SyncApi, listener: SyncListener): SyncLoop {
-  let timer: ReturnType<typeof setTimeout> | undefined
-  let dueAt = Infinity
-  let running = false
-  let stopped = false
-  let failures = 0
-
-  function runWithin(delay: number): void {
-    dueAt = Math.min(dueAt, Date.now() + delay)
-    clearTimeout(timer)
-    if (!running && !stopped) timer = setTimeout(run, Math.min(delay, dueAt - Date.now()))
-  }
+  const scheduler = new RetryScheduler({ work: attempt, repeatAfter: pauseAfter })
 
   async function catchUp(): Promise<SyncOutcome> {
-    for (let more = true; more && !stopped;) {
+    for (let more = true; more && !scheduler.isStopped;) {
       const page = await exchange(logbook, api)
-      if (!stopped) listener.onPage(page)
+      if (!scheduler.isStopped) listener.onPage(page)
       more = page.more
     }
     return 'synced'
   }
 
-  async function run(): Promise<void> {
-    running = true
-    dueAt = Infinity
+  async function attempt(): Promise<boolean> {
     const outcome = await catchUp().catch(outcomeOf)
-    running = false
-    if (stopped) return
-    listener.onOutcome(outcome)
-    if (outcome === 'signedOut') return stop()
-    failures = outcome === 'synced' ? 0 : failures + 1
-    runWithin(failures ? backoff(failures) : POLL_MS)
+    if (!scheduler.isStopped) listener.onOutcome(outcome)
+    if (outcome === 'signedOut') stop()
+    return outcome === 'synced'
   }
 
   const stopWatching = logbook.state.subscribe((state, before) => {
-    if (state.waiting.size > before.waiting.size) runWithin(AFTER_SAVE_MS)
+    if (state.waiting.size > before.waiting.size) scheduler.runWithin(AFTER_SAVE_MS)
   })
 
   function stop(): void {
-    stopped = true
-    clearTimeout(timer)
+    scheduler.stop()
     stopWatching()
   }
 
-  runWithin(0)
-  return { syncNow: () => runWithin(0), stop }
+  scheduler.runWithin(0)
+  return { syncNow: () => scheduler.runAndWait(), stop }
 }
