@@ -6,6 +6,8 @@ import { queryClient } from '@/lib/queryClient'
 import { eraseAccount } from '@/services/api/account'
 import { authenticate, redeemResetCode, revokeToken, type Entrance } from '@/services/api/auth'
 import { createHttp, type Http } from '@/services/api/http'
+import { logError } from '@/services/diagnostics/errorLog'
+import { storeErrorLog } from '@/services/diagnostics/storedErrorLog'
 import { closable, type ClosableStorage } from '@/services/storage/closableStorage'
 import { claimStorage, deviceStorage } from '@/services/storage/deviceStorage'
 import { readJson, withPrefix, writeJson, type KeyValue } from '@/services/storage/keyValue'
@@ -112,17 +114,25 @@ async function enterStoredAccount(): Promise<void> {
   leave()
 }
 
-/** Needs no network. A missing token only means that syncing will ask to sign in. */
-export async function resumeSession(): Promise<void> {
+async function openStoredSession(): Promise<void> {
   try {
     await claimStorage(() => {
       stopSyncing()
       useSessionStore.setState({ status: 'inAnotherTab' })
     })
     await enterStoredAccount()
-  } catch {
+  } catch (error) {
+    logError('opening the session', error)
     useSessionStore.setState({ status: 'unreadable' })
   }
+  void storeErrorLog(deviceStorage)
+}
+
+let resuming: Promise<void> | undefined
+
+/** Needs no network. A missing token only means that syncing will ask to sign in. */
+export function resumeSession(): Promise<void> {
+  return (resuming ??= openStoredSession().finally(() => (resuming = undefined)))
 }
 
 async function admit({ token, user }: SignedIn): Promise<void> {
