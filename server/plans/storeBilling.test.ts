@@ -28,6 +28,7 @@ beforeAll(async () => {
 afterAll(() => Promise.all([server.stop(), doubles.stop()]))
 beforeEach(async () => {
   stores.down = false
+  stores.unreleased = false
   ann = await createAccount(server.url)
   id = randomUUID()
 })
@@ -163,6 +164,19 @@ test('Apple’s test purchases count only where the operator says so', async () 
   const state = await claim(await createAccount(review.url), 'apple')
   await review.stop()
   expect(state).toBe('active')
+})
+
+test('before the app’s release Apple answers 401, and App Review’s purchase still counts', async () => {
+  stores.unreleased = true
+  stores.sandbox.set(id, { productId: 'lifetime' })
+  const review = await startTestServer({
+    ...doubles.environment,
+    APPLE_SANDBOX_URL: doubles.sandboxUrl,
+  })
+  const reviewer = await createAccount(review.url)
+  const states = [await claim(reviewer, 'apple'), await claim(reviewer, 'apple', 'monthly', '7')]
+  await review.stop()
+  expect(states).toEqual(['active', 'store_unreachable'])
 })
 
 test('a store address without TLS, or a wrong key, is refused at start-up', async () => {

@@ -16,7 +16,13 @@ const pem = key => key.export({ type: 'pkcs8', format: 'pem' })
 export async function startStoreDoubles() {
   const appleKey = generateKeyPairSync('ec', { namedCurve: 'P-256' })
   const googleKey = generateKeyPairSync('rsa', { modulusLength: 2048 })
-  const stores = { apple: new Map(), sandbox: new Map(), google: new Map(), down: false }
+  const stores = {
+    apple: new Map(),
+    sandbox: new Map(),
+    google: new Map(),
+    down: false,
+    unreleased: false,
+  }
   const sign = claims =>
     new SignJWT(claims).setProtectedHeader({ alg: 'ES256' }).sign(appleKey.privateKey)
 
@@ -38,6 +44,7 @@ export async function startStoreDoubles() {
     if (token?.payload.bid !== APP_ID || token.protectedHeader.kid !== 'KEY') {
       return reply.status(401).send()
     }
+    if (stores.unreleased && params.place === 'apple') return reply.status(401).send()
     const purchase = stores[params.place].get(params.id)
     if (!purchase) return reply.status(404).send({ errorCode: 4040010 })
     const { status = 1, gracePeriodExpiresDate, ...fields } = purchase

@@ -2,7 +2,7 @@ import { decodeJwt, importPKCS8, SignJWT } from 'jose'
 import { z } from 'zod'
 import { productIdField } from '@/domain/billing/wire'
 import { readKeyFile, type BillingSettings } from '../settings'
-import { askStore, type Finding, type StoreClient } from './storeClient'
+import { askStore, KeyRejected, type Finding, type StoreClient } from './storeClient'
 
 // These come straight from Apple over TLS, never from a phone, so their chain is not checked.
 const signed = z.string().transform((text): unknown => decodeJwt(text))
@@ -80,8 +80,18 @@ export async function openAppStore(settings: BillingSettings): Promise<StoreClie
     return latest ? toFinding(latest.signedTransactionInfo, endOfSubscription(latest)) : null
   }
 
-  return async id => {
-    const found = await find(settings.APPLE_API_URL, id)
-    return found ?? (settings.APPLE_SANDBOX_URL ? find(settings.APPLE_SANDBOX_URL, id) : null)
-  }
+  const findInSandbox = async (id: string): Promise<Finding | null> =>
+    settings.APPLE_SANDBOX_URL ? find(settings.APPLE_SANDBOX_URL, id) : null
+
+  return id =>
+    find(settings.APPLE_API_URL, id).then(
+      found => found ?? findInSandbox(id),
+      async (error: unknown) => {
+        // Until the app is released, production answers 401 and App Review buys in the sandbox.
+        const found = error instanceof KeyRejected && (await findInSandbox(id))
+        // A 401 says nothing about a real purchase, which must not pass for unknown.
+        if (!found) throw error
+        return found
+      },
+    )
 }

@@ -17,6 +17,9 @@ export interface Finding {
 /** Null if the store knows no such purchase of ours. Rejects if the store gave no answer. */
 export type StoreClient = (reference: string, product: ProductId) => Promise<Finding | null>
 
+/** The store does not take our key for this app. */
+export class KeyRejected extends Error {}
+
 // The app waits 20 s for us, and one verification can take three calls.
 const CALL_MS = 6000
 const UNKNOWN_PURCHASE = [400, 404, 410]
@@ -27,6 +30,7 @@ export async function callStore(url: string, request: RequestInit): Promise<unkn
   const response = await fetch(url, { ...request, signal, redirect: 'error' })
   const text = await response.text()
   if (UNKNOWN_PURCHASE.includes(response.status)) return null
+  if (response.status === 401) throw new KeyRejected('The store answered 401')
   if (!response.ok) throw new Error(`The store answered ${response.status}`)
   return JSON.parse(text)
 }
