@@ -1,14 +1,2 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import '@formatjs/intl-pluralrules/polyfill-force'
-import '@formatjs/intl-pluralrules/locale-data/en'
-import '@formatjs/intl-pluralrules/locale-data/de'
-import '@formatjs/intl-pluralrules/locale-data/fr'
-import '@formatjs/intl-pluralrules/locale-data/es'
-import '@formatjs/intl-pluralrules/locale-data/it'
-import '@formatjs/intl-pluralrules/locale-data/pt-PT'
-import '@formatjs/intl-pluralrules/locale-data/nl'
-import '@formatjs/intl-pluralrules/locale-data/pl'
-import '@formatjs/intl-pluralrules/locale-data/ro'
-import '@formatjs/intl-pluralrules/locale-data/el'
-import '@formatjs/intl-pluralrules/locale-data/tr'
-import '@formatjs/intl-pluralrules/locale-data/uk'
+// Hermes has no Intl.PluralRules, which i18next needs. This polyfill needs no Intl.Locale either.
+import 'intl-pluralrules'

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup'
+import { removeWhatHermesLacks } from './hermes'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -22,8 +23,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   }
 })
 
-// Hermes lacks these, so code that relies on one must fail here too.
-delete Intl.PluralRules
-delete Intl.RelativeTimeFormat
-delete Intl.ListFormat
-delete Array.prototype.toSorted
+removeWhatHermesLacks(globalThis)
