@@ -5,8 +5,19 @@ import { printableHtml, type Printable } from '@/domain/documents/printable'
 
 const POINTS_PER_MM = 72 / 25.4
 
-const cacheFile = (name: string): File =>
-  new File(Paths.cache, name.replace(/[/\\:*?"<>|#%]/g, '-'))
+// A file name holds 255 bytes, and a character takes up to four.
+const LONGEST_STEM = 60
+// What a file system rejects, and what expo-file-system leaves unescaped in a URI.
+const UNFIT_FOR_A_NAME = /[\0-\x1f/\\:*?"<>|#%[\]^]/g
+
+function cacheFile(name: string): File {
+  const { name: stem, ext } = Paths.parse(name.replace(UNFIT_FOR_A_NAME, '-'))
+  const letters = [...stem]
+  // The end tells one year's or one batch's file from another's.
+  if (letters.length > LONGEST_STEM)
+    letters.splice(LONGEST_STEM / 2, letters.length - LONGEST_STEM, '…')
+  return new File(Paths.cache, letters.join('') + ext)
+}
 
 /** Opens the share sheet with a text file; a browser downloads it. */
 export async function shareText(name: string, mimeType: string, text: string): Promise<void> {
@@ -25,6 +36,8 @@ export async function sharePdf(document: Printable): Promise<void> {
     width: Math.round(document.paper.widthMm * POINTS_PER_MM),
     height: Math.round(document.paper.heightMm * POINTS_PER_MM),
     margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Android would scale the text with the system's font size.
+    textZoom: 100,
   })
   const file = cacheFile(`${document.title}.pdf`)
   await new File(uri).move(file, { overwrite: true })
