@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from 'expo-router'
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
-import { useRef, useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button, ConfirmSheet, Page, type PageProps } from '@/components/ui'
@@ -39,6 +39,9 @@ export function FormPage<Typed extends FieldValues, Values>({
   // The last save's "Saved locally" would seem to be about this form.
   useFocusEffect(dismissNotice)
 
+  // iOS lets a swipe finish and then pushes the screen back, so the question would open mid-slide.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isDirty }), [navigation, isDirty])
+
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (submitted.current === JSON.stringify(form.getValues())) navigation.dispatch(action)
     else setLeaving(action)
@@ -56,22 +59,22 @@ export function FormPage<Typed extends FieldValues, Values>({
 
   const problem = failure ?? (Object.keys(errors).length > 0 ? t('invalid.seeAbove') : null)
   return (
-    <Page
-      {...page}
-      white
-      footer={
-        <>
-          {footer}
-          {problem && <Banner tone="bad" text={problem} />}
-          <Button
-            label={submitLabel ?? t('common.save')}
-            busy={busy}
-            onPress={() => attempt(form.handleSubmit(submit))}
-          />
-        </>
-      }
-    >
-      <FormScroll>{children}</FormScroll>
+    <Page {...page} white>
+      <FormScroll
+        footer={
+          <>
+            {footer}
+            {problem && <Banner tone="bad" text={problem} />}
+            <Button
+              label={submitLabel ?? t('common.save')}
+              busy={busy}
+              onPress={() => attempt(form.handleSubmit(submit))}
+            />
+          </>
+        }
+      >
+        {children}
+      </FormScroll>
       {leaving && (
         <ConfirmSheet
           title={t('discard.title')}

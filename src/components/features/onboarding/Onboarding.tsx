@@ -41,8 +41,8 @@ export function Onboarding(): ReactElement {
     )
 
   return (
-    <Page kind="root" white title={t(`onboarding.${step}Title`)} footer={footer}>
-      <FormScroll>
+    <Page kind="root" white title={t(`onboarding.${step}Title`)}>
+      <FormScroll footer={footer}>
         <AppText color={colors.muted}>{t(`onboarding.${step}Intro`)}</AppText>
         {step === 'preferences' ? (
           <PreferenceFields
