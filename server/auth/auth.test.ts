@@ -1,7 +1,9 @@
 import { createAccount, PASSWORD } from '@test/support/account'
 import { callerOf, errorReply } from '@test/support/caller'
 import { startMailServer } from '@test/support/mailServer'
+import { aSettings } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
+import greekTexts from '@/locales/el.json'
 import { issueResetCode } from './resetCodes'
 
 const NEW_PASSWORD = 'fresh foundation'
@@ -158,7 +160,7 @@ describe('a forgotten password', () => {
     expect(await reset(email, code)).toEqual(errorReply(429, 'rate_limited'))
   })
 
-  test('with SMTP the code is mailed, a failure is told, and an inbox cannot be flooded', async () => {
+  test('with SMTP the code is mailed in the keeper’s language, a failure is told, and an inbox cannot be flooded', async () => {
     const { mailbox, ...smtp } = await startMailServer()
     const mailing = await startTestServer({
       SMTP_URL: smtp.url,
@@ -174,13 +176,20 @@ describe('a forgotten password', () => {
       expect(mailbox.messages.map(({ to }) => to)).toEqual([email])
 
       const [, code] = / is (\d{5} \d{5})\./.exec(mailbox.messages[0].text)
+      mailbox.rejecting = true
+      expect(await post('/auth/reset-code', { email })).toEqual(errorReply(503, 'mail_failed'))
+      mailbox.rejecting = false
+      // The code that could not be sent has not cancelled the one before.
       expect(
         (await post('/auth/reset-password', { email, code, newPassword: NEW_PASSWORD })).status,
       ).toBe(200)
 
-      mailbox.rejecting = true
-      expect(await post('/auth/reset-code', { email })).toEqual(errorReply(503, 'mail_failed'))
-      mailbox.rejecting = false
+      const greek = await createAccount(mailing.url, [aSettings({ locale: 'el' })])
+      await post('/auth/reset-code', { email: greek.email })
+      const [, body] = mailbox.messages.at(-1).text.split('\n\n')
+      const [opening] = greekTexts.resetMail.text.split('{{code}}')
+      expect(Buffer.from(body, 'base64').toString()).toContain(opening)
+
       expect(statuses(await times(2, () => post('/auth/reset-code', { email })))).toEqual([
         200, 429,
       ])

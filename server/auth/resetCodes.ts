@@ -12,17 +12,23 @@ const VALID_MS = 60 * 60_000
 const wrongCode = (): HttpError =>
   new HttpError(400, 'wrong_code', 'The code is wrong or has expired.')
 
-/** Replaces the user's earlier code. Gives the new one in two groups, as it is shown. */
-export async function issueResetCode(db: Database, userId: string): Promise<string> {
+/** Gives a new code in two groups, as it is shown. The earlier one stands if `deliver` rejects. */
+export async function issueResetCode(
+  db: Database,
+  userId: string,
+  deliver?: (code: string) => Promise<void>,
+): Promise<string> {
   const code = String(randomInt(10 ** RESET_CODE_DIGITS)).padStart(RESET_CODE_DIGITS, '0')
+  const shown = `${code.slice(0, RESET_CODE_DIGITS / 2)} ${code.slice(RESET_CODE_DIGITS / 2)}`
   const row = { hash: await hash(code), expires_at: new Date(Date.now() + VALID_MS).toISOString() }
+  await deliver?.(shown)
   await db
     .insertInto('reset_codes')
     .values({ user_id: userId, ...row })
     .onConflict(conflict => conflict.column('user_id').doUpdateSet(row))
     .execute()
   await forgetAttempts(db, userId, 'code')
-  return `${code.slice(0, RESET_CODE_DIGITS / 2)} ${code.slice(RESET_CODE_DIGITS / 2)}`
+  return shown
 }
 
 /** Spends the code, sets the password and signs every device out. Gives the user's id. */

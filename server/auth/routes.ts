@@ -11,7 +11,7 @@ import {
 } from '@/domain/account/account'
 import type { Routes } from '../context'
 import { HttpError } from '../errors'
-import { languageOf } from '../language'
+import { keeperLanguage, languageOf } from '../language'
 import { entitlementOf } from '../plans/entitlement'
 import { countAttempt, limitByAddress } from './attempts'
 import { issueResetCode, resetPassword } from './resetCodes'
@@ -64,12 +64,12 @@ export const authRoutes: Routes = async (app, { db, environment }) => {
       const userId = await findUserId(db, body.email)
       if (userId) {
         await countAttempt(db, userId, 'mail')
-        const { texts } = await languageOf(request)
-        await sendCode(body.email, await issueResetCode(db, userId), texts).catch(
-          (err: unknown) => {
+        const { texts } = await languageOf(request, await keeperLanguage(db, userId))
+        await issueResetCode(db, userId, code =>
+          sendCode(body.email, code, texts).catch((err: unknown) => {
             log.error({ err }, 'the reset code could not be mailed')
             throw new HttpError(503, 'mail_failed', 'The mail could not be sent.')
-          },
+          }),
         )
       }
       return { delivery: 'email' }

@@ -15,3 +15,13 @@ export interface Analyser {
   timeoutMs: number
   analyse(subject: Subject): Promise<Result>
 }
+
+/** The vision model failed, but the photo's quality had been measured. */
+export class UnfinishedAnalysis extends Error {
+  constructor(
+    readonly measured: Result,
+    cause: unknown,
+  ) {
+    super('The vision model failed', { cause })
+  }
+}

@@ -14,7 +14,10 @@ export interface PhotoRef {
   hiveId: string
 }
 
-export type Outcome = Result | 'failed' | 'limited'
+export interface Outcome {
+  state: 'done' | 'failed' | 'limited'
+  result?: Result
+}
 
 /** Tells the user's devices, through their next sync. */
 export async function publish(
@@ -65,15 +68,11 @@ export async function enqueue(transaction: UserTransaction, photo: PhotoRef): Pr
 export async function finish(
   transaction: UserTransaction,
   photo: PhotoRef,
-  outcome: Outcome,
+  { state, result }: Outcome,
 ): Promise<void> {
   if ((await queuedState(transaction, photo.photoId)) !== 'pending') return
-  if (typeof outcome === 'string') {
-    await setRow(transaction, photo, { state: outcome, counted_in: null })
-    return publish(transaction, photo, outcome)
-  }
-  const month = await monthWithRoom(transaction.db, transaction.userId)
-  if (!month) return finish(transaction, photo, 'limited')
-  await setRow(transaction, photo, { state: 'done', counted_in: month })
-  await publish(transaction, photo, 'done', outcome)
+  const month = state === 'done' ? await monthWithRoom(transaction.db, transaction.userId) : null
+  if (state === 'done' && !month) return finish(transaction, photo, { state: 'limited' })
+  await setRow(transaction, photo, { state, counted_in: month })
+  await publish(transaction, photo, state, result)
 }

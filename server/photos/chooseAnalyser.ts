@@ -2,7 +2,7 @@ import { z } from 'zod'
 import { readSettings, webAddress, type Environment } from '../config'
 import { isStandIn } from '../standIn/environment'
 import { sampleAnalyser } from '../standIn/samples'
-import type { Analyser } from './analyser'
+import { UnfinishedAnalysis, type Analyser } from './analyser'
 import { judgeQuality, measure } from './quality'
 import { askVisionModel } from './vision'
 
@@ -24,7 +24,11 @@ export function chooseAnalyser(environment: Environment): Analyser {
     async analyse(subject) {
       const quality = judgeQuality(await measure(subject.picture))
       if (!url) return quality
-      return { ...quality, suggestions: await askVisionModel({ url, model, key }, subject) }
+      try {
+        return { ...quality, suggestions: await askVisionModel({ url, model, key }, subject) }
+      } catch (error) {
+        throw new UnfinishedAnalysis(quality, error)
+      }
     },
   }
 }

@@ -204,12 +204,12 @@ test.each([
   ['prose', () => completion('I see bees.')],
   ['the wrong shape', () => completion('{"observations": [{"score": 5}]}')],
   ['nothing in time', neverAnswers],
-])('a model that gives %s fails uncounted, and a retry succeeds', async (_name, answer) => {
+])('a model that gives %s leaves the quality findings, uncounted, for a retry', async (_name, answer) => {
   vision.answer = answer
   const server = await start({ VISION_URL: vision.url, VISION_TIMEOUT_MS: '3000' })
   const { account, id } = await keeperWithPhotos(server)
   await upload(server.url, account, id, jpeg)
-  expect((await outcomeOf(account, id)).state).toBe('failed')
+  expect(await outcomeOf(account, id)).toMatchObject({ state: 'failed', findings: ['clear'] })
   expect(await usedBy(account)).toBe(0)
   vision.answer = vision.usual
   await account.call('POST', `/photos/${id}/analysis`)

@@ -1,10 +1,10 @@
 import type { FastifyBaseLogger } from 'fastify'
-import { SETTINGS_ID } from '@/domain/records/settings'
 import type { Chore } from '../chores'
 import type { Database } from '../database/tables'
+import { keeperLanguage } from '../language'
 import { withUserTransaction } from '../sync/userTransaction'
 import { findRecord } from '../sync/records'
-import type { Analyser } from './analyser'
+import { UnfinishedAnalysis, type Analyser } from './analyser'
 import { finish, type Outcome } from './analyses'
 import { readPhotoFile } from './photoFiles'
 import type { AnalysisRow } from './tables'
@@ -47,30 +47,27 @@ async function takeJob(db: Database, leaseMs: number): Promise<AnalysisRow | und
   return (await reschedule(db, job, Date.now() + leaseMs, job.attempts + 1)) ?? takeJob(db, leaseMs)
 }
 
-async function keeperLanguage(db: Database, userId: string): Promise<string> {
-  const settings = await findRecord(db, userId, 'settings', SETTINGS_ID)
-  return /^[a-z]{2}/i.exec(settings?.data.locale ?? '')?.[0] ?? 'en'
-}
-
 /** Works through the queue one photo at a time. Every server process runs one. */
 export function analysisWorker(db: Database, analyser: Analyser, log: FastifyBaseLogger): Chore {
   async function analyse(job: AnalysisRow, stopping: AbortSignal): Promise<Outcome> {
     // Deleted while it waited. If that is undone, the keeper can ask again.
-    if ((await findRecord(db, job.user_id, 'photo', job.photo_id))?.deletedAt) return 'failed'
-    if (!(await monthWithRoom(db, job.user_id))) return 'limited'
+    if ((await findRecord(db, job.user_id, 'photo', job.photo_id))?.deletedAt) return { state: 'failed' }
+    if (!(await monthWithRoom(db, job.user_id))) return { state: 'limited' }
     const picture = await readPhotoFile(db, job.user_id, job.photo_id, 'full')
-    const language = await keeperLanguage(db, job.user_id)
-    if (!picture || job.attempts > MOST_ATTEMPTS || stopping.aborted) return 'failed'
+    const language = (await keeperLanguage(db, job.user_id)) ?? 'en'
+    if (!picture || job.attempts > MOST_ATTEMPTS || stopping.aborted) return { state: 'failed' }
     // Not `AbortSignal.any`: on Node 20 it lets a timeout be garbage-collected before it fires.
     const cutShort = new AbortController()
     const abort = (): void => cutShort.abort()
     const deadline = setTimeout(abort, analyser.timeoutMs)
     stopping.addEventListener('abort', abort)
     try {
-      return await analyser.analyse({ picture, language, signal: cutShort.signal })
+      const result = await analyser.analyse({ picture, language, signal: cutShort.signal })
+      return { state: 'done', result }
     } catch (error) {
-      if (!stopping.aborted) log.warn({ err: error }, 'a photo analysis failed')
-      return 'failed'
+      const unfinished = error instanceof UnfinishedAnalysis ? error : undefined
+      if (!stopping.aborted) log.warn({ err: unfinished?.cause ?? error }, 'a photo analysis failed')
+      return { state: 'failed', result: unfinished?.measured }
     } finally {
       clearTimeout(deadline)
       stopping.removeEventListener('abort', abort)
@@ -84,7 +81,7 @@ export function analysisWorker(db: Database, analyser: Analyser, log: FastifyBas
       const outcome = await analyse(job, stopping)
       const photo = { photoId: job.photo_id, hiveId: job.hive_id }
       // Cut short by a shutdown, it goes back for the next process to take at once.
-      if (stopping.aborted && outcome === 'failed') {
+      if (stopping.aborted && outcome.state === 'failed') {
         await reschedule(db, job, Date.now(), job.attempts - 1)
       } else
         await withUserTransaction(db, job.user_id, transaction =>

@@ -17,6 +17,8 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     trustProxy: config.TRUST_PROXY ?? false,
     bodyLimit: BODY_BYTES_LIMIT,
     requestTimeout: REQUEST_MS,
+    // Some QR readers and chat apps add one to the buyers' link.
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,
   })
   app.setValidatorCompiler(validatorCompiler)
