@@ -37,6 +37,14 @@ test('the keeper’s own date comes round every year, and keeps the season’s c
   })
 })
 
+test('next winter’s date, set in this winter, is counted down to at once', () => {
+  expect(countdown({ winterDate: '2027-10-20' }, '2027-01-09')).toEqual({
+    date: '2027-10-20',
+    season: 2027,
+    daysLeft: 284,
+  })
+})
+
 const place = { apiaryId: 'orchard', season: 2027 }
 const list = (records, season = 2027, words = task => task) =>
   checklistOf({ ...place, season }, records, words)

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { isNameTaken } from '../hives/hiveNames'
 import { apiarySchema, latitudeField, longitudeField, type Apiary } from '../records/apiary'
-import { readCoordinate } from '../typing/coordinates'
+import { readCoordinate, splitCoordinates } from '../typing/coordinates'
 import { optionalNumber, problem, typedNotes } from '../typing/formFields'
 
 const fields = z.object({
@@ -14,13 +14,9 @@ const fields = z.object({
 export type ApiaryTyped = z.input<typeof fields>
 export type ApiaryValues = z.output<typeof fields>
 
-const DEGREES = String.raw`[-−+]?\d+[.,]\d+ ?°? ?[NSEW]?`
-const PAIR = new RegExp(String.raw`^\(?(${DEGREES})[,;\s]+(${DEGREES})\)?$`, 'i')
-
 /** Maps copy a place as "51.61, -1.33", which gets pasted into the first field. */
 function withPairSplit<T extends Pick<ApiaryTyped, 'lat' | 'lon'>>(typed: T): T {
-  const [, lat, lon] = PAIR.exec(typed.lat.trim()) ?? []
-  return lat && lon ? { ...typed, lat, lon } : typed
+  return { ...typed, ...splitCoordinates(typed.lat) }
 }
 
 /** `taken` holds the other apiaries' names. */

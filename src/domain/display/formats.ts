@@ -49,7 +49,9 @@ function createFormats(locale: string, units: Units): Formats {
         maximumFractionDigits: most,
         ...(currency && { style: 'currency', currency }),
       })
-    return remembered(numbers, `${fewest}-${most}-${currency}`, build).format(value)
+    // Or −0.3 would read "-0".
+    const shown = Math.abs(value) * 10 ** most < 0.5 ? 0 : value
+    return remembered(numbers, `${fewest}-${most}-${currency}`, build).format(shown)
   }
 
   function date(style: keyof typeof DATE_STYLES, time: string | number): string {

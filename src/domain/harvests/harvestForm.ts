@@ -4,7 +4,7 @@ import type { AnyRecord, RecordOf } from '../records/record'
 import type { Units } from '../records/settings'
 import { optionalNumber, problem, requiredNumber, typedDay } from '../typing/formFields'
 import { optionalWeight, typedWeight } from '../typing/measures'
-import { readNumber } from '../typing/numbers'
+import { readNumber, typedNumber } from '../typing/numbers'
 import { treatmentsCovering } from './warnings'
 
 const { shape } = harvestSchema
@@ -26,9 +26,7 @@ export interface HarvestTyped {
 
 export type HarvestValues = Omit<Harvest, 'hiveId'> & Pick<HarvestTyped, 'confirmed'>
 
-const typedMoisture = optionalNumber(moistureField, (text, largest) =>
-  readNumber(text.replace(/%\s*$/, ''), largest),
-)
+const typedMoisture = optionalNumber(moistureField, text => readNumber(text.replace(/%\s*$/, '')))
 
 export function confirmationOf(treatmentId: string, day: string): string {
   return `${treatmentId}/${day}`
@@ -72,7 +70,7 @@ export function typedHarvest(
     at: harvest?.at ?? today,
     weightKg: typedWeight(harvest?.weightKg, units),
     honeyType: harvest?.honeyType ?? '',
-    moisturePct: String(harvest?.moisturePct ?? ''),
+    moisturePct: typedNumber(harvest?.moisturePct),
     batchId: harvest?.batchId ?? '',
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { labelSchema, type Label } from '../records/harvests'
 import type { Settings } from '../records/settings'
-import { optionalNumber, problem, requiredNumber, typedDay } from '../typing/formFields'
+import { optionalNumber, problem, requiredNumber, typedDayWithin } from '../typing/formFields'
 import type { LabelDraft } from './wording'
 
 const COPIES_LIMIT = 200
@@ -14,7 +14,7 @@ const fields = labelSchema.extend({
   bestBefore: z
     .string()
     .transform(day => day || null)
-    .pipe(typedDay.nullable()),
+    .pipe(typedDayWithin(10).nullable()),
   copies: optionalNumber(z.number().int().min(1).max(COPIES_LIMIT)),
 })
 

@@ -1,3 +1,4 @@
+import { code as findCurrency } from 'currency-codes'
 import { z } from 'zod'
 import { saleSchema, type Sale } from '../records/harvests'
 import { optionalNumber, problem, requiredNumber, typedDay } from '../typing/formFields'
@@ -7,13 +8,14 @@ const { shape } = saleSchema
 // The most that the record holds in a currency with three decimals.
 const amount = z.number().min(0).max(1e8)
 
+// The list is of June 2024, and holds only the currencies then in use.
+const UNLISTED_CURRENCIES = ['HRK', 'XCG']
+const isCurrency = (code: string): boolean =>
+  !!findCurrency(code) || UNLISTED_CURRENCIES.includes(code)
+
 const common = z.object({
   at: typedDay,
-  currency: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .refine(code => shape.currency.safeParse(code).success, problem('currencyCode')),
+  currency: z.string().trim().toUpperCase().refine(isCurrency, problem('currencyCode')),
   description: shape.description.unwrap().unwrap(),
   batchId: z.string(),
 })
@@ -41,8 +43,25 @@ export type SaleTyped = Omit<Extract<z.input<typeof fields>, { kind: 'sale' }>, 
   kind: 'sale' | 'cost'
 }
 
-export const saleFormSchema: z.ZodType<Sale, SaleTyped> = fields.transform(
-  ({ kind: _kind, ...values }, context) => {
+/** Elsewhere "1.000" is a thousand, but where money has three decimals it may as well be one. */
+const withClearAmounts = z.custom<SaleTyped>().superRefine((typed, context) => {
+  if (currencyDigits(common.shape.currency.safeParse(typed.currency).data ?? '') !== 3) return
+  for (const name of typed.kind === 'sale'
+    ? (['unitPrice', 'cost'] as const)
+    : (['cost'] as const)) {
+    const text = typed[name].trim()
+    if (!/^[1-9]\d{0,2}[.,]000$/.test(text)) continue
+    context.addIssue({
+      code: 'custom',
+      path: [name],
+      params: { key: 'ambiguousNumber', typed: text },
+    })
+  }
+})
+
+export const saleFormSchema: z.ZodType<Sale, SaleTyped> = withClearAmounts
+  .pipe(fields)
+  .transform(({ kind: _kind, ...values }, context) => {
     const digits = currencyDigits(values.currency)
     function minorUnits(name: 'unitPrice' | 'cost'): number {
       const typed = values[name] ?? 0
@@ -59,8 +78,7 @@ export const saleFormSchema: z.ZodType<Sale, SaleTyped> = fields.transform(
       customer: values.customer || null,
       description: values.description || null,
     }
-  },
-)
+  })
 
 function typedAmount(minorUnits: number, currency: string): string {
   const digits = currencyDigits(currency)

@@ -17,12 +17,27 @@ test.each([
 test.each([
   ['1,250', 'EUR', 'ambiguousNumber'],
   ['1.250', 'EUR', 'ambiguousNumber'],
+  ['1.000', 'KWD', 'ambiguousNumber'],
   ['0.125', 'EUR', 'tooManyDecimals'],
   ['12.5', 'JPY', 'tooManyDecimals'],
 ])('a price typed “%s” in %s names its doubt', (unitPrice, currency, key) => {
   expect(read({ unitPrice, currency }).error?.issues).toMatchObject([
     { path: ['unitPrice'], params: { key } },
   ])
+})
+
+test.each([
+  ['1,000', 1000],
+  ['1.200', 1200],
+])('a quantity typed “%s” is %i', (qty, expected) => {
+  expect(read({ qty, unitPrice: '5' }).data?.qty).toBe(expected)
+})
+
+test.each([
+  [{ currency: 'GPB' }, 'currencyCode'],
+  [{ at: '2072-06-10' }, 'unlikelyYear'],
+])('the slip %j is questioned', (slip, key) => {
+  expect(read({ unitPrice: '5', ...slip }).error?.issues).toMatchObject([{ params: { key } }])
 })
 
 test('a cost alone has quantity 0, whatever the hidden fields hold', () => {

@@ -1,9 +1,10 @@
 import { z } from 'zod'
 import { dayField, notesField } from '../records/fields'
+import { addDays, dayOf } from '../time/days'
 import { cleanNotes } from './notes'
 import { readNumber, type NumberReading } from './numbers'
 
-type Reader = (text: string, largest?: number) => NumberReading
+type Reader = (text: string, mustBeWhole: boolean) => NumberReading
 
 /** A zod issue whose message is `invalid.<key>` in the locale file. */
 export function problem(key: string, path?: string): { params: { key: string }; path?: string[] } {
@@ -19,7 +20,7 @@ export function optionalNumber(
     .string()
     .transform((text, context) => {
       if (!text.trim()) return null
-      const reading = read(text, field.maxValue ?? undefined)
+      const reading = read(text, field.format === 'safeint')
       if ('value' in reading) return reading.value
       context.addIssue({ code: 'custom', params: { key: reading.doubt, typed: text.trim() } })
       return z.NEVER
@@ -36,8 +37,10 @@ export function requiredNumber(
 
 export const typedNotes = z.string().transform(cleanNotes).pipe(notesField)
 
-/** A browser's date field takes "27" as the year 0027, which would miss every withdrawal window. */
-export const typedDay = dayField.refine(
-  day => !day || (day >= '1950' && day < '2100'),
-  problem('unlikelyYear'),
-)
+/** Catches 2072 for 2027, and the year 0027 that a browser's date field makes of "27". */
+export function typedDayWithin(yearsAhead: number): typeof dayField {
+  const tooLate = (): string => addDays(dayOf(Date.now()), yearsAhead * 365)
+  return dayField.refine(day => !day || (day >= '1950' && day < tooLate()), problem('unlikelyYear'))
+}
+
+export const typedDay = typedDayWithin(1)

@@ -26,8 +26,10 @@ export function winterCountdown(
   today: string,
 ): WinterCountdown {
   const usual = USUAL_START[hemisphereOf(apiary.data, settings)]
-  let year = Number(today.slice(0, 4)) - 1
-  const start = apiary.data.winterDate ?? `${year}-${usual}`
+  const lastYear = Number(today.slice(0, 4)) - 1
+  const start = apiary.data.winterDate ?? `${lastYear}-${usual}`
+  // The keeper's date comes round in later years, but says nothing of earlier ones.
+  let year = Math.max(lastYear, Number(start.slice(0, 4)))
   while (daysBetween(today, inYear(start, year)) < -WINTER_DAYS) year++
 
   const date = inYear(start, year)

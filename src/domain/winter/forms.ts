@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { taskLabelField } from '../records/supplies'
-import { typedDay } from '../typing/formFields'
+import { typedDayWithin } from '../typing/formFields'
 
 export const taskFormSchema = z.object({ label: taskLabelField })
 
-export const winterDateFormSchema = z.object({ winterDate: typedDay })
+export const winterDateFormSchema = z.object({ winterDate: typedDayWithin(2) })
