@@ -1,5 +1,6 @@
 import { aHive, anApiary } from '@test/support/records'
-import { freeHiveName, hiveEditSchema, typedHive } from './hiveForm'
+import { freeHiveName } from './hiveNames'
+import { hiveEditSchema, typedHive } from './hiveForm'
 import { indexHives } from './hiveIndex'
 
 test('a hive cannot be moved or reactivated into a name that is in use', () => {

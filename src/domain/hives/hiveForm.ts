@@ -75,13 +75,3 @@ export const moveFormSchema = z.object({
   hiveIds: z.array(idField).min(1),
   apiaryId: z.string().min(1),
 })
-
-/** The name, or "Name (2)" and so on where it is taken. */
-export function freeHiveName(name: string, taken: readonly string[]): string {
-  let free = name
-  for (let number = 2; isNameTaken(free, taken); number++) {
-    const suffix = ` (${number})`
-    free = name.slice(0, HIVE_NAME_LIMIT - suffix.length).trimEnd() + suffix
-  }
-  return free
-}

@@ -1,38 +1,54 @@
+import { groupedBy } from '../lists/grouping'
 import { sortByName } from '../lists/naturalOrder'
+import { idHash } from '../records/idHash'
 import { allOfType, liveOfType, type AnyRecord, type RecordOf } from '../records/record'
+import { toldApart } from './sameNames'
 import type { HiveSummaries } from './summary'
 
 export type ApiaryRecord = RecordOf<'apiary'>
 export type HiveRecord = RecordOf<'hive'>
 
 export interface HiveIndex {
-  /** Live apiaries, in name order. */
+  /** In name order. A deleted one is listed while it holds a hive that was added elsewhere. */
   apiaries: ApiaryRecord[]
-  /** Live hives of live apiaries, of any status, unsorted. */
+  /** Live hives of those apiaries, of any status, unsorted. */
   hivesByApiary: ReadonlyMap<string, HiveRecord[]>
   /** These two include deleted records, which reports and "restore" still need. */
   apiaryById: ReadonlyMap<string, ApiaryRecord>
   hiveById: ReadonlyMap<string, HiveRecord>
 }
 
+/** Those that the apiary's deletion did not take, because the deleting device had not seen them. */
+export function remainingHives(apiary: ApiaryRecord, hives: HiveRecord[]): HiveRecord[] {
+  if (!apiary.deletedAt) return hives
+  if (!apiary.data.deletedHives) return []
+  const deleted = new Set(apiary.data.deletedHives)
+  return hives.filter(({ id }) => !deleted.has(idHash(id)))
+}
+
 export function indexHives(core: readonly AnyRecord[]): HiveIndex {
-  const apiaries = sortByName(liveOfType(core, 'apiary'))
-  const hivesByApiary = new Map(apiaries.map(({ id }) => [id, [] as HiveRecord[]]))
-  for (const hive of liveOfType(core, 'hive')) hivesByApiary.get(hive.data.apiaryId)?.push(hive)
+  const apiaries = allOfType(core, 'apiary')
+  const live = groupedBy(liveOfType(core, 'hive'), ({ data }) => data.apiaryId)
+  const hiveById = new Map(allOfType(core, 'hive').map(hive => [hive.id, hive]))
+  const hivesByApiary = new Map<string, HiveRecord[]>()
+  for (const apiary of apiaries) {
+    const hives = toldApart(remainingHives(apiary, live.get(apiary.id) ?? []))
+    if (!apiary.deletedAt || hives.length > 0) hivesByApiary.set(apiary.id, hives)
+    for (const hive of hives) if (hive.storedData) hiveById.set(hive.id, hive)
+  }
   return {
-    apiaries,
+    apiaries: sortByName(apiaries.filter(({ id }) => hivesByApiary.has(id))),
     hivesByApiary,
-    apiaryById: new Map(allOfType(core, 'apiary').map(apiary => [apiary.id, apiary])),
-    hiveById: new Map(allOfType(core, 'hive').map(hive => [hive.id, hive])),
+    apiaryById: new Map(apiaries.map(apiary => [apiary.id, apiary])),
+    hiveById,
   }
 }
 
-/** The hive, unless it or its apiary is deleted. */
+/** The hive, unless it is deleted, alone or with its apiary. */
 export function findLiveHive(hiveIndex: HiveIndex, hiveId: string): HiveRecord | undefined {
   const hive = hiveIndex.hiveById.get(hiveId)
-  return hive && !hive.deletedAt && hiveIndex.hivesByApiary.has(hive.data.apiaryId)
-    ? hive
-    : undefined
+  const apiary = hive && hiveIndex.apiaryById.get(hive.data.apiaryId)
+  return apiary && !hive.deletedAt ? remainingHives(apiary, [hive])[0] : undefined
 }
 
 export function findLiveApiary(hiveIndex: HiveIndex, apiaryId: string): ApiaryRecord | undefined {

@@ -1,9 +1,11 @@
+import { HIVE_NAME_LIMIT } from '../records/hive'
+
 export const HIVES_AT_ONCE_LIMIT = 200
 
-const fold = (name: string): string => name.trim().replace(/\s+/g, ' ').toLowerCase()
+export const foldName = (name: string): string => name.trim().replace(/\s+/g, ' ').toLowerCase()
 
 export function isNameTaken(name: string, taken: readonly string[]): boolean {
-  return taken.some(other => fold(other) === fold(name))
+  return taken.some(other => foldName(other) === foldName(name))
 }
 
 /**
@@ -13,11 +15,22 @@ export function isNameTaken(name: string, taken: readonly string[]): boolean {
 export function numberedNames(typed: string, count: number, taken: readonly string[]): string[] {
   const name = typed.trim()
   const [, stem = `${name} `, first = '1'] = /^(.*?)(\d{1,9})$/.exec(name) ?? []
-  const used = new Set(taken.map(fold))
+  const used = new Set(taken.map(foldName))
   const names: string[] = []
   for (let number = Number(first); names.length < count; number++) {
     const candidate = stem + String(number).padStart(first.length, '0')
-    if (!used.has(fold(candidate))) names.push(candidate)
+    if (!used.has(foldName(candidate))) names.push(candidate)
   }
   return names
+}
+
+/** The name, or "Name (2)" and so on where it is taken. */
+export function freeHiveName(name: string, taken: readonly string[]): string {
+  const used = new Set(taken.map(foldName))
+  let free = name
+  for (let number = 2; used.has(foldName(free)); number++) {
+    const suffix = ` (${number})`
+    free = name.slice(0, HIVE_NAME_LIMIT - suffix.length).trimEnd() + suffix
+  }
+  return free
 }

@@ -13,6 +13,8 @@ export const apiarySchema = z.object({
   createdAt: instantField,
   /** The keeper's own start of winter. Its month and day come round every year. */
   winterDate: dayField.nullish(),
+  /** On a deleted apiary, the `idHash` of each hive that went with it. Without this, all did. */
+  deletedHives: z.array(z.string()).nullish(),
 })
 
 export type Apiary = z.infer<typeof apiarySchema>

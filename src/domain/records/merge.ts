@@ -26,6 +26,12 @@ function fieldStamp(record: AnyRecord, field: string): Version {
     .reduce(later, baseStamp(record))
 }
 
+/** When one of these fields was last written, or the record was last deleted or restored. */
+export function lastChangedAt(record: AnyRecord, fields: readonly string[]): number {
+  const stamps = fields.map(field => fieldStamp(record, field))
+  return Date.parse(stamps.reduce(later, deletionStamp(record)).updatedAt)
+}
+
 /** A field that was cleared may have a stamp and no value. */
 function fieldsOf(...records: AnyRecord[]): string[] {
   const names = records.flatMap(({ data, stamps }) => Object.keys({ ...data, ...stamps?.fields }))
@@ -81,12 +87,12 @@ interface Patch {
 }
 
 /** The record after one more write. `version` must be later than the record's own. */
-export function patchRecord<R extends AnyRecord>(
+export function patchRecord<R extends AnyRecord & { storedData?: object }>(
   record: R,
   { changes = {}, deleted }: Patch,
   version: Version,
 ): R {
-  const { type, id } = record
+  const { type, id, storedData = record.data } = record
   const written = Object.keys(changes).flatMap(name => mergeGroupOf(type, name))
   const stamps: Stamps = {
     ...record.stamps,
@@ -101,7 +107,7 @@ export function patchRecord<R extends AnyRecord>(
     stamps.deletion = version
     deletedAt = deleted ? version.updatedAt : null
   }
-  return { type, id, ...version, deletedAt, data: { ...record.data, ...changes }, stamps } as R
+  return { type, id, ...version, deletedAt, data: { ...storedData, ...changes }, stamps } as R
 }
 
 /** A stamp later than its record's own would outrank the next edit. */

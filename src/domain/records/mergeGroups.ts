@@ -7,7 +7,15 @@ const GROUPS = new Map<RecordType, readonly (readonly string[])[]>([
   ['apiary', [['lat', 'lon']]],
   ['hive', [['apiaryId', 'movedAt']]],
   ['inspection', [['queenStatus', 'queenAnswer', 'eggsSeen'], MITE_SAMPLE]],
-  ['action', [['kind', 'amount', 'feed'], ['fromApiaryId', 'toApiaryId'], MITE_SAMPLE]],
+  [
+    'action',
+    [
+      ['kind', 'amount', 'feed'],
+      ['fromApiaryId', 'toApiaryId'],
+      ['otherHiveId', 'archivedHiveId'],
+      MITE_SAMPLE,
+    ],
+  ],
   ['job', [['kind', 'text']]],
   [
     'treatment',

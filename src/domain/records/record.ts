@@ -27,6 +27,8 @@ export interface AnyRecord extends Version {
 export interface RecordOf<T extends RecordType> extends AnyRecord {
   type: T
   data: DataOf<T>
+  /** Set where `data` has been changed for display. Edits are laid on this. */
+  storedData?: DataOf<T>
 }
 
 export function recordKey({ type, id }: Pick<AnyRecord, 'type' | 'id'>): string {

@@ -1,5 +1,6 @@
 import type { ApiaryValues } from '@/domain/apiaries/apiaryForm'
-import { freeHiveName, type NewHives } from '@/domain/hives/hiveForm'
+import type { NewHives } from '@/domain/hives/hiveForm'
+import { freeHiveName } from '@/domain/hives/hiveNames'
 import type { Hive } from '@/domain/records/hive'
 import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tags/tagCode'
 import {

@@ -58,7 +58,15 @@ export function editedRecord<T extends RecordType>(
 
 /** A tombstone keeps its data, so that it can be restored and reports can still name it. */
 export function deletedRecord<T extends RecordType>(previous: RecordOf<T>): RecordOf<T> {
-  return patchRecord(previous, { deleted: true }, version(previous))
+  return deletedRecordWith(previous, {})
+}
+
+/** Not checked, because a record that the server rejects must still be deletable. */
+export function deletedRecordWith<T extends RecordType>(
+  previous: RecordOf<T>,
+  changes: Partial<DataOf<T>>,
+): RecordOf<T> {
+  return patchRecord(previous, { changes, deleted: true }, version(previous))
 }
 
 export function restoredRecord<T extends RecordType>(previous: RecordOf<T>): RecordOf<T> {

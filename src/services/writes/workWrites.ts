@@ -1,5 +1,5 @@
 import { photosOf } from '@/domain/attachments/photos'
-import { freeHiveName } from '@/domain/hives/hiveForm'
+import { freeHiveName } from '@/domain/hives/hiveNames'
 import { activeHives } from '@/domain/hives/hiveIndex'
 import { liveOfType, type AnyRecord } from '@/domain/records/record'
 import { JOB_KINDS, type Action, type Job } from '@/domain/records/work'

@@ -5,7 +5,8 @@ import { AppText, Button, Choice, ConfirmSheet } from '@/components/ui'
 import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
-import { deletedRecord, editedRecord } from '@/services/writes/recordWrites'
+import { deletedApiary } from '@/services/writes/apiaryDeletion'
+import { editedRecord } from '@/services/writes/recordWrites'
 import { movedHives } from '@/services/writes/hiveWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 
@@ -32,9 +33,8 @@ export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): 
   ]
 
   async function remove(): Promise<void> {
-    // Hives that stay go with their apiary's tombstone, and need none of their own.
     const moved = chosenId ? movedHives(hiveIndex, hives, chosenId) : []
-    await save([...moved, deletedRecord(apiary)], t('hiveDetail.deleted', { name }))
+    await save([...moved, deletedApiary(hiveIndex, apiary)], t('hiveDetail.deleted', { name }))
     router.dismissTo('/')
   }
   function archive(): void {
