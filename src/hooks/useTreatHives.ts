@@ -1,29 +1,26 @@
-import { useRef } from 'react'
 import type { TreatmentValues } from '@/domain/treatments/treatmentForm'
-import { newId } from '@/services/device/random'
-import { hiveIndexOf } from '@/services/logbook/coreRecords'
+import { apiaryNote } from '@/domain/work/place'
+import { placesOf } from '@/services/logbook/places'
 import { newRecord } from '@/services/writes/recordWrites'
 import { askForNotifications } from '@/background/reminders/followReminders'
 import { useSave } from './useSave'
 import { useSession } from './useSession'
+import { useStableIds } from './useStableIds'
 
 /** Saves one treatment for each chosen hive. */
 export function useTreatHives(): (values: TreatmentValues) => Promise<void> {
   const { logbook } = useSession()
   const save = useSave()
-  // A large save is written in parts. With the same ids, trying again doubles none of them.
-  const ids = useRef(new Map<string, string>())
+  const idFor = useStableIds()
   return async ({ hiveIds, ...treatment }) => {
-    const { hiveById, apiaryById } = hiveIndexOf(logbook.state.getState())
+    const places = placesOf(logbook.state.getState())
     const records = hiveIds.map(hiveId => {
-      const id = ids.current.get(hiveId) ?? newId()
-      ids.current.set(hiveId, id)
-      const hive = hiveById.get(hiveId)?.data
-      const apiaryName = hive && apiaryById.get(hive.apiaryId)?.data.name
+      const hiveName = places.hiveIndex.hiveById.get(hiveId)?.data.name
+      const apiary = apiaryNote(places, hiveId, treatment.startAt)
       return newRecord(
         'treatment',
-        { ...treatment, hiveId, hiveName: hive?.name, apiaryName },
-        { id },
+        { ...treatment, hiveId, hiveName, ...apiary },
+        { id: idFor(hiveId) },
       )
     })
     await save(records)

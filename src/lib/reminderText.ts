@@ -6,6 +6,7 @@ import { referenceOf, type AllDayEvent, type WithdrawalEnd } from '@/domain/remi
 import type { Group } from '@/domain/lists/grouping'
 import { destinationOf, hivesOf, toRows, type Reminder } from '@/domain/reminders/reminders'
 import type { ApiaryRecord, HiveRecord } from '@/domain/hives/hiveIndex'
+import { workText } from './workText'
 
 const MOST_NAMED_HIVES = 3
 const MOST_LINES = 6
@@ -15,7 +16,11 @@ export interface Wording {
   formats: Formats
 }
 
-export function reminderTitle({ topic, product, winterDate }: Reminder, words: Wording): string {
+export function reminderTitle(
+  { topic, product, winterDate, job }: Reminder,
+  words: Wording,
+): string {
+  if (topic === 'job') return workText(words).job(job ?? { text: '' })
   const day = winterDate && words.formats.day(winterDate)
   return words.t(`reminders.topic.${topic}`, { replace: { product, day } })
 }

@@ -1,4 +1,4 @@
-import type { AnyRecord } from '../records/record'
+import { allOfType, type AnyRecord } from '../records/record'
 import { unsentPhotos } from './photos'
 import { weatherGaps } from './weather'
 
@@ -12,7 +12,7 @@ interface Backlog {
 export interface AttachmentSummary {
   /** Photos whose photo file has not reached the server. */
   photos: Backlog | null
-  /** Inspections that lack the weather of their time. */
+  /** Inspections that lack the weather of their time, and moves, whose edits can outdate some. */
   weather: Backlog | null
 }
 
@@ -24,9 +24,12 @@ function backlogOf(times: readonly number[]): Backlog | null {
   }
 }
 
+const writtenAt = ({ updatedAt }: AnyRecord): number => Date.parse(updatedAt)
+
 export function summarizeAttachments(history: readonly AnyRecord[]): AttachmentSummary {
+  const moves = allOfType(history, 'action').filter(({ data }) => 'toApiaryId' in data)
   return {
-    photos: backlogOf(unsentPhotos(history).map(({ updatedAt }) => Date.parse(updatedAt))),
-    weather: backlogOf(weatherGaps(history).map(({ time }) => time)),
+    photos: backlogOf(unsentPhotos(history).map(writtenAt)),
+    weather: backlogOf([...weatherGaps(history).map(({ time }) => time), ...moves.map(writtenAt)]),
   }
 }

@@ -1,5 +1,5 @@
 import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
-import { aHive, anApiary } from '@test/support/records'
+import { aHive, anAction, anApiary } from '@test/support/records'
 import { summarizeHive } from '../hives/summary'
 import { indexHives } from '../hives/hiveIndex'
 import { batchWith, contentsOf, hivesOfBatch, soleHoneyType, warnedBatchIds } from './batches'
@@ -86,8 +86,13 @@ test('seasons follow each apiary’s hemisphere', () => {
 
 test('a moved hive leaves its honey with the apiary that gave it', () => {
   const history = [
-    aHarvest(hive, batch, { apiaryId: south.id, weightKg: 7 }),
-    aHarvest(hive, batch, { apiaryId: north.id, weightKg: 2 }),
+    aHarvest(hive, batch, { at: '2025-02-01', weightKg: 7 }),
+    anAction(hive, 'moved', {
+      at: '2025-03-01T12:00:00Z',
+      fromApiaryId: south.id,
+      toApiaryId: north.id,
+    }),
+    aHarvest(hive, batch, { at: '2025-06-01', weightKg: 2 }),
   ]
   const summaries = new Map([[hive.id, summarizeHive(history)]])
   const yields = listYields(summaries, indexHives([north, south, hive]), {})
@@ -96,6 +101,7 @@ test('a moved hive leaves its honey with the apiary that gave it', () => {
     { key: north.id, kg: 2 },
   ])
   expect(totalYields(yields, 'hive')).toEqual([{ key: hive.id, kg: 9 }])
+  expect(yields.map(({ season }) => season)).toEqual(['2024/25', '2025'])
 })
 
 test('a blend has no one honey type', () => {

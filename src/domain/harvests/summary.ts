@@ -3,12 +3,9 @@ import { treatmentsCovering } from './warnings'
 
 const MARK_LENGTH = 4
 
-/** Null for a hive that was never harvested. A season adds about 25 characters. */
+/** Null for a hive that was never harvested. A harvest adds about 25 characters. */
 export type HarvestSummary = {
-  /**
-   * By apiary id ("" where a harvest names none), then by half year ("2027-01", "2027-07"), of
-   * which either hemisphere's seasons are made.
-   */
+  /** By the apiary noted on the harvest ("" for none), then by date. A move can correct the first. */
   kg: Record<string, Record<string, number>>
   /** The `batchMark` of each batch that has honey from this hive. */
   marks: string
@@ -31,9 +28,8 @@ export function summarizeHarvests(history: readonly AnyRecord[]): HarvestSummary
   const marks = new Set<string>()
   const warned = new Set<string>()
   for (const { at, weightKg, batchId, apiaryId } of harvests.map(({ data }) => data)) {
-    const half = `${at.slice(0, 4)}-${at.slice(5, 7) < '07' ? '01' : '07'}`
-    const halves = (kg[apiaryId ?? ''] ??= {})
-    halves[half] = Number(((halves[half] ?? 0) + weightKg).toFixed(4))
+    const days = (kg[apiaryId ?? ''] ??= {})
+    days[at] = Number(((days[at] ?? 0) + weightKg).toFixed(4))
     marks.add(batchMark(batchId))
     if (treatmentsCovering(treatments, at).length > 0) warned.add(batchId)
   }

@@ -2,11 +2,12 @@ import type { Settings } from '../records/settings'
 import { hemisphereOf, seasonOf } from '../time/seasons'
 import type { HiveSummaries } from '../hives/summary'
 import type { HiveIndex } from '../hives/hiveIndex'
+import { apiaryIdOf } from '../work/place'
 import type { HarvestSummary } from './summary'
 
 export type Grouping = 'season' | 'apiary' | 'hive'
 
-/** What one hive gave in half a year. `hive` and `apiary` are ids. */
+/** What one hive gave on one day. `hive` and `apiary` are ids. */
 export type Yield = Record<Grouping, string> & { kg: number }
 
 export interface YieldTotal {
@@ -15,24 +16,25 @@ export interface YieldTotal {
 }
 
 export function lifetimeKg(summary: HarvestSummary | undefined): number {
-  const weights = Object.values(summary?.kg ?? {}).flatMap(halves => Object.values(halves))
+  const weights = Object.values(summary?.kg ?? {}).flatMap(days => Object.values(days))
   return weights.reduce((sum, kg) => sum + kg, 0)
 }
 
 /** Deleted hives and apiaries count too. */
 export function listYields(
   summaries: HiveSummaries,
-  { hiveById, apiaryById }: HiveIndex,
+  hiveIndex: HiveIndex,
   settings: Pick<Settings, 'hemisphere'>,
 ): Yield[] {
   const yields: Yield[] = []
   for (const [hive, { harvests }] of summaries) {
     if (!harvests) continue
-    for (const [takenAt, halves] of Object.entries(harvests.kg)) {
-      const apiary = takenAt || (hiveById.get(hive)?.data.apiaryId ?? '')
-      const hemisphere = hemisphereOf(apiaryById.get(apiary)?.data, settings)
-      for (const [half, kg] of Object.entries(halves)) {
-        yields.push({ hive, apiary, season: seasonOf(half, hemisphere), kg })
+    for (const [noted, days] of Object.entries(harvests.kg)) {
+      const harvest = { hiveId: hive, apiaryId: noted || null }
+      for (const [day, kg] of Object.entries(days)) {
+        const apiary = apiaryIdOf({ hiveIndex, summaries }, harvest, day)
+        const hemisphere = hemisphereOf(hiveIndex.apiaryById.get(apiary)?.data, settings)
+        yields.push({ hive, apiary, season: seasonOf(day, hemisphere), kg })
       }
     }
   }

@@ -13,7 +13,7 @@ export const hiveSchema = z.object({
   queenYear: queenYearField.nullish(),
   status: z.enum(['active', 'archived', 'dead']),
   createdAt: instantField.nullish(),
-  /** When it came to this apiary from another. Earlier inspections get none of its weather. */
+  /** Its last move under the first release. Moves are now actions: see `work/place.ts`. */
   movedAt: instantField.nullish(),
 })
 

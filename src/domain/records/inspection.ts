@@ -33,6 +33,8 @@ export const inspectionSchema = z.object({
   diseaseSigns: z.array(z.string().max(40)).max(20).nullish(),
   checkNextVisit: z.boolean().nullish(),
   notes: notesField,
+  /** It came from a spreadsheet, so no weather is looked up for it. */
+  imported: z.boolean().nullish(),
 })
 
 export type Inspection = z.infer<typeof inspectionSchema>

@@ -10,6 +10,8 @@ export const treatmentSchema = z.object({
   /** The names at the time, which reports keep whatever becomes of the hive. */
   hiveName: textField(40).nullish(),
   apiaryName: textField(60).nullish(),
+  /** Where the hive stood as far as was known at the save. Read it through `apiaryIdOf`. */
+  apiaryId: idField.nullish(),
   product: nameField(80),
   activeIngredient: textField(120),
   dose: textField(120),

@@ -22,9 +22,11 @@ export const ACTION_KINDS = [
 ] as const
 
 /** The work that can be planned, and recorded by ticking its job. */
-export const JOB_KINDS = ACTION_KINDS.filter(
-  kind => !['swarmed', 'moved', 'died', 'note'].includes(kind),
-)
+export const JOB_KINDS = z.enum(ACTION_KINDS).exclude(['swarmed', 'moved', 'died', 'note']).options
+
+export function isJobKind(kind: string | null | undefined): kind is (typeof JOB_KINDS)[number] {
+  return JOB_KINDS.some(planned => planned === kind)
+}
 
 export const FEEDS = ['syrup', 'fondant', 'pollen'] as const
 

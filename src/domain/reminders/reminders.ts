@@ -12,6 +12,7 @@ import {
   type HiveIndex,
 } from '../hives/hiveIndex'
 import { groupsOf, type Group } from '../lists/grouping'
+import type { StandingJob } from '../work/jobs'
 import { firstPeakDay, nextSwarmAlert } from './swarm'
 
 const WINTER_NOTICE_DAYS = [30, 7]
@@ -28,12 +29,14 @@ export interface Overview {
 }
 
 export interface Reminder {
-  topic: 'application' | 'treatmentEnd' | 'withdrawal' | 'swarmCells' | 'swarmCheck' | 'winter'
+  topic:
+    'application' | 'treatmentEnd' | 'withdrawal' | 'swarmCells' | 'swarmCheck' | 'winter' | 'job'
   day: string
   apiary: ApiaryRecord
   hive?: HiveRecord
   product?: string
   winterDate?: string
+  job?: StandingJob
 }
 
 type Step = Pick<Reminder, 'topic' | 'day' | 'product'>
@@ -90,6 +93,21 @@ function winterReminders({ hiveIndex, settings }: Overview, from: string): Remin
   })
 }
 
+/** Without `from`, overdue ones too: a dated job stays due until it is done. */
+function jobReminders({ hiveIndex, summaries }: Overview, from = ''): Reminder[] {
+  return hiveIndex.apiaries
+    .flatMap(apiary =>
+      activeHives(hiveIndex, apiary.id).flatMap(hive =>
+        (summaries.get(hive.id)?.work.jobs ?? []).flatMap((job): Reminder[] =>
+          job.dueOn && job.dueOn >= from
+            ? [{ topic: 'job', day: job.dueOn, apiary, hive, job }]
+            : [],
+        ),
+      ),
+    )
+    .sort(byDay)
+}
+
 /** Every reminder on or after `from`, soonest first. `alerted` is each hive's last swarm alert. */
 export function upcomingReminders(
   overview: Overview,
@@ -101,6 +119,7 @@ export function upcomingReminders(
     ...overview.hiveIndex.apiaries.flatMap(apiary =>
       swarmReminders(overview, apiary, from, alerted),
     ),
+    ...jobReminders(overview, from),
     ...winterReminders(overview, from),
   ].sort(byDay)
 }
@@ -127,6 +146,7 @@ export function dueReminders(overview: Overview, today: string): Reminder[] {
     ...treatmentReminders(overview, addDays(today, -VISIT_DAYS)).filter(
       reminder => reminder.day >= from || awaitsVisit(overview, reminder),
     ),
+    ...jobReminders(overview),
     ...standingSwarmAlerts(overview, today),
     ...winterReminders(overview, from),
   ].filter(({ day }) => day <= today)
@@ -135,7 +155,9 @@ export function dueReminders(overview: Overview, today: string): Reminder[] {
 /** What is due, then what is planned. A swarm alert is listed only when it stands. */
 export function listedReminders(overview: Overview, today: string): Reminder[] {
   const from = addDays(today, 1)
-  const planned = [...treatmentReminders(overview, from), ...winterReminders(overview, from)]
+  const planned = [treatmentReminders, jobReminders, winterReminders].flatMap(list =>
+    list(overview, from),
+  )
   return [...dueReminders(overview, today), ...planned.sort(byDay)]
 }
 
@@ -143,8 +165,8 @@ export function isSwarmAlert({ topic }: Reminder): boolean {
   return topic === 'swarmCells' || topic === 'swarmCheck'
 }
 
-export function rowKey({ day, apiary, topic, product }: Reminder): string {
-  return [day, apiary.id, topic, product].join('/')
+export function rowKey({ day, apiary, topic, product, job }: Reminder): string {
+  return [day, apiary.id, topic, product, job?.kind, job?.text].join('/')
 }
 
 /** One row for the hives of an apiary that need the same thing on the same day. */

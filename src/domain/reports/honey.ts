@@ -32,7 +32,10 @@ export function harvestsTable(records: readonly AnyRecord[], context: ReportCont
       .join('\n')
   const weight = (kg: number): number | null => rounded(fromMetric('weight', kg, context.units))
   const harvests = datedIn(
-    liveOfType(records, 'harvest').map(({ data }) => ({ ...data, ...placeOf(context, data) })),
+    liveOfType(records, 'harvest').map(({ data }) => ({
+      ...data,
+      ...placeOf(context, data, data.at),
+    })),
     context,
   )
   const table = tabulate<Harvest & Place>(

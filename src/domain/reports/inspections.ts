@@ -1,37 +1,34 @@
-import dayjs from 'dayjs'
 import { weatherOf } from '../attachments/weather'
 import { namedSigns } from '../inspection/diseases'
 import { healthScore, mitesPer100 } from '../inspection/score'
+import { DEFAULT_SAMPLE_BEES, queenFinding } from '../records/inspection'
 import { allOfType, liveOfType, type AnyRecord } from '../records/record'
 import { fromMetric } from '../display/units'
-import { findLiveHive } from '../hives/hiveIndex'
-import { inRange, oldestFirst, placeOf, type ReportContext } from './request'
+import { apiaryIdOf } from '../work/place'
+import type { ReportContext } from './request'
 import { rounded, tabulate, type Table } from './table'
+import { visitRows, WHEN_AND_WHERE } from './visits'
 
 export function inspectionsTable(records: readonly AnyRecord[], context: ReportContext): Table {
-  const { words, units, hiveIndex } = context
+  const { words, units } = context
   const readings = new Map(allOfType(records, 'weather').map(reading => [reading.id, [reading]]))
-  const rows = liveOfType(records, 'inspection')
-    .map(record => ({
-      ...record.data,
-      ...placeOf(context, record.data),
-      weather: weatherOf(record, readings.get(record.id) ?? [])?.data,
-      local: dayjs(record.data.at).format('YYYY-MM-DDTHH:mm'),
-    }))
-    .filter(
-      ({ hiveId, local }) =>
-        findLiveHive(hiveIndex, hiveId) && inRange(context, local.slice(0, 10)),
-    )
+  const inspections = liveOfType(records, 'inspection').map(record => {
+    const apiaryId = apiaryIdOf(context, record.data, record.data.at)
+    const weather = weatherOf(record, readings.get(record.id) ?? [], apiaryId)
+    return { ...record.data, weather: weather?.data }
+  })
   const yesNo = (answer: boolean | null | undefined): string | null =>
     answer == null ? null : words(answer ? 'common.yes' : 'common.no')
-  return tabulate(
+  const rows = visitRows(inspections, context)
+  return tabulate<(typeof rows)[number]>(
     [
-      { key: 'date', value: row => row.local.slice(0, 10), dated: true },
-      { key: 'time', value: row => row.local.slice(11), csvOnly: true },
-      { key: 'apiary', value: row => row.apiary },
-      { key: 'hive', value: row => row.hive },
+      ...WHEN_AND_WHERE,
       { key: 'score', value: healthScore },
-      { key: 'queen', value: row => row.queenStatus && words(`queenStatus.${row.queenStatus}`) },
+      {
+        key: 'queen',
+        value: row => queenFinding(row) && words(`queenStatus.${queenFinding(row)}`),
+      },
+      { key: 'eggs', value: row => yesNo(row.eggsSeen) },
       { key: 'broodPattern', value: row => row.broodPattern },
       { key: 'temperament', value: row => row.temperament },
       { key: 'strength', value: row => row.strength },
@@ -42,7 +39,13 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
         value: ({ storesKg }) => rounded(storesKg && fromMetric('weight', storesKg, units)),
       },
       { key: 'miteCount', value: row => row.miteCount, csvOnly: true },
+      {
+        key: 'sampleBees',
+        value: row => (row.miteCount == null ? null : (row.sampleBees ?? DEFAULT_SAMPLE_BEES)),
+        csvOnly: true,
+      },
       { key: 'mitesPer100', value: row => rounded(mitesPer100(row)) },
+      { key: 'miteDrop', value: row => row.miteDropPerDay },
       { key: 'swarmCells', value: row => yesNo(row.swarmCells) },
       {
         key: 'disease',
@@ -53,13 +56,28 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
             .join(', ') ||
             yesNo(signs.length > 0)),
       },
+      { key: 'checkNextVisit', value: row => yesNo(row.checkNextVisit) },
+      {
+        key: 'queenAnswer',
+        value: row => row.queenAnswer && words(`common.${row.queenAnswer}`),
+        csvOnly: true,
+      },
+      { key: 'full', value: row => yesNo(row.mode === 'full'), csvOnly: true },
       {
         key: 'temperature',
         value: ({ weather }) => rounded(weather && fromMetric('temperature', weather.tempC, units)),
         csvOnly: true,
       },
+      { key: 'humidity', value: row => row.weather?.humidity, csvOnly: true },
+      {
+        key: 'wind',
+        value: ({ weather }) => rounded(weather && fromMetric('speed', weather.windKph, units)),
+        csvOnly: true,
+      },
+      { key: 'weatherCode', value: row => row.weather?.code, csvOnly: true },
+      { key: 'weatherSource', value: row => row.weather?.source, csvOnly: true },
       { key: 'notes', value: row => row.notes },
     ],
-    oldestFirst(rows, ({ at }) => at),
+    rows,
   )
 }

@@ -5,6 +5,7 @@ import { inspectionsTable } from './inspections'
 import { medicinesTable, registerTable } from './register'
 import type { ReportContext, ReportKind } from './request'
 import type { Table } from './table'
+import { workTable } from './work'
 
 interface Report {
   /** The types that it reads from hives' histories, and from partitions of their own. */
@@ -22,6 +23,7 @@ const MEDICINE: Pick<Report, 'ofHives' | 'others'> = {
 
 export const REPORTS: Record<ReportKind, Report> = {
   inspections: { ofHives: ['inspection', 'weather'], others: [], table: inspectionsTable },
+  work: { ofHives: ['action', 'job'], others: [], table: workTable },
   register: { ...MEDICINE, table: registerTable, appendix: 'medicines' },
   medicines: { ...MEDICINE, table: medicinesTable },
   harvests: { ofHives: ['harvest', 'treatment'], others: ['batchNumber'], table: harvestsTable },

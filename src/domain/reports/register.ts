@@ -19,7 +19,7 @@ function usesIn(records: readonly AnyRecord[], context: ReportContext): Use[] {
     .map(({ data }) => {
       const purchase = purchases.get(data.purchaseId ?? '')
       const batchOfProduct = data.batchOfProduct || (purchase?.batchOfProduct ?? '')
-      return { ...data, ...placeOf(context, data), purchase, batchOfProduct }
+      return { ...data, ...placeOf(context, data, data.startAt), purchase, batchOfProduct }
     })
   return oldestFirst(uses, ({ startAt }) => startAt)
 }

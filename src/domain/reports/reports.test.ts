@@ -1,20 +1,31 @@
 import Papa from 'papaparse'
-import { anInspection, anApiaryWithHives, record } from '@test/support/records'
+import {
+  aJob,
+  anAction,
+  anApiary,
+  anInspection,
+  anApiaryWithHives,
+  record,
+} from '@test/support/records'
 import { printableHtml } from '../documents/printable'
 import { formatsFor } from '../display/formats'
 import { indexHives } from '../hives/hiveIndex'
+import { inspectionSchema } from '../records/inspection'
+import { actionSchema } from '../records/work'
 import { toCsv, toPrintable } from './files'
 import { REPORTS } from './kinds'
 import { registerGaps } from './register'
 
 const { hives, records: core } = anApiaryWithHives(1)
 const [hive] = hives
+const heath = anApiary({ name: 'Heath' })
 const context = {
   from: '2026-06-01',
   to: '2026-06-30',
   units: 'imperial',
   words: key => key,
-  hiveIndex: indexHives(core),
+  hiveIndex: indexHives([...core, heath]),
+  summaries: new Map(),
 }
 const csvOf = (kind, records) => toCsv(REPORTS[kind].table(records, context), key => key)
 const rowsOf = (kind, records) =>
@@ -144,5 +155,77 @@ test('a PDF writes dates the keeper’s way, and money with all its decimals', (
   expect(cells).toEqual([
     ...['02.06.2026', '2026-01-31', '3', 'EUR', '6,50', '19,50', '0,00', '19,50'],
     ...['reports.total', 'EUR', '19,50', '0,00', '19,50'],
+  ])
+})
+
+const at = '2026-06-10T12:00:00Z'
+
+test.each([
+  {
+    report: 'inspections',
+    schema: inspectionSchema.omit({ hiveId: true, apiaryId: true, imported: true }),
+    make: data => anInspection(hive, { at, miteCount: 3, ...data }),
+    changes: {
+      mode: 'full',
+      queenStatus: null,
+      queenAnswer: 'yes',
+      eggsSeen: false,
+      broodPattern: 2,
+      temperament: null,
+      strength: null,
+      framesBees: 8.5,
+      broodFrames: 6.5,
+      storesKg: 4,
+      miteDropPerDay: 1.5,
+      swarmCells: false,
+      diseaseSigns: [],
+      checkNextVisit: true,
+    },
+  },
+  {
+    report: 'work',
+    schema: actionSchema.omit({ hiveId: true }),
+    make: data => anAction(hive, 'fed', { at, ...data }),
+    changes: {
+      kind: 'split',
+      amount: 2,
+      feed: 'pollen',
+      otherHiveId: hive.id,
+      archivedHiveId: hive.id,
+      queenYear: 2026,
+      queenSource: 'Own',
+      fromApiaryId: heath.id,
+      toApiaryId: heath.id,
+      cause: 'Wasps',
+    },
+  },
+])('the $report CSV shows every field of the schema', ({ report, schema, make, changes }) => {
+  const all = { at: '2026-06-10T13:00:00Z', miteCount: 4, sampleBees: 200, notes: 'x', ...changes }
+  expect(Object.keys(all).sort()).toEqual(Object.keys(schema.shape).sort())
+  // The score and the rate are derived, and must not stand in for a missing column.
+  const cells = data => ({ ...rowsOf(report, [make(data)])[0], score: 0, mitesPer100: 0 })
+  for (const [field, value] of Object.entries(all)) {
+    expect([field, cells({ [field]: value })]).not.toEqual([field, cells({})])
+  }
+})
+
+test('an unsure queen reads as such, and what was not said stays blank', () => {
+  const unsure = anInspection(hive, { at, queenStatus: 'not_seen', queenAnswer: 'unsure' })
+  const blank = anInspection(hive, { at, queenStatus: null, temperament: null, strength: null })
+  expect(rowsOf('inspections', [unsure, blank])).toMatchObject([
+    { queen: 'queenStatus.unsure' },
+    { queen: '', score: '', eggs: '', sampleBees: '' },
+  ])
+})
+
+test('the work report gives amounts in the keeper’s units, and the day that a job was done', () => {
+  const records = [
+    aJob(hive, { kind: 'fed', createdAt: '2026-06-03T12:00:00Z', dueOn: '2026-06-09' }),
+    anAction(hive, 'fed', { at, feed: 'syrup', amount: 2 }),
+    anAction(hive, 'weighed', { at: '2026-07-10T12:00:00Z', amount: 40 }),
+  ]
+  expect(rowsOf('work', records)).toMatchObject([
+    { date: '2026-06-03', dueOn: '2026-06-09', 'job.done': '2026-06-10' },
+    { apiary: 'Orchard', 'work.what': 'work.kind.fed', quantity: '2.11', unit: 'US qt' },
   ])
 })

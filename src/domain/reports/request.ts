@@ -3,14 +3,14 @@ import { compareNames } from '../lists/naturalOrder'
 import type { Units } from '../records/settings'
 import { dayField } from '../records/fields'
 import { problem } from '../typing/formFields'
-import type { HiveIndex } from '../hives/hiveIndex'
+import { apiaryNameOf, type Placed, type Places } from '../work/place'
 
 /** About 100 pages. A phone's PDF renderer holds the whole document in memory. */
 export const PDF_ROW_LIMIT = 3000
 
 export const reportRequestSchema = z
   .object({
-    kind: z.enum(['inspections', 'register', 'medicines', 'harvests', 'sales']),
+    kind: z.enum(['inspections', 'work', 'register', 'medicines', 'harvests', 'sales']),
     from: dayField,
     to: dayField,
     format: z.enum(['pdf', 'csv']),
@@ -20,8 +20,7 @@ export const reportRequestSchema = z
 export type ReportRequest = z.infer<typeof reportRequestSchema>
 export type ReportKind = ReportRequest['kind']
 
-export interface ReportContext extends Pick<ReportRequest, 'from' | 'to'> {
-  hiveIndex: HiveIndex
+export interface ReportContext extends Pick<ReportRequest, 'from' | 'to'>, Places {
   units: Units
   /** The keeper's words for a key of the locale file. */
   words: (key: string) => string
@@ -36,20 +35,15 @@ export interface Place {
   hive?: string
 }
 
-interface OfHive {
-  hiveId: string
-  hiveName?: string | null
-  apiaryId?: string | null
-  apiaryName?: string | null
-}
-
-/** The names or the apiary that the record was made under, or else today's. */
-export function placeOf({ hiveIndex }: ReportContext, record: OfHive): Place {
-  const hive = hiveIndex.hiveById.get(record.hiveId)?.data
-  const apiaryId = record.apiaryId ?? hive?.apiaryId ?? ''
+/** The apiary in which the hive stood then, and the name that the hive was recorded under. */
+export function placeOf(
+  context: ReportContext,
+  record: Placed & { hiveName?: string | null },
+  when: string,
+): Place {
   return {
-    apiary: record.apiaryName ?? hiveIndex.apiaryById.get(apiaryId)?.data.name,
-    hive: record.hiveName ?? hive?.name,
+    apiary: apiaryNameOf(context, record, when),
+    hive: record.hiveName ?? context.hiveIndex.hiveById.get(record.hiveId)?.data.name,
   }
 }
 

@@ -7,7 +7,7 @@ export interface Amount {
 export type Cell = string | number | Amount | null | undefined
 
 export interface Column<Row> {
-  /** Its header reads `reports.column.<key>`. */
+  /** Its header reads `reports.column.<key>`, or the key itself if that has a dot. */
   key: string
   value: (row: Row) => Cell
   /** Left out of the PDF, where the page is too narrow or another section has it. */

@@ -12,21 +12,31 @@ export interface StandingJob {
 
 const UNDATED = '9999-12-31'
 
-const notedAt = ({ data, updatedAt }: JobRecord): number => Date.parse(data.createdAt ?? updatedAt)
-const dueAt = ({ data }: JobRecord): number => Date.parse(data.dueOn ?? UNDATED)
+export const notedAt = ({ data, updatedAt }: JobRecord): string => data.createdAt ?? updatedAt
 
-/** A job stands until it is ticked, or work of its kind is done after it. Soonest due first. */
+/** A job stands until it is ticked, or work of its kind is done after it. Null while it stands. */
+export function settledAt(job: JobRecord, newestFirst: readonly Action[]): string | null {
+  const { doneAt, kind } = job.data
+  if (doneAt || !kind) return doneAt ?? null
+  const noted = Date.parse(notedAt(job))
+  return newestFirst.findLast(work => work.kind === kind && Date.parse(work.at) > noted)?.at ?? null
+}
+
+function soonestFirst(a: JobRecord, b: JobRecord): number {
+  return (
+    Date.parse(a.data.dueOn ?? UNDATED) - Date.parse(b.data.dueOn ?? UNDATED) ||
+    Date.parse(notedAt(a)) - Date.parse(notedAt(b)) ||
+    (a.id < b.id ? -1 : 1)
+  )
+}
+
 export function standingJobs(
   history: readonly AnyRecord[],
   newestFirst: readonly Action[],
 ): StandingJob[] {
   return liveOfType(history, 'job')
-    .filter(job => {
-      if (job.data.doneAt) return false
-      const work = newestFirst.find(({ kind }) => kind === job.data.kind)
-      return !work || Date.parse(work.at) <= notedAt(job)
-    })
-    .sort((a, b) => dueAt(a) - dueAt(b) || notedAt(a) - notedAt(b) || (a.id < b.id ? -1 : 1))
+    .filter(job => !settledAt(job, newestFirst))
+    .sort(soonestFirst)
     .map(({ id, data }) => ({
       id,
       kind: data.kind ?? null,

@@ -83,7 +83,12 @@ function notedPlace(
   return own ?? nearest?.[1] ?? ''
 }
 
-function knownPlace({ hiveIndex, summaries }: Places, record: Placed, when: string): string {
+/** As `apiaryIdOf`, but "" where nothing tells where the hive stood. */
+export function knownApiaryId(
+  { hiveIndex, summaries }: Places,
+  record: Placed,
+  when: string,
+): string {
   const hive = hiveIndex.hiveById.get(record.hiveId)?.data
   if (!hive) return record.apiaryId ?? ''
   const itinerary = summaries.get(record.hiveId)?.itinerary ?? {}
@@ -109,7 +114,7 @@ function knownPlace({ hiveIndex, summaries }: Places, record: Placed, when: stri
 /** The apiary in which a record's hive stood at an instant or on a date. */
 export function apiaryIdOf(places: Places, record: Placed, when: string): string {
   return (
-    knownPlace(places, record, when) ||
+    knownApiaryId(places, record, when) ||
     (places.summaries.get(record.hiveId)?.itinerary.origin ??
       places.hiveIndex.hiveById.get(record.hiveId)?.data.apiaryId ??
       '')
@@ -120,8 +125,16 @@ export function apiaryIdOf(places: Places, record: Placed, when: string): string
 export function apiaryNameOf(places: Places, record: Placed, when: string): string | undefined {
   const nameOf = (id: string): string | undefined => places.hiveIndex.apiaryById.get(id)?.data.name
   return (
-    nameOf(knownPlace(places, record, when)) ??
+    nameOf(knownApiaryId(places, record, when)) ??
     record.apiaryName ??
     nameOf(apiaryIdOf(places, record, when))
   )
+}
+
+/** What to note on a record that has only a date, since that cannot place it on the day of a move. */
+export function apiaryNote(places: Places, hiveId: string, day: string): Omit<Placed, 'hiveId'> {
+  return {
+    apiaryId: apiaryIdOf(places, { hiveId }, day),
+    apiaryName: apiaryNameOf(places, { hiveId }, day),
+  }
 }

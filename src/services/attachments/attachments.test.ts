@@ -1,5 +1,6 @@
 import { weatherOf } from '@/domain/attachments/weather'
 import { liveOfType } from '@/domain/records/record'
+import { apiaryIdOf } from '@/domain/work/place'
 import { createAccount } from '@test/support/account'
 import { aPhoto, comb, download } from '@test/support/photos'
 import { noCoverage, startWeatherDouble, temperatureAt } from '@test/support/providers'
@@ -12,7 +13,8 @@ import { createMemoryStorage } from '../storage/memoryStorage'
 import type { PhotoFiles } from '../storage/photoFiles'
 import { editedRecord } from '../writes/recordWrites'
 import { hivePartition } from '../logbook/partitionNames'
-import { editedHive } from '../writes/hiveWrites'
+import { placesOf } from '../logbook/places'
+import { deletedAction, editedAction, newAction } from '../writes/workWrites'
 import { exchange } from '../sync/exchange'
 import { Uploader } from './uploader'
 import { WeatherAttacher } from './weatherAttacher'
@@ -47,7 +49,8 @@ async function aDevice(records, settings: object = { WEATHER_URL: provider.url }
     async weatherOf({ id, data }) {
       const history = await logbook.read([hivePartition(data.hiveId)])
       const inspection = liveOfType(history, 'inspection').find(other => other.id === id)
-      return weatherOf(inspection, history)?.data
+      const place = apiaryIdOf(placesOf(logbook.state.getState()), data, inspection.data.at)
+      return weatherOf(inspection, history, place)?.data
     },
   }
 }
@@ -72,15 +75,28 @@ describe('weather', () => {
     expect(await device.account.pull('inspection')).toEqual([backDated])
   })
 
-  test('a hive moved while offline does not give its earlier visit the new yard’s weather', async () => {
+  test('a visit has the weather of where its hive stood, also after the move is corrected', async () => {
     const [from, to] = [anApiaryWithHives(1), anApiaryWithHives(0, { lat: 44, lon: 5 })]
-    const before = anInspection(from.hives[0], { at: daysAgo(2) })
-    const moved = editedHive(from.hives[0] as never, { apiaryId: to.apiary.id })
-    const after = anInspection(moved, { at: new Date().toISOString() })
-    const device = await aDevice([...from.records, ...to.records, before, moved, after])
-    await device.newAttacher().run(no)
-    expect(await device.weatherOf(before)).toBeUndefined()
-    expect((await device.weatherOf(after)).tempC).toBe(temperatureAt(after.data.at))
+    const [hive] = from.hives
+    const device = await aDevice([...from.records, to.apiary])
+    const { logbook } = device
+    const attacher = device.newAttacher()
+    const visits = [4, 1].map(days => anInspection(hive, { at: daysAgo(days) }))
+    async function placesAfter(write) {
+      const history = await logbook.read([hivePartition(hive.id)])
+      const story = { ...placesOf(logbook.state.getState()), history }
+      await logbook.save(write(story, liveOfType(history, 'action')[0]))
+      await attacher.run(no)
+      await attacher.run(no)
+      return Promise.all(visits.map(async visit => (await device.weatherOf(visit))?.apiaryId))
+    }
+    const [old, next] = [from.apiary.id, to.apiary.id]
+    const move = { hiveId: hive.id, kind: 'moved', at: daysAgo(2), toApiaryId: next } as const
+    expect(await placesAfter(story => [...newAction(move, story), ...visits])).toEqual([old, next])
+    const earlier = (story, action) => editedAction(action, { at: daysAgo(6) }, story)
+    expect(await placesAfter(earlier)).toEqual([next, next])
+    expect(await placesAfter((story, action) => deletedAction(action, story))).toEqual([old, old])
+    expect(device.callsTo('/weather')).toBe(4)
   })
 
   test('a round shares one call, and nothing is written while Quick Log is open', async () => {

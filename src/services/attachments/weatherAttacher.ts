@@ -7,8 +7,9 @@ import {
   type Coordinates,
 } from '@/domain/weather/forecast'
 import { findLiveHive } from '@/domain/hives/hiveIndex'
+import { knownApiaryId, type Places } from '@/domain/work/place'
 import type { Http } from '../api/http'
-import { hiveIndexOf } from '../logbook/coreRecords'
+import { placesOf } from '../logbook/places'
 import type { Logbook } from '../logbook/logbook'
 import { newRecord } from '../writes/recordWrites'
 import { hivePartition } from '../logbook/partitionNames'
@@ -18,12 +19,14 @@ const HIVES_PER_PASS = 25
 
 interface Task {
   hiveId: string
-  coordinates: Coordinates
   newest: number
-  /** Inspections before this time are out of the provider's reach, or were made elsewhere. */
-  from: number
-  /** Changes with the hive's place and with which inspections lack weather. */
+  /** Changes with the coordinates of the hive's places, and with which inspections lack weather. */
   mark: string
+}
+
+function coordinatesIn({ hiveIndex }: Places, apiaryId = ''): Coordinates | null {
+  const apiary = hiveIndex.apiaryById.get(apiaryId)
+  return apiary ? coordinatesOf(apiary.data) : null
 }
 
 /** Gives each inspection the weather of its own time and place, newest first. */
@@ -51,43 +54,44 @@ export class WeatherAttacher {
   }
 
   private tasks(): Task[] {
-    const state = this.logbook.state.getState()
-    const hiveIndex = hiveIndexOf(state)
+    const places = placesOf(this.logbook.state.getState())
     const oldest = Date.now() - WEATHER_REACH_MS
     const tasks: Task[] = []
-    for (const [hiveId, { attachments }] of state.summaries) {
+    for (const [hiveId, { attachments, itinerary }] of places.summaries) {
       const backlog = attachments.weather
-      const hive = backlog && findLiveHive(hiveIndex, hiveId)?.data
-      if (!hive) continue
-      const from = Math.max(oldest, hive.movedAt ? Date.parse(hive.movedAt) : 0)
-      if (backlog.newest < from) continue
-      const apiary = hiveIndex.apiaryById.get(hive.apiaryId)
-      const coordinates = apiary && coordinatesOf(apiary.data)
-      if (!coordinates) continue
-      const mark = `${backlog.mark}@${coordinatesKey(coordinates)}`
-      if (mark === this.exhausted.get(hiveId)) continue
-      tasks.push({ hiveId, coordinates, newest: backlog.newest, from, mark })
+      const hive = backlog && findLiveHive(places.hiveIndex, hiveId)?.data
+      if (!hive || backlog.newest < oldest) continue
+      const { origin, noted = [], moves = [] } = itinerary
+      const located = [hive.apiaryId, origin, ...[...noted, ...moves].map(([, id]) => id)].flatMap(
+        apiaryId => coordinatesIn(places, apiaryId) ?? [],
+      )
+      const mark = `${backlog.mark}@${located.map(coordinatesKey).join()}`
+      if (located.length === 0 || mark === this.exhausted.get(hiveId)) continue
+      tasks.push({ hiveId, newest: backlog.newest, mark })
     }
     return tasks.sort((a, b) => b.newest - a.newest).slice(0, HIVES_PER_PASS)
   }
 
   /** Adds the hive's new weather records to `found`. False if the rest must wait. */
-  private async collect(
-    { hiveId, coordinates, from, mark }: Task,
-    found: AnyRecord[],
-  ): Promise<boolean> {
+  private async collect({ hiveId, mark }: Task, found: AnyRecord[]): Promise<boolean> {
     const history = await this.logbook.read([hivePartition(hiveId)]).catch(() => [])
-    const gaps = weatherGaps(history)
-      .filter(({ time }) => time >= from)
+    const places = placesOf(this.logbook.state.getState())
+    const gaps = weatherGaps(history, visit => knownApiaryId(places, visit, visit.at))
+      .filter(({ time }) => time >= Date.now() - WEATHER_REACH_MS)
       .sort((a, b) => b.time - a.time)
     const before = found.length
-    for (const { inspectionId, time, outdated } of gaps) {
-      const reading = await this.lookup.find(coordinates, time)
+    for (const { inspectionId, time, apiaryId, outdated } of gaps) {
+      const coordinates = coordinatesIn(places, apiaryId)
+      const reading = coordinates && (await this.lookup.find(coordinates, time))
       if (reading === 'later') return false
       if (!reading) continue
       const { summary: _summary, ...weather } = reading
       found.push(
-        newRecord('weather', { hiveId, ...weather }, { id: inspectionId, after: outdated }),
+        newRecord(
+          'weather',
+          { hiveId, apiaryId, ...weather },
+          { id: inspectionId, after: outdated },
+        ),
       )
     }
     if (found.length === before) this.exhausted.set(hiveId, mark)

@@ -7,8 +7,8 @@ import type { ReportContext, ReportRequest } from '@/domain/reports/request'
 import { unitSymbol } from '@/domain/display/units'
 import { i18n } from '@/lib/i18n'
 import { sharePdf, shareText } from '../device/documents'
-import { hiveIndexOf } from '../logbook/coreRecords'
 import type { Logbook } from '../logbook/logbook'
+import { placesOf } from '../logbook/places'
 import { collectRecords } from './collectRecords'
 
 export interface PreparedReport {
@@ -43,6 +43,7 @@ export async function prepareReport(
   const { units, keeperName, keeperAddress } = settings
   const words = rememberedWords({
     unit: unitSymbol('weight', units),
+    speed: unitSymbol('speed', units),
     degrees: unitSymbol('temperature', units),
   })
   const context: ReportContext = {
@@ -50,14 +51,14 @@ export async function prepareReport(
     to,
     units,
     words,
-    hiveIndex: hiveIndexOf(logbook.state.getState()),
+    ...placesOf(logbook.state.getState()),
   }
   const records = await collectRecords(logbook, kind, onProgress)
   const { table, appendix } = REPORTS[kind]
   const main = table(records, context)
 
   const isRegister = kind === 'register'
-  const header = (key: string): string => words(`reports.column.${key}`)
+  const header = (key: string): string => words(key.includes('.') ? key : `reports.column.${key}`)
   const line = (key: string, value?: string | null): string =>
     i18n.t('common.pair', { name: header(key), value: value ?? '' })
   const titleOf = (section: string): string => words(`reports.kind.${section}`)

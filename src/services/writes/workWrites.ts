@@ -2,7 +2,7 @@ import { photosOf } from '@/domain/attachments/photos'
 import { freeHiveName } from '@/domain/hives/hiveNames'
 import { activeHives } from '@/domain/hives/hiveIndex'
 import { liveOfType, type AnyRecord } from '@/domain/records/record'
-import { JOB_KINDS, type Action, type Job } from '@/domain/records/work'
+import { isJobKind, type Action, type Job } from '@/domain/records/work'
 import type { ActionRecord } from '@/domain/work/actions'
 import { effectsOf, type ActionChange, type Story } from '@/domain/work/effects'
 import type { JobRecord } from '@/domain/work/jobs'
@@ -72,7 +72,7 @@ export function tickedJob(
 ): [JobRecord, ...ActionRecord[]] {
   const { hiveId, kind } = job.data
   const done = editedRecord(job, { doneAt: work.at })
-  if (!kind || !JOB_KINDS.includes(kind)) return [done]
+  if (!isJobKind(kind)) return [done]
   return [done, newRecord('action', { ...work, hiveId, kind }, identity)]
 }
 

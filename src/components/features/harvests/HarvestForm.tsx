@@ -24,11 +24,12 @@ import {
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import { unitSymbol } from '@/domain/display/units'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { apiaryNameOf, apiaryNote } from '@/domain/work/place'
 import { useBatchNames } from '@/hooks/useBatchNames'
-import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { useSettings } from '@/hooks/useSettings'
+import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
 import { deletedHarvest, savedHarvest } from '@/services/writes/harvestWrites'
@@ -51,7 +52,7 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
   const { units } = useSettings()
   const { mayUsePro } = usePlanGate()
   const names = useBatchNames()
-  const apiaryName = useHiveIndex().apiaryById.get(hive.data.apiaryId)?.data.name
+  const places = useOverview()
   const records = batches.map(({ record }) => record)
   const batch = batches.find(({ record }) => record.id === harvest?.data.batchId)
   const parent = `/hive/${hive.id}` as const
@@ -64,14 +65,15 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
   })
   const { control } = form
   const [at, moisture, type] = useWatch({ control, name: ['at', 'moisturePct', 'honeyType'] })
+  const placed = harvest?.data.at === at ? harvest.data : { hiveId: hive.id }
+  const apiaryName = apiaryNameOf(places, placed, at || today)
 
   async function submit({ confirmed: _confirmed, ...values }: HarvestValues): Promise<void> {
     const data = {
       hiveId: hive.id,
       hiveName: hive.data.name,
-      apiaryName,
-      apiaryId: hive.data.apiaryId,
       ...harvest?.data,
+      ...(values.at !== harvest?.data.at && apiaryNote(places, hive.id, values.at)),
       ...values,
     }
     const saved = savedHarvest({ data, previous: harvest, history, batches: records })

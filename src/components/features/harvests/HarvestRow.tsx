@@ -7,6 +7,7 @@ import { liveOfType, type RecordOf } from '@/domain/records/record'
 import { useBatchNames } from '@/hooks/useBatchNames'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveHistory, useTypePartition } from '@/hooks/usePartition'
+import { usePlace } from '@/hooks/usePlace'
 import { SyncBadge } from '../sync/SyncBadge'
 
 interface HarvestRowProps {
@@ -19,13 +20,14 @@ export function HarvestRow({ record, hiveName }: HarvestRowProps): ReactElement 
   const { t } = useTranslation()
   const formats = useFormats()
   const names = useBatchNames()
-  const { hiveId, at, weightKg, honeyType, moisturePct, batchId, apiaryName } = record.data
+  const { hiveId, at, weightKg, honeyType, moisturePct, batchId } = record.data
+  const place = usePlace(record.data)
   const numbers = useTypePartition('batchNumber')
   const issued = liveOfType(numbers.records, 'batchNumber').find(({ id }) => id === batchId)
   const warned = treatmentsCovering(useHiveHistory(hiveId).records, at).length > 0
   const facts = [
     hiveName ?? (numbers.status === 'ready' && names.title(issued?.data.number)),
-    hiveName && apiaryName,
+    hiveName && place.name,
     formats.day(at),
     honeyType,
     moisturePct != null && t('harvest.moistureValue', { value: formats.number(moisturePct) }),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { weatherOf } from '@/domain/attachments/weather'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import { SAMPLE_SOURCE } from '@/domain/weather/forecast'
+import { usePlace } from '@/hooks/usePlace'
 import { WeatherLine } from './WeatherLine'
 
 interface InspectionWeatherProps {
@@ -12,7 +13,8 @@ interface InspectionWeatherProps {
 
 export function InspectionWeather(props: InspectionWeatherProps): ReactElement | null {
   const { t } = useTranslation()
-  const weather = weatherOf(props.inspection, props.history)?.data
+  const place = usePlace(props.inspection.data)
+  const weather = weatherOf(props.inspection, props.history, place.id)?.data
   if (!weather) return null
   const note = weather.source === SAMPLE_SOURCE ? t('weather.sample') : weather.source
   return <WeatherLine weather={weather} note={note} variant="caption" />
