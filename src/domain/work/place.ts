@@ -1,4 +1,5 @@
 import type { HiveIndex } from '../hives/hiveIndex'
+import type { HiveSummaries } from '../hives/summary'
 import type { Hive } from '../records/hive'
 import { liveOfType, type AnyRecord } from '../records/record'
 import { dayOf } from '../time/days'
@@ -20,7 +21,7 @@ export interface Itinerary {
 /** What finding a place needs. None of it is history. */
 export interface Places {
   hiveIndex: HiveIndex
-  summaries: ReadonlyMap<string, { itinerary: Itinerary }>
+  summaries: HiveSummaries
 }
 
 /** A record of a hive, with the apiary that was noted on it when it was saved, if any. */
