@@ -16,7 +16,7 @@ const preview = page => page.getByRole('group', { name: 'Label preview' })
 
 /** The height in millimetres of the lowest line's first figure, on a label aligned left. */
 async function figureHeight(label) {
-  const strip = { left: dots(3), top: 0, width: dots(3), height: FIRST_LABEL.height }
+  const strip = { left: dots(5.5), top: 0, width: dots(3), height: FIRST_LABEL.height }
   const pixels = await sharp(label).extract(strip).greyscale().raw().toBuffer()
   const inked = Array.from({ length: strip.height }, (_, y) =>
     pixels.subarray(y * strip.width, (y + 1) * strip.width).some(shade => shade < 128),
@@ -29,7 +29,7 @@ async function openStudio(page, server, extra = _batch => []) {
   const { apiary, hives } = anApiaryWithHives(1)
   const batch = aBatch({ honeyType: 'Wildflower' })
   const settings = aSettings({ keeperName: 'Ann & <Bees>', keeperAddress: '4 Mill Lane\nWantage' })
-  await signInAsPro(page, server, [
+  const account = await signInAsPro(page, server, [
     settings,
     apiary,
     ...hives,
@@ -41,6 +41,7 @@ async function openStudio(page, server, extra = _batch => []) {
   await row(page, 'Harvests and batches').click()
   await row(page, 'Batch 2025-001').click()
   await button(page, 'Label studio').click()
+  return account
 }
 
 test('check 12: the label shows the batch number, and its QR code opens the buyers’ page', async ({
@@ -54,7 +55,7 @@ test('check 12: the label shows the batch number, and its QR code opens the buye
   await dayField(page, 'Best before').fill('2027-06-10')
   await expect(preview(page)).toContainText('L2025-001')
   await preview(page).getByRole('img').locator('path').waitFor()
-  await preview(page).scrollIntoViewIfNeeded()
+  await expect(preview(page)).toBeInViewport({ ratio: 1 })
   await screenshot(page, 'label-studio')
 
   await button(page, 'Print labels').click()
@@ -69,7 +70,7 @@ test('check 12: the label shows the batch number, and its QR code opens the buye
 
   const url = await readQr(await firstLabel(pdf))
   expect(url).toContain(`${server.url}/honey/`)
-  await page.setViewportSize({ width: 640, height: 640 })
+  await page.setViewportSize({ width: 640, height: 1100 })
   await expect.poll(async () => readQr(await preview(page).screenshot())).toBe(url)
 
   const buyer = await browser.newPage({ javaScriptEnabled: false })
@@ -78,6 +79,43 @@ test('check 12: the label shows the batch number, and its QR code opens the buye
     await expect(buyer.getByText(fact, { exact: true })).toBeVisible()
   await screenshot(buyer, 'provenance')
   await buyer.close()
+})
+
+test('a cancelled print publishes nothing, and a printed label follows corrections', async ({
+  page,
+  server,
+}) => {
+  const account = await openStudio(page, server)
+  await fill(page, { 'Net weight': '500', 'Country of origin': 'UK', 'Product name': 'June gold' })
+  await dayField(page, 'Best before').fill('2025-06-09')
+  await button(page, 'Print labels').click()
+  await expect(shown(page, 'This must be after the harvest.')).toBeVisible()
+  await dayField(page, 'Best before').fill('2027-06-10')
+  await choose(page, 'Weight unit', 'Ounces')
+  await expect(field(page, 'Net weight')).toHaveValue('17.6')
+  await screenshot(page, 'label-worded')
+  await choose(page, 'Weight unit', 'Grams')
+  await expect(field(page, 'Net weight')).toHaveValue('500')
+
+  await button(page, 'Print labels').click()
+  await button(page, 'Cancel').click()
+  await button(page, 'Back').click()
+  await expect(page.getByRole('dialog')).toContainText('Leave without saving?')
+  await button(page, 'Cancel').click()
+  expect(await account.pull('label')).toEqual([])
+  await button(page, 'Print labels').click()
+  await printFrom(page, button(page, 'Print anyway'))
+
+  const studio = page.url()
+  await page.goto('/settings/keeper')
+  await fill(page, { 'Keeper’s name': 'Ann Bright' })
+  await button(page, 'Save').click()
+  await expect(shown(page, 'Synced')).toBeVisible()
+  await page.goto(studio)
+  await expect(preview(page)).toContainText(/June gold.*Ann Bright/)
+  const [{ data }] = await account.pull('batchNumber')
+  const buyers = await page.request.get(`/honey/${data.publicToken}/`)
+  expect(await buyers.text()).toContain('<dd>Ann Bright</dd>')
 })
 
 test.describe('with a public address', () => {

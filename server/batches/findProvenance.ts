@@ -1,5 +1,6 @@
 import { honeyTypesOf } from '@/domain/harvests/batches'
 import { liveOfType } from '@/domain/records/record'
+import { SETTINGS_ID } from '@/domain/records/settings'
 import type { Database } from '../database/tables'
 import { findRecords, recordIn } from '../sync/records'
 import { TOKEN_PATTERN } from './publicTokens'
@@ -38,17 +39,18 @@ export async function findProvenance(db: Database, token: string): Promise<Prove
     .where('h.batch_id', '=', batch_id)
     .execute()
   const harvests = liveOfType(rows.map(recordIn), 'harvest')
-  const own = [
-    ...(await findRecords(db, user_id, [`batch/${batch_id}`, `label/${batch_id}`])).values(),
-  ]
+  const keys = [`batch/${batch_id}`, `label/${batch_id}`, `settings/${SETTINGS_ID}`]
+  const own = [...(await findRecords(db, user_id, keys)).values()]
   if (harvests.length === 0 && liveOfType(own, 'batch').length === 0) return null
 
   const label = liveOfType(own, 'label')[0]?.data
+  const keeperName = liveOfType(own, 'settings')[0]?.data.keeperName ?? undefined
   return {
     number,
     honeyTypes: honeyTypesOf(harvests),
     months: [...new Set(harvests.map(({ data }) => data.at.slice(0, 7)))].sort(),
-    producer: label?.producerName,
+    // The keeper's name is public only once it is on a label.
+    producer: label && (label.producerName ?? keeperName),
     region: label?.region,
     country: label?.country,
   }

@@ -7,15 +7,20 @@ import { Revealable } from './Revealable'
 export function ChoiceEntry<Typed extends FieldValues, Values>({
   control,
   name,
+  beforeChange,
   ...choice
-}: EntryProps<Typed, Values> & Pick<ChoiceProps<unknown>, 'options'>): ReactElement {
+}: EntryProps<Typed, Values> &
+  Pick<ChoiceProps<unknown>, 'options'> & { beforeChange?: () => void }): ReactElement {
   const { field, fieldState } = useController({ control, name })
   return (
     <Revealable field={field}>
       <Choice<unknown>
         {...choice}
         value={field.value}
-        onChange={field.onChange}
+        onChange={value => {
+          if (value !== field.value) beforeChange?.()
+          field.onChange(value)
+        }}
         error={fieldState.error?.message}
       />
     </Revealable>

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from 'expo-router'
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button, ConfirmSheet, Page, type PageProps } from '@/components/ui'
@@ -16,6 +16,8 @@ interface FormPageProps<Typed extends FieldValues, Values> extends Omit<PageProp
   /** Saves, then navigates. If it rejects, the form stays and says why. */
   onSubmit: (values: Values) => Promise<void>
   submitLabel?: string
+  /** Stays in view above the fields. */
+  header?: ReactNode
 }
 
 /** A form that saves once however often it is tapped, and asks before typed text is lost. */
@@ -24,6 +26,7 @@ export function FormPage<Typed extends FieldValues, Values>({
   allows,
   onSubmit,
   submitLabel,
+  header,
   footer,
   children,
   ...page
@@ -60,6 +63,7 @@ export function FormPage<Typed extends FieldValues, Values>({
   const problem = failure ?? (Object.keys(errors).length > 0 ? t('invalid.seeAbove') : null)
   return (
     <Page {...page} white>
+      {header}
       <FormScroll
         footer={
           <>

@@ -1,7 +1,9 @@
 import { z } from 'zod'
 import { labelSchema, type Label } from '../records/harvests'
-import type { Settings } from '../records/settings'
 import { optionalNumber, problem, requiredNumber, typedDayWithin } from '../typing/formFields'
+import { typedNumber } from '../typing/numbers'
+import type { LabelFacts } from './facts'
+import { weightIn } from './netWeight'
 import type { LabelDraft } from './wording'
 
 const COPIES_LIMIT = 200
@@ -9,8 +11,13 @@ const COPIES_LIMIT = 200
 // Beside the other fields' errors, and not in a second round after them.
 const always = (): boolean => true
 
+const { shape } = labelSchema
+
 const fields = labelSchema.extend({
-  netWeight: requiredNumber(labelSchema.shape.netWeight),
+  productName: shape.productName.unwrap(),
+  producerName: shape.producerName.unwrap(),
+  producerAddress: shape.producerAddress.unwrap(),
+  netWeight: requiredNumber(shape.netWeight),
   bestBefore: z
     .string()
     .transform(day => day || null)
@@ -23,10 +30,15 @@ export type LabelValues = z.output<typeof fields>
 
 export function labelFormSchema(
   fits: (label: LabelDraft) => boolean,
+  lastHarvestOn = '',
 ): z.ZodType<LabelValues, LabelTyped> {
   return fields
     .refine(({ market, bestBefore }) => market === 'us' || !!bestBefore, {
       ...problem('required', 'bestBefore'),
+      when: always,
+    })
+    .refine(({ bestBefore }) => !bestBefore || bestBefore > lastHarvestOn, {
+      ...problem('beforeHarvest', 'bestBefore'),
       when: always,
     })
     .refine(({ market, country }) => market === 'us' || !!country, {
@@ -45,42 +57,34 @@ export function draftOf(typed: LabelTyped): LabelDraft {
   return { ...typed, netWeight: fields.shape.netWeight.safeParse(typed.netWeight).data ?? null }
 }
 
-/** "Waldhonig" and "çam balı" say honey. "Honeydew" and "miellat" do not. */
-export function saysHoney(honeyType: string, honey: string): boolean {
-  const stem = honey.toLowerCase()
-  const words = honeyType.toLowerCase().split(/[\s,.()/-]+/)
-  return words.some(word => word.endsWith(stem) || word.slice(0, -1) === stem)
+/** Text that is no weight yet stays as it is. */
+export function weightInOtherUnit(typed: LabelTyped): string {
+  const { netWeight, weightUnit } = draftOf(typed)
+  const unit = weightUnit === 'g' ? 'oz' : 'g'
+  return netWeight === null ? typed.netWeight : String(weightIn(unit, { netWeight, weightUnit }))
 }
 
 interface Sources {
   /** This batch's label, if it has one. */
   own?: Label
   last?: Label
-  settings: Settings
-  productName: string
+  facts: LabelFacts
   inUnitedStates: boolean
 }
 
 /** A new label takes after the last one, except in what belongs to its honey. */
-export function typedLabel({
-  own,
-  last,
-  settings,
-  productName,
-  inUnitedStates,
-}: Sources): LabelTyped {
+export function typedLabel({ own, last, facts, inUnitedStates }: Sources): LabelTyped {
   const model = own ?? last
   return {
     template: model?.template ?? 'plain',
     market: model?.market ?? (inUnitedStates ? 'us' : 'eu'),
     sheet: model?.sheet ?? (inUnitedStates ? '5163' : 'L7163'),
-    productName: own?.productName ?? productName,
-    netWeight: String(model?.netWeight ?? ''),
+    productName: own?.productName ?? facts.productName,
+    netWeight: typedNumber(model?.netWeight),
     weightUnit: model?.weightUnit ?? (inUnitedStates ? 'oz' : 'g'),
     bestBefore: own?.bestBefore ?? '',
-    producerName: model?.producerName ?? settings.keeperName ?? '',
-    producerAddress:
-      model?.producerAddress ?? settings.keeperAddress?.replace(/,?\s*\n\s*/g, ', ') ?? '',
+    producerName: model?.producerName ?? facts.producerName,
+    producerAddress: model?.producerAddress ?? facts.producerAddress,
     country: model?.country ?? '',
     region: model?.region ?? '',
     copies: '',

@@ -1,6 +1,6 @@
 import { LABEL_CLEARANCE_MM, SHEETS } from '../documents/sheets'
 import type { Label } from '../records/harvests'
-import { widthOf, wrap, type Lettering } from './lettering'
+import { widthOf, wrap, wrapPhrases, type Lettering } from './lettering'
 import type { LabelText } from './wording'
 
 // All lengths are millimetres, from the corner of the area inside the label's clearance.
@@ -15,16 +15,21 @@ const QR_SIDE = 23
 // a printer's dots can shave a figure and the sizes are legal minimums.
 const X_HEIGHT = 0.51
 const FIGURE_HEIGHT = 0.67
+const ASCENT = 0.8
 const DESCENT = 0.22
-const LINE = 1.17
 const DETAIL_SIZE = 1.2 / X_HEIGHT
-const GAP = 0.8
+/** As wide as the code's quiet zone, so that the ink stands as far from either side. */
+const MARGIN = 2.5
+const NAME_SIZES = [10, 9, 8, 7, 6, 5]
 
-interface Box {
+interface Area {
   x: number
   y: number
   width: number
   height: number
+}
+
+interface Box extends Area {
   fill: string
   stroke: string
   strokeWidth: number
@@ -49,65 +54,169 @@ export interface LabelLayout {
 }
 
 const TEMPLATES = {
-  plain: { inset: 0, indent: 0, anchor: 'start', serif: false },
-  classic: { inset: 1.2, indent: 0.5, anchor: 'middle', serif: true },
-  band: { inset: 0, indent: 1.5, anchor: 'start', serif: false },
+  plain: { frame: 0, centred: false, serif: false },
+  classic: { frame: 1.4, centred: true, serif: true },
+  band: { frame: 0, centred: false, serif: false },
 } as const
 
 type Design = Pick<Label, 'template' | 'sheet'>
 
-function arrange({ template, sheet }: Design, text: LabelText, scale: number): LabelLayout {
-  const { inset, indent, anchor, serif } = TEMPLATES[template]
+interface Arrangement {
+  /** The name has the whole width, above the code. Otherwise all text stands beside the code. */
+  nameOnTop: boolean
+  /** The weight has the whole width, under the code. */
+  weightAtFoot: boolean
+  nameSize: number
+  /** The small print's size, in legal minimums. */
+  detailScale: number
+}
+
+const TIGHTEST: Arrangement = { nameOnTop: false, weightAtFoot: false, nameSize: 4, detailScale: 1 }
+
+/** The roomiest first. */
+const ARRANGEMENTS: Arrangement[] = [true, false]
+  .flatMap(nameOnTop =>
+    NAME_SIZES.flatMap(nameSize =>
+      [1.3, 1.15, 1]
+        .filter(detailScale => nameSize <= 7 * detailScale ** 2)
+        .flatMap(detailScale =>
+          [true, false].map(weightAtFoot => ({ nameOnTop, weightAtFoot, nameSize, detailScale })),
+        ),
+    ),
+  )
+  .concat({ ...TIGHTEST, weightAtFoot: true })
+
+interface Paragraph {
+  texts: string[]
+  lettering: Lettering
+  height: number
+}
+
+const leadingOf = ({ bold }: Lettering): number => (bold ? 1.05 : 1.17)
+
+function paragraph(lettering: Lettering, broken: (lettering: Lettering) => string[]): Paragraph {
+  const texts = broken(lettering)
+  const height =
+    lettering.size * (ASCENT + DESCENT + leadingOf(lettering) * Math.max(texts.length - 1, 0))
+  return { texts, lettering, height }
+}
+
+function ornaments(template: Design['template'], label: Area, heading: Area): Box[] {
+  const outline = (inset: number, strokeWidth: number): Box => ({
+    x: inset,
+    y: inset,
+    width: label.width - 2 * inset,
+    height: label.height - 2 * inset,
+    fill: 'none',
+    stroke: BROWN,
+    strokeWidth,
+  })
+  const filled = (area: Area, fill: string): Box => ({
+    ...area,
+    fill,
+    stroke: 'none',
+    strokeWidth: 0,
+  })
+  const rule = { ...heading, y: heading.y + heading.height - 0.2, height: 0.2 }
+  const band = { ...heading, x: heading.x - MARGIN, width: heading.width + 2 * MARGIN }
+  return {
+    plain: [filled(rule, LABEL_INK)],
+    classic: [outline(0.25, 0.5), outline(1.1, 0.15), filled(rule, BROWN)],
+    band: [filled(band, AMBER)],
+  }[template]
+}
+
+/** The name heads the label. Under it come the small print, then the weight, beside the code. */
+function arrange(
+  { template, sheet }: Design,
+  text: LabelText,
+  plan: Arrangement,
+  weightLines: number,
+): LabelLayout {
+  const { frame, centred, serif } = TEMPLATES[template]
   const width = SHEETS[sheet].width - 2 * LABEL_CLEARANCE_MM
   const height = SHEETS[sheet].height - 2 * LABEL_CLEARANCE_MM
-  const qr = { x: width - inset - QR_SIDE, y: inset, side: QR_SIDE }
-  const left = inset + indent
-  const column = qr.x - left - indent
+  const left = frame + MARGIN
+  const whole = width - 2 * left
+  const column = whole - QR_SIDE
+  const nameWidth = plan.nameOnTop ? whole : column
+  const weightWidth = plan.weightAtFoot ? whole : column
+  const { phrases, figureMm, clearMm } = text.weight
+
+  const name = paragraph({ size: plan.nameSize, bold: true, serif }, lettering =>
+    wrap(text.name, lettering, nameWidth),
+  )
+  const details = text.details.map(detail =>
+    paragraph({ size: DETAIL_SIZE * plan.detailScale }, lettering =>
+      wrapPhrases(detail, ' · ', lettering, column),
+    ),
+  )
+  const weight = paragraph({ size: figureMm / FIGURE_HEIGHT, bold: true }, lettering =>
+    wrapPhrases(phrases, ' ', lettering, weightWidth),
+  )
+
+  // Built from the foot, which puts the weight in the bottom 30% that the US asks for.
+  const padding = height / 40
+  const gap = (plan.detailScale - 0.9) * 3.5
+  const weightTop = height - frame - padding - weight.height
+  const detailsHeight = details.reduce((sum, detail) => sum + gap + detail.height, -gap)
+  const codeBottom = plan.weightAtFoot ? weightTop : height - frame
+  const detailsBottom = weightTop - Math.max(clearMm, padding)
+  const headingBottom = Math.min(
+    detailsBottom - detailsHeight - 2 * padding,
+    plan.nameOnTop ? codeBottom - QR_SIDE : Infinity,
+    frame + name.height + 0.25 * height,
+  )
+  const heading = { x: left, y: frame, width: nameWidth, height: headingBottom - frame }
+  const codeTop = plan.nameOnTop ? headingBottom : frame
+
   const lines: TextLine[] = []
-  const across = (room: number): number => (anchor === 'middle' ? left + room / 2 : left)
-
-  let top = inset + indent * (scale - 0.8)
-  function flow(paragraph: string, lettering: Lettering): void {
-    for (const line of wrap(paragraph, lettering, column)) {
-      lines.push({
-        ...lettering,
-        text: line,
-        anchor,
-        x: across(column),
-        y: top + lettering.size * 0.92,
-      })
-      top += lettering.size * LINE
-    }
+  function set({ texts, lettering }: Paragraph, top: number, room: number): void {
+    // Text that is not as wide as the name would be centred on another axis.
+    const anchor = centred && room >= nameWidth ? ('middle' as const) : ('start' as const)
+    const x = anchor === 'middle' ? left + room / 2 : left
+    const baseline = (row: number): number =>
+      top + lettering.size * (ASCENT + row * leadingOf(lettering))
+    lines.push(
+      ...texts.map((line, row) => ({ ...lettering, text: line, anchor, x, y: baseline(row) })),
+    )
   }
-  flow(text.name, { size: 4 * scale, bold: true, serif })
-  const nameBottom = top + indent * (scale - 0.8)
-  top = nameBottom + GAP * scale
-  text.details.forEach(detail => flow(detail, { size: DETAIL_SIZE * Math.sqrt(scale) }))
+  set(name, frame + (heading.height - name.height) / 2, nameWidth)
+  let top = Math.min(headingBottom + 3 * padding, detailsBottom - detailsHeight)
+  for (const detail of details) {
+    set(detail, top, column)
+    top += detail.height + gap
+  }
+  set(weight, weightTop, weightWidth)
 
-  // At the foot, which puts it in the bottom 30% that the US asks for.
-  const weight = { size: text.figureMm / FIGURE_HEIGHT, bold: true }
-  const baseline = height - inset - weight.size * DESCENT
-  const weightTop = baseline - weight.size * 0.76
-  const needed = widthOf(text.weight, weight)
-  const room = needed > column && weightTop >= qr.y + qr.side ? width - 2 * left : column
-  lines.push({ ...weight, text: text.weight, anchor, x: across(room), y: baseline })
-
-  const frame = { x: 0.2, y: 0.2, width: width - 0.4, height: height - 0.4 }
-  const band = { x: 0, y: 0, width: qr.x, height: nameBottom }
-  const boxes = {
-    plain: [],
-    classic: [{ ...frame, fill: 'none', stroke: BROWN, strokeWidth: 0.4 }],
-    band: [{ ...band, fill: AMBER, stroke: 'none', strokeWidth: 0 }],
-  }[template]
-  return { width, height, boxes, lines, qr, fits: needed <= room && top + GAP <= weightTop }
+  const isTightest = plan.nameSize === TIGHTEST.nameSize
+  const nameIsWhole =
+    name.texts.length <= 2 &&
+    name.texts.join(' ') === wrap(text.name, name.lettering, Infinity).join()
+  return {
+    width,
+    height,
+    boxes: ornaments(template, { x: 0, y: 0, width, height }, heading),
+    lines,
+    qr: { x: width - frame - QR_SIDE, y: (codeTop + codeBottom - QR_SIDE) / 2, side: QR_SIDE },
+    fits:
+      heading.height >= name.height + plan.nameSize * (isTightest ? 0.2 : 0.45) &&
+      codeTop + QR_SIDE <= codeBottom + 0.01 &&
+      weight.texts.length <= weightLines &&
+      // A weight that has room beside the code stays there.
+      !(plan.weightAtFoot && widthOf(phrases.join(' '), weight.lettering) <= column) &&
+      (nameIsWhole || isTightest),
+  }
 }
 
 /** Text grows where there is room. It never goes under the legal size: it fails to fit instead. */
 export function layOutLabel(design: Design, text: LabelText): LabelLayout {
-  function keepsNameWhole({ lines }: LabelLayout): boolean {
-    const name = lines.slice(0, -1).flatMap(line => (line.bold ? line.text : []))
-    return name.length <= 2 && name.join(' ') === text.name.trim().replace(/\s+/g, ' ')
+  const mostWeightLines = text.weight.phrases.length
+  for (let weightLines = 1; weightLines <= mostWeightLines; weightLines++) {
+    for (const plan of ARRANGEMENTS) {
+      const layout = arrange(design, text, plan, weightLines)
+      if (layout.fits) return layout
+    }
   }
-  const larger = [2, 1.75, 1.5, 1.25].map(scale => arrange(design, text, scale))
-  return larger.find(one => one.fits && keepsNameWhole(one)) ?? arrange(design, text, 1)
+  return arrange(design, text, TIGHTEST, mostWeightLines)
 }

@@ -20,11 +20,19 @@ export interface Lettering {
   serif?: boolean
 }
 
+// A layout measures the same few characters thousands of times for each key typed.
+const measured = new Map<string, number>()
+
+function emsOf(character: string): number {
+  const ems =
+    measured.get(character) ?? WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? WIDEST
+  measured.set(character, ems)
+  return ems
+}
+
 export function widthOf(text: string, { size, bold, serif }: Lettering): number {
   let ems = 0
-  for (const character of text) {
-    ems += WIDTHS.find(([pattern]) => pattern.test(character))?.[1] ?? WIDEST
-  }
+  for (const character of text) ems += emsOf(character)
   return ems * size * (bold ? BOLD_FACTOR : 1) * (serif ? 1.05 : 1)
 }
 
@@ -41,6 +49,18 @@ export function wrap(text: string, lettering: Lettering, width: number): string[
     })
   }
   return lines
+}
+
+/** One line if the phrases fit on it, and otherwise each from a line of its own. */
+export function wrapPhrases(
+  phrases: readonly string[],
+  separator: string,
+  lettering: Lettering,
+  width: number,
+): string[] {
+  const line = phrases.join(separator)
+  if (widthOf(line, lettering) <= width) return [line]
+  return phrases.flatMap(phrase => wrap(phrase, lettering, width))
 }
 
 export function fontFamilyOf({ serif }: Lettering): string {

@@ -1,10 +1,9 @@
 import type { Label } from '../records/harvests'
+import type { LabelFacts } from './facts'
+import { weightStatement, type WeightStatement } from './netWeight'
 
-const GRAMS_PER_OUNCE = 28.349523125
-const US_FIGURE_MM = 25.4 / 8
-
-/** A label whose weight may not be typed yet. */
-export type LabelDraft = Omit<Label, 'netWeight'> & { netWeight: number | null }
+/** A label with its facts filled in, whose weight may not be typed yet. */
+export type LabelDraft = Omit<Label, 'netWeight'> & LabelFacts & { netWeight: number | null }
 
 export interface LabelWords {
   bestBefore: (date: string) => string
@@ -13,48 +12,28 @@ export interface LabelWords {
 
 export interface LabelText {
   name: string
-  details: string[]
-  weight: string
-  /** The least height that the weight's figures may have. */
-  figureMm: number
+  /** Where it is from, who made it, and its dates. Each one's phrases share a line if they fit. */
+  details: string[][]
+  weight: WeightStatement
 }
 
-function euFigureMm(grams: number): number {
-  if (grams <= 50) return 2
-  if (grams <= 200) return 3
-  return grams <= 1000 ? 4 : 6
-}
-
-function weightOf({
-  netWeight,
-  weightUnit,
-  market,
-}: LabelDraft): Pick<LabelText, 'weight' | 'figureMm'> {
-  const exact = (netWeight ?? 0) * (weightUnit === 'oz' ? GRAMS_PER_OUNCE : 1)
-  const grams = Math.round(exact)
-  const ounces = weightUnit === 'oz' ? netWeight : Number((exact / GRAMS_PER_OUNCE).toFixed(1))
-  // Always grams, so that no decimal mark can be misread in another country.
-  const weight = market === 'us' ? `NET WT ${ounces} OZ (${grams} g)` : `${grams} g`
-  return {
-    weight: netWeight === null ? '' : weight,
-    figureMm: market === 'us' ? US_FIGURE_MM : euFigureMm(grams),
-  }
-}
+const NO_WEIGHT: WeightStatement = { phrases: [''], figureMm: 4, clearMm: 1 }
 
 /** The market sets the wording, never the keeper's display units. */
 export function labelText(label: LabelDraft, number: string | null, words: LabelWords): LabelText {
+  const { market, netWeight, weightUnit } = label
   const [year, month, day] = label.bestBefore?.split('-') ?? []
-  const date = (label.market === 'us' ? [month, day, year] : [day, month, year]).join('/')
+  const date = (market === 'us' ? [month, day, year] : [day, month, year]).join('/')
   const details = [
-    label.region,
-    label.country && words.origin(label.country),
-    [label.producerName, label.producerAddress].filter(Boolean).join(', '),
-    label.bestBefore && words.bestBefore(date),
-    number && `L${number}`,
+    [label.region, label.country && words.origin(label.country)],
+    [label.producerName, label.producerAddress],
+    [label.bestBefore && words.bestBefore(date), number && `L${number}`],
   ]
   return {
     name: label.productName,
-    details: details.flatMap(line => line || []),
-    ...weightOf(label),
+    details: details
+      .map(phrases => phrases.flatMap(phrase => phrase?.trim() || []))
+      .filter(phrases => phrases.length > 0),
+    weight: netWeight === null ? NO_WEIGHT : weightStatement(market, { netWeight, weightUnit }),
   }
 }

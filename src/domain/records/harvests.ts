@@ -47,17 +47,17 @@ const batchNumberSchema = z.object({
   issuedAt: instantField.nullish(),
 })
 
-/** A batch's jar label, under its batch's id. */
+/** A batch's jar label, under its batch's id. A null name or address follows the honey or keeper. */
 export const labelSchema = z.object({
   template: z.enum(['plain', 'classic', 'band']),
   market: z.enum(['eu', 'us']),
   sheet: z.enum(['L7163', 'L7165', '5163']),
-  productName: nameField(60),
+  productName: nameField(60).nullable(),
   netWeight: z.number().min(0.1).max(50_000),
   weightUnit: z.enum(['g', 'oz']),
   bestBefore: dayField.nullish(),
-  producerName: nameField(120),
-  producerAddress: nameField(300),
+  producerName: nameField(120).nullable(),
+  producerAddress: nameField(300).nullable(),
   country: textField(80),
   region: textField(80),
 })

@@ -1,21 +1,76 @@
-import type { ReactElement } from 'react'
-import type { Control } from 'react-hook-form'
+import { useRef, type ReactElement } from 'react'
+import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, DayEntry, DecimalEntry, TextEntry } from '@/components/forms'
+import { Button } from '@/components/ui'
 import { PAPER } from '@/domain/documents/printable'
 import { SHEETS } from '@/domain/documents/sheets'
-import type { LabelTyped, LabelValues } from '@/domain/labels/labelForm'
+import type { LabelFacts } from '@/domain/labels/facts'
+import { weightInOtherUnit, type LabelTyped, type LabelValues } from '@/domain/labels/labelForm'
 import { labelSchema } from '@/domain/records/harvests'
 import { useFormats } from '@/hooks/useFormats'
 
 const { template, market, sheet, weightUnit } = labelSchema.shape
 
-export function LabelFields({
-  control,
-}: {
-  control: Control<LabelTyped, unknown, LabelValues>
-}): ReactElement {
+interface LabelFieldsProps {
+  form: UseFormReturn<LabelTyped, unknown, LabelValues>
+  facts: LabelFacts
+}
+
+/** A field that the keeper may word, with a way back to the fact that it otherwise follows. */
+function FactEntry({
+  form,
+  facts,
+  name,
+}: LabelFieldsProps & { name: keyof LabelFacts }): ReactElement {
   const { t } = useTranslation()
+  const fact = facts[name]
+  const isWorded = useWatch({ control: form.control, name }).trim() !== fact
+  return (
+    <>
+      <TextEntry control={form.control} name={name} label={t(`label.${name}`)} />
+      {isWorded && fact !== '' && (
+        <Button
+          look="link"
+          label={t('label.useFact', { fact })}
+          onPress={() => form.setValue(name, fact, { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
+    </>
+  )
+}
+
+/** The unit comes first, because changing it converts the weight. */
+function WeightEntries({ form }: Pick<LabelFieldsProps, 'form'>): ReactElement {
+  const { t } = useTranslation()
+  const last = useRef<{ from: string; to: string } | null>(null)
+  function convert(): void {
+    const from = form.getValues('netWeight')
+    // Switching back gives 500 g again, and not the 499 g that 17.6 oz are.
+    const to = last.current?.to === from ? last.current.from : weightInOtherUnit(form.getValues())
+    last.current = { from, to }
+    form.setValue('netWeight', to, { shouldDirty: true })
+  }
+  return (
+    <>
+      <ChoiceEntry
+        control={form.control}
+        name="weightUnit"
+        label={t('label.weightUnit')}
+        options={weightUnit.options.map(value => ({
+          value,
+          label: t(`label.weightUnits.${value}`),
+        }))}
+        beforeChange={convert}
+      />
+      <DecimalEntry control={form.control} name="netWeight" label={t('label.netWeight')} />
+    </>
+  )
+}
+
+export function LabelFields({ form, facts }: LabelFieldsProps): ReactElement {
+  const { t } = useTranslation()
+  const { control } = form
   const formats = useFormats()
   const sheets = sheet.options.map(name => {
     const { paper, width, height } = SHEETS[name]
@@ -43,20 +98,11 @@ export function LabelFields({
         help={t('label.notAdvice')}
       />
       <ChoiceEntry control={control} name="sheet" label={t('label.sheet')} options={sheets} />
-      <TextEntry control={control} name="productName" label={t('label.productName')} />
-      <DecimalEntry control={control} name="netWeight" label={t('label.netWeight')} />
-      <ChoiceEntry
-        control={control}
-        name="weightUnit"
-        label={t('label.weightUnit')}
-        options={weightUnit.options.map(value => ({
-          value,
-          label: t(`label.weightUnits.${value}`),
-        }))}
-      />
+      <FactEntry form={form} facts={facts} name="productName" />
+      <WeightEntries form={form} />
       <DayEntry control={control} name="bestBefore" label={t('label.bestBefore')} />
-      <TextEntry control={control} name="producerName" label={t('label.producerName')} />
-      <TextEntry control={control} name="producerAddress" label={t('label.producerAddress')} />
+      <FactEntry form={form} facts={facts} name="producerName" />
+      <FactEntry form={form} facts={facts} name="producerAddress" />
       <TextEntry control={control} name="country" label={t('label.country')} />
       <TextEntry
         control={control}

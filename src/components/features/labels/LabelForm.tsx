@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { FormPage, useEditForm } from '@/components/forms'
 import { Banner, ConfirmSheet } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
+import { withoutFacts, type LabelFacts } from '@/domain/labels/facts'
 import {
   draftOf,
   labelFormSchema,
@@ -15,6 +16,7 @@ import { layOutLabel, type LabelLayout } from '@/domain/labels/layout'
 import { labelText, type LabelDraft } from '@/domain/labels/wording'
 import type { RecordOf } from '@/domain/records/record'
 import { useBuyersLink } from '@/hooks/useBuyersLink'
+import { usePlan } from '@/hooks/usePlan'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { sharePdf } from '@/services/device/documents'
@@ -28,15 +30,20 @@ interface LabelFormProps {
   batch: NumberedBatch
   stored?: RecordOf<'label'>
   start: LabelTyped
+  facts: LabelFacts
+  lastHarvestOn?: string
 }
 
 export function LabelForm({
   batch: { record, issued },
   stored,
   start,
+  facts,
+  lastHarvestOn,
 }: LabelFormProps): ReactElement {
   const { t, i18n } = useTranslation()
   const save = useSave()
+  const hasPro = usePlan() === 'pro'
   const { mayUsePro } = usePlanGate()
   const { url, caution } = useBuyersLink(issued)
   const [asking, setAsking] = useState<LabelValues | null>(null)
@@ -51,8 +58,8 @@ export function LabelForm({
     return layOutLabel(label, text)
   }
 
-  const { form, changesIn } = useEditForm(
-    labelFormSchema(label => layoutOf(label).fits),
+  const { form } = useEditForm(
+    labelFormSchema(label => layoutOf(label).fits, lastHarvestOn),
     start,
   )
   const layout = layoutOf(draftOf({ ...start, ...useWatch({ control: form.control }) }))
@@ -66,14 +73,22 @@ export function LabelForm({
     )
   }
 
-  async function submit(values: LabelValues): Promise<void> {
-    const { copies: _copies, ...label } = values
-    const { copies: _changed, ...changes } = changesIn(values)
+  /** Saving puts the producer and region on the buyers' page. */
+  async function publish(values: LabelValues): Promise<void> {
+    const { copies: _copies, ...printed } = values
+    // Compared with the record and not the form, so that a stored copy of a fact is dropped.
+    const label = withoutFacts(printed, facts)
     await save([
-      stored ? editedRecord(stored, changes) : sharedRecord('label', record.id, label, changes),
+      stored ? editedRecord(stored, label) : sharedRecord('label', record.id, label, label),
     ])
+    form.reset(form.getValues())
+    await print(values)
+  }
+
+  function allows(values: LabelValues): boolean {
+    if (!stored && !mayUsePro()) return false
     if (url && caution) setAsking(values)
-    else await print(values)
+    return !(url && caution)
   }
 
   return (
@@ -81,22 +96,22 @@ export function LabelForm({
       title={t('label.studio')}
       parent={`/batch/${record.id}`}
       form={form}
-      allows={() => !!stored || mayUsePro()}
-      onSubmit={submit}
+      allows={allows}
+      onSubmit={publish}
+      header={(stored || hasPro) && <LabelPreview layout={layout} url={url} />}
       submitLabel={url ? t('label.print') : undefined}
     >
       <ProGate feature="harvests" hasRecords={!!stored}>
-        <LabelPreview layout={layout} url={url} />
         {!layout.fits && <Banner tone="bad" text={t('invalid.labelOverflow')} />}
         {!url && caution && <Banner tone="info" text={caution} />}
-        <LabelFields control={form.control} />
+        <LabelFields form={form} facts={facts} />
       </ProGate>
       {asking && caution && (
         <ConfirmSheet
           title={t('label.printAnywayTitle')}
           text={caution}
           confirmLabel={t('label.printAnyway')}
-          onConfirm={() => print(asking)}
+          onConfirm={() => publish(asking)}
           onClose={() => setAsking(null)}
         />
       )}

@@ -5,7 +5,8 @@ import '@/lib/i18n'
 import { LabelPreview } from './LabelPreview'
 
 test('a phone draws the label’s text in one font family', () => {
-  const text = { name: 'Ann & Sons', details: ['L2025-001'], weight: '340 g', figureMm: 4 }
+  const weight = { phrases: ['340 g'], figureMm: 4, clearMm: 1 }
+  const text = { name: 'Ann & Sons', details: [['L2025-001']], weight }
   render(<LabelPreview layout={layOutLabel(labelData() as never, text)} url={null} />)
   fireEvent(screen.getByLabelText('Label preview'), 'layout', {
     nativeEvent: { layout: { width: 328 } },

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Rect, Text } from 'react-native-svg'
-import { colors, radii } from '@/constants/theme'
+import { colors, radii, space } from '@/constants/theme'
 import { LABEL_CLEARANCE_MM } from '@/domain/documents/sheets'
 import { LABEL_INK, type LabelLayout, type TextLine } from '@/domain/labels/layout'
 import { fontFamilyOf } from '@/domain/labels/lettering'
+import { useKeyboardHeight } from '@/lib/keyboard'
 import { BuyersCode } from '../batches/BuyersCode'
 
 /** A phone takes one family, not a list: the one that its print engine picks from that list. */
@@ -14,7 +15,11 @@ function familyOf(line: TextLine): string | undefined {
   return Platform.select({ ios: families[0], android: families.at(-1), web: families.join() })
 }
 
-/** Draws the layout that is printed, as wide as the screen allows. */
+const SHARE_OF_SCREEN = 0.22
+/** What the title, one field and the button need above the keyboard. */
+const ROOM_TO_TYPE = 290
+
+/** Draws the layout that is printed. */
 export function LabelPreview({
   layout,
   url,
@@ -26,6 +31,10 @@ export function LabelPreview({
   const [shownWidth, setShownWidth] = useState(0)
   const { width, height, boxes, lines, qr } = layout
   const margins = 2 * LABEL_CLEARANCE_MM
+  const aspectRatio = (width + margins) / (height + margins)
+  const screenHeight = useWindowDimensions().height
+  const spare = screenHeight - useKeyboardHeight() - ROOM_TO_TYPE
+  const maxWidth = Math.max(0, Math.min(screenHeight * SHARE_OF_SCREEN, spare)) * aspectRatio
   // Scaled here and not by a viewBox, because phones space very small fonts badly.
   const points = (mm: number): number => (mm * shownWidth) / (width + margins)
   return (
@@ -33,7 +42,7 @@ export function LabelPreview({
       role="group"
       aria-label={t('label.preview')}
       onLayout={({ nativeEvent }) => setShownWidth(nativeEvent.layout.width)}
-      style={[styles.label, { aspectRatio: (width + margins) / (height + margins) }]}
+      style={[styles.label, { aspectRatio, maxWidth }]}
     >
       {shownWidth > 0 && (
         <View>
@@ -77,6 +86,9 @@ export function LabelPreview({
 
 const styles = StyleSheet.create({
   label: {
+    width: '92%',
+    alignSelf: 'center',
+    marginBottom: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 1,

@@ -1,0 +1,43 @@
+import type { Label } from '../records/harvests'
+import type { Settings } from '../records/settings'
+
+/** What a label says where the keeper has not worded it. */
+export interface LabelFacts {
+  productName: string
+  producerName: string
+  producerAddress: string
+}
+
+interface HoneyWords {
+  honey: string
+  honeyOfType: (type: string) => string
+}
+
+/** "Waldhonig" and "çam balı" say honey. "Honeydew" and "miellat" do not. */
+export function saysHoney(honeyType: string, honey: string): boolean {
+  const stem = honey.toLowerCase()
+  const words = honeyType.toLowerCase().split(/[\s,.()/-]+/)
+  return words.some(word => word.endsWith(stem) || word.slice(0, -1) === stem)
+}
+
+/** `honeyType` is blank for a blend. */
+export function labelFacts(honeyType: string, settings: Settings, words: HoneyWords): LabelFacts {
+  const named = saysHoney(honeyType, words.honey) ? honeyType : words.honeyOfType(honeyType)
+  return {
+    productName: honeyType ? named : words.honey,
+    producerName: settings.keeperName ?? '',
+    producerAddress: settings.keeperAddress?.replace(/,?\s*\n\s*/g, ', ') ?? '',
+  }
+}
+
+/** A field that says no more than its fact is stored as null, and so follows later corrections. */
+export function withoutFacts(label: Label, facts: LabelFacts): Label {
+  const worded = (field: keyof LabelFacts): string | null =>
+    label[field] === facts[field] ? null : label[field]
+  return {
+    ...label,
+    productName: worded('productName'),
+    producerName: worded('producerName'),
+    producerAddress: worded('producerAddress'),
+  }
+}

@@ -1,0 +1,51 @@
+import type { Label } from '../records/harvests'
+
+const GRAMS_PER_OUNCE = 28.349523125
+const OUNCES_PER_POUND = 16
+const INCH_MM = 25.4
+
+type Weight = Pick<Label, 'netWeight' | 'weightUnit'>
+
+export interface WeightStatement {
+  /** A line may break only between these. */
+  phrases: string[]
+  /** The least height that its figures may have. */
+  figureMm: number
+  /** How far other text must stay above it. */
+  clearMm: number
+}
+
+/** Whole grams, or ounces to a tenth. */
+export function weightIn(unit: Weight['weightUnit'], { netWeight, weightUnit }: Weight): number {
+  if (unit === weightUnit) return netWeight
+  if (unit === 'g') return Math.round(netWeight * GRAMS_PER_OUNCE)
+  return Number((netWeight / GRAMS_PER_OUNCE).toFixed(1))
+}
+
+function euStatement(grams: number): WeightStatement {
+  const figureMm = grams <= 50 ? 2 : grams <= 200 ? 3 : grams <= 1000 ? 4 : 6
+  // Always grams, so that no decimal mark can be misread in another country.
+  return { phrases: [`${grams} g`], figureMm, clearMm: 1 }
+}
+
+/** 21 CFR 101.7: ounces alone under 1 lb, ounces and pounds under 4 lb, then pounds alone. */
+function usPhrases(ounces: number, grams: number): string[] {
+  const oz = (amount: number): string => `${Number(amount.toFixed(2))} OZ`
+  const pounds = Math.floor(ounces / OUNCES_PER_POUND)
+  const rest = ounces % OUNCES_PER_POUND
+  const inPounds = rest ? `${pounds} LB ${oz(rest)}` : `${pounds} LB`
+  if (pounds === 0) return [`NET WT ${oz(ounces)}`, `(${grams} g)`]
+  if (pounds < 4) return [`NET WT ${oz(ounces)}`, `(${inPounds}) ${grams} g`]
+  return [`NET WT ${inPounds}`, `(${grams} g)`]
+}
+
+function usStatement(ounces: number, grams: number): WeightStatement {
+  // The size goes by the jar's front panel, which passes 25 square inches at a quart, or 3 lb.
+  const figureMm = INCH_MM * (ounces < 3 * OUNCES_PER_POUND ? 1 / 8 : 3 / 16)
+  return { phrases: usPhrases(ounces, grams), figureMm, clearMm: figureMm }
+}
+
+export function weightStatement(market: Label['market'], weight: Weight): WeightStatement {
+  const grams = Math.round(weightIn('g', weight))
+  return market === 'us' ? usStatement(weightIn('oz', weight), grams) : euStatement(grams)
+}
