@@ -13,6 +13,18 @@ export const BREAKAGES = [
     to: 'now',
   },
   {
+    rule: 'Versions merge field by field, and none replaces a whole record',
+    file: 'src/domain/records/merge.ts',
+    from: 'if (includesVersion(a, b)) return a',
+    to: 'return compare(a, b) < 0 ? b : a',
+  },
+  {
+    rule: 'An edit stamps only the fields that it changes',
+    file: 'src/domain/records/merge.ts',
+    from: 'Object.keys(changes)',
+    to: 'Object.keys({ ...record.data, ...changes })',
+  },
+  {
     rule: 'A save is acknowledged by its write id, not its record’s id',
     file: 'src/services/logbook/replica.ts',
     from: 'const numbers = ops.map(({ number }) => number)',

@@ -6,7 +6,7 @@ import { apiOver, deliver } from './network'
 /** A phone that runs the app's real logbook and exchange, and whose storage outlives the app. */
 export class Device {
   values = new Map()
-  /** Every record whose save this phone confirmed. */
+  /** Every write that this phone confirmed. */
   confirmed = []
   /** The next storage fault: `{ kind, after }`, counted in accesses. */
   fault = null

@@ -1,7 +1,28 @@
-import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
+import {
+  deletedRecord,
+  editedRecord,
+  newRecord,
+  restoredRecord,
+} from '@/services/writes/recordWrites'
 import { aHive, anInspection } from '../support/records'
 
 export const isSpoilt = record => record.data.temperament === 9
+
+/** What a keeper can change in a record. A mite count means nothing without its sample. */
+export function factsOf({ data: { miteCount, sampleBees, ...fields }, deletedAt }) {
+  return { ...fields, mites: `${miteCount}/${sampleBees}`, deleted: !!deletedAt }
+}
+
+/** Each gives a value that no other write has, so that the value tells where it came from. */
+const EDITS = {
+  hive: [n => ({ name: `Name ${n}` }), n => ({ type: `Type ${n}` })],
+  inspection: [
+    n => ({ notes: `Note ${n}` }),
+    n => ({ storesKg: n / 10 }),
+    n => ({ miteCount: n }),
+    n => ({ sampleBees: 1000 + n }),
+  ],
+}
 
 function atTime(time, work) {
   const { now } = Date
@@ -15,21 +36,19 @@ function atTime(time, work) {
 
 /** Makes saves with the app's own builders, under each phone's clock, and remembers them all. */
 export class Keeper {
-  /** For each confirmed write id, the write id of the version that it was made from. */
-  parents = new Map()
+  /** Every confirmed write: its `record`, the facts that it `changed`, and those `before` it. */
+  writes = []
   count = 0
   startedAt = Date.now()
 
-  edited(record) {
-    const text = `Edit ${this.count}`
-    return editedRecord(
-      record,
-      record.type === 'hive' ? { name: text } : { notes: text, temperament: 3 },
-    )
+  edited(record, field = 0) {
+    const edits = EDITS[record.type]
+    const changes = edits[field % edits.length](this.count)
+    return editedRecord(record, isSpoilt(record) ? { ...changes, temperament: 3 } : changes)
   }
 
   /** Gives `[record, the version it replaces]` pairs. Ids are counted, so that a seed replays. */
-  compose({ act, pick }, held) {
+  compose({ act, pick, field }, held) {
     const choose = records => records[pick % records.length]
     const added = ({ type, data }) => newRecord(type, data, { id: `${type}-${this.count}` })
     const target = choose(held)
@@ -40,25 +59,28 @@ export class Keeper {
     }
     if (act === 'inspect') return [[added(anInspection(hive))]]
     if (act === 'edit' || (act === 'delete' && isSpoilt(target)))
-      return [[this.edited(target), target]]
-    if (act === 'delete') return [[deletedRecord(target), target]]
+      return [[this.edited(target, field), target]]
+    if (act === 'delete')
+      return [[(target.deletedAt ? restoredRecord : deletedRecord)(target), target]]
     // As if an older release had let through what the server rejects.
-    const previous = pick % 2 ? choose(held.filter(({ type }) => type !== 'hive')) : undefined
-    const valid = previous ? this.edited(previous) : added(anInspection(hive))
+    const live = held.filter(({ type, deletedAt }) => type !== 'hive' && !deletedAt)
+    const previous = pick % 2 ? choose(live) : undefined
+    const valid = previous ? editedRecord(previous, { temperament: 1 }) : added(anInspection(hive))
     return [[{ ...valid, data: { ...valid.data, temperament: 9 } }, previous]]
   }
 
   async write(device, salt, build) {
     const time = this.startedAt + ++this.count * 1000 + device.clockOffset
-    const writes = atTime(time, build).map(([record, previous], index) => ({
-      record: { ...record, writeId: `${salt}-${this.count}-${index}` },
-      previous,
-    }))
+    const writes = atTime(time, build).map(([built, previous], index) => {
+      const writeId = `${salt}-${this.count}-${index}`
+      const record = JSON.parse(JSON.stringify(built).replaceAll(built.writeId, writeId))
+      const before = previous ? factsOf(previous) : {}
+      const changed = Object.entries(factsOf(record)).filter(([it, value]) => value !== before[it])
+      return { record, before, changed: Object.fromEntries(changed) }
+    })
     await device.logbook.commit(writes.map(({ record }) => record))
-    for (const { record, previous } of writes) {
-      device.confirmed.push(record)
-      this.parents.set(record.writeId, previous?.writeId)
-    }
+    device.confirmed.push(...writes)
+    this.writes.push(...writes)
   }
 
   async save(device, save) {

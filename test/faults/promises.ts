@@ -1,22 +1,34 @@
 import assert from 'node:assert/strict'
 import { summarizeHive } from '@/domain/hives/summary'
 import { syncStateOf, toWire } from '@/services/logbook/logbookState'
-import { isSpoilt } from './keeper'
+import { factsOf, isSpoilt } from './keeper'
 
 // What must hold, whatever happened. The order of versions is written again here, not imported.
 const rank = ({ updatedAt, writeId }) => `${updatedAt} ${writeId}`
 const plain = value => JSON.parse(JSON.stringify(value))
 const inOrder = records => plain(records.map(toWire)).sort((a, b) => a.id.localeCompare(b.id))
 
-export function assertNoneMissing(held, confirmed, { parents }, where) {
-  const byId = new Map(held.map(record => [record.id, record]))
-  for (const saved of confirmed) {
-    const kept = byId.get(saved.id)
-    assert(kept && rank(kept) >= rank(saved), `A confirmed save is missing from ${where}`)
-    assert(
-      kept.writeId !== parents.get(saved.writeId),
-      'An edit lost to the version that it edited',
-    )
+// Other facts never come back to a value that they had.
+const RECURRING = ['deleted', 'temperament']
+
+/** A confirmed value of a field stands unless a later write changed that field. */
+export function assertValuesStand(held, confirmed, { writes }, where) {
+  const byId = new Map(held.map(record => [record.id, factsOf(record)]))
+  for (const { record, before, changed } of confirmed) {
+    const kept = byId.get(record.id)
+    assert(kept, `A confirmed record is missing from ${where}`)
+    const later = writes.filter(it => it.record.id === record.id && rank(it.record) > rank(record))
+    for (const [fact, value] of Object.entries(changed)) {
+      assert(
+        kept[fact] === value ||
+          later.some(it => fact in it.changed && it.changed[fact] === kept[fact]),
+        `A confirmed value is missing from ${where}\n${record.id}: ${fact} is not ${value}`,
+      )
+      assert(
+        RECURRING.includes(fact) || kept[fact] !== before[fact],
+        'An edit lost to the version that it edited',
+      )
+    }
   }
 }
 

@@ -8,9 +8,9 @@ import { isSpoilt, Keeper } from './keeper'
 import { NETWORK_FAULTS } from './network'
 import {
   assertAgree,
-  assertNoneMissing,
   assertQueueDrained,
   assertSummariesCurrent,
+  assertValuesStand,
 } from './promises'
 import { histories } from './steps'
 
@@ -23,7 +23,7 @@ async function restart(device, keeper) {
   if (!wasSound) return
   // Before any sync could make up for a loss.
   const held = await device.records().catch(() => null)
-  if (!device.life.over) assertNoneMissing(held, device.confirmed, keeper, 'its own phone')
+  if (!device.life.over) assertValuesStand(held, device.confirmed, keeper, 'its own phone')
 }
 
 function sync(device, keeper, { fault, atRequest, inFlight }) {
@@ -59,7 +59,7 @@ async function settleAndCheck(server, devices, keeper) {
   const rows = await server.db.selectFrom('records').select('body').execute()
   const onServer = rows.map(({ body }) => JSON.parse(body))
   for (const device of devices) {
-    assertNoneMissing(onServer, device.confirmed, keeper, 'the server')
+    assertValuesStand(onServer, device.confirmed, keeper, 'the server')
     await device.restart()
     const held = await device.records()
     assertAgree(held, onServer)

@@ -12,8 +12,9 @@ const device = fc.nat(2)
 /** `pick` chooses among what the phone holds by then. `salt` decides ties between write ids. */
 const save = fc.record(
   {
-    act: fc.constantFrom('addHive', 'inspect', 'inspect', 'edit', 'edit', 'delete', 'spoil'),
+    act: fc.constantFrom('addHive', 'inspect', 'edit', 'edit', 'edit', 'edit', 'delete', 'spoil'),
     pick: fc.nat(5),
+    field: fc.nat(3),
     salt: fc.nat(9),
   },
   { noNullPrototype: true },
