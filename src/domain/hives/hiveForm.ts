@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import { HIVES_AT_ONCE_LIMIT, isNameTaken, numberedNames } from './hiveNames'
+import { momentFields, readMoment } from '../inspection/visitFields'
 import { idField } from '../records/fields'
 import { HIVE_NAME_LIMIT, hiveSchema, queenYearField, type Hive } from '../records/hive'
 import { optionalNumber, problem, requiredNumber } from '../typing/formFields'
@@ -71,7 +72,14 @@ export function hiveEditSchema(
     .refine(values => !wouldClash(hiveIndex, hiveId, values), problem('nameTaken', 'name'))
 }
 
-export const moveFormSchema = z.object({
+const moveFields = momentFields.extend({
   hiveIds: z.array(idField).min(1),
   apiaryId: z.string().min(1),
 })
+
+export type HivesMove = z.output<typeof moveFields> & { at: string }
+
+/** `now` is when the form was opened. */
+export function moveFormSchema(now: string): z.ZodType<HivesMove, z.input<typeof moveFields>> {
+  return moveFields.transform((move, check) => ({ ...move, at: readMoment(move, now, check) }))
+}

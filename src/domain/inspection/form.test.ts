@@ -2,7 +2,7 @@ import { daysAgo } from '@test/support/records'
 import { addDays, dayOf } from '../time/days'
 import { clockOf, readClock } from './clock'
 import { withSignToggled } from './diseases'
-import { inspectionFormSchema, typedInspection } from './form'
+import { inspectionFormSchema, typedInspection, unanswered } from './form'
 import { healthScore } from './score'
 import { firstStepAsking } from './steps'
 
@@ -54,11 +54,27 @@ test('"unsure" is kept until the queen’s status is corrected', () => {
   expect(submit({ queenStatus: 'seen' }, from).queenAnswer).toBeNull()
 })
 
-test('only queen, temperament and strength are needed, and the rest stays unasked', () => {
-  const { faults } = submit({}, { at: stored.at })
-  expect(faults).toEqual(['queenStatus', 'temperament', 'strength'])
-  expect(firstStepAsking(faults.slice(1))).toBe('temperament')
-  expect(submit({})).toMatchObject({ swarmCells: null, diseaseSigns: null, sampleBees: null })
+test('any one answer makes an inspection, and the rest stays unasked', () => {
+  const blank = { at: stored.at }
+  expect(submit({}, blank).faults).toEqual(['photoWork'])
+  const findings = submit({ eggsSeen: true }, blank)
+  expect(findings).toMatchObject({
+    queenStatus: null,
+    strength: null,
+    swarmCells: null,
+    sampleBees: null,
+  })
+  expect(firstStepAsking(unanswered(findings))).toBe('temperament')
+})
+
+test('frames take halves, and a mite drop is not scored', () => {
+  const findings = submit({ broodFrames: '6,5', framesBees: '8.5', miteDropPerDay: '12,5' })
+  expect(findings).toMatchObject({ broodFrames: 6.5, framesBees: 8.5, miteDropPerDay: 12.5 })
+  expect(healthScore(findings)).toBe(100)
+})
+
+test('a sample cannot hold more mites than bees', () => {
+  expect(submit({ miteCount: '300', sampleBees: '12' }).faults).toEqual(['miteCount'])
 })
 
 test('a photo that is still being stored holds the save back', () => {

@@ -3,12 +3,12 @@ import type { InspectionTyped } from './form'
 /** The full inspection's steps in order, with the fields that each asks. */
 export const STEP_FIELDS = {
   queen: ['queenStatus', 'swarmCells'],
-  broodPattern: ['broodPattern'],
+  broodPattern: ['broodPattern', 'eggsSeen'],
   temperament: ['temperament'],
   bees: ['strength', 'framesBees'],
   broodFrames: ['broodFrames'],
   stores: ['storesKg'],
-  mites: ['miteCount', 'sampleBees'],
+  mites: ['miteCount', 'sampleBees', 'miteDropPerDay'],
   disease: ['diseaseSigns'],
   notes: ['notes', 'checkNextVisit'],
   photos: ['photos', 'photoWork'],

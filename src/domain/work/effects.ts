@@ -1,4 +1,4 @@
-import type { HiveIndex } from '../hives/hiveIndex'
+import { isActive, type HiveIndex, type HiveRecord } from '../hives/hiveIndex'
 import type { Hive } from '../records/hive'
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { Action } from '../records/work'
@@ -81,4 +81,13 @@ export function effectsOf(change: ActionChange, story: Story): Effects {
     effects.hives.set(hive.id, { ...effects.hives.get(hive.id), apiaryId })
   }
   return effects
+}
+
+/** How many more hives are active once these records are saved, to count against the plan's cap. */
+export function hivesGained({ hiveById }: HiveIndex, records: readonly AnyRecord[]): number {
+  const count = (hive?: HiveRecord): number => Number(!!hive && isActive(hive))
+  return liveOfType(records, 'hive').reduce(
+    (sum, hive) => sum + count(hive) - count(hiveById.get(hive.id)),
+    0,
+  )
 }

@@ -1,15 +1,11 @@
 import type { ApiaryValues } from '@/domain/apiaries/apiaryForm'
 import type { NewHives } from '@/domain/hives/hiveForm'
-import { freeHiveName } from '@/domain/hives/hiveNames'
 import type { Hive } from '@/domain/records/hive'
+import type { AnyRecord } from '@/domain/records/record'
 import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tags/tagCode'
-import {
-  activeHives,
-  isActive,
-  type ApiaryRecord,
-  type HiveRecord,
-  type HiveIndex,
-} from '@/domain/hives/hiveIndex'
+import type { ApiaryRecord, HiveRecord } from '@/domain/hives/hiveIndex'
+import { actionsNewestFirst } from '@/domain/work/actions'
+import { settlesQueenYear } from '@/domain/work/queen'
 import { randomBytes } from '../device/random'
 import { editedRecord, newRecord } from './recordWrites'
 
@@ -17,7 +13,10 @@ export function newApiary(values: ApiaryValues): ApiaryRecord {
   return newRecord('apiary', { ...values, createdAt: new Date().toISOString() })
 }
 
-export function newHives(apiaryId: string, { names, type, queenYear }: NewHives): HiveRecord[] {
+export function newHives(
+  apiaryId: string,
+  { names, type, queenYear }: Pick<NewHives, 'names' | 'type' | 'queenYear'>,
+): HiveRecord[] {
   return names.map(name =>
     newRecord('hive', {
       apiaryId,
@@ -31,22 +30,27 @@ export function newHives(apiaryId: string, { names, type, queenYear }: NewHives)
   )
 }
 
-export function editedHive(hive: HiveRecord, changes: Partial<Hive>): HiveRecord {
-  const moved = changes.apiaryId && changes.apiaryId !== hive.data.apiaryId
-  return editedRecord(hive, moved ? { ...changes, movedAt: new Date().toISOString() } : changes)
-}
-
-/** Moves hives to another apiary, renaming an active one whose name is taken there. */
-export function movedHives(
-  hiveIndex: HiveIndex,
-  hives: readonly HiveRecord[],
-  apiaryId: string,
-): HiveRecord[] {
-  const taken = activeHives(hiveIndex, apiaryId).map(({ data }) => data.name)
-  return hives.map(hive => {
-    if (!isActive(hive)) return editedHive(hive, { apiaryId })
-    const name = freeHiveName(hive.data.name, taken)
-    taken.push(name)
-    return editedHive(hive, { apiaryId, name })
-  })
+/** A move or a death joins the colony's story. A queen's year corrects the action that gave it. */
+export function editedHive(
+  hive: HiveRecord,
+  changes: Partial<Hive>,
+  history: readonly AnyRecord[],
+): AnyRecord[] {
+  const { queenYear, ...others } = changes
+  const { apiaryId = hive.data.apiaryId, status } = changes
+  const now = { hiveId: hive.id, at: new Date().toISOString() }
+  const queen =
+    queenYear !== undefined &&
+    actionsNewestFirst(history).find(({ data }) => settlesQueenYear(data))
+  const records: AnyRecord[] = queen
+    ? [editedRecord(hive, others), editedRecord(queen, { queenYear })]
+    : [editedRecord(hive, changes)]
+  if (apiaryId !== hive.data.apiaryId) {
+    const route = { fromApiaryId: hive.data.apiaryId, toApiaryId: apiaryId }
+    records.push(newRecord('action', { ...now, kind: 'moved', ...route }))
+  }
+  if (status === 'dead' && hive.data.status !== 'dead') {
+    records.push(newRecord('action', { ...now, kind: 'died' }))
+  }
+  return records
 }

@@ -1,29 +1,20 @@
 import { photosOf, type PhotoRecord } from '@/domain/attachments/photos'
-import type { FormPhoto, InspectionValues } from '@/domain/inspection/form'
+import type { InspectionValues } from '@/domain/inspection/form'
+import type { FormPhoto } from '@/domain/inspection/visitFields'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { changedPhotos } from './photoWrites'
 import { deletedRecord, editedRecord, newRecord } from './recordWrites'
 
 type InspectionRecord = RecordOf<'inspection'>
-
-function newPhotos(inspection: InspectionRecord, photos: readonly FormPhoto[]): PhotoRecord[] {
-  const owner = { hiveId: inspection.data.hiveId, inspectionId: inspection.id }
-  const records: PhotoRecord[] = []
-  // Photos are listed by their stamps, so each gets a later one than the one before.
-  for (const { id, ...size } of photos) {
-    records.push(newRecord('photo', { ...owner, ...size }, { id, after: records.at(-1) }))
-  }
-  return records
-}
 
 export function newInspection(
   id: string,
   hive: HiveRecord,
   { findings, photos }: InspectionValues,
 ): AnyRecord[] {
-  const place = { hiveId: hive.id, apiaryId: hive.data.apiaryId }
-  const inspection = newRecord('inspection', { ...findings, ...place, mode: 'full' }, { id })
-  return [inspection, ...newPhotos(inspection, photos)]
+  const inspection = newRecord('inspection', { ...findings, hiveId: hive.id, mode: 'full' }, { id })
+  return [inspection, ...changedPhotos(inspection, photos)]
 }
 
 /** `shown` are the photos that the form began with: one that synced in since is left alone. */
@@ -32,13 +23,7 @@ export function editedInspection(
   shown: readonly PhotoRecord[],
   { findings, photos }: { findings: Partial<InspectionValues['findings']>; photos: FormPhoto[] },
 ): AnyRecord[] {
-  const added = photos.filter(({ id }) => !shown.some(photo => photo.id === id))
-  const removed = shown.filter(({ id }) => !photos.some(photo => photo.id === id))
-  return [
-    editedRecord(inspection, findings),
-    ...newPhotos(inspection, added),
-    ...removed.map(photo => deletedRecord(photo)),
-  ]
+  return [editedRecord(inspection, findings), ...changedPhotos(inspection, photos, shown)]
 }
 
 export function deletedInspection(

@@ -1,11 +1,13 @@
 import { photosOf } from '@/domain/attachments/photos'
 import { freeHiveName } from '@/domain/hives/hiveNames'
 import { activeHives } from '@/domain/hives/hiveIndex'
+import { groupedBy } from '@/domain/lists/grouping'
 import { liveOfType, type AnyRecord } from '@/domain/records/record'
 import { isJobKind, type Action, type Job } from '@/domain/records/work'
 import type { ActionRecord } from '@/domain/work/actions'
 import { effectsOf, type ActionChange, type Story } from '@/domain/work/effects'
-import type { JobRecord } from '@/domain/work/jobs'
+import type { JobValues } from '@/domain/work/jobForm'
+import { notedAt, type JobRecord } from '@/domain/work/jobs'
 import { deletedRecord, editedRecord, newRecord } from './recordWrites'
 
 type Identity = Parameters<typeof newRecord>[2]
@@ -42,6 +44,28 @@ export function newAction(data: Action, story: Story, identity?: Identity): Acti
   return [{ ...after, data: { ...after.data, ...settled } }, ...others]
 }
 
+/** The same action on each hive. `story.history` holds the histories of them all. */
+export function newActions(
+  hiveIds: readonly string[],
+  work: Omit<Action, 'hiveId'>,
+  story: Story,
+  idFor?: (hiveId: string) => string,
+): AnyRecord[] {
+  const histories = groupedBy(liveOfType(story.history, 'action'), ({ data }) => data.hiveId)
+  // Follows the hives as they arrive, so that no two are given one name.
+  const hivesByApiary = new Map(story.hiveIndex.hivesByApiary)
+  const hiveIndex = { ...story.hiveIndex, hivesByApiary }
+  return hiveIds.flatMap(hiveId => {
+    const history = histories.get(hiveId) ?? []
+    const records = newAction({ ...work, hiveId }, { hiveIndex, history }, { id: idFor?.(hiveId) })
+    for (const hive of liveOfType(records, 'hive')) {
+      const { apiaryId } = hive.data
+      hivesByApiary.set(apiaryId, [...(hivesByApiary.get(apiaryId) ?? []), hive])
+    }
+    return records
+  })
+}
+
 export function editedAction(
   before: ActionRecord,
   changes: Partial<Action>,
@@ -62,6 +86,12 @@ export function deletedAction(before: ActionRecord, story: Story): ActionWrite {
 export function newJob(data: Omit<Job, 'doneAt'>, identity?: Identity): JobRecord {
   const blank = { kind: null, dueOn: null, doneAt: null, createdAt: new Date().toISOString() }
   return newRecord('job', { ...blank, ...data }, identity)
+}
+
+/** A job that is reopened, or becomes another kind, starts anew: earlier work does not settle it. */
+export function editedJob(job: JobRecord, { done, ...changes }: Partial<JobValues>): JobRecord {
+  const createdAt = done === false || changes.kind ? new Date().toISOString() : notedAt(job)
+  return editedRecord(job, { ...changes, createdAt, ...(done === false && { doneAt: null }) })
 }
 
 /** The job, done, and then its action if it has a kind. `work` may add details such as a feed. */

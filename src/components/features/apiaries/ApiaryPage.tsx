@@ -62,6 +62,11 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
               <ActionRow>
                 <Button
                   look="secondary"
+                  label={t('work.record')}
+                  onPress={() => router.push(`/apiary/${id}/work`)}
+                />
+                <Button
+                  look="secondary"
                   label={t('apiaryDetail.treat')}
                   onPress={() => router.push(`/apiary/${id}/treat`)}
                 />

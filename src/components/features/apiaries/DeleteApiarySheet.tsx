@@ -7,7 +7,7 @@ import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
 import { deletedApiary } from '@/services/writes/apiaryDeletion'
 import { editedRecord } from '@/services/writes/recordWrites'
-import { movedHives } from '@/services/writes/hiveWrites'
+import { newActions } from '@/services/writes/workWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 
 interface DeleteApiarySheetProps {
@@ -33,7 +33,10 @@ export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): 
   ]
 
   async function remove(): Promise<void> {
-    const moved = chosenId ? movedHives(hiveIndex, hives, chosenId) : []
+    const move = { kind: 'moved', at: new Date().toISOString(), toApiaryId: chosenId } as const
+    const hiveIds = chosenId ? hives.map(({ id }) => id) : []
+    // A move made now follows all others, so no history is needed.
+    const moved = newActions(hiveIds, move, { hiveIndex, history: [] })
     await save([...moved, deletedApiary(hiveIndex, apiary)], t('hiveDetail.deleted', { name }))
     router.dismissTo('/')
   }

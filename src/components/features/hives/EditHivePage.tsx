@@ -7,11 +7,15 @@ import { hiveEditSchema, typedHive, type HiveValues } from '@/domain/hives/hiveF
 import { hiveSchema } from '@/domain/records/hive'
 import { printedTagCode } from '@/domain/tags/tagCode'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
-import { useHiveIndex } from '@/hooks/useLogbook'
+import { queenYearOf } from '@/domain/work/queen'
+import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
+import { useSession } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'
+import { hivePartition } from '@/services/logbook/partitionNames'
 import { editedHive } from '@/services/writes/hiveWrites'
+import { apiaryOptions } from '../apiaries/apiaryOptions'
 import { PrintTagsButton } from '../scan/PrintTagsButton'
 import { HiveDetailEntries } from './HiveDetailEntries'
 
@@ -20,13 +24,20 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const save = useSave()
   const hiveIndex = useHiveIndex()
   const { mayAddHives } = usePlanGate()
-  const { form, changesIn } = useEditForm(hiveEditSchema(hiveIndex, hive.id), typedHive(hive.data))
+  const { logbook } = useSession()
+  const queenYear = queenYearOf(hive.data, useHiveSummary(hive.id)?.work)
+  const { form, changesIn } = useEditForm(
+    hiveEditSchema(hiveIndex, hive.id),
+    typedHive({ ...hive.data, queenYear }),
+  )
   const { control } = form
   const { isDirty } = useFormState({ control })
   const apiary = hiveIndex.apiaryById.get(hive.data.apiaryId)
 
   async function submit(values: HiveValues): Promise<void> {
-    await save([editedHive(hive, changesIn(values))])
+    const changes = changesIn(values)
+    const history = 'queenYear' in changes ? await logbook.read([hivePartition(hive.id)]) : []
+    await save(editedHive(hive, changes, history))
     goBack(`/hive/${hive.id}`)
   }
 
@@ -44,7 +55,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
         name="apiaryId"
         label={t('hiveDetail.apiary')}
         help={t('hiveDetail.apiaryHelp')}
-        options={hiveIndex.apiaries.map(({ id, data }) => ({ value: id, label: data.name }))}
+        options={apiaryOptions(hiveIndex)}
       />
       <ChoiceEntry
         control={control}

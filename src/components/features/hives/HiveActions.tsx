@@ -9,7 +9,7 @@ import { usePlanGate } from '@/hooks/usePlanGate'
 export function HiveActions({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const { mayUsePro } = usePlanGate()
-  const inspected = !!useHiveSummary(hive.id)?.latest
+  const inspected = !!useHiveSummary(hive.id)?.inspectedAt
   function addHarvest(): void {
     if (mayUsePro()) router.push(`/hive/${hive.id}/harvest/new`)
   }
@@ -27,6 +27,18 @@ export function HiveActions({ hive }: { hive: HiveRecord }): ReactElement {
         />
       )}
       <ActionRow>
+        <Button
+          look="secondary"
+          label={t('work.record')}
+          onPress={() => router.push(`/hive/${hive.id}/work/new`)}
+        />
+        {isActive(hive) && (
+          <Button
+            look="secondary"
+            label={t('job.add')}
+            onPress={() => router.push(`/hive/${hive.id}/job/new`)}
+          />
+        )}
         <Button
           look="secondary"
           label={t('hiveDetail.addTreatment')}

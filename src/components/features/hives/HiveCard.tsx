@@ -4,15 +4,12 @@ import { StyleSheet, View } from 'react-native'
 import { AppText, Card, RoundButton, Row, Sheet } from '@/components/ui'
 import { space } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
-import { useHiveIndex } from '@/hooks/useLogbook'
 import { HiveStanding } from '../scores/HiveStanding'
+import { HiveFacts } from './HiveFacts'
 
 export function HiveCard({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const [explaining, setExplaining] = useState(false)
-  const { apiaryId, type, queenYear: year } = hive.data
-  const apiary = useHiveIndex().apiaryById.get(apiaryId)
-  const details = [apiary?.data.name, type, year && t('hiveDetail.queenOf', { year })]
   return (
     <Card>
       <Row spread>
@@ -22,7 +19,7 @@ export function HiveCard({ hive }: { hive: HiveRecord }): ReactElement {
         </View>
       </Row>
       <HiveStanding hive={hive} />
-      <AppText variant="caption">{details.filter(Boolean).join(' · ')}</AppText>
+      <HiveFacts hive={hive} />
       {explaining && (
         <Sheet title={t('score.about')} onClose={() => setExplaining(false)}>
           <AppText>{t('score.aboutParts')}</AppText>

@@ -12,11 +12,13 @@ import {
 import { timelineOf } from '@/domain/inspection/timeline'
 import { recordKey } from '@/domain/records/record'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { useLinkedActions } from '@/hooks/useLinkedActions'
 import { useHiveHistory } from '@/hooks/usePartition'
 import { HiveTrends } from '../charts/HiveTrends'
 import { LifetimeYield } from '../harvests/LifetimeYield'
 import { OpenQuickLogButton } from '../quickLog/OpenQuickLogButton'
 import { TreatmentBanner } from '../treatments/TreatmentBanner'
+import { JobList } from '../work/JobList'
 import { DeleteHiveButton } from './DeleteHiveButton'
 import { HiveActions } from './HiveActions'
 import { HiveCard } from './HiveCard'
@@ -26,6 +28,7 @@ import { TimelineRow } from './TimelineRow'
 export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
+  const linked = useLinkedActions(hive.id)
   const [trends, setTrends] = useState(false)
   const views = [
     { value: false, label: t('hive.timeline') },
@@ -49,14 +52,17 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
       footer={isActive(hive) && <OpenQuickLogButton hive={hive} />}
     >
       <PageList
-        items={charted ? [] : timelineOf(history.records)}
+        items={charted ? [] : timelineOf(history.records, linked)}
         keyOf={recordKey}
-        renderItem={entry => <TimelineRow entry={entry} history={history.records} />}
+        renderItem={entry => (
+          <TimelineRow entry={entry} hiveId={hive.id} history={history.records} />
+        )}
         header={
           <>
             <InactiveBanner hive={hive} />
             <TreatmentBanner hiveId={hive.id} />
             <HiveCard hive={hive} />
+            {isActive(hive) && <JobList hiveId={hive.id} history={history.records} />}
             <HiveActions hive={hive} />
             <LifetimeYield hiveId={hive.id} />
             <ViewSwitch options={views} value={trends} onChange={setTrends} />

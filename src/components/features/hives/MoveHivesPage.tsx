@@ -1,12 +1,18 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, FormPage, useSchemaForm } from '@/components/forms'
-import { moveFormSchema } from '@/domain/hives/hiveForm'
+import { moveFormSchema, type HivesMove } from '@/domain/hives/hiveForm'
 import { hivesForListing, isActive } from '@/domain/hives/hiveIndex'
+import { typedMoment } from '@/domain/inspection/visitFields'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
+import { useSession } from '@/hooks/useSession'
+import { useStableIds } from '@/hooks/useStableIds'
 import { goBack } from '@/lib/navigation'
-import { movedHives } from '@/services/writes/hiveWrites'
+import { hivePartition } from '@/services/logbook/partitionNames'
+import { newActions } from '@/services/writes/workWrites'
+import { apiaryOptions } from '../apiaries/apiaryOptions'
+import { MomentEntry } from '../inspections/MomentEntry'
 import { HivesEntry } from './HivesEntry'
 
 export function MoveHivesPage({ apiaryId: fromId }: { apiaryId: string }): ReactElement {
@@ -14,12 +20,22 @@ export function MoveHivesPage({ apiaryId: fromId }: { apiaryId: string }): React
   const save = useSave()
   const hiveIndex = useHiveIndex()
   const hives = hivesForListing(hiveIndex, fromId).filter(isActive)
-  const form = useSchemaForm(moveFormSchema, { hiveIds: hives.map(({ id }) => id), apiaryId: '' })
+  const { logbook } = useSession()
+  const idFor = useStableIds()
+  const [now] = useState(() => new Date().toISOString())
+  const form = useSchemaForm(moveFormSchema(now), {
+    hiveIds: hives.map(({ id }) => id),
+    apiaryId: '',
+    ...typedMoment(now),
+  })
   const parent = `/apiary/${fromId}` as const
 
-  async function submit(move: { hiveIds: string[]; apiaryId: string }): Promise<void> {
-    const chosen = hives.filter(({ id }) => move.hiveIds.includes(id))
-    await save(movedHives(hiveIndex, chosen, move.apiaryId))
+  async function submit({ hiveIds, apiaryId, at }: HivesMove): Promise<void> {
+    const { summaries } = logbook.state.getState()
+    const movedBefore = hiveIds.filter(id => summaries.get(id)?.itinerary.moves)
+    const history = await logbook.read(movedBefore.map(hivePartition))
+    const move = { kind: 'moved', at, toApiaryId: apiaryId } as const
+    await save(newActions(hiveIds, move, { hiveIndex, history }, idFor))
     goBack(parent)
   }
 
@@ -31,10 +47,9 @@ export function MoveHivesPage({ apiaryId: fromId }: { apiaryId: string }): React
         name="apiaryId"
         label={t('apiaryDetail.moveTarget')}
         help={t('apiaryDetail.moveNote')}
-        options={hiveIndex.apiaries
-          .filter(({ id }) => id !== fromId)
-          .map(({ id, data }) => ({ value: id, label: data.name }))}
+        options={apiaryOptions(hiveIndex).filter(({ value }) => value !== fromId)}
       />
+      <MomentEntry form={form} />
     </FormPage>
   )
 }

@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react'
+import { Fragment, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useEditForm } from '@/components/forms'
 import { AppText } from '@/components/ui'
@@ -10,6 +10,7 @@ import {
   type InspectionValues,
 } from '@/domain/inspection/form'
 import { STEPS } from '@/domain/inspection/steps'
+import { formPhotoOf } from '@/domain/inspection/visitFields'
 import { useSave } from '@/hooks/useSave'
 import { useSettings } from '@/hooks/useSettings'
 import { goBack } from '@/lib/navigation'
@@ -17,7 +18,7 @@ import { editedInspection } from '@/services/writes/inspectionWrites'
 import { GloveGutters } from './GloveGutters'
 import type { InspectionPageProps } from './RouteInspection'
 import { StepFields } from './StepFields'
-import { useAddedPhotos } from './useAddedPhotos'
+import { usePhotosUntilSaved } from './useAddedPhotos'
 
 const DATE_FIRST = ['when', ...STEPS.filter(step => step !== 'when')] as const
 
@@ -35,23 +36,16 @@ export function EditInspectionPage({
     photos: photosOf(inspection.id, history),
   }))
   const { data } = inspection
-  const shown = photos.map(({ id, data: { width, height } }) => ({ id, width, height }))
   const { form, changesIn } = useEditForm(
     inspectionFormSchema(data, units),
-    typedInspection(data, units, shown),
+    typedInspection(data, units, photos.map(formPhotoOf)),
   )
   const parent = `/hive/${hive.id}/inspection/${inspection.id}` as const
 
-  const freePhotos = useAddedPhotos(form, photos)
-  // Set before the write, so that leaving in mid-save frees no photo file that it is storing.
-  const submitted = useRef(false)
-  const onLeave = useEffectEvent(() => {
-    if (!submitted.current) void freePhotos()
-  })
-  useEffect(() => () => onLeave(), [])
+  const keepPhotos = usePhotosUntilSaved(form, photos)
 
   async function submit(values: InspectionValues): Promise<void> {
-    submitted.current = true
+    keepPhotos()
     const findings = changesIn(values, all => all.findings)
     await save(editedInspection(inspection, photos, { ...values, findings }))
     goBack(parent)

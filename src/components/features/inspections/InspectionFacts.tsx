@@ -21,6 +21,7 @@ export function InspectionFacts({ data }: { data: Inspection }): ReactElement {
   const named = namedSigns(signs ?? []).map(sign => t(`diseaseSign.${sign}`))
   const facts: [string, string | number | null | undefined][] = [
     [t('inspection.step.queen'), queen && t(`queenStatus.${queen}`)],
+    [t('inspection.eggs'), data.eggsSeen == null ? null : yesNo(data.eggsSeen)],
     [t('flag.swarmCells'), swarmCells == null ? null : yesNo(swarmCells)],
     [t('rating.broodPattern.name'), rated(data.broodPattern)],
     [t('rating.temperament.name'), rated(data.temperament)],
@@ -31,6 +32,7 @@ export function InspectionFacts({ data }: { data: Inspection }): ReactElement {
     [t('mites.count'), data.miteCount],
     [t('mites.sample'), mites === null ? null : (data.sampleBees ?? DEFAULT_SAMPLE_BEES)],
     [t('trend.mites'), mites === null ? null : formats.number(mites, 2)],
+    [t('mites.drop'), data.miteDropPerDay],
     [t('flag.disease'), signs && (named.join(', ') || yesNo(signs.length > 0))],
   ]
   return (
@@ -42,7 +44,9 @@ export function InspectionFacts({ data }: { data: Inspection }): ReactElement {
             <AppText color={colors.muted} style={styles.label}>
               {label}
             </AppText>
-            <AppText style={styles.value}>{value}</AppText>
+            <AppText style={styles.value}>
+              {typeof value === 'number' ? formats.number(value, 2) : value}
+            </AppText>
           </Row>
         ))}
     </Card>

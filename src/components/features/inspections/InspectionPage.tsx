@@ -43,7 +43,7 @@ export function InspectionPage({ hive, inspection, history }: InspectionPageProp
         <Card title={formats.moment(data.at)}>
           <InspectionStanding record={inspection} />
           <InspectionWeather inspection={inspection} history={history} />
-          <PhotoStrip inspection={inspection} history={history} />
+          <PhotoStrip ownerId={id} history={history} />
         </Card>
         <InspectionFacts data={data} />
         {data.notes ? (

@@ -8,9 +8,10 @@ import { ScoreChip } from '../scores/ScoreChip'
 import { SyncBadge } from '../sync/SyncBadge'
 
 export function InspectionStanding({ record }: { record: RecordOf<'inspection'> }): ReactElement {
+  const score = healthScore(record.data)
   return (
     <Row>
-      <ScoreChip score={healthScore(record.data) ?? undefined} />
+      {score !== null && <ScoreChip score={score} />}
       <FlagPills flags={standingFlags([record.data])} />
       <SyncBadge record={record} />
     </Row>

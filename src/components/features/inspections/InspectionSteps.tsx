@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native'
 import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { AppText, Banner, Page, PageScroll, RoundButton, Row } from '@/components/ui'
 import { space } from '@/constants/theme'
-import type { InspectionValues } from '@/domain/inspection/form'
-import { firstStepAsking, STEP_FIELDS, STEPS } from '@/domain/inspection/steps'
+import { unanswered, type InspectionValues } from '@/domain/inspection/form'
+import { firstStepAsking, STEP_FIELDS, STEPS, type Step } from '@/domain/inspection/steps'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useSave } from '@/hooks/useSave'
@@ -14,6 +14,7 @@ import { newInspection } from '@/services/writes/inspectionWrites'
 import type { OpenDraft } from '@/stores/inspectionDraft'
 import { dismissNotice, notify } from '@/stores/noticeStore'
 import { raiseShield } from '@/stores/shieldStore'
+import { BlankNotice } from './BlankNotice'
 import { DraftNotice } from './DraftNotice'
 import { GloveGutters } from './GloveGutters'
 import { StepButtons } from './StepButtons'
@@ -34,6 +35,8 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
   const { form, step, goTo } = useDraftForm(opened)
   const freePhotos = useAddedPhotos(form)
   const [hints, setHints] = useState(opened.firstTime)
+  // The first Save points at a blank answer, and a second one keeps the blanks.
+  const [pointedAt, setPointedAt] = useState<Step>()
   const index = STEPS.indexOf(step)
   const previous = STEPS[index - 1]
   const next = STEPS[index + 1]
@@ -57,6 +60,11 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
   )
 
   async function store(values: InspectionValues): Promise<void> {
+    const blank = !pointedAt && firstStepAsking(unanswered(values.findings))
+    if (blank) {
+      setPointedAt(blank)
+      return goTo(blank)
+    }
     await save(newInspection(opened.draft.inspectionId, hive, values))
     await opened.close('saved')
     raiseShield()
@@ -107,6 +115,7 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
                 {t('round.place', { position: index + 1, total: STEPS.length })}
               </AppText>
             </Row>
+            {step === pointedAt && <BlankNotice form={form} step={step} />}
             <StepFields form={form} step={step} units={opened.draft.units} />
             {hints && <Banner tone="hint" text={t(`inspection.hint.${step}`)} />}
           </GloveGutters>

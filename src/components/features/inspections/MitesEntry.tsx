@@ -2,11 +2,12 @@ import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { TextEntry } from '@/components/forms'
-import { typedMitesPer100 } from '@/domain/inspection/form'
+import { formPart, type FormWith } from '@/components/forms/formPart'
+import { typedMitesPer100, type MitesTyped } from '@/domain/inspection/visitFields'
 import { useFormats } from '@/hooks/useFormats'
-import type { InspectionEntryProps } from './inspectionForm'
 
-export function MitesEntry({ form: { control } }: InspectionEntryProps): ReactElement {
+export function MitesEntry({ form }: { form: FormWith<MitesTyped> }): ReactElement {
+  const { control } = formPart(form)
   const { t } = useTranslation()
   const formats = useFormats()
   const [miteCount, sampleBees] = useWatch({ control, name: ['miteCount', 'sampleBees'] })

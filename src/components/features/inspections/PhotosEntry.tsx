@@ -3,14 +3,15 @@ import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { formPart, type FormWith } from '@/components/forms/formPart'
 import { GloveButton, GloveRow } from '@/components/glove'
 import { FieldMessage, RoundButton, Row } from '@/components/ui'
 import { colors, radii, space } from '@/constants/theme'
+import type { PhotosTyped } from '@/domain/inspection/visitFields'
 import { usePhotoFile } from '@/hooks/usePhotoUri'
 import { useSession } from '@/hooks/useSession'
 import { choosePhotos, takePhoto } from '@/services/device/camera'
 import { attachPhotos } from './attachPhotos'
-import type { InspectionEntryProps } from './inspectionForm'
 
 interface ThumbnailProps {
   id: string
@@ -36,10 +37,10 @@ function Thumbnail({ id, number, onRemove }: ThumbnailProps): ReactElement {
   )
 }
 
-export function PhotosEntry({ form }: InspectionEntryProps): ReactElement {
+export function PhotosEntry({ form }: { form: FormWith<PhotosTyped> }): ReactElement {
   const { t } = useTranslation()
   const { photos: files } = useSession()
-  const { control } = form
+  const { control } = formPart(form)
   const { field } = useController({ control, name: 'photos' })
   const work = useController({ control, name: 'photoWork' })
   const keeping = work.field.value === 'keeping'

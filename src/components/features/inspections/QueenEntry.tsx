@@ -2,15 +2,22 @@ import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { YesNoChoice } from '@/components/glove'
-import { FieldMessage } from '@/components/ui'
-import { QUEEN_STATUSES } from '@/domain/records/inspection'
+import { QUEEN_STATUSES, type QueenStatus } from '@/domain/records/inspection'
 import { GlovePairs } from './GlovePairs'
 import type { InspectionEntryProps } from './inspectionForm'
+import { NotCheckedButton } from './NotCheckedButton'
 
-export function QueenEntry({ form: { control } }: InspectionEntryProps): ReactElement {
+export function QueenEntry({ form: { control, setValue } }: InspectionEntryProps): ReactElement {
   const { t } = useTranslation()
-  const { field, fieldState } = useController({ control, name: 'queenStatus' })
+  const { field } = useController({ control, name: 'queenStatus' })
   const swarm = useController({ control, name: 'swarmCells' }).field
+  function choose(status: QueenStatus | null): void {
+    // "Eggs seen" also answers the question about eggs, and taking it back takes that back.
+    if (status === 'eggs_only') setValue('eggsSeen', true, { shouldDirty: true })
+    else if (field.value === 'eggs_only' && status !== 'seen')
+      setValue('eggsSeen', null, { shouldDirty: true })
+    field.onChange(status)
+  }
   return (
     <>
       <GlovePairs
@@ -19,11 +26,10 @@ export function QueenEntry({ form: { control } }: InspectionEntryProps): ReactEl
         buttons={QUEEN_STATUSES.map(status => ({
           label: t(`queenStatus.${status}`),
           checked: field.value === status,
-          invalid: fieldState.invalid,
-          onPress: () => field.onChange(status),
+          onPress: () => choose(status),
         }))}
       />
-      {fieldState.invalid && <FieldMessage error={t('quickLog.chooseOne')} />}
+      <NotCheckedButton value={field.value} onChange={choose} />
       <YesNoChoice
         label={t('flag.swarmCells')}
         value={swarm.value ?? undefined}

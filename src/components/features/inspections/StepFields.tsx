@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { CheckEntry, DayEntry, DecimalEntry, NotesEntry, TextEntry } from '@/components/forms'
+import { CheckEntry, DecimalEntry, NotesEntry } from '@/components/forms'
 import { space } from '@/constants/theme'
 import type { Step } from '@/domain/inspection/steps'
 import type { Units } from '@/domain/records/settings'
 import { unitSymbol } from '@/domain/display/units'
 import { DiseaseEntry } from './DiseaseEntry'
+import { EggsEntry } from './EggsEntry'
 import type { InspectionEntryProps } from './inspectionForm'
 import { MitesEntry } from './MitesEntry'
+import { MomentEntry } from './MomentEntry'
 import { PhotosEntry } from './PhotosEntry'
 import { QueenEntry } from './QueenEntry'
 import { RatingEntry } from './RatingEntry'
@@ -23,20 +25,29 @@ export function StepFields({ form, step, units }: StepFieldsProps): ReactElement
   const { t } = useTranslation()
   const { control } = form
   const help = t('inspection.optional')
-  const count = { control, inputMode: 'numeric' } as const
   const fields: Record<Step, ReactElement> = {
     queen: <QueenEntry form={form} />,
-    broodPattern: <RatingEntry form={form} scale="broodPattern" optional />,
+    broodPattern: (
+      <>
+        <RatingEntry form={form} scale="broodPattern" />
+        <EggsEntry form={form} />
+      </>
+    ),
     temperament: <RatingEntry form={form} scale="temperament" />,
     bees: (
       <>
         <RatingEntry form={form} scale="strength" />
-        <TextEntry {...count} name="framesBees" label={t('inspection.framesBees')} help={help} />
+        <DecimalEntry
+          control={control}
+          name="framesBees"
+          label={t('inspection.framesBees')}
+          help={help}
+        />
       </>
     ),
     broodFrames: (
-      <TextEntry
-        {...count}
+      <DecimalEntry
+        control={control}
         name="broodFrames"
         label={t('inspection.step.broodFrames')}
         help={help}
@@ -50,7 +61,12 @@ export function StepFields({ form, step, units }: StepFieldsProps): ReactElement
         help={help}
       />
     ),
-    mites: <MitesEntry form={form} />,
+    mites: (
+      <>
+        <MitesEntry form={form} />
+        <DecimalEntry control={control} name="miteDropPerDay" label={t('mites.drop')} />
+      </>
+    ),
     disease: <DiseaseEntry form={form} />,
     notes: (
       <>
@@ -64,17 +80,7 @@ export function StepFields({ form, step, units }: StepFieldsProps): ReactElement
       </>
     ),
     photos: <PhotosEntry form={form} />,
-    when: (
-      <>
-        <DayEntry control={control} name="day" label={t('common.date')} />
-        <TextEntry
-          control={control}
-          name="time"
-          label={t('inspection.time')}
-          keyboardType="numbers-and-punctuation"
-        />
-      </>
-    ),
+    when: <MomentEntry form={form} />,
   }
   // Keyed, so that no field carries its state into the next step's.
   return (

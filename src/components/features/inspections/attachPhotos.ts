@@ -1,15 +1,17 @@
+import { formPart, type FormWith } from '@/components/forms/formPart'
+import type { PhotosTyped } from '@/domain/inspection/visitFields'
 import { i18n } from '@/lib/i18n'
 import { keepPhoto, type Shot } from '@/services/device/camera'
 import type { PhotoFiles } from '@/services/storage/photoFiles'
 import { notify } from '@/stores/noticeStore'
-import type { InspectionForm } from './inspectionForm'
 
 /** Adds what the camera or the library gives to the form, once each photo file is safe on the device. */
 export async function attachPhotos(
-  form: InspectionForm,
+  whole: FormWith<PhotosTyped>,
   files: PhotoFiles,
   getShots: () => Promise<Shot | Shot[]>,
 ): Promise<void> {
+  const form = formPart(whole)
   // The draft keeps this, because Android may kill the app while the camera is open.
   form.setValue('photoWork', 'choosing')
   try {

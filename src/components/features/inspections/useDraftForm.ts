@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useSchemaForm } from '@/components/forms'
-import { inspectionFormSchema } from '@/domain/inspection/form'
+import { inspectionFormSchema, typedInspection } from '@/domain/inspection/form'
 import type { Step } from '@/domain/inspection/steps'
 import { useSession } from '@/hooks/useSession'
 import { recoverShot } from '@/services/device/camera'
@@ -19,7 +19,9 @@ interface DraftForm {
 export function useDraftForm(opened: OpenDraft): DraftForm {
   const { photos } = useSession()
   const { startedAt, units, typed } = opened.draft
-  const form = useSchemaForm(inspectionFormSchema({ at: startedAt }, units), typed)
+  // A draft from an earlier release lacks the fields added since.
+  const filled = { ...typedInspection({ at: startedAt }, units), ...typed }
+  const form = useSchemaForm(inspectionFormSchema({ at: startedAt }, units), filled)
   const [step, setStep] = useState(opened.draft.step)
 
   useEffect(

@@ -6,7 +6,7 @@ import { Pressable, StyleSheet } from 'react-native'
 import { Icon, Row } from '@/components/ui'
 import { colors, radii } from '@/constants/theme'
 import { analysisOf, photosOf, type PhotoRecord } from '@/domain/attachments/photos'
-import type { AnyRecord, RecordOf } from '@/domain/records/record'
+import type { AnyRecord } from '@/domain/records/record'
 import { usePhotoFile } from '@/hooks/usePhotoUri'
 
 const THUMBNAIL_SIDE = 72
@@ -36,13 +36,14 @@ function Thumbnail({ photo, label, isUploaded }: ThumbnailProps): ReactElement {
 }
 
 interface PhotoStripProps {
-  inspection: RecordOf<'inspection'>
+  /** The id of an inspection or an action. */
+  ownerId: string
   history: readonly AnyRecord[]
 }
 
-export function PhotoStrip({ inspection, history }: PhotoStripProps): ReactElement | null {
+export function PhotoStrip({ ownerId, history }: PhotoStripProps): ReactElement | null {
   const { t } = useTranslation()
-  const photos = photosOf(inspection.id, history)
+  const photos = photosOf(ownerId, history)
   if (photos.length === 0) return null
   return (
     <Row>

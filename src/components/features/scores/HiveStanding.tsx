@@ -20,12 +20,17 @@ export function HiveStanding({ hive, children }: HiveStandingProps): ReactElemen
   const age = useAge()
   const summary = useHiveSummary(hive.id)
   const latest = summary?.latest
+  const seenAt = latest?.at ?? summary?.inspectedAt
   const active = isActive(hive)
   return (
     <Row>
       {!active && <Pill tone="neutral" label={t(`hive.status.${hive.data.status}`)} />}
-      <ScoreChip score={latest?.score} muted={!active} />
-      <AppText variant="caption">{latest ? age(latest.at) : t('age.never')}</AppText>
+      {hive.data.status !== 'dead' && (
+        <>
+          <ScoreChip score={latest?.score} muted={!active} />
+          <AppText variant="caption">{seenAt ? age(seenAt) : t('age.never')}</AppText>
+        </>
+      )}
       {active && summary && <FlagPills flags={summary.flags} />}
       {active && <DraftPill hiveId={hive.id} />}
       {children}

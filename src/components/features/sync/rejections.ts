@@ -21,6 +21,8 @@ const KINDS = new Map(
       editor: (id, hiveId) => `/hive/${hiveId}/treatment/${id}`,
     },
     harvest: { name: 'sync.kind.harvest', editor: (id, hiveId) => `/hive/${hiveId}/harvest/${id}` },
+    action: { name: 'work.what', editor: (id, hiveId) => `/hive/${hiveId}/work/${id}` },
+    job: { name: 'job.name', editor: (id, hiveId) => `/hive/${hiveId}/job/${id}` },
     photo: { name: 'quickLog.photo' },
     batch: { name: 'more.harvests', editor: id => `/batch/${id}` },
     sale: { name: 'more.sales', editor: id => `/sales/${id}` },

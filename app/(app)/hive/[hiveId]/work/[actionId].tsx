@@ -1,0 +1,1 @@
+export { HiveWorkPage as default } from '@/components/features/work/HiveWorkPage'

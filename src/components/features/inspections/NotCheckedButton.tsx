@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { GloveButton, GloveRow } from '@/components/glove'
+
+interface NotCheckedButtonProps {
+  value: unknown
+  onChange: (value: null) => void
+}
+
+/** Takes an answer back. */
+export function NotCheckedButton({ value, onChange }: NotCheckedButtonProps): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <GloveRow>
+      <GloveButton
+        role="checkbox"
+        size={16}
+        label={t('common.notChecked')}
+        checked={value === null}
+        onPress={() => onChange(null)}
+      />
+    </GloveRow>
+  )
+}
