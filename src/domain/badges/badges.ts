@@ -18,16 +18,34 @@ const bestUnflaggedScore: Measure = summaries =>
     0,
   )
 
+type Evidence = (summary: HiveSummary) => string | null | undefined
+
+const inspectedAt: Evidence = summary => summary.inspectedAt
+const countedAt: Evidence = ({ lastMites }) => lastMites?.at
+
+interface Badge {
+  code: string
+  goal: number
+  measure: Measure
+  /** Dates a badge that Quick Log earns, since none is awarded until Quick Log closes. */
+  evidence?: Evidence
+}
+
 const BADGES = [
-  { code: 'firstInspection', goal: 1, measure: inspections },
-  { code: 'regular', goal: 25, measure: inspections },
-  { code: 'seasoned', goal: 250, measure: inspections },
+  { code: 'firstInspection', goal: 1, measure: inspections, evidence: inspectedAt },
+  { code: 'regular', goal: 25, measure: inspections, evidence: inspectedAt },
+  { code: 'seasoned', goal: 250, measure: inspections, evidence: inspectedAt },
   { code: 'growing', goal: 3, measure: (_, hiveIndex) => activeHives(hiveIndex).length },
-  { code: 'miteCount', goal: 1, measure: total(({ lastMites }) => !!lastMites) },
-  { code: 'thriving', goal: 90, measure: bestUnflaggedScore },
+  {
+    code: 'miteCount',
+    goal: 1,
+    measure: total(({ lastMites }) => !!lastMites),
+    evidence: countedAt,
+  },
+  { code: 'thriving', goal: 90, measure: bestUnflaggedScore, evidence: inspectedAt },
   { code: 'firstTreatment', goal: 1, measure: total(({ treatments }) => treatments.length) },
   { code: 'firstHarvest', goal: 1, measure: total(({ harvests }) => !!harvests) },
-] as const satisfies readonly { code: string; goal: number; measure: Measure }[]
+] as const satisfies readonly Badge[]
 
 export type BadgeCode = (typeof BADGES)[number]['code']
 
@@ -52,4 +70,11 @@ export function badgeStandings(
     const earnedAt = kept.get(code) ?? null
     return { code, goal, reached, earnedAt, earned: earnedAt !== null || reached >= goal }
   })
+}
+
+/** When a badge that is reached `now` was earned. */
+export function earnedAtOf(code: BadgeCode, summaries: HiveSummaries, now: number): string {
+  const badge: Badge | undefined = BADGES.find(other => other.code === code)
+  const times = [...summaries.values()].map(one => Date.parse(badge?.evidence?.(one) ?? '') || 0)
+  return new Date(Math.min(now, Math.max(0, ...times) || now)).toISOString()
 }
