@@ -1,5 +1,7 @@
-import { anApiary, aSettings } from '@test/support/records'
+import { anApiary, anApiaryWithHives, aSettings } from '@test/support/records'
 import { newTask, removedTask, rewordedTask, toggledTask } from '@/services/writes/winterWrites'
+import { indexHives } from '@/domain/hives/hiveIndex'
+import { destinationOf, upcomingReminders } from '@/domain/reminders/reminders'
 import { checklistOf } from '@/domain/winter/checklist'
 import { winterCountdown } from '@/domain/winter/countdown'
 
@@ -81,4 +83,21 @@ test('a standard task saved with its words unchanged still follows the language'
   const [task] = list([]).tasks
   const records = [rewordedTask(task, place, task.label)]
   expect(list(records, 2027, () => 'Honigräume').tasks[0].label).toBe('Honigräume')
+})
+
+test('a winter reminder opens the checklist, and stops once this winter’s is done', () => {
+  const { apiary, records } = anApiaryWithHives(1)
+  const overview = { hiveIndex: indexHives(records), summaries: new Map(), settings: {} }
+  const reminders = checklists =>
+    upcomingReminders({ ...overview, checklists }, '2027-09-01').filter(
+      ({ topic }) => topic === 'winter',
+    )
+  function allTicked(season) {
+    const winter = { apiaryId: apiary.id, season }
+    return checklistOf(winter, [], String).tasks.map(task => toggledTask(task, winter))
+  }
+  expect(destinationOf(reminders([]))).toEqual({ apiaryId: apiary.id, winter: true })
+  expect(reminders(allTicked(2027).slice(1))).toHaveLength(2)
+  expect(reminders(allTicked(2026))).toHaveLength(2)
+  expect(reminders(allTicked(2027))).toEqual([])
 })

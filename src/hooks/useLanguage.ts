@@ -6,7 +6,7 @@ import { useSessionStore } from '@/stores/sessionStore'
 
 const never = (): (() => void) => () => {}
 
-/** Speaks the keeper's language, or the device's before sign-in. True once the first has loaded. */
+/** Speaks the keeper's language, else the last spoken, else the device's. True once one has loaded. */
 export function useLanguage(): boolean {
   const opened = useSessionStore(({ status }) => status !== 'starting')
   const state = useSessionStore(({ session }) => session?.logbook.state)
@@ -14,10 +14,10 @@ export function useLanguage(): boolean {
     state?.subscribe ?? never,
     () => state && settingsRecordOf(state.getState())?.data.locale,
   )
-  const locale = chosen ?? deviceDefaults.locale
   const [loaded, setLoaded] = useState(false)
+  const locale = chosen ?? (loaded ? null : deviceDefaults.locale)
   useEffect(() => {
-    if (opened) void speak(locale).then(() => setLoaded(true))
+    if (opened && locale) void speak(locale).then(() => setLoaded(true))
   }, [opened, locale])
   return loaded
 }

@@ -1,4 +1,4 @@
-import { countInUse, hasRoom, PLANS } from '@/domain/billing/plans'
+import { countInUse, hasRoom, PLANS, type PaidFeature } from '@/domain/billing/plans'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { currentPlan, openUpgrade, type UpgradeReason } from '@/stores/planStore'
 import { useSession } from './useSession'
@@ -8,7 +8,7 @@ export interface PlanGate {
   mayAddApiary: () => boolean
   /** Reactivating a hive counts as adding one. */
   mayAddHives: (count: number) => boolean
-  mayUsePro: () => boolean
+  mayUsePro: (feature: PaidFeature) => boolean
 }
 
 /** Counts at the tap, so a screen that holds the gate never renders again for it. */
@@ -28,6 +28,6 @@ export function usePlanGate(): PlanGate {
   return {
     mayAddApiary: () => mayAdd('apiaries', 1),
     mayAddHives: count => mayAdd('hives', count),
-    mayUsePro: () => allow(PLANS[currentPlan()].paidFeatures, 'offer'),
+    mayUsePro: feature => allow(PLANS[currentPlan()].paidFeatures, feature),
   }
 }

@@ -1,5 +1,6 @@
 import type { RecordOf } from '@/domain/records/record'
 import { SETTINGS_ID, type Settings } from '@/domain/records/settings'
+import { startingSettings } from '@/lib/startingSettings'
 import { deviceDefaults } from '@/services/device/locale'
 import { settingsRecordOf } from '@/services/logbook/coreRecords'
 import { editedRecord, sharedRecord } from '@/services/writes/recordWrites'
@@ -15,5 +16,5 @@ export function useRevisedSettings(): (changes: Partial<Settings>) => RecordOf<'
   return changes =>
     current
       ? editedRecord(current, changes)
-      : sharedRecord('settings', SETTINGS_ID, deviceDefaults, changes)
+      : sharedRecord('settings', SETTINGS_ID, startingSettings(), changes)
 }

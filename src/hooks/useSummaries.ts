@@ -3,6 +3,7 @@ import { useState } from 'react'
 import type { Overview } from '@/domain/reminders/reminders'
 import type { HiveSummaries } from '@/domain/hives/summary'
 import { useLogbook, useHiveIndex } from './useLogbook'
+import { useTypePartition } from './usePartition'
 import { useSession } from './useSession'
 import { useSettings } from './useSettings'
 
@@ -17,5 +18,11 @@ export function useSummaries(): HiveSummaries {
 }
 
 export function useOverview(): Overview {
-  return { hiveIndex: useHiveIndex(), summaries: useSummaries(), settings: useSettings() }
+  const checklists = useTypePartition('checklistItem').records
+  return {
+    hiveIndex: useHiveIndex(),
+    summaries: useSummaries(),
+    settings: useSettings(),
+    checklists,
+  }
 }

@@ -1,9 +1,9 @@
 import { create } from 'zustand'
-import { planOnDevice, type Plan } from '@/domain/billing/plans'
+import { planOnDevice, type PaidFeature, type Plan } from '@/domain/billing/plans'
 import { useSessionStore } from './sessionStore'
 
-/** The cap that was met, or "offer" when the keeper asked to see Pro. */
-export type UpgradeReason = 'apiaries' | 'hives' | 'offer'
+/** The cap that was met, the paid feature that was tried, or "offer" when the keeper asked to see Pro. */
+export type UpgradeReason = 'apiaries' | 'hives' | PaidFeature | 'offer'
 
 export const useUpgradeStore = create<{ reason: UpgradeReason | null }>(() => ({ reason: null }))
 

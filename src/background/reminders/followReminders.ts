@@ -6,7 +6,7 @@ import type { DeviceAccess } from '@/services/device/deviceAccess'
 import { notifier } from '@/services/device/notifier'
 import type { Logbook } from '@/services/logbook/logbook'
 import { useSessionStore, type Session } from '@/stores/sessionStore'
-import { onOverviewChange } from '@/services/logbook/overview'
+import { CHECKLISTS, onOverviewChange } from '@/services/logbook/overview'
 import {
   keepCalendarChoice,
   mirrorCalendar,
@@ -92,6 +92,7 @@ export function followReminders({
     // Quick Log gets the whole thread. Closing it, or putting the phone away, catches up.
     if (!quickLog.state.getState().screen) timer = setTimeout(refreshReminders, QUIET_MS, logbook)
   }
+  const stopChecklists = logbook.watch([CHECKLISTS])
   const stopRecords = onOverviewChange(logbook, refreshSoon)
   const stopQuickLog = quickLog.state.subscribe(({ screen }, before) => {
     if (screen !== before.screen) refreshSoon()
@@ -104,6 +105,7 @@ export function followReminders({
 
   return () => {
     clearTimeout(timer)
+    stopChecklists()
     stopRecords()
     stopQuickLog()
     appState.remove()

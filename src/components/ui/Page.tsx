@@ -16,6 +16,8 @@ export interface PageProps {
   kind?: 'stack' | 'tab' | 'root'
   /** Where "back" leads when nothing is behind this screen. */
   parent?: Href
+  /** For a screen whose steps are not routes. */
+  onBack?: () => void
   /** A `RoundButton` at the header's right. */
   action?: ReactNode
   /** Stays at the bottom. */
@@ -32,7 +34,7 @@ function FocusedNotice(): ReactElement | null {
 
 /** The frame of every screen. Its child is a `PageScroll` or a `PageList`. */
 export function Page(props: PageProps): ReactElement {
-  const { title, kind = 'stack', parent, action, footer, white, children } = props
+  const { title, kind = 'stack', parent, onBack, action, footer, white, children } = props
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   const stacked = kind === 'stack'
@@ -45,7 +47,7 @@ export function Page(props: PageProps): ReactElement {
             <RoundButton
               icon="arrow-left"
               label={t('common.back')}
-              onPress={() => goBack(parent)}
+              onPress={onBack ?? (() => goBack(parent))}
             />
           )}
           <AppText

@@ -9,6 +9,7 @@ interface PageListProps<T> {
   /** Rows are recycled, so they hold no state of their own. */
   renderItem: (item: T) => ReactElement
   header?: ReactNode
+  footer?: ReactElement
   empty?: ReactElement
 }
 
@@ -17,7 +18,7 @@ const DRAW_DISTANCE = 250
 const KEEP_AT_TOP = { disabled: true }
 
 export function PageList<T>(props: PageListProps<T>): ReactElement {
-  const { items, keyOf, renderItem, header, empty } = props
+  const { items, keyOf, renderItem, header, footer, empty } = props
   return (
     <FlashList
       data={items}
@@ -26,6 +27,7 @@ export function PageList<T>(props: PageListProps<T>): ReactElement {
       ListHeaderComponent={
         header ? <View style={[styles.row, styles.header]}>{header}</View> : null
       }
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       // Otherwise a new first row would appear above the top, out of sight.
       maintainVisibleContentPosition={KEEP_AT_TOP}

@@ -1,8 +1,10 @@
 import { addDays, dayOf } from '../time/days'
+import type { AnyRecord } from '../records/record'
 import type { Settings } from '../records/settings'
 import { hemisphereOf } from '../time/seasons'
 import type { HiveSummaries } from '../hives/summary'
 import { withheldThrough, type TreatmentSummary } from '../treatments/summary'
+import { checklistsByApiary, isChecklistDone } from '../winter/checklist'
 import { winterCountdown } from '../winter/countdown'
 import {
   activeHives,
@@ -26,6 +28,8 @@ export interface Overview {
   hiveIndex: HiveIndex
   summaries: HiveSummaries
   settings: Settings
+  /** The winter checklists' records. Absent until they have been read. */
+  checklists?: readonly AnyRecord[]
 }
 
 export interface Reminder {
@@ -83,10 +87,15 @@ function swarmReminders(
   })
 }
 
-function winterReminders({ hiveIndex, settings }: Overview, from: string): Reminder[] {
+function winterReminders(
+  { hiveIndex, settings, checklists = [] }: Overview,
+  from: string,
+): Reminder[] {
+  const byApiary = checklistsByApiary(checklists)
   return hiveIndex.apiaries.flatMap(apiary => {
     if (!hiveIndex.hivesByApiary.get(apiary.id)?.some(isActive)) return []
-    const winterDate = winterCountdown(apiary, settings, from).date
+    const { date: winterDate, season } = winterCountdown(apiary, settings, from)
+    if (isChecklistDone({ apiaryId: apiary.id, season }, byApiary.get(apiary.id))) return []
     return WINTER_NOTICE_DAYS.map(days => addDays(winterDate, -days))
       .filter(day => day >= from)
       .map((day): Reminder => ({ topic: 'winter', day, apiary, winterDate }))
@@ -181,11 +190,15 @@ export function hivesOf(reminders: readonly Reminder[]): HiveRecord[] {
 export interface Destination {
   hiveId?: string
   apiaryId?: string
+  /** The apiary's winter checklist. */
+  winter?: boolean
 }
 
 /** The one hive or the one apiary that these are about, if there is one. */
 export function destinationOf([first, ...others]: Group<Reminder>): Destination {
   if (first.hive && others.every(({ hive }) => hive === first.hive))
     return { hiveId: first.hive.id }
-  return others.every(({ apiary }) => apiary === first.apiary) ? { apiaryId: first.apiary.id } : {}
+  if (others.some(({ apiary }) => apiary !== first.apiary)) return {}
+  const winter = [first, ...others].every(({ topic }) => topic === 'winter')
+  return { apiaryId: first.apiary.id, ...(winter && { winter }) }
 }

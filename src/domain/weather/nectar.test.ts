@@ -37,3 +37,13 @@ test('days that are past at the apiary do not count', () => {
   expect(outlook([{}, {}, {}], NOON + 86_400_000).goodDays).toBe(2)
   expect(outlook([{}, {}, {}], NOON, 13 * 3600).goodDays).toBe(2)
 })
+
+test.each([
+  [1, false],
+  [2, false],
+  [3, null],
+  [6, null],
+  [30, null],
+])('a cold week’s forecast that is %i days old gives the verdict %s', (age, verdict) => {
+  expect(outlook(Array(7).fill({ tempC: 5 }), NOON + age * 86_400_000).flowLikely).toBe(verdict)
+})

@@ -1,13 +1,15 @@
 import { addDays } from '../time/days'
 import type { Forecast, ForecastDay } from './forecast'
 
+const OUTLOOK_DAYS = 7
 const GOOD_DAYS_FOR_FLOW = 3
 
 export interface NectarOutlook {
   /** Today and the six days after it, as far as the forecast reaches. */
   days: { date: string; good: boolean }[]
   goodDays: number
-  flowLikely: boolean
+  /** Null when the days that an old forecast does not reach could decide it. */
+  flowLikely: boolean | null
 }
 
 function isGoodDay({ tempC, precipitationChance, windKph }: ForecastDay): boolean {
@@ -22,8 +24,10 @@ export function nectarOutlook(
 ): NectarOutlook {
   const today = new Date(now + forecast.utcOffsetSeconds * 1000).toISOString().slice(0, 10)
   const days = forecast.days
-    .filter(({ date }) => date >= today && date <= addDays(today, 6))
+    .filter(({ date }) => date >= today && date <= addDays(today, OUTLOOK_DAYS - 1))
     .map(day => ({ date: day.date, good: isGoodDay(day) }))
   const goodDays = days.filter(({ good }) => good).length
-  return { days, goodDays, flowLikely: goodDays >= GOOD_DAYS_FOR_FLOW }
+  const flowLikely = goodDays >= GOOD_DAYS_FOR_FLOW
+  const isPossible = goodDays + OUTLOOK_DAYS - days.length >= GOOD_DAYS_FOR_FLOW
+  return { days, goodDays, flowLikely: flowLikely === isPossible ? flowLikely : null }
 }

@@ -70,3 +70,10 @@ export function checklistOf(
     removed: standard.flatMap(({ record }) => (record?.deletedAt ? record : [])),
   }
 }
+
+export function isChecklistDone(
+  winter: { apiaryId: string; season: number },
+  records: readonly ChecklistRecord[] = [],
+): boolean {
+  return records.length > 0 && checklistOf(winter, records, String).tasks.every(({ done }) => done)
+}

@@ -14,11 +14,16 @@ export function authenticate(http: Http, entrance: Entrance, data: Credentials):
   return request(http, signedInSchema, { method: 'POST', url: `/auth/${entrance}`, data })
 }
 
-export function requestResetCode(http: Http, email: string): Promise<CodeDelivery> {
+export function requestResetCode(
+  http: Http,
+  email: string,
+  language: string,
+): Promise<CodeDelivery> {
   return request(http, codeDeliverySchema, {
     method: 'POST',
     url: '/auth/reset-code',
     data: { email },
+    headers: { 'Accept-Language': language },
   })
 }
 

@@ -8,6 +8,7 @@ import { DemoBanner } from '../demo/DemoBanner'
 import { DueReminders } from '../reminders/DueReminders'
 import { SyncBanner } from '../sync/SyncBanner'
 import { ApiaryRow } from './ApiaryRow'
+import { RestoreLink } from './RestoreLink'
 
 export function ApiariesPage(): ReactElement {
   const { t } = useTranslation()
@@ -44,6 +45,7 @@ export function ApiariesPage(): ReactElement {
             <DueReminders />
           </>
         }
+        footer={<RestoreLink />}
         empty={
           <EmptyState icon="beehive-outline" title={t('apiary.none')} text={t('apiary.noneText')}>
             <Button icon="plus" label={t('apiary.add')} onPress={add} />

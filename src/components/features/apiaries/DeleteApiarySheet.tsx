@@ -9,6 +9,8 @@ import { deletedApiary } from '@/services/writes/apiaryDeletion'
 import { editedRecord } from '@/services/writes/recordWrites'
 import { newActions } from '@/services/writes/workWrites'
 import { notifyFailure } from '@/stores/noticeStore'
+import { ArchiveWarning } from '../plans/ArchiveWarning'
+import { RestoreHint } from './RestoreLink'
 
 interface DeleteApiarySheetProps {
   apiary: ApiaryRecord
@@ -71,8 +73,12 @@ export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): 
           {t(chosenId ? 'apiaryDetail.moveNote' : 'apiaryDetail.deleteNote')}
         </AppText>
       )}
+      <RestoreHint />
       {!chosenId && hives.some(isActive) && (
-        <Button label={t('apiaryDetail.archiveInstead')} onPress={archive} />
+        <>
+          <ArchiveWarning />
+          <Button label={t('apiaryDetail.archiveInstead')} onPress={archive} />
+        </>
       )}
     </ConfirmSheet>
   )

@@ -12,13 +12,20 @@ interface CredentialsFormProps {
   entrance: Entrance
   email?: string
   onDone?: () => void
+  /** Gets the email as typed so far. */
+  onForgot?: (email: string) => void
 }
 
-export function CredentialsForm({ entrance, email, onDone }: CredentialsFormProps): ReactElement {
+export function CredentialsForm({
+  entrance,
+  email,
+  onDone,
+  onForgot,
+}: CredentialsFormProps): ReactElement {
   const { t } = useTranslation()
   const isNew = entrance === 'sign-up'
   const { attempt, busy, failure } = useAttempt()
-  const { control, handleSubmit } = useSchemaForm(isNew ? signUpSchema : signInSchema, {
+  const { control, handleSubmit, getValues } = useSchemaForm(isNew ? signUpSchema : signInSchema, {
     email: email ?? '',
     password: '',
   })
@@ -36,6 +43,13 @@ export function CredentialsForm({ entrance, email, onDone }: CredentialsFormProp
       />
       {failure && <Banner tone="bad" text={failure} />}
       <Button label={t(isNew ? 'auth.signUp' : 'auth.signIn')} busy={busy} onPress={submit} />
+      {onForgot && (
+        <Button
+          look="link"
+          label={t('passwordReset.link')}
+          onPress={() => onForgot(getValues('email'))}
+        />
+      )}
     </>
   )
 }

@@ -10,6 +10,10 @@ import type { Entrance } from '@/services/api/auth'
 import { DemoButton } from '../demo/DemoButton'
 import { CredentialsForm } from './CredentialsForm'
 
+function openReset(email: string): void {
+  router.push({ pathname: '/forgot-password', params: email ? { email } : {} })
+}
+
 export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement {
   const { t } = useTranslation()
   const isNew = entrance === 'sign-up'
@@ -28,14 +32,7 @@ export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement
     >
       <FormScroll>
         <AppText color={colors.muted}>{t(isNew ? 'auth.signUpIntro' : 'auth.tagline')}</AppText>
-        <CredentialsForm entrance={entrance} />
-        {!isNew && (
-          <Button
-            look="link"
-            label={t('passwordReset.link')}
-            onPress={() => router.push('/forgot-password')}
-          />
-        )}
+        <CredentialsForm entrance={entrance} onForgot={isNew ? undefined : openReset} />
         <Button
           look="secondary"
           label={t(isNew ? 'auth.haveAccount' : 'auth.newHere')}

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FormScroll, TextEntry, useSchemaForm } from '@/components/forms'
@@ -13,13 +14,14 @@ import { EmailEntry, PasswordEntry } from './credentialEntries'
 
 /** Also shown inside a session whose token was revoked, so that logging never has to stop. */
 export function ResetPasswordPage(): ReactElement {
-  const { t } = useTranslation()
+  const { t, i18n } = useTranslation()
   const email = useSessionStore(({ account }) => account?.user.email)
+  const carried = useLocalSearchParams<{ email?: string }>()
   const [sent, setSent] = useState<CodeDelivery | null>(null)
   const asking = useAttempt()
   const resetting = useAttempt()
   const { control, handleSubmit, trigger, getValues } = useSchemaForm(passwordResetSchema, {
-    email: email ?? '',
+    email: email ?? carried.email ?? '',
     code: '',
     newPassword: '',
   })
@@ -28,7 +30,8 @@ export function ResetPasswordPage(): ReactElement {
     asking.attempt(async () => {
       setSent(null)
       if (!(await trigger('email'))) return
-      setSent(await requestResetCode(createHttp(API_URL), emailField.parse(getValues('email'))))
+      const typed = emailField.parse(getValues('email'))
+      setSent(await requestResetCode(createHttp(API_URL), typed, i18n.language))
     })
   const submit = (): Promise<void> =>
     resetting.attempt(

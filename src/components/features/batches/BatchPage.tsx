@@ -33,7 +33,7 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const { contents, ...reading } = useBatchContents(record)
 
   function addHarvest(): void {
-    if (mayUsePro()) router.push(`/harvests/add?batchId=${record.id}`)
+    if (mayUsePro('harvests')) router.push(`/harvests/add?batchId=${record.id}`)
   }
 
   async function remove(): Promise<void> {

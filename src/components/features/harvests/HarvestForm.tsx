@@ -94,7 +94,7 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
       title={t(harvest ? 'harvest.edit' : 'harvest.add')}
       parent={parent}
       form={form}
-      allows={() => !!harvest || mayUsePro()}
+      allows={() => !!harvest || mayUsePro('harvests')}
       onSubmit={submit}
     >
       <ProGate feature="harvests" hasRecords={!!harvest}>

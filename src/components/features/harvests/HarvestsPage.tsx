@@ -33,7 +33,7 @@ export function HarvestsPage(): ReactElement {
   const kg = [...summaries.values()].reduce((sum, { harvests }) => sum + lifetimeKg(harvests), 0)
 
   function add(): void {
-    if (mayUsePro()) router.push('/harvests/add')
+    if (mayUsePro('harvests')) router.push('/harvests/add')
   }
 
   const header = (

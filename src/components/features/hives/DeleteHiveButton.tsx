@@ -6,6 +6,8 @@ import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord, editedRecord } from '@/services/writes/recordWrites'
 import { notifyFailure } from '@/stores/noticeStore'
+import { RestoreHint } from '../apiaries/RestoreLink'
+import { ArchiveWarning } from '../plans/ArchiveWarning'
 
 export function DeleteHiveButton({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
@@ -36,6 +38,8 @@ export function DeleteHiveButton({ hive }: { hive: HiveRecord }): ReactElement {
           onConfirm={remove}
           onClose={() => setAsking(false)}
         >
+          <RestoreHint />
+          {isActive(hive) && <ArchiveWarning />}
           {isActive(hive) && <Button label={t('hiveDetail.archiveInstead')} onPress={archive} />}
         </ConfirmSheet>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { useFormState } from 'react-hook-form'
+import { useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { Figure } from '@/components/ui'
@@ -16,6 +16,7 @@ import { goBack } from '@/lib/navigation'
 import { hivePartition } from '@/services/logbook/partitionNames'
 import { editedHive } from '@/services/writes/hiveWrites'
 import { apiaryOptions } from '../apiaries/apiaryOptions'
+import { ArchiveWarning } from '../plans/ArchiveWarning'
 import { PrintTagsButton } from '../scan/PrintTagsButton'
 import { HiveDetailEntries } from './HiveDetailEntries'
 
@@ -32,6 +33,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   )
   const { control } = form
   const { isDirty } = useFormState({ control })
+  const isRetiring = useWatch({ control, name: 'status' }) !== 'active' && isActive(hive)
   const apiary = hiveIndex.apiaryById.get(hive.data.apiaryId)
 
   async function submit(values: HiveValues): Promise<void> {
@@ -67,6 +69,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
           label: t(`hive.status.${value}`),
         }))}
       />
+      {isRetiring && <ArchiveWarning />}
       <HiveDetailEntries control={control} />
       <Figure name={t('hiveDetail.tagCode')} value={printedTagCode(hive.data.qrCode)} />
       {/* A tag shows the saved name and apiary. */}

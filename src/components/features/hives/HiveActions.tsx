@@ -11,7 +11,7 @@ export function HiveActions({ hive }: { hive: HiveRecord }): ReactElement {
   const { mayUsePro } = usePlanGate()
   const inspected = !!useHiveSummary(hive.id)?.inspectedAt
   function addHarvest(): void {
-    if (mayUsePro()) router.push(`/hive/${hive.id}/harvest/new`)
+    if (mayUsePro('harvests')) router.push(`/hive/${hive.id}/harvest/new`)
   }
   return (
     <>

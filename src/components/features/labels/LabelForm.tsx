@@ -86,7 +86,7 @@ export function LabelForm({
   }
 
   function allows(values: LabelValues): boolean {
-    if (!stored && !mayUsePro()) return false
+    if (!stored && !mayUsePro('harvests')) return false
     if (url && caution) setAsking(values)
     return !(url && caution)
   }

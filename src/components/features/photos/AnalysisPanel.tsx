@@ -80,9 +80,14 @@ export function AnalysisPanel({ photoId, analysis }: AnalysisPanelProps): ReactE
   if (analysis?.state === 'done') return <Findings analysis={analysis} />
   const state = analysis?.state ?? 'pending'
   const canRetry = (state === 'failed' || state === 'limited') && !logbook.readOnly
+  // Only the vision model failed.
+  const isMeasured = !!analysis && analysis.findings.length > 0
   return (
     <>
-      <AppText variant="title">{t(`photoAnalysis.state.${state}`)}</AppText>
+      {isMeasured && <Findings analysis={analysis} />}
+      <AppText variant="title">
+        {t(isMeasured ? 'photoAnalysis.noSuggestions' : `photoAnalysis.state.${state}`)}
+      </AppText>
       <AppText variant="caption">{t(`photoAnalysis.detail.${state}`)}</AppText>
       {state === 'limited' && isFree && (
         <Button label={t('plan.seePro')} onPress={() => openUpgrade('offer')} />

@@ -8,13 +8,20 @@ import { PAID_FEATURES, PLANS } from '@/domain/billing/plans'
 import { closeUpgrade, type UpgradeReason } from '@/stores/planStore'
 import { Offers } from './Offers'
 
+function Reason({ reason }: { reason: Exclude<UpgradeReason, 'offer'> }): ReactElement {
+  const { t } = useTranslation()
+  const text =
+    reason === 'apiaries' || reason === 'hives'
+      ? t(`plan.cap.${reason}`, { count: PLANS.free[reason] })
+      : t('plan.paidOnly', { feature: t(`plan.feature.${reason}`) })
+  return <Banner tone="warning" text={text} />
+}
+
 export function UpgradeSheet({ reason }: { reason: UpgradeReason }): ReactElement {
   const { t } = useTranslation()
   return (
     <Sheet title={t('plan.upgrade')} onClose={closeUpgrade}>
-      {reason !== 'offer' && (
-        <Banner tone="warning" text={t(`plan.cap.${reason}`, { count: PLANS.free[reason] })} />
-      )}
+      {reason !== 'offer' && <Reason reason={reason} />}
       {(['noCaps', ...PAID_FEATURES] as const).map(feature => (
         <Row key={feature} spread>
           <Icon name="check" size={18} color={colors.primary} />

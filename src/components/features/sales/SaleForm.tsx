@@ -51,7 +51,7 @@ export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactEleme
       title={t(sale ? 'sales.edit' : 'sales.add')}
       parent="/sales"
       form={form}
-      allows={() => !!sale || mayUsePro()}
+      allows={() => !!sale || mayUsePro('sales')}
       onSubmit={values =>
         store(sale ? editedRecord(sale, changesIn(values)) : newRecord('sale', values))
       }

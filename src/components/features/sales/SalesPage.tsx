@@ -21,7 +21,7 @@ export function SalesPage(): ReactElement {
         <Button
           icon="plus"
           label={t('sales.add')}
-          onPress={() => mayUsePro() && router.push('/sales/new')}
+          onPress={() => mayUsePro('sales') && router.push('/sales/new')}
         />
       }
     >

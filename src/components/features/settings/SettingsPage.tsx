@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { Card, Choice, LinkRow, Page, PageScroll } from '@/components/ui'
 import { HEMISPHERE_CHOICES, type Settings } from '@/domain/records/settings'
 import { useSave } from '@/hooks/useSave'
+import { useSession } from '@/hooks/useSession'
 import { useRevisedSettings, useSettings } from '@/hooks/useSettings'
+import { openDemo } from '@/stores/demoSession'
 import { notifyFailure } from '@/stores/noticeStore'
 import { AccountSettings } from '../account/AccountSettings'
 import { PreferenceFields } from '../onboarding/PreferenceFields'
@@ -16,8 +18,11 @@ export function SettingsPage(): ReactElement {
   const settings = useSettings()
   const revised = useRevisedSettings()
   const save = useSave()
+  const isDemo = useSession().logbook.readOnly
   function change(changes: Partial<Settings>): void {
-    save([revised(changes)]).catch(notifyFailure)
+    // The demo stores nothing, so it is made anew, with its sample texts in the new language.
+    const changed = isDemo ? openDemo({ ...settings, ...changes }) : save([revised(changes)])
+    changed.catch(notifyFailure)
   }
   return (
     <Page title={t('more.settings')} parent="/more">

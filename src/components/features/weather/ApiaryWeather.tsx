@@ -37,7 +37,9 @@ function LocalForecast({ coordinates }: { coordinates: Coordinates }): ReactElem
         </AppText>
       )}
       {weather && <WeatherLine weather={weather} />}
-      {days.length > 0 && (
+      {flowLikely === null ? (
+        <AppText variant="caption">{t('weather.tooOld')}</AppText>
+      ) : (
         <Row>
           <Pill
             icon="flower-outline"

@@ -23,20 +23,20 @@ export function ChecklistPage({ apiary }: { apiary: ApiaryRecord }): ReactElemen
 
   function toggle(task: WinterTask): void {
     // A lapsed plan can still change what it recorded this season.
-    if (task.record?.data.season !== winter.season && !mayUsePro()) return
+    if (task.record?.data.season !== winter.season && !mayUsePro('winter')) return
     save([toggledTask(task, winter)]).catch(notifyFailure)
   }
 
   function edit({ id, record }: WinterTask): void {
-    if (record || mayUsePro()) router.push(`/winter/${apiary.id}/task?taskId=${id}`)
+    if (record || mayUsePro('winter')) router.push(`/winter/${apiary.id}/task?taskId=${id}`)
   }
 
   function add(): void {
-    if (mayUsePro()) router.push(`/winter/${apiary.id}/task`)
+    if (mayUsePro('winter')) router.push(`/winter/${apiary.id}/task`)
   }
 
   function changeDate(): void {
-    if (apiary.data.winterDate || mayUsePro()) router.push(`/winter/${apiary.id}/date`)
+    if (apiary.data.winterDate || mayUsePro('winter')) router.push(`/winter/${apiary.id}/date`)
   }
 
   function restore(): void {
