@@ -41,7 +41,7 @@ test('check 6: a harvest inside a withdrawal window warns and needs confirming',
   await expect(shown(page, 'Hive 1 was harvested on 10 Jun 2025')).toBeVisible()
   await page.getByRole('img', { name: 'QR code for buyers' }).locator('path').waitFor()
   await screenshot(page, 'batch')
-  expect(await account.pull('batch')).toMatchObject([
+  expect(await account.pull('harvest')).toMatchObject([
     { data: { warnings: [{ product: 'Apivar', withdrawalEndsAt: '2025-06-15' }] } },
   ])
   expect(await account.pull('harvest')).toMatchObject([

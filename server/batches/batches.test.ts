@@ -104,6 +104,11 @@ test('a number given twice across a restore stays with its first batch', async (
   const [displaced] = await issuedTo(ann, [after])
   await ann.push([before, ...kept])
   expect(await numbersOf(ann, [before, after])).toEqual(['2025-001', '2025-002'])
+  const settled = await issuedTo(ann, [before, after])
+  expect(settled.map(({ data }) => data.formerNumber)).toEqual([undefined, '2025-001'])
+  await loseRecords(ann)
+  await ann.push([before, after, ...settled])
+  expect(await issuedTo(ann, [before, after])).toEqual(settled)
   expect(await (await pageOf(displaced)).text()).toContain('2025-002')
 })
 

@@ -46,7 +46,7 @@ export class IssuedNumbers {
   }
 
   /** Gives the batch this number and token, and sends them to the user's devices. */
-  async enter(entry: Omit<NumberRow, 'user_id'>): Promise<void> {
+  async enter(entry: Omit<NumberRow, 'user_id'>, formerNumber?: string): Promise<void> {
     const { db, userId: user_id } = this.transaction
     const { batch_id, number, token, issued_at } = entry
     const highest = Number(number.slice(5))
@@ -72,7 +72,8 @@ export class IssuedNumbers {
       .values({ user_id, token, batch_id })
       .onConflict(conflict => conflict.doNothing())
       .execute()
-    await this.publish(batch_id, { number, publicToken: token, issuedAt: issued_at }, issued_at)
+    const data = { number, publicToken: token, issuedAt: issued_at }
+    await this.publish(batch_id, formerNumber ? { ...data, formerNumber } : data, issued_at)
   }
 
   private async publish(id: string, data: BatchNumber, issuedAt: string): Promise<void> {

@@ -57,7 +57,7 @@ async function settleClashes(issued: IssuedNumbers, number: string): Promise<voi
   const [, ...later] = await issued.where('number', number)
   for (const row of later) {
     const next = await issued.nextNumber(number.slice(0, 4))
-    await issued.enter({ ...row, number: next, issued_at: now() })
+    await issued.enter({ ...row, number: next, issued_at: now() }, number)
   }
 }
 

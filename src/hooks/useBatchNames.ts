@@ -1,36 +1,24 @@
 import { useTranslation } from 'react-i18next'
-import type { NumberedBatch } from '@/domain/harvests/batches'
+import { headingOf, type NumberedBatch } from '@/domain/harvests/batches'
 import { useFormats } from './useFormats'
+import { useOverview } from './useSummaries'
 
-const RECENT_BATCHES = 30
-
-interface BatchNames {
-  title: (number: string | undefined) => string
-  detail: (batch: NumberedBatch) => string
-  /** The newest batches, and the chosen one however old it is. */
-  options: (
-    batches: readonly NumberedBatch[],
-    chosen?: string | null,
-  ) => { value: string; label: string }[]
+export function useBatchTitle(): (number: string | undefined) => string {
+  const { t } = useTranslation()
+  return number => (number ? t('batch.numbered', { number }) : t('batch.pending'))
 }
 
-export function useBatchNames(): BatchNames {
-  const { t } = useTranslation()
+/** "Lime · Orchard · 10 Jun 2025", from all of a batch's harvests. */
+export function useBatchHeading(): (batch: NumberedBatch) => string {
   const formats = useFormats()
-  const detail: BatchNames['detail'] = ({ record: { data } }) =>
-    [data.honeyType, data.apiaryName, data.at && formats.day(data.at)].filter(Boolean).join(' · ')
-  return {
-    title: number => (number ? t('batch.numbered', { number }) : t('batch.pending')),
-    detail,
-    options: (batches, chosen) =>
-      batches
-        .filter(({ record }) => !record.deletedAt || record.id === chosen)
-        .filter(({ record }, index) => index < RECENT_BATCHES || record.id === chosen)
-        .map(batch => ({
-          value: batch.record.id,
-          label: [batch.issued?.number ?? t('batch.pending'), detail(batch)]
-            .filter(Boolean)
-            .join(' · '),
-        })),
+  const places = useOverview()
+  return ({ record }) => {
+    const { honeyTypes, apiaries, days } = headingOf(places, record.id)
+    const parts = [
+      honeyTypes.join(', '),
+      apiaries.join(', '),
+      days.map(day => formats.day(day)).join(' – '),
+    ]
+    return parts.filter(Boolean).join(' · ')
   }
 }

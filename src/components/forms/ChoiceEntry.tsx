@@ -10,7 +10,9 @@ export function ChoiceEntry<Typed extends FieldValues, Values>({
   beforeChange,
   ...choice
 }: EntryProps<Typed, Values> &
-  Pick<ChoiceProps<unknown>, 'options'> & { beforeChange?: () => void }): ReactElement {
+  Pick<ChoiceProps<unknown>, 'options' | 'afterOptions'> & {
+    beforeChange?: () => void
+  }): ReactElement {
   const { field, fieldState } = useController({ control, name })
   return (
     <Revealable field={field}>

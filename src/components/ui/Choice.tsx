@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
 import { colors } from '@/constants/theme'
@@ -9,10 +9,16 @@ import { Options, type OptionsProps } from './Options'
 import { Row } from './Row'
 import { Sheet } from './Sheet'
 
-export type ChoiceProps<T> = OptionsProps<T> & FieldNote
+export type ChoiceProps<T> = OptionsProps<T> & FieldNote & { afterOptions?: ReactNode }
 
 /** A field whose options open in a sheet. */
-export function Choice<T>({ error, help, onChange, ...list }: ChoiceProps<T>): ReactElement {
+export function Choice<T>({
+  error,
+  help,
+  onChange,
+  afterOptions,
+  ...list
+}: ChoiceProps<T>): ReactElement {
   const { t } = useTranslation()
   const [open, setOpen] = useState(false)
   const shown = list.options.find(({ value }) => value === list.value)?.label ?? t('common.choose')
@@ -38,6 +44,7 @@ export function Choice<T>({ error, help, onChange, ...list }: ChoiceProps<T>): R
       {open && (
         <Sheet title={list.label} onClose={() => setOpen(false)}>
           <Options {...list} onChange={choose} />
+          {afterOptions}
         </Sheet>
       )}
     </>

@@ -1,14 +1,11 @@
-import { compareNames } from '../lists/naturalOrder'
-import {
-  CONFIRMED_WARNINGS_LIMIT,
-  type Batch,
-  type BatchNumber,
-  type BatchWarning,
-} from '../records/harvests'
-import { allOfType, liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import type { HiveSummaries } from '../hives/summary'
-import { batchMark } from './summary'
-import { mergeWarnings, warningsFor } from './warnings'
+import { groupsOf, type Group } from '../lists/grouping'
+import { compareNames } from '../lists/naturalOrder'
+import type { BatchNumber, Harvest } from '../records/harvests'
+import { allOfType, liveOfType, type AnyRecord, type RecordOf } from '../records/record'
+import { apiaryNameOf, type Places } from '../work/place'
+import { portionsOf } from './portions'
+import { warningsOf, withdrawalKey } from './warnings'
 
 type HarvestRecord = RecordOf<'harvest'>
 
@@ -31,16 +28,44 @@ export function withNumbers(records: readonly AnyRecord[]): NumberedBatch[] {
 
 /** The hives whose histories hold all of a batch's harvests. */
 export function hivesOfBatch(summaries: HiveSummaries, batchId: string): string[] {
-  const mark = batchMark(batchId)
-  const hiveIds = []
-  for (const [hiveId, { harvests }] of summaries) {
-    if (harvests?.marks.includes(mark)) hiveIds.push(hiveId)
+  return [...new Set(portionsOf(summaries, batchId).map(({ hiveId }) => hiveId))]
+}
+
+/** Only an empty batch can be deleted, so honey in a deleted one was added on another device. */
+export function isListed({ record }: NumberedBatch, summaries: HiveSummaries): boolean {
+  return !record.deletedAt || portionsOf(summaries, record.id).length > 0
+}
+
+export interface BatchHeading {
+  honeyTypes: string[]
+  apiaries: string[]
+  /** The first day of harvest, and the last if that is another. */
+  days: string[]
+}
+
+export function headingOf(
+  places: Places & { summaries: HiveSummaries },
+  batchId: string,
+): BatchHeading {
+  const portions = portionsOf(places.summaries, batchId)
+  const apiaries = portions.flatMap(portion => apiaryNameOf(places, portion, portion.at) ?? [])
+  const days = [...new Set(portions.map(({ at }) => at))].sort()
+  return {
+    honeyTypes: honeyTypesOf(portions.map(data => ({ data }))),
+    apiaries: [...new Set(apiaries)].sort(compareNames),
+    days: days.filter((_, index) => index === 0 || index === days.length - 1),
   }
-  return hiveIds
 }
 
 export function warnedBatchIds(summaries: HiveSummaries): Set<string> {
   return new Set([...summaries.values()].flatMap(({ harvests }) => harvests?.warned ?? []))
+}
+
+/** One treatment, and the batch's harvests that were taken inside its withdrawal window. */
+export interface BatchWarning {
+  product: string
+  withdrawalEndsAt: string
+  harvests: Group<Harvest>
 }
 
 export interface BatchContents {
@@ -57,54 +82,35 @@ function byDayThenPlace({ data: a }: HarvestRecord, { data: b }: HarvestRecord):
   )
 }
 
-/** Warnings are worked out afresh, so that a treatment that arrives late still raises its own. */
 export function contentsOf(
   batch: RecordOf<'batch'>,
   histories: readonly (readonly AnyRecord[])[],
 ): BatchContents {
-  const found = histories.flatMap(history =>
-    liveOfType(history, 'harvest')
-      .filter(({ data }) => data.batchId === batch.id)
-      .map(harvest => ({ harvest, warnings: warningsFor(harvest, history) })),
+  const found = histories
+    .flatMap(history =>
+      liveOfType(history, 'harvest')
+        .filter(({ data }) => data.batchId === batch.id)
+        .map(harvest => ({ harvest, history })),
+    )
+    .sort((a, b) => byDayThenPlace(a.harvest, b.harvest))
+  const warnings = found.flatMap(({ harvest, history }) =>
+    warningsOf(harvest, history, batch).map(warning => ({ ...warning, harvest: harvest.data })),
   )
   return {
-    harvests: found.map(({ harvest }) => harvest).sort(byDayThenPlace),
+    harvests: found.map(({ harvest }) => harvest),
     kg: found.reduce((sum, { harvest }) => sum + harvest.data.weightKg, 0),
-    warnings: mergeWarnings(
-      batch.data.warnings ?? [],
-      found.flatMap(({ warnings }) => warnings),
+    warnings: groupsOf(warnings, it => withdrawalKey(it.product, it.withdrawalEndsAt)).map(
+      group => ({
+        product: group[0].product,
+        withdrawalEndsAt: group[0].withdrawalEndsAt,
+        harvests: [...new Set(group.map(({ harvest }) => harvest))] as Group<Harvest>,
+      }),
     ),
   }
 }
 
-/** A batch's confirmed warnings once a harvest has left it. */
-export function warningsWithout(batch: Batch, harvestId: string): BatchWarning[] {
-  return (batch.warnings ?? []).filter(warning => warning.harvestId !== harvestId)
-}
-
-/** The batch after `harvest` is saved into it with these warnings confirmed. */
-export function batchWith(
-  batch: Batch,
-  harvest: HarvestRecord,
-  confirmed: readonly BatchWarning[],
-  previous?: HarvestRecord,
-): Batch {
-  const { at, honeyType, apiaryName, batchId } = harvest.data
-  // A confirmed warning outlives its treatment, and goes only if the date was a mistake.
-  const kept = (batch.warnings ?? []).filter(one => one.harvestId !== harvest.id || one.at === at)
-  const warnings = mergeWarnings(kept, confirmed).slice(0, CONFIRMED_WARNINGS_LIMIT)
-  const was = previous?.data
-  const namesIt =
-    was?.batchId === batchId && was.at === batch.at && was.honeyType === batch.honeyType
-  return {
-    ...batch,
-    ...((namesIt || !batch.at) && { at, honeyType, apiaryName }),
-    ...((batch.warnings || warnings.length > 0) && { warnings }),
-  }
-}
-
 /** "Heather" and " heather" are one type. */
-export function honeyTypesOf(harvests: readonly HarvestRecord[]): string[] {
+export function honeyTypesOf(harvests: readonly { data: Pick<Harvest, 'honeyType'> }[]): string[] {
   const types = harvests.map(({ data }) => data.honeyType.trim()).filter(Boolean)
   return [...new Map(types.map(type => [type.toLowerCase(), type])).values()].sort()
 }

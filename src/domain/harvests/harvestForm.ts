@@ -1,10 +1,12 @@
 import { z } from 'zod'
-import { batchSchema, harvestSchema, type Harvest } from '../records/harvests'
-import type { AnyRecord, RecordOf } from '../records/record'
+import { fromMetric } from '../display/units'
+import { batchSchema, HEAVIEST_HARVEST_KG, harvestSchema, type Harvest } from '../records/harvests'
+import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import type { Units } from '../records/settings'
 import { optionalNumber, problem, requiredNumber, typedDay } from '../typing/formFields'
 import { optionalWeight, typedWeight } from '../typing/measures'
 import { readNumber, typedNumber } from '../typing/numbers'
+import type { BatchHeading } from './batches'
 import { treatmentsCovering } from './warnings'
 
 const { shape } = harvestSchema
@@ -14,7 +16,9 @@ const moistureField = shape.moisturePct.unwrap().unwrap()
 export const MOISTURE_LIMITS = { usual: 20, heather: 23 }
 
 export interface HarvestTyped {
+  hiveIds: string[]
   at: string
+  /** Of all those hives together. */
   weightKg: string
   honeyType: string
   moisturePct: string
@@ -24,7 +28,10 @@ export interface HarvestTyped {
   confirmed: string[]
 }
 
-export type HarvestValues = Omit<Harvest, 'hiveId'> & Pick<HarvestTyped, 'confirmed'>
+export interface HarvestValues extends Omit<HarvestTyped, 'weightKg' | 'moisturePct'> {
+  weightKg: number
+  moisturePct: number | null
+}
 
 const typedMoisture = optionalNumber(moistureField, text => readNumber(text.replace(/%\s*$/, '')))
 
@@ -32,7 +39,22 @@ export function confirmationOf(treatmentId: string, day: string): string {
   return `${treatmentId}/${day}`
 }
 
-/** `history` must be the hive's whole history: a harvest inside a window needs confirming. */
+/** The treatments that a harvest from these hives on this day needs confirming for. */
+export function treatmentsToConfirm(
+  history: readonly AnyRecord[],
+  { at, hiveIds }: Pick<HarvestTyped, 'at' | 'hiveIds'>,
+): RecordOf<'treatment'>[] {
+  return treatmentsCovering(history, at).filter(({ data }) => hiveIds.includes(data.hiveId))
+}
+
+function repeats({ hiveIds, at, batchId, weightKg }: HarvestValues, other: Harvest): boolean {
+  const sameWeight = Math.abs(other.weightKg - weightKg / hiveIds.length) < 0.005
+  return (
+    sameWeight && other.at === at && other.batchId === batchId && hiveIds.includes(other.hiveId)
+  )
+}
+
+/** `history` must hold all the treatments and harvests of the hives that can be chosen. */
 export function harvestFormSchema(
   units: Units,
   history: readonly AnyRecord[],
@@ -40,32 +62,51 @@ export function harvestFormSchema(
 ): z.ZodType<HarvestValues, HarvestTyped> {
   return z
     .object({
+      hiveIds: z.array(shape.hiveId).min(1),
       at: typedDay,
-      weightKg: optionalWeight(shape.weightKg, units, stored?.weightKg).pipe(z.number()),
+      weightKg: optionalWeight(z.number().positive(), units, stored?.weightKg).pipe(z.number()),
       honeyType: shape.honeyType,
       moisturePct: typedMoisture,
       batchId: z.string(),
       confirmed: z.array(z.string()),
     })
+    .superRefine(({ hiveIds, weightKg }, context) => {
+      const most = HEAVIEST_HARVEST_KG * hiveIds.length
+      if (weightKg <= most || most === 0) return
+      const maximum = Math.floor(fromMetric('weight', most, units))
+      context.addIssue({
+        code: 'too_big',
+        origin: 'number',
+        maximum,
+        inclusive: true,
+        path: ['weightKg'],
+      })
+    })
     .refine(
-      ({ at, confirmed }) =>
-        treatmentsCovering(history, at).every(({ id }) =>
-          confirmed.includes(confirmationOf(id, at)),
+      values =>
+        treatmentsToConfirm(history, values).every(({ id }) =>
+          values.confirmed.includes(confirmationOf(id, values.at)),
         ),
       problem('withdrawalUnconfirmed', 'confirmed'),
     )
+    .refine(
+      values =>
+        (stored && repeats(values, stored)) ||
+        !liveOfType(history, 'harvest').some(({ data }) => repeats(values, data)),
+      problem('harvestTwice', 'weightKg'),
+    )
 }
 
-/** Another hive's harvest for this batch starts with the batch's date and honey. */
-export function startOfNext({ id, data }: RecordOf<'batch'>): Partial<Harvest> {
-  return { batchId: id, at: data.at ?? undefined, honeyType: data.honeyType ?? undefined }
+/** Another harvest for this batch starts with its last date, and its honey unless it is a blend. */
+export function startOfNext(batchId: string, { days, honeyTypes }: BatchHeading): Partial<Harvest> {
+  return { batchId, at: days.at(-1), honeyType: honeyTypes.length === 1 ? honeyTypes[0] : '' }
 }
 
 export function typedHarvest(
   harvest: Partial<Harvest> | undefined,
   units: Units,
   today: string,
-): Omit<HarvestTyped, 'confirmed'> {
+): Omit<HarvestTyped, 'hiveIds' | 'confirmed'> {
   return {
     at: harvest?.at ?? today,
     weightKg: typedWeight(harvest?.weightKg, units),

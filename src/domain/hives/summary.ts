@@ -8,7 +8,7 @@ import { itineraryOf, type Itinerary } from '../work/place'
 import { summarizeWork, type WorkSummary } from '../work/summary'
 
 /** Raise this when a summary's shape or rules change: devices then rebuild theirs. */
-export const SUMMARY_VERSION = 3
+export const SUMMARY_VERSION = 4
 
 /** All that lists need of a hive, so that they never read its history. Keep it small. */
 export interface HiveSummary extends InspectionSummary {

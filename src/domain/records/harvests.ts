@@ -3,6 +3,16 @@ import { dayField, idField, instantField, nameField, textField } from './fields'
 
 const minorUnits = z.number().int().min(0).max(1e11)
 
+/** A harvest taken on `at`, inside a treatment's withdrawal window. */
+const warningSchema = z.object({
+  treatmentId: idField,
+  product: textField(80),
+  at: dayField,
+  withdrawalEndsAt: dayField,
+})
+
+export const HEAVIEST_HARVEST_KG = 500
+
 export const harvestSchema = z.object({
   hiveId: idField,
   /** The names at the time, which reports keep whatever becomes of the hive. */
@@ -11,33 +21,23 @@ export const harvestSchema = z.object({
   /** Where the hive stood, so that moving it later takes no honey from that apiary's yield. */
   apiaryId: idField.nullish(),
   at: dayField,
-  weightKg: z.number().positive().max(500),
+  weightKg: z.number().positive().max(HEAVIEST_HARVEST_KG),
+  /** Set if `weightKg` is an even share of one weight, entered for this many hives. */
+  sharedAmong: z.number().int().min(2).nullish(),
   honeyType: textField(60),
   moisturePct: z.number().min(5).max(40).nullish(),
   batchId: idField,
+  /** The warnings that the keeper confirmed. */
+  warnings: z.array(warningSchema).nullish(),
 })
 
-/** Keeps a batch within the size of one record. Further warnings show from the treatments. */
-export const CONFIRMED_WARNINGS_LIMIT = 40
-
-/** A harvest taken on `at`, inside a treatment's withdrawal window. */
-const warningSchema = z.object({
-  harvestId: idField,
-  treatmentId: idField,
-  hiveName: textField(40),
-  product: textField(80),
-  at: dayField,
-  withdrawalEndsAt: dayField,
-})
-
+/** Its honey, apiaries, dates and warnings are those of its harvests. */
 export const batchSchema = z.object({
   jarsFilled: z.number().int().min(0).max(1_000_000),
-  /** Those of the harvest that began it, so that lists can name it without reading any hive. */
+  /** The date of the harvest that began it, which gives its number its year. */
   at: dayField.nullish(),
-  honeyType: textField(60).nullish(),
-  apiaryName: textField(60).nullish(),
-  /** The warnings that the keeper confirmed. */
-  warnings: z.array(warningSchema).max(CONFIRMED_WARNINGS_LIMIT).nullish(),
+  /** Where the first release stored confirmed warnings. They are read, and never written. */
+  warnings: z.array(warningSchema.extend({ harvestId: idField })).nullish(),
 })
 
 /** Written by the server, under its batch's id. */
@@ -45,6 +45,8 @@ const batchNumberSchema = z.object({
   number: z.string().regex(/^\d{4}-\d{3,}$/),
   publicToken: z.string().min(20).max(100),
   issuedAt: instantField.nullish(),
+  /** Set if the batch had to give up a number that a restored server gave out twice. */
+  formerNumber: textField(20).nullish(),
 })
 
 /** A batch's jar label, under its batch's id. A null name or address follows the honey or keeper. */
@@ -86,5 +88,5 @@ export type Harvest = z.infer<typeof harvestSchema>
 export type Sale = z.infer<typeof saleSchema>
 export type Batch = z.infer<typeof batchSchema>
 export type BatchNumber = z.infer<typeof batchNumberSchema>
-export type BatchWarning = z.infer<typeof warningSchema>
+export type ConfirmedWarning = z.infer<typeof warningSchema>
 export type Label = z.infer<typeof labelSchema>

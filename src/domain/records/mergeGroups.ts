@@ -24,6 +24,7 @@ const GROUPS = new Map<RecordType, readonly (readonly string[])[]>([
       ['product', 'purchaseId'],
     ],
   ],
+  ['harvest', [['weightKg', 'sharedAmong']]],
   ['label', [['netWeight', 'weightUnit']]],
   ['sale', [['unitPrice', 'cost', 'currency']]],
   ['inventoryItem', [['qty', 'lowAt', 'unit']]],

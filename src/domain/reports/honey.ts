@@ -48,6 +48,7 @@ export function harvestsTable(records: readonly AnyRecord[], context: ReportCont
       { key: 'moisture', value: harvest => harvest.moisturePct },
       { key: 'batch', value: harvest => numbers.get(harvest.batchId) },
       { key: 'inWithdrawal', value: withdrawals, dated: true },
+      { key: 'sharedAmong', value: harvest => harvest.sharedAmong },
     ],
     harvests,
   )

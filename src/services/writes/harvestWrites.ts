@@ -1,59 +1,62 @@
-import { batchWith, warningsWithout } from '@/domain/harvests/batches'
-import { warningsFor } from '@/domain/harvests/warnings'
-import type { Batch, Harvest } from '@/domain/records/harvests'
+import type { HarvestValues } from '@/domain/harvests/harvestForm'
+import { warningsOf } from '@/domain/harvests/warnings'
+import type { Harvest } from '@/domain/records/harvests'
+import { changedFields } from '@/domain/records/merge'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
-import { newId } from '../device/random'
-import { deletedRecord, editedRecord, newRecord } from './recordWrites'
+import { apiaryNote, type Places } from '@/domain/work/place'
+import { editedRecord, newRecord } from './recordWrites'
 
 type HarvestRecord = RecordOf<'harvest'>
-type BatchRecord = RecordOf<'batch'>
 
-/** An unchanged batch is not written, so that it cannot undo another device's edit. */
-function revised(batch: BatchRecord, data: Batch): BatchRecord[] {
-  const unchanged = !batch.deletedAt && JSON.stringify(data) === JSON.stringify(batch.data)
-  return unchanged ? [] : [editedRecord(batch, data)]
-}
-
-function leaveBatch(harvest: HarvestRecord, batches: readonly BatchRecord[]): BatchRecord[] {
-  const batch = batches.find(({ id }) => id === harvest.data.batchId)
-  if (!batch?.data.warnings || batch.deletedAt) return []
-  return revised(batch, { ...batch.data, warnings: warningsWithout(batch.data, harvest.id) })
-}
-
-interface HarvestSave {
-  /** A blank `batchId` starts a new batch. */
-  data: Harvest
-  previous?: HarvestRecord
+interface HarvestContext {
+  places: Places
+  /** Holds the treatments of the hives concerned. */
   history: readonly AnyRecord[]
-  batches: readonly BatchRecord[]
 }
 
-/** The harvest and its batch, with the warnings that the form had confirmed. */
-export function savedHarvest({
-  data,
-  previous,
-  history,
-  batches,
-}: HarvestSave): [HarvestRecord, ...BatchRecord[]] {
-  const batchId = data.batchId || newId()
-  const harvest = previous
-    ? editedRecord(previous, { ...data, batchId })
-    : newRecord('harvest', { ...data, batchId })
-  const batch = batches.find(({ id }) => id === batchId)
-  const warnings = warningsFor(harvest, history)
-  const joined = batchWith(batch?.data ?? { jarsFilled: 0 }, harvest, warnings, previous)
-  return [
-    harvest,
-    ...(batch ? revised(batch, joined) : []),
-    // A chosen batch that is missing here has yet to be downloaded, and must not be overwritten.
-    ...(data.batchId ? [] : [newRecord('batch', joined, { id: batchId })]),
-    ...(previous && previous.data.batchId !== batchId ? leaveBatch(previous, batches) : []),
-  ]
+/** The form saves only once its warnings are confirmed. */
+function withWarnings(id: string, data: Harvest, history: readonly AnyRecord[]): Harvest {
+  const warnings = warningsOf({ id, data }, history)
+  return warnings.length > 0 || data.warnings ? { ...data, warnings } : data
 }
 
-export function deletedHarvest(
+/** One harvest for each hive, with an even share of the weight, and their batch if it is new. */
+export function newHarvests(
+  { hiveIds, confirmed: _confirmed, ...values }: HarvestValues,
+  { places, history }: HarvestContext,
+  idFor: (key: string) => string,
+): { batchId: string; records: AnyRecord[] } {
+  const { at } = values
+  const batchId = values.batchId || idFor('batch')
+  const harvests = hiveIds.map(hiveId => {
+    const id = idFor(`harvest/${hiveId}`)
+    const data = {
+      ...values,
+      batchId,
+      hiveId,
+      hiveName: places.hiveIndex.hiveById.get(hiveId)?.data.name,
+      ...apiaryNote(places, hiveId, at),
+      weightKg: values.weightKg / hiveIds.length,
+      ...(hiveIds.length > 1 && { sharedAmong: hiveIds.length }),
+    }
+    return newRecord('harvest', withWarnings(id, data, history), { id })
+  })
+  const batch = values.batchId ? [] : [newRecord('batch', { jarsFilled: 0, at }, { id: batchId })]
+  return { batchId, records: [...batch, ...harvests] }
+}
+
+export function editedHarvest(
   harvest: HarvestRecord,
-  batches: readonly BatchRecord[],
-): AnyRecord[] {
-  return [deletedRecord(harvest), ...leaveBatch(harvest, batches)]
+  { hiveIds: _fixed, confirmed: _confirmed, ...values }: Partial<HarvestValues>,
+  { places, history }: HarvestContext,
+): HarvestRecord {
+  const changes = changedFields<Partial<Harvest>>(harvest.data, values)
+  const data = {
+    ...harvest.data,
+    ...changes,
+    ...(changes.at && apiaryNote(places, harvest.data.hiveId, changes.at)),
+    // A weight that was typed for this hive is no longer a share.
+    ...(changes.weightKg && { sharedAmong: null }),
+  }
+  return editedRecord(harvest, withWarnings(harvest.id, data, history))
 }

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { Linking, StyleSheet, View } from 'react-native'
 import { Banner, Button, Card, Figure, Row } from '@/components/ui'
 import { honeyTypesOf, type BatchContents, type NumberedBatch } from '@/domain/harvests/batches'
-import { warningKey } from '@/domain/harvests/warnings'
 import { useBuyersLink } from '@/hooks/useBuyersLink'
 import { useFormats } from '@/hooks/useFormats'
-import { useHiveIndex } from '@/hooks/useLogbook'
 import { SyncBadge } from '../sync/SyncBadge'
+import { BatchNotices } from './BatchNotices'
 import { BuyersCode } from './BuyersCode'
 
 const CODE_SIZE = 180
@@ -20,25 +19,11 @@ interface BatchFactsProps {
 export function BatchFacts({ batch, contents }: BatchFactsProps): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
-  const { hiveById } = useHiveIndex()
   const { url, caution } = useBuyersLink(batch.issued)
-  const { harvests, kg, warnings } = contents
-  const hiveNameOf = (harvestId: string): string | undefined =>
-    hiveById.get(harvests.find(({ id }) => id === harvestId)?.data.hiveId ?? '')?.data.name
+  const { harvests, kg } = contents
   return (
     <>
-      {warnings.map(warning => (
-        <Banner
-          key={warningKey(warning)}
-          tone="bad"
-          text={t('batch.warning', {
-            hive: warning.hiveName || hiveNameOf(warning.harvestId),
-            product: warning.product,
-            day: formats.day(warning.at),
-            end: formats.day(warning.withdrawalEndsAt),
-          })}
-        />
-      ))}
+      <BatchNotices batch={batch} />
       <Card>
         <Figure
           name={t('batch.honey')}

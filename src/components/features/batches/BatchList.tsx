@@ -3,7 +3,8 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LinkRow, PageList, Pill, Row } from '@/components/ui'
 import { warnedBatchIds, type NumberedBatch } from '@/domain/harvests/batches'
-import { useBatchNames } from '@/hooks/useBatchNames'
+import { useBatchContents } from '@/hooks/useBatches'
+import { useBatchHeading, useBatchTitle } from '@/hooks/useBatchNames'
 import { useSummaries } from '@/hooks/useSummaries'
 
 interface BatchListProps {
@@ -11,9 +12,24 @@ interface BatchListProps {
   header: ReactNode
 }
 
-export function BatchList({ batches, header }: BatchListProps): ReactElement {
+function Caution({ about }: { about: 'warned' | 'renumbered' }): ReactElement {
   const { t } = useTranslation()
-  const names = useBatchNames()
+  return (
+    <Row>
+      <Pill tone="warning" icon="alert-outline" label={t(`batch.${about}`)} />
+    </Row>
+  )
+}
+
+/** Only its harvests can tell whether the warnings stored on a batch still apply. */
+function StoredWarning({ batch }: { batch: NumberedBatch }): ReactElement | null {
+  const { contents } = useBatchContents(batch.record)
+  return contents?.warnings.length ? <Caution about="warned" /> : null
+}
+
+export function BatchList({ batches, header }: BatchListProps): ReactElement {
+  const titleOf = useBatchTitle()
+  const headingOf = useBatchHeading()
   const warned = warnedBatchIds(useSummaries())
   return (
     <PageList
@@ -22,15 +38,16 @@ export function BatchList({ batches, header }: BatchListProps): ReactElement {
       header={header}
       renderItem={batch => (
         <LinkRow
-          title={names.title(batch.issued?.number)}
-          detail={names.detail(batch)}
+          title={titleOf(batch.issued?.number)}
+          detail={headingOf(batch)}
           onPress={() => router.push(`/batch/${batch.record.id}`)}
         >
-          {(warned.has(batch.record.id) || !!batch.record.data.warnings?.length) && (
-            <Row>
-              <Pill tone="warning" icon="alert-outline" label={t('batch.warned')} />
-            </Row>
+          {warned.has(batch.record.id) ? (
+            <Caution about="warned" />
+          ) : (
+            !!batch.record.data.warnings?.length && <StoredWarning batch={batch} />
           )}
+          {!!batch.issued?.formerNumber && <Caution about="renumbered" />}
         </LinkRow>
       )}
     />

@@ -14,7 +14,7 @@ import {
 } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import { useBatchContents } from '@/hooks/useBatches'
-import { useBatchNames } from '@/hooks/useBatchNames'
+import { useBatchTitle } from '@/hooks/useBatchNames'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
@@ -26,7 +26,7 @@ import { BatchFacts } from './BatchFacts'
 export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
-  const names = useBatchNames()
+  const titleOf = useBatchTitle()
   const { hiveById } = useHiveIndex()
   const { mayUsePro } = usePlanGate()
   const { record, issued } = batch
@@ -43,7 +43,7 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
 
   return (
     <Page
-      title={names.title(issued?.number)}
+      title={titleOf(issued?.number)}
       parent="/harvests"
       action={
         <RoundButton

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { MissingPage } from '@/components/ui'
-import { hivesOfBatch, type NumberedBatch } from '@/domain/harvests/batches'
+import { isListed, type NumberedBatch } from '@/domain/harvests/batches'
 import { useBatches } from '@/hooks/useBatches'
 import { useSummaries } from '@/hooks/useSummaries'
 
@@ -16,7 +16,9 @@ export function RouteBatch({ title, children }: RouteBatchProps): ReactElement {
   const partition = useBatches()
   const summaries = useSummaries()
   const batch = partition.batches.find(({ record }) => record.id === batchId)
-  // One device may add a harvest to an empty batch while another deletes it.
-  const gone = !!batch?.record.deletedAt && hivesOfBatch(summaries, batchId).length === 0
-  return batch && !gone ? children(batch) : <MissingPage title={title} partition={partition} />
+  return batch && isListed(batch, summaries) ? (
+    children(batch)
+  ) : (
+    <MissingPage title={title} partition={partition} />
+  )
 }

@@ -1,17 +1,10 @@
 import { router } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import {
-  ChoiceEntry,
-  DayEntry,
-  DecimalEntry,
-  FormPage,
-  TextEntry,
-  useEditForm,
-} from '@/components/forms'
+import { DayEntry, DecimalEntry, FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { AppText, Banner, Button, DeleteButton } from '@/components/ui'
-import type { NumberedBatch } from '@/domain/harvests/batches'
+import { headingOf, type NumberedBatch } from '@/domain/harvests/batches'
 import {
   confirmationOf,
   harvestFormSchema,
@@ -21,72 +14,80 @@ import {
   typedHarvest,
   type HarvestValues,
 } from '@/domain/harvests/harvestForm'
+import { confirmedWarnings } from '@/domain/harvests/warnings'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import { unitSymbol } from '@/domain/display/units'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { apiaryNameOf, apiaryNote } from '@/domain/work/place'
-import { useBatchNames } from '@/hooks/useBatchNames'
+import { useBatchTitle } from '@/hooks/useBatchNames'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
-import { useSettings } from '@/hooks/useSettings'
+import { useStableIds } from '@/hooks/useStableIds'
 import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
-import { deletedHarvest, savedHarvest } from '@/services/writes/harvestWrites'
+import { editedHarvest, newHarvests } from '@/services/writes/harvestWrites'
+import { deletedRecord } from '@/services/writes/recordWrites'
+import { BatchEntry } from '../batches/BatchEntry'
+import { HivesEntry } from '../hives/HivesEntry'
 import { ProGate } from '../plans/ProGate'
 import { WithdrawalCheck } from './WithdrawalCheck'
 
+/** One hive, or those of an apiary whose honey was weighed together. */
+export type HarvestedHives = readonly [HiveRecord, ...HiveRecord[]]
+
 interface HarvestFormProps {
-  hive: HiveRecord
+  hives: HarvestedHives
   harvest?: RecordOf<'harvest'>
+  /** Those hives' treatments and harvests. */
   history: readonly AnyRecord[]
   batches: readonly NumberedBatch[]
-  joining?: RecordOf<'batch'>
+  /** The id of the batch that a new harvest joins. */
+  joining?: string
 }
 
 export function HarvestForm(props: HarvestFormProps): ReactElement {
-  const { hive, harvest, history, batches, joining } = props
+  const { hives, harvest, history, batches, joining } = props
   const { t } = useTranslation()
   const save = useSave()
+  const idFor = useStableIds()
   const today = useToday()
-  const { units } = useSettings()
   const { mayUsePro } = usePlanGate()
-  const names = useBatchNames()
+  const titleOf = useBatchTitle()
   const places = useOverview()
-  const records = batches.map(({ record }) => record)
+  // A sync must neither turn typed kilograms into pounds nor change what a new harvest began with.
+  const [{ units, start }] = useState(() => ({
+    units: places.settings.units,
+    start: joining ? startOfNext(joining, headingOf(places, joining)) : { at: today },
+  }))
+  const [hive] = hives
+  const several = hives.length > 1
   const batch = batches.find(({ record }) => record.id === harvest?.data.batchId)
-  const parent = `/hive/${hive.id}` as const
+  const parent = several ? '/harvests' : (`/hive/${hive.id}` as const)
 
-  const { form } = useEditForm(harvestFormSchema(units, history, harvest?.data), {
-    ...typedHarvest(harvest?.data ?? (joining && startOfNext(joining)), units, today),
-    confirmed: (batch?.record.data.warnings ?? [])
-      .filter(({ harvestId }) => harvestId === harvest?.id)
-      .map(({ treatmentId, at }) => confirmationOf(treatmentId, at)),
+  const { form, changesIn } = useEditForm(harvestFormSchema(units, history, harvest?.data), {
+    ...typedHarvest(harvest?.data ?? start, units, today),
+    hiveIds: hives.map(({ id }) => id),
+    confirmed: (harvest ? confirmedWarnings(harvest, batch?.record) : []).map(warning =>
+      confirmationOf(warning.treatmentId, warning.at),
+    ),
   })
   const { control } = form
   const [at, moisture, type] = useWatch({ control, name: ['at', 'moisturePct', 'honeyType'] })
   const placed = harvest?.data.at === at ? harvest.data : { hiveId: hive.id }
   const apiaryName = apiaryNameOf(places, placed, at || today)
 
-  async function submit({ confirmed: _confirmed, ...values }: HarvestValues): Promise<void> {
-    const data = {
-      hiveId: hive.id,
-      hiveName: hive.data.name,
-      ...harvest?.data,
-      ...(values.at !== harvest?.data.at && apiaryNote(places, hive.id, values.at)),
-      ...values,
-    }
-    const saved = savedHarvest({ data, previous: harvest, history, batches: records })
-    await save(saved)
-    const { batchId } = saved[0].data
-    if (harvest) goBack(parent)
-    else if (batchId === joining?.id) goBack(`/batch/${batchId}`)
-    else router.replace(`/batch/${batchId}`)
+  async function store(record: RecordOf<'harvest'>): Promise<void> {
+    await save([record])
+    goBack(parent)
   }
 
-  async function remove(record: RecordOf<'harvest'>): Promise<void> {
-    await save(deletedHarvest(record, records))
-    goBack(parent)
+  async function submit(values: HarvestValues): Promise<void> {
+    if (harvest) return store(editedHarvest(harvest, changesIn(values), { places, history }))
+    const { batchId, records } = newHarvests(values, { places, history }, idFor)
+    await save(records)
+    if (batchId === joining) goBack(`/batch/${batchId}`)
+    else router.replace(`/batch/${batchId}`)
   }
 
   return (
@@ -99,8 +100,9 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
     >
       <ProGate feature="harvests" hasRecords={!!harvest}>
         <AppText variant="title">
-          {[hive.data.name, apiaryName].filter(Boolean).join(' · ')}
+          {[!several && hive.data.name, apiaryName].filter(Boolean).join(' · ')}
         </AppText>
+        {several && <HivesEntry control={control} name="hiveIds" hives={hives} />}
         <DayEntry
           control={control}
           name="at"
@@ -112,6 +114,7 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
           control={control}
           name="weightKg"
           label={t('harvest.weight', { unit: unitSymbol('weight', units) })}
+          help={several ? t('harvest.sharedHelp') : undefined}
         />
         <TextEntry
           control={control}
@@ -123,20 +126,17 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
         {isTooMoist(moisture, type, t('harvest.heatherWords')) && (
           <Banner tone="warning" text={t('harvest.tooMoist', MOISTURE_LIMITS)} />
         )}
-        <ChoiceEntry
+        <BatchEntry
           control={control}
           name="batchId"
-          label={t('batch.name')}
-          options={[
-            { value: '', label: t('batch.new') },
-            ...names.options(batches, batch?.record.id ?? joining?.id),
-          ]}
+          batches={batches}
+          blankLabel={t('batch.new')}
         />
         {batch && (
           <Button
             look="secondary"
             icon="qrcode"
-            label={names.title(batch.issued?.number)}
+            label={titleOf(batch.issued?.number)}
             onPress={() => router.push(`/batch/${batch.record.id}`)}
           />
         )}
@@ -144,7 +144,7 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
           <DeleteButton
             title={t('harvest.deleteTitle')}
             text={t('harvest.deleteText')}
-            onConfirm={() => remove(harvest)}
+            onConfirm={() => store(deletedRecord(harvest))}
           />
         )}
       </ProGate>

@@ -2,36 +2,38 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
-import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useBatches } from '@/hooks/useBatches'
-import { useHiveHistory } from '@/hooks/usePartition'
-import { HarvestForm } from './HarvestForm'
+import { usePartitions } from '@/hooks/usePartition'
+import { hivePartition } from '@/services/logbook/partitionNames'
+import { HarvestForm, type HarvestedHives } from './HarvestForm'
 
 interface HarvestPageProps {
-  hive: HiveRecord
+  hives: HarvestedHives
   harvestId?: string
   /** The batch that a new harvest joins. */
   batchId?: string
 }
 
-/** There is no form until the hive's history is read, so the withdrawal check cannot miss it. */
-export function HarvestPage({ hive, harvestId, batchId }: HarvestPageProps): ReactElement {
+/** There is no form until the hives' history is read, so the withdrawal check cannot miss it. */
+export function HarvestPage({ hives, harvestId, batchId }: HarvestPageProps): ReactElement {
   const { t } = useTranslation()
-  const history = useHiveHistory(hive.id)
+  const histories = usePartitions(hives.map(({ id }) => hivePartition(id)))
   const batches = useBatches()
-  const harvest = liveOfType(history.records, 'harvest').find(({ id }) => id === harvestId)
-  const unread = [history, batches].find(({ status }) => status !== 'ready')
+  const records = histories.contents.flat()
+  const harvests = liveOfType(records, 'harvest')
+  const harvest = harvests.find(({ id }) => id === harvestId)
+  const unread = [histories, batches].find(({ status }) => status !== 'ready')
   if (unread || (harvestId && !harvest)) {
     const title = t(harvestId ? 'harvest.edit' : 'harvest.add')
-    return <MissingPage title={title} partition={unread ?? history} />
+    return <MissingPage title={title} partition={unread ?? histories} />
   }
   return (
     <HarvestForm
-      hive={hive}
+      hives={hives}
       harvest={harvest}
-      history={history.records}
+      history={[...harvests, ...liveOfType(records, 'treatment')]}
       batches={batches.batches}
-      joining={batches.batches.find(({ record }) => record.id === batchId)?.record}
+      joining={batches.batches.find(({ record }) => record.id === batchId)?.record.id}
     />
   )
 }

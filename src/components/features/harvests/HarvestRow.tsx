@@ -2,9 +2,9 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LinkRow, Pill, Row } from '@/components/ui'
-import { treatmentsCovering } from '@/domain/harvests/warnings'
+import { warningsOf } from '@/domain/harvests/warnings'
 import { liveOfType, type RecordOf } from '@/domain/records/record'
-import { useBatchNames } from '@/hooks/useBatchNames'
+import { useBatchTitle } from '@/hooks/useBatchNames'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveHistory, useTypePartition } from '@/hooks/usePartition'
 import { usePlace } from '@/hooks/usePlace'
@@ -19,16 +19,17 @@ interface HarvestRowProps {
 export function HarvestRow({ record, hiveName }: HarvestRowProps): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
-  const names = useBatchNames()
-  const { hiveId, at, weightKg, honeyType, moisturePct, batchId } = record.data
+  const titleOf = useBatchTitle()
+  const { hiveId, at, weightKg, sharedAmong, honeyType, moisturePct, batchId } = record.data
   const place = usePlace(record.data)
   const numbers = useTypePartition('batchNumber')
   const issued = liveOfType(numbers.records, 'batchNumber').find(({ id }) => id === batchId)
-  const warned = treatmentsCovering(useHiveHistory(hiveId).records, at).length > 0
+  const warned = warningsOf(record, useHiveHistory(hiveId).records).length > 0
   const facts = [
-    hiveName ?? (numbers.status === 'ready' && names.title(issued?.data.number)),
+    hiveName ?? (numbers.status === 'ready' && titleOf(issued?.data.number)),
     hiveName && place.name,
     formats.day(at),
+    sharedAmong && t('harvest.share', { total: sharedAmong }),
     honeyType,
     moisturePct != null && t('harvest.moistureValue', { value: formats.number(moisturePct) }),
   ]

@@ -11,6 +11,7 @@ import {
   PageScroll,
   PartitionStatus,
 } from '@/components/ui'
+import { isListed } from '@/domain/harvests/batches'
 import { lifetimeKg } from '@/domain/harvests/yields'
 import { useBatches } from '@/hooks/useBatches'
 import { useFormats } from '@/hooks/useFormats'
@@ -28,8 +29,8 @@ export function HarvestsPage(): ReactElement {
   const { mayUsePro } = usePlanGate()
   const [view, setView] = useState<(typeof VIEWS)[number]>('batches')
   const partition = useBatches()
-  const batches = partition.batches.filter(({ record }) => !record.deletedAt)
   const summaries = useSummaries()
+  const batches = partition.batches.filter(batch => isListed(batch, summaries))
   const kg = [...summaries.values()].reduce((sum, { harvests }) => sum + lifetimeKg(harvests), 0)
 
   function add(): void {

@@ -5,10 +5,12 @@ import { Revealable } from '@/components/forms'
 import { Banner, FieldMessage, OptionRow } from '@/components/ui'
 import {
   confirmationOf,
+  treatmentsToConfirm,
   type HarvestTyped,
   type HarvestValues,
 } from '@/domain/harvests/harvestForm'
-import { treatmentsCovering } from '@/domain/harvests/warnings'
+import { withdrawalKey } from '@/domain/harvests/warnings'
+import { groupsOf } from '@/domain/lists/grouping'
 import type { AnyRecord } from '@/domain/records/record'
 import { withdrawalEndsAt } from '@/domain/treatments/withdrawal'
 import { useFormats } from '@/hooks/useFormats'
@@ -22,16 +24,19 @@ interface WithdrawalCheckProps {
 export function WithdrawalCheck({ control, history }: WithdrawalCheckProps): ReactElement | null {
   const { t } = useTranslation()
   const formats = useFormats()
-  const at = useWatch({ control, name: 'at' })
+  const [at, hiveIds] = useWatch({ control, name: ['at', 'hiveIds'] })
   const { field, fieldState } = useController({ control, name: 'confirmed' })
-  const treatments = treatmentsCovering(history, at)
+  const treatments = treatmentsToConfirm(history, { at, hiveIds })
   if (treatments.length === 0) return null
 
   const needed = treatments.map(({ id }) => confirmationOf(id, at))
+  const withdrawals = groupsOf(treatments, ({ data }) =>
+    withdrawalKey(data.product, withdrawalEndsAt(data)),
+  )
   const checked = needed.every(one => field.value.includes(one))
   return (
     <Revealable field={field}>
-      {treatments.map(({ id, data }) => (
+      {withdrawals.map(([{ id, data }]) => (
         <Banner
           key={id}
           tone="bad"

@@ -13,12 +13,12 @@ import { DeleteButton } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import type { SaleRecord } from '@/domain/sales/periods'
 import { saleFormSchema, typedSale } from '@/domain/sales/saleForm'
-import { useBatchNames } from '@/hooks/useBatchNames'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
+import { BatchEntry } from '../batches/BatchEntry'
 import { ProGate } from '../plans/ProGate'
 
 const KINDS = ['sale', 'cost'] as const
@@ -33,7 +33,6 @@ export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactEleme
   const { t } = useTranslation()
   const save = useSave()
   const { mayUsePro } = usePlanGate()
-  const batchOptions = useBatchNames().options(batches, sale?.data.batchId)
   const { form, changesIn } = useEditForm(
     saleFormSchema,
     typedSale(sale?.data, useToday(), currency),
@@ -86,11 +85,11 @@ export function SaleForm({ sale, currency, batches }: SaleFormProps): ReactEleme
         />
         {selling && <TextEntry control={control} name="customer" label={t('sales.customer')} />}
         <TextEntry control={control} name="description" label={t('sales.description')} />
-        <ChoiceEntry
+        <BatchEntry
           control={control}
           name="batchId"
-          label={t('batch.name')}
-          options={[{ value: '', label: t('batch.none') }, ...batchOptions]}
+          batches={batches}
+          blankLabel={t('batch.none')}
         />
         {sale && (
           <DeleteButton

@@ -8,5 +8,5 @@ import { useHiveIndex } from '@/hooks/useLogbook'
 export default function EditHarvest(): ReactElement {
   const { hiveId, harvestId } = useLocalSearchParams<{ hiveId: string; harvestId: string }>()
   const hive = useHiveIndex().hiveById.get(hiveId)
-  return hive ? <HarvestPage hive={hive} harvestId={harvestId} /> : <MissingPage />
+  return hive ? <HarvestPage hives={[hive]} harvestId={harvestId} /> : <MissingPage />
 }

@@ -7,5 +7,5 @@ import { useRouteHive } from '@/hooks/useRouteRecords'
 export default function NewHarvest(): ReactElement {
   const { batchId } = useLocalSearchParams<{ batchId?: string }>()
   const hive = useRouteHive()
-  return hive ? <HarvestPage hive={hive} batchId={batchId} /> : <MissingPage />
+  return hive ? <HarvestPage hives={[hive]} batchId={batchId} /> : <MissingPage />
 }
