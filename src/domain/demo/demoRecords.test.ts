@@ -22,6 +22,11 @@ test('on any day, the demo is valid, lies in the past and tells the same story',
     expect(flags).toEqual([[], [], ['swarmCells', 'checkNextVisit'], ['mites'], ['queenless']])
     expect(new Set(all('weather').map(({ source }) => source))).toEqual(new Set(['sample']))
 
+    expect(all('action').map(({ kind }) => kind)).toEqual(
+      expect.arrayContaining(['requeened', 'split', 'united', 'moved', 'died']),
+    )
+    expect(summarizeHive(records).work.jobs).toHaveLength(2)
+
     const treatments = all('treatment')
     expect(treatments.some(one => one.endAt < today && isInWithdrawal(one, today))).toBe(true)
     const tainted = all('harvest').filter(({ hiveId, at }) =>

@@ -90,7 +90,8 @@ export function inspectionFormSchema(
 ): z.ZodType<InspectionValues, InspectionTyped> {
   const storesKg = optionalWeight(shape.storesKg.unwrap().unwrap(), units, from.storesKg)
   return fields.extend({ storesKg }).transform((values, check) => {
-    const { day, time, photos, photoWork: _photoWork, checkNextVisit, ...answers } = values
+    const { day, time, photos, photoWork: _photoWork, checkNextVisit, ...given } = values
+    const answers = { ...given, ...readMites(given, check) }
     const blank = Object.values(answers).every(answer => answer === null || answer === '')
     // Shown at the last step that could still fill it.
     if (blank && !checkNextVisit && photos.length === 0)
@@ -99,7 +100,6 @@ export function inspectionFormSchema(
       ...answers,
       checkNextVisit,
       at: readMoment({ day, time }, from.at, check),
-      ...readMites(answers, check),
       // Quick Log's answer no longer stands once the status has been corrected.
       queenAnswer: answers.queenStatus === from.queenStatus ? from.queenAnswer : null,
     }
