@@ -46,9 +46,16 @@ test('a device store of format 1 opens whole', async () => {
   const now = jest.spyOn(Date, 'now').mockReturnValue(formatOne['device/quick-log'].round.touchedAt)
   const quickLog = await openQuickLog(logbook, null)
   now.mockRestore()
+  const { drafts, round, place } = formatOne['device/quick-log']
   expect(quickLog.state.getState()).toMatchObject({
-    ...formatOne['device/quick-log'],
+    drafts,
+    rounds: { orchard: round },
+    screen: place,
     failure: null,
+  })
+  expect((await openQuickLog(logbook, null)).state.getState()).toMatchObject({
+    oldDrafts: [{ ...drafts['hive-1'], hiveId: 'hive-1' }],
+    screen: null,
   })
 })
 

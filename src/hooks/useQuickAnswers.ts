@@ -1,22 +1,46 @@
-import { withSpeech, type QuickAnswers } from '@/domain/quickLog/answers'
+import { inEffect, withAnswer, withSpeech, type QuickAnswers } from '@/domain/quickLog/answers'
+import { answersOf, entryOn, wasVisitedOn, type Entry } from '@/domain/quickLog/entry'
+import { hivePartition } from '@/services/logbook/partitionNames'
 import { answer } from '@/stores/quickLog/draftActions'
+import { useLogbook } from './useLogbook'
+import { usePartitions } from './usePartition'
 import { useQuickLog, useVoiceReader } from './useQuickLog'
 import { useSession } from './useSession'
+import { useToday } from './useToday'
 
 interface QuickAnswersView {
-  /** What was tapped, with the gaps filled by what the notes say. */
+  /** What Save would leave: the unsaved answers, over today's entry if they add to one. */
   answers: QuickAnswers
+  /** What was tapped, with the gaps filled by what the notes say. */
+  unsaved: QuickAnswers
+  entry: Entry | null
   give: (change: QuickAnswers) => void
 }
 
 const NONE: QuickAnswers = {}
 
+/** History is read only for a hive that was logged today, never on the way to the next one. */
+function useEntry(hiveId: string): Entry | null {
+  const today = useToday()
+  const logged = useLogbook(({ summaries }) => wasVisitedOn(summaries.get(hiveId), today))
+  const day = useQuickLog(({ drafts }) =>
+    drafts[hiveId] ? drafts[hiveId].addsTo : logged ? today : undefined,
+  )
+  const [history] = usePartitions(day ? [hivePartition(hiveId)] : []).contents
+  return day ? entryOn(history ?? [], day) : null
+}
+
 export function useQuickAnswers(hiveId: string): QuickAnswersView {
   const { quickLog } = useSession()
   const readSpeech = useVoiceReader()
+  const entry = useEntry(hiveId)
   const tapped = useQuickLog(({ drafts }) => drafts[hiveId]?.answers ?? NONE)
+  const unsaved = withSpeech(tapped, readSpeech(tapped.notes ?? ''))
+  const answers = entry ? withAnswer(answersOf(entry), unsaved) : unsaved
   return {
-    answers: withSpeech(tapped, readSpeech(tapped.notes ?? '')),
+    answers: inEffect(answers),
+    unsaved,
+    entry,
     give: change => answer(quickLog, hiveId, change),
   }
 }

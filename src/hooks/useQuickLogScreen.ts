@@ -1,10 +1,16 @@
 import { router, useFocusEffect, type Href } from 'expo-router'
 import { useKeepAwake } from 'expo-keep-awake'
-import { useCallback } from 'react'
+import { useCallback, useLayoutEffect } from 'react'
 import { dismissNotice } from '@/stores/noticeStore'
-import { NO_PROBLEMS, type QuickLogScreen } from '@/stores/quickLog/quickLogState'
+import { setOldDraftsAside } from '@/stores/quickLog/draftActions'
+import {
+  NO_TROUBLE,
+  withoutEmptyDrafts,
+  type QuickLogScreen,
+} from '@/stores/quickLog/quickLogState'
 import { raiseShield } from '@/stores/shieldStore'
 import { useSession } from './useSession'
+import { useToday } from './useToday'
 
 export function quickLogHref(screen: QuickLogScreen): Href {
   return 'hiveId' in screen ? `/quick-log/${screen.hiveId}` : `/round/${screen.apiaryId}`
@@ -19,12 +25,16 @@ export function goToQuickLog(screen: QuickLogScreen): void {
 export function useQuickLogScreen(kind: 'hiveId' | 'apiaryId', id: string): void {
   const { quickLog } = useSession()
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  const today = useToday()
+  useLayoutEffect(() => setOldDraftsAside(quickLog), [quickLog, today])
   useFocusEffect(
     useCallback(() => {
       dismissNotice()
       void quickLog.change({ screen: kind === 'hiveId' ? { hiveId: id } : { apiaryId: id } })
-      return () =>
-        void quickLog.change({ screen: null, lastSave: null, problems: NO_PROBLEMS, failure: null })
+      return () => {
+        const drafts = withoutEmptyDrafts(quickLog.state.getState())
+        void quickLog.change({ screen: null, drafts, ...NO_TROUBLE })
+      }
     }, [quickLog, kind, id]),
   )
 }

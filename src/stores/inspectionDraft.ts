@@ -1,9 +1,12 @@
+import { z } from 'zod'
 import { typedInspection, type InspectionTyped } from '@/domain/inspection/form'
 import type { Step } from '@/domain/inspection/steps'
+import { isFromEarlierVisit } from '@/domain/quickLog/staleness'
 import type { Units } from '@/domain/records/settings'
 import { newId } from '@/services/device/random'
 import { readJson, writeJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/logbook/logbook'
+import { draftedHives, INSPECTION_DRAFT_PREFIX } from './draftedHives'
 import { openDraftSlot, savedFromDraft } from './draftRecovery'
 
 const GUIDED_KEY = 'inspection-guided'
@@ -18,9 +21,13 @@ interface InspectionDraft {
   typed: InspectionTyped
 }
 
+const outline = z.object({ inspectionId: z.string(), startedAt: z.string(), typed: z.object({}) })
+
 export interface OpenDraft {
   draft: InspectionDraft
   origin: 'new' | 'resumed' | 'unreadable'
+  /** Begun on an earlier day, so the keeper must say whether this is still that visit. */
+  isOld: boolean
   /** No full inspection has been saved on this device yet. */
   firstTime: boolean
   keep(progress: Pick<InspectionDraft, 'step' | 'typed'>): void
@@ -44,25 +51,36 @@ export async function openInspectionDraft(
 ): Promise<OpenDraft> {
   const storage = logbook.deviceOnly
   const [{ stored, unreadable, keep: write }, guided] = await Promise.all([
-    openDraftSlot<InspectionDraft>(logbook, `inspection-draft:${hiveId}`),
+    openDraftSlot<InspectionDraft>(logbook, INSPECTION_DRAFT_PREFIX + hiveId, outline),
     readJson<boolean>(storage, GUIDED_KEY).catch(() => false),
   ])
   const saved = stored ? await savedFromDraft(logbook, hiveId, stored) : []
   const unfinished = saved.length > 0 ? null : stored
-  const draft = unfinished ?? blankDraft(units)
+  const blank = blankDraft(units)
+  // A draft from an earlier release lacks the fields added since.
+  const draft = { ...blank, ...unfinished, typed: { ...blank.typed, ...unfinished?.typed } }
+  const markRow = (drafted: boolean): void => draftedHives(logbook).setState({ [hiveId]: drafted })
+  if (stored && !unfinished) {
+    markRow(false)
+    void write(null)
+  }
   let closed = false
   let touched = !!unfinished
   return {
     draft,
     origin: unfinished ? 'resumed' : unreadable ? 'unreadable' : 'new',
+    isOld: isFromEarlierVisit(Date.parse(draft.startedAt), Date.now()),
     firstTime: !guided,
     isPending: () => touched && !closed,
     keep(progress) {
       touched = true
-      if (!closed) void write({ ...draft, ...progress })
+      if (closed) return
+      markRow(true)
+      void write({ ...draft, ...progress })
     },
     async close(outcome) {
       closed = true
+      markRow(false)
       await Promise.allSettled([
         write(null),
         outcome === 'saved' && writeJson(storage, GUIDED_KEY, true),

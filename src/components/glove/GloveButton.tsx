@@ -3,12 +3,15 @@ import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 
 import { Icon, type IconName } from '@/components/ui'
 import { colors, glove, radii, tones } from '@/constants/theme'
 import { GloveText } from './GloveText'
+import { fittingSize } from './textFit'
+import { useBounceGuard } from './useBounceGuard'
+import { useGloveWidth } from './useGloveWidth'
 
 // A gloved finger rolls as it lifts, and the tap must still count.
 const ROLL_ALLOWANCE = 40
-// More letters than this overflow one of five buttons in a row, at full size.
-const LONG_CAPTION = 7
 const MARK_SIZE = 18
+const ICON_SIZE = 24
+const MOST_ABREAST = 5
 // The web lights a button 50 ms late, as a quick tap ends. Its save would wait for the next frame.
 const LIGHT_AT_ONCE = Platform.select({ web: { delayPressIn: 0 } })
 
@@ -28,32 +31,56 @@ export interface GloveButtonProps {
   disabled?: boolean
   icon?: IconName
   caption?: string
+  captionSize?: number
   size?: number
   lines?: number
   /** Keeps a label of several lines clear of the tick. */
   inset?: boolean
   /** Its share of the row's width. 0 is a square. */
   share?: number
+  /** How many of its width would fill a row. With it, long words shrink to fit. */
+  abreast?: number
+  /** A line of a checklist: a box, then the label. */
+  listed?: boolean
+  /** A second tap would count again, so a bounce is ignored. A checkbox always is. */
+  debounced?: boolean
   style?: StyleProp<ViewStyle>
 }
 
-/** The one control for gloved hands: at least 64 pt each way, and 7:1 in every state. */
+/** The one control for gloved hands: 64 pt each way wherever five fit abreast, and always 7:1. */
 export function GloveButton(props: GloveButtonProps): ReactElement {
-  const { label, name, role = 'button', checked, icon, caption, share = 1, disabled } = props
+  const { label, name, role = 'button', checked, caption, share = 1, disabled, listed } = props
+  const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline'
+  const icon = listed ? box : props.icon
   const dark = checked || props.filled
   const color = dark ? colors.white : disabled ? colors.muted : colors.ink
+  const [deaf, deafen] = useBounceGuard()
+  const minWidth = Math.min(glove.target, useGloveWidth(MOST_ABREAST))
+  const inside = useGloveWidth(props.abreast) - 2 * glove.border
+  const width = inside - (listed ? ICON_SIZE + 2 * glove.border : props.inset ? 2 * MARK_SIZE : 0)
+  const lines = props.lines ?? (icon ? 2 : 1)
+  const fitted = (text: string, size: number, most: number): number =>
+    props.abreast ? fittingSize(text, size, { width, lines: most }) : size
+
+  function press(): void {
+    if (props.debounced || role === 'checkbox') deafen()
+    props.onPress()
+  }
+
   return (
     <Pressable
       role={role}
       aria-label={name ?? label}
       aria-checked={role === 'button' ? undefined : !!checked}
       disabled={disabled}
-      onPress={props.onPress}
+      onPress={press}
       pressRetentionOffset={ROLL_ALLOWANCE}
       {...LIGHT_AT_ONCE}
       style={({ pressed }) => [
         styles.button,
-        share ? { flex: share } : styles.square,
+        share ? { flex: share, minWidth } : styles.square,
+        listed && styles.listed,
+        deaf && styles.deaf,
         props.invalid && styles.invalid,
         disabled && styles.disabled,
         dark && styles.dark,
@@ -61,25 +88,27 @@ export function GloveButton(props: GloveButtonProps): ReactElement {
         props.style,
       ]}
     >
-      {icon && <Icon name={icon} size={24} color={color} />}
+      {icon && <Icon name={icon} size={ICON_SIZE} color={color} />}
       <GloveText
-        size={props.size ?? (icon ? 13 : 20)}
-        lines={props.lines ?? (icon ? 2 : 1)}
+        size={fitted(label, props.size ?? (icon ? 13 : 20), lines)}
+        lines={lines}
         color={color}
-        style={[styles.centred, props.inset && styles.inset]}
+        style={[listed ? styles.beside : styles.centred, props.inset && styles.inset]}
       >
         {label}
       </GloveText>
       {caption !== undefined && (
         <GloveText
-          size={caption.length > LONG_CAPTION ? 11 : 12}
+          size={fitted(caption, props.captionSize ?? 12, 1)}
           color={color}
           style={styles.centred}
         >
           {caption || ' '}
         </GloveText>
       )}
-      {checked && <Icon name="check-bold" size={MARK_SIZE} color={color} style={styles.tick} />}
+      {checked && !listed && (
+        <Icon name="check-bold" size={MARK_SIZE} color={color} style={styles.tick} />
+      )}
       {props.previous && (
         <Icon name="history" size={MARK_SIZE} color={color} style={styles.previous} />
       )}
@@ -89,7 +118,6 @@ export function GloveButton(props: GloveButtonProps): ReactElement {
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: glove.target,
     minHeight: glove.target,
     alignItems: 'center',
     justifyContent: 'center',
@@ -99,6 +127,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.white,
   },
   square: { width: glove.target },
+  listed: { flexDirection: 'row', paddingLeft: glove.border, gap: glove.border },
+  beside: { flex: 1, textAlign: 'left' },
+  deaf: { pointerEvents: 'none' },
   invalid: { borderColor: tones.bad.text, backgroundColor: tones.bad.ground },
   disabled: { borderColor: colors.outline, borderStyle: 'dashed' },
   dark: { borderColor: colors.primaryDeep, backgroundColor: colors.primaryDeep },

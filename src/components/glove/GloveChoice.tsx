@@ -5,6 +5,7 @@ import { colors, glove, tones } from '@/constants/theme'
 import { GloveButton, type GloveButtonProps } from './GloveButton'
 import { GloveRow } from './GloveRow'
 import { GloveText } from './GloveText'
+import { useGloveWidth } from './useGloveWidth'
 
 const HEADING_HEIGHT = 22
 
@@ -20,24 +21,21 @@ export interface GloveChoiceProps<T> {
   onChange: (value: T) => void
   /** Points at the row. */
   problem?: string
-  /** An answer given elsewhere that bears on this row. */
-  note?: string
+  /** A checkbox at the end of the row, which can go with any of its answers. */
+  extra?: GloveButtonProps
 }
 
 /** A labelled row of answers. It grows with the screen, and never with what it shows. */
 export function GloveChoice<T>(props: GloveChoiceProps<T>): ReactElement {
-  const { label, options, value, onChange, problem, note } = props
+  const { label, options, value, onChange, problem, extra } = props
+  const abreast = options.length + (extra ? 1 : 0)
+  const width = useGloveWidth(abreast)
   return (
     <View style={styles.choice}>
       <View style={styles.heading}>
         <GloveText size={16} style={styles.label}>
           {label}
         </GloveText>
-        {note && (
-          <GloveText size={16} color={colors.primaryDeep}>
-            {note}
-          </GloveText>
-        )}
         {problem && (
           <>
             <GloveText
@@ -52,17 +50,30 @@ export function GloveChoice<T>(props: GloveChoiceProps<T>): ReactElement {
           </>
         )}
       </View>
-      <GloveRow role="radiogroup" aria-label={label} style={styles.options}>
-        {options.map(({ value: own, ...option }) => (
+      <GloveRow style={styles.options}>
+        <GloveRow role="radiogroup" aria-label={label} style={styles.options}>
+          {options.map(({ value: own, ...option }) => (
+            <GloveButton
+              key={String(own)}
+              role="radio"
+              abreast={abreast}
+              checked={own === value}
+              invalid={!!problem}
+              onPress={() => onChange(own)}
+              {...option}
+            />
+          ))}
+        </GloveRow>
+        {extra && (
           <GloveButton
-            key={String(own)}
-            role="radio"
-            checked={own === value}
+            role="checkbox"
+            share={0}
+            abreast={abreast}
             invalid={!!problem}
-            onPress={() => onChange(own)}
-            {...option}
+            style={{ width }}
+            {...extra}
           />
-        ))}
+        )}
       </GloveRow>
     </View>
   )

@@ -1,9 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { glove } from '@/constants/theme'
-import { GloveButton, type GloveButtonProps } from './GloveButton'
-import { GloveRow } from './GloveRow'
+import type { GloveButtonProps } from './GloveButton'
+import { GloveGrid } from './GloveGrid'
+import { PageTurners } from './PageTurners'
 
 const ROW_PITCH = glove.target + glove.gap
 
@@ -13,68 +12,36 @@ interface PagedGridProps<T> {
   buttonFor: (item: T) => GloveButtonProps
   /** The item whose page shows first. */
   startAt?: number
+  /** Shown under every page. */
+  footer?: ReactNode
   /** Buttons that sit between the two page turners. */
   children: ReactNode
 }
 
-/** A list that turns pages by tap, because gloves cannot swipe. */
 export function PagedGrid<T>(props: PagedGridProps<T>): ReactElement {
-  const { items, columns, buttonFor, startAt = 0, children } = props
-  const { t } = useTranslation()
+  const { items, columns, buttonFor, startAt = 0, footer, children } = props
   const [rows, setRows] = useState(1)
   const [anchor, setAnchor] = useState(startAt)
   const perPage = rows * columns
-  const first = Math.floor(Math.max(0, Math.min(anchor, items.length - 1)) / perPage) * perPage
-  const paged = items.length > perPage
-
-  function cell(index: number): ReactElement {
-    const item = items[index]
-    if (item === undefined) return <View key={index} style={styles.gap} />
-    return <GloveButton key={index} {...buttonFor(item)} />
-  }
-
+  const page = Math.floor(Math.max(0, Math.min(anchor, items.length - 1)) / perPage)
   return (
     <>
-      <View
-        style={styles.grid}
+      <GloveGrid
+        rows={rows}
+        columns={columns}
+        buttons={items.slice(page * perPage, (page + 1) * perPage).map(buttonFor)}
         onLayout={({ nativeEvent }) =>
           setRows(Math.max(1, Math.floor((nativeEvent.layout.height + glove.gap) / ROW_PITCH)))
         }
+      />
+      {footer}
+      <PageTurners
+        page={page}
+        pageCount={Math.ceil(items.length / perPage)}
+        onTurn={turned => setAnchor(turned * perPage)}
       >
-        {Array.from({ length: rows }, (_, row) => (
-          <GloveRow key={row} style={styles.row}>
-            {Array.from({ length: columns }, (_, column) => cell(first + row * columns + column))}
-          </GloveRow>
-        ))}
-      </View>
-      <GloveRow>
-        {paged && (
-          <GloveButton
-            share={0}
-            icon="chevron-left"
-            label={t('glove.previous')}
-            disabled={first === 0}
-            onPress={() => setAnchor(first - perPage)}
-          />
-        )}
         {children}
-        {paged && (
-          <GloveButton
-            share={0}
-            icon="chevron-right"
-            label={t('glove.next')}
-            disabled={first + perPage >= items.length}
-            onPress={() => setAnchor(first + perPage)}
-          />
-        )}
-      </GloveRow>
+      </PageTurners>
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  grid: { flex: 1, gap: glove.gap },
-  row: { flex: 1 },
-  // A button's border counts toward its flex basis, so an empty cell needs the same.
-  gap: { flex: 1, padding: glove.border },
-})

@@ -1,50 +1,80 @@
-import { toInspection, withAnswer, withSpeech } from './answers'
+import { inEffect, withAnswer, withSpeech } from './answers'
+import { toBring } from './bring'
+import { findingsOf } from './entry'
 import { afterKey } from './keypad'
-
-const visit = { hiveId: 'hive', at: '2027-05-01T10:00:00.000Z' }
-const saved = answers => toInspection({ temperament: 4, strength: 3, ...answers }, visit)
+import { isFromEarlierVisit } from './staleness'
 
 test.each([
   [{ queen: 'yes' }, 'seen'],
+  [{ queen: 'yes', eggsSeen: true }, 'seen'],
   [{ queen: 'no' }, 'not_seen'],
   [{ queen: 'unsure' }, 'not_seen'],
   [{ queen: 'no', eggsSeen: true }, 'eggs_only'],
   [{ eggsSeen: true }, 'eggs_only'],
   [{ queen: 'no', queenless: true }, 'queenless'],
-])('%j is %s, with the answer kept', (answers, queenStatus) => {
-  expect(saved(answers).inspection).toMatchObject({ queenStatus, queenAnswer: answers.queen })
-})
-
-test('names every missing answer, and notes past the limit', () => {
-  expect(toInspection({}, visit)).toEqual({ problems: ['queen', 'temperament', 'strength'] })
-  expect(saved({ queen: 'yes', notes: 'x'.repeat(4001) })).toEqual({ problems: ['notes'] })
-  expect(
-    saved({ queen: 'yes', notes: `${'x'.repeat(4000)}\uFFFC ` }).inspection.notes,
-  ).toHaveLength(4000)
-})
-
-test('speech never overrides a tapped answer', () => {
-  const spoken = { queen: 'yes', temperament: 1, strength: 1 }
-  expect(withSpeech({ queen: 'no', strength: 5 }, spoken)).toEqual({
-    queen: 'no',
-    temperament: 1,
-    strength: 5,
+  [{}, null],
+])('%j is %s, with the answers kept', (answers, queenStatus) => {
+  expect(findingsOf(answers)).toMatchObject({
+    queenStatus,
+    queenAnswer: answers.queen,
+    eggsSeen: answers.eggsSeen,
   })
 })
 
-test('of queenless and a seen queen, the later tap wins', () => {
-  const queenless = withAnswer({ queen: 'yes', eggsSeen: true }, { queenless: true })
-  expect(queenless).toEqual({ queen: 'no', queenless: true })
-  expect(withAnswer(queenless, { queen: 'yes' })).toEqual({ queen: 'yes' })
+test('speech never overrides a tapped answer, or one that a tap took back', () => {
+  const spoken = { queen: 'yes', temperament: 1, strength: 1, work: { fed: {}, split: {} } }
+  expect(withSpeech({ queen: 'no', strength: null, work: { fed: null } }, spoken)).toEqual({
+    queen: 'no',
+    temperament: 1,
+    strength: null,
+    work: { fed: null, split: {} },
+  })
 })
 
-test('the keypad tells 0 from blank', () => {
-  const type = (...keys) => keys.reduce(afterKey, undefined)
-  expect([type(0), type(0, 'erase'), type(1, 2, 'erase'), type(0, 7), type(1, 2, 3, 4)]).toEqual([
-    0,
-    undefined,
-    1,
-    7,
-    123,
+test('queenless covers the queen’s row until it is unticked or a later tap contradicts it', () => {
+  const seen = { queen: 'yes', eggsSeen: true }
+  const queenless = withAnswer(seen, { queenless: true })
+  expect(inEffect(queenless)).toEqual({ queen: 'no', eggsSeen: null, queenless: true })
+  for (const tap of [{ queenless: null }, { queen: 'yes' }, { eggsSeen: true }]) {
+    expect(inEffect(withAnswer(queenless, tap))).toEqual({ ...seen, queenless: null })
+  }
+})
+
+test.each([
+  [[0], 0],
+  [[0, 'erase'], null],
+  [[1, 2, 'erase'], 1],
+  [[0, 7], 7],
+  [[6, 'half'], 6.5],
+  [['half'], 0.5],
+  [[6, 'half', 3], 6.5],
+  [[6, 'half', 'erase'], 6],
+])('the keys %j give %s', (keys, count) => {
+  expect(keys.reduce(afterKey, null)).toBe(count)
+})
+
+test('a visit runs on over midnight, but not overnight', () => {
+  const earlier = (from, to) => isFromEarlierVisit(Date.parse(from), Date.parse(to))
+  expect(earlier('2027-05-01T07:00', '2027-05-01T22:00')).toBe(false)
+  expect(earlier('2027-05-01T23:55', '2027-05-02T00:05')).toBe(false)
+  expect(earlier('2027-05-01T21:00', '2027-05-02T07:00')).toBe(true)
+})
+
+test('what to bring counts each hive once for each thing', () => {
+  const kinds = {
+    a: ['super_added', 'super_added', 'fed'],
+    b: ['super_added', null],
+    elsewhere: ['fed'],
+  }
+  const summaries = new Map(
+    Object.entries(kinds).map(([id, jobs]) => [
+      id,
+      { work: { jobs: jobs.map(kind => ({ kind })) } },
+    ]),
+  )
+  expect(toBring(['a', 'b', 'new'], summaries)).toEqual([
+    { kind: 'super_added', count: 2 },
+    { kind: 'fed', count: 1 },
+    { kind: 'other', count: 1 },
   ])
 })

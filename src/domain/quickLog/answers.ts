@@ -1,83 +1,98 @@
-import { UNNAMED_SIGN } from '../inspection/diseases'
 import { NOTES_LIMIT } from '../records/fields'
-import type { Inspection, QueenAnswer, QueenStatus } from '../records/inspection'
+import type { QueenAnswer } from '../records/inspection'
+import type { Action, ActionKind } from '../records/work'
 import { cleanNotes } from '../typing/notes'
-import type { SpokenAnswers } from './voice'
 
-/** What the keeper has entered for one hive. An absent answer was not given. */
-export interface QuickAnswers extends SpokenAnswers {
-  notes?: string
-  eggsSeen?: boolean
-  queenless?: boolean
-  swarmCells?: boolean
-  disease?: boolean
-  miteCount?: number
-  sampleBees?: number
-  checkNextVisit?: boolean
+export type WorkDetails = Pick<Action, 'amount' | 'feed' | 'queenYear'>
+
+/** A job is of a kind of work, or only words. */
+export type JobKey = ActionKind | 'other'
+
+export interface JobDetails {
+  text?: string
+  /** Counted from the day of the visit. */
+  inDays?: number
 }
 
-export type QuickProblem = 'queen' | 'temperament' | 'strength' | 'notes'
+/** What the keeper has entered for one hive. An absent answer was not given; null takes one back. */
+export interface QuickAnswers {
+  queen?: QueenAnswer | null
+  eggsSeen?: boolean | null
+  queenless?: boolean | null
+  temperament?: number | null
+  strength?: number | null
+  swarmCells?: boolean | null
+  disease?: boolean | null
+  checkNextVisit?: boolean | null
+  broodFrames?: number | null
+  framesBees?: number | null
+  miteCount?: number | null
+  sampleBees?: number | null
+  miteDropPerDay?: number | null
+  notes?: string
+  work?: Partial<Record<ActionKind, WorkDetails | null>>
+  jobs?: Partial<Record<JobKey, JobDetails | null>>
+  /** Standing jobs that were ticked off, by id. */
+  ticked?: Record<string, true | null>
+}
 
-/** Applies a tap. A colony cannot be queenless and show its queen or eggs, so the later tap wins. */
+export const QUESTIONS = ['queen', 'temperament', 'strength'] as const
+
+export type Question = (typeof QUESTIONS)[number]
+export type QuickProblem = Question | 'notes'
+
+/** The work, jobs or ticks that stand, as pairs. */
+export function chosen<K extends string, V>(map?: Partial<Record<K, V | null>>): [K, V][] {
+  return Object.entries(map ?? {}).filter(([, value]) => value) as [K, V][]
+}
+
+/** Lays later answers over earlier ones. Any sign of a queen takes "queenless" back. */
 export function withAnswer(answers: QuickAnswers, change: QuickAnswers): QuickAnswers {
-  const next = { ...answers, ...change }
-  if (change.queenless) return { ...next, queen: 'no', eggsSeen: undefined }
-  if (change.queen === 'yes' || change.eggsSeen) return { ...next, queenless: undefined }
+  const given = Object.entries(change).filter(([, value]) => value !== undefined)
+  const next: QuickAnswers = { ...answers, ...Object.fromEntries(given) }
+  if (change.work) next.work = { ...answers.work, ...change.work }
+  if (change.jobs) next.jobs = { ...answers.jobs, ...change.jobs }
+  if (change.ticked) next.ticked = { ...answers.ticked, ...change.ticked }
+  const mayHaveQueen = change.eggsSeen || (change.queen && change.queen !== 'no')
+  if (answers.queenless && !change.queenless && mayHaveQueen) next.queenless = null
   return next
 }
 
-/** Speech fills only what no tap has answered. */
-export function withSpeech(tapped: QuickAnswers, spoken: SpokenAnswers): QuickAnswers {
-  return {
-    ...tapped,
-    queen: tapped.queen ?? spoken.queen,
-    temperament: tapped.temperament ?? spoken.temperament,
-    strength: tapped.strength ?? spoken.strength,
-  }
+/** Speech fills only what no tap has answered or taken back. */
+export function withSpeech(tapped: QuickAnswers, spoken: QuickAnswers): QuickAnswers {
+  return withAnswer(spoken, tapped)
 }
 
-export function countExceptions(answers: QuickAnswers): number {
-  const { eggsSeen, queenless, swarmCells, disease, miteCount, checkNextVisit } = answers
-  const given = [eggsSeen, queenless, swarmCells, disease, miteCount, checkNextVisit]
-  return given.filter(answer => answer !== undefined).length
+/** "Queenless" covers the queen's row without erasing it, so unticking it brings the row back. */
+export function inEffect(answers: QuickAnswers): QuickAnswers {
+  if (!answers.queenless) return answers
+  return { ...answers, queen: 'no', eggsSeen: answers.eggsSeen ? null : answers.eggsSeen }
+}
+
+export function unanswered(answers: QuickAnswers): Question[] {
+  const knowsOfQueen = answers.queen || answers.eggsSeen || answers.queenless
+  return QUESTIONS.filter(question => !(question === 'queen' ? knowsOfQueen : answers[question]))
+}
+
+/** Whether something was seen that only an inspection can hold. A mite count can stand alone. */
+export function hasExceptions(answers: QuickAnswers): boolean {
+  const { queenless, swarmCells, disease, checkNextVisit } = answers
+  const counts = [answers.broodFrames, answers.framesBees, answers.miteDropPerDay]
+  return !!queenless || !!checkNextVisit || [swarmCells, disease, ...counts].some(it => it != null)
+}
+
+/** Whether Save would have nothing to keep. */
+export function isBlank(answers: QuickAnswers): boolean {
+  const { work, jobs, ticked, miteCount, notes = '' } = answers
+  return (
+    unanswered(answers).length === QUESTIONS.length &&
+    !hasExceptions(answers) &&
+    miteCount == null &&
+    !cleanNotes(notes) &&
+    chosen(work).length + chosen(jobs).length + chosen(ticked).length === 0
+  )
 }
 
 export function notesOverflow(notes = ''): number {
   return Math.max(0, cleanNotes(notes).length - NOTES_LIMIT)
-}
-
-function queenStatusOf(queen: QueenAnswer | undefined, answers: QuickAnswers): QueenStatus {
-  if (answers.queenless) return 'queenless'
-  if (queen === 'yes') return 'seen'
-  return answers.eggsSeen ? 'eggs_only' : 'not_seen'
-}
-
-/** The inspection that these answers make, or what stands in its way. */
-export function toInspection(
-  answers: QuickAnswers,
-  visit: Pick<Inspection, 'hiveId' | 'apiaryId' | 'at'>,
-): { inspection: Inspection } | { problems: QuickProblem[] } {
-  const { queen, temperament, strength, miteCount, disease } = answers
-  const problems: QuickProblem[] = []
-  if (!queen && !answers.eggsSeen) problems.push('queen')
-  if (!temperament) problems.push('temperament')
-  if (!strength) problems.push('strength')
-  if (notesOverflow(answers.notes)) problems.push('notes')
-  if (problems.length > 0 || !temperament || !strength) return { problems }
-  return {
-    inspection: {
-      ...visit,
-      mode: 'quick',
-      queenStatus: queenStatusOf(queen, answers),
-      queenAnswer: queen,
-      temperament,
-      strength,
-      miteCount,
-      sampleBees: miteCount === undefined ? undefined : answers.sampleBees,
-      swarmCells: answers.swarmCells,
-      diseaseSigns: disease === undefined ? undefined : disease ? [UNNAMED_SIGN] : [],
-      checkNextVisit: answers.checkNextVisit,
-      notes: cleanNotes(answers.notes ?? ''),
-    },
-  }
 }

@@ -1,22 +1,26 @@
 import {
   beginRound,
-  isResumable,
+  loggedHives,
   markSaved,
   markUndone,
-  missedHives,
+  resumed,
+  roundUnderWay,
   skipCurrent,
   walkedOrder,
   walkingOrder,
   withHives,
 } from './round'
 
-const start = () => beginRound('yard', ['a', 'b', 'c', 'd'], 0)
-const save = round => markSaved(round, round.current)
+const NONE = new Map()
+const NOW = Date.parse('2027-05-01T12:00')
+const start = (summaries = NONE) => beginRound('orchard', ['a', 'b', 'c', 'd'], NOW, summaries)
+const save = round => markSaved(round, round.current, NONE)
+const inspected = at => ({ inspectedAt: at, lastVisitAt: at })
+const thisMorning = inspected('2027-05-01T09:00')
 
-test('a skipped hive is missed, and keeps its place for next time', () => {
-  const round = save(save(skipCurrent(save(start()))))
+test('a skipped hive keeps its place for next time', () => {
+  const round = save(save(skipCurrent(save(start()), NONE)))
   expect(round.current).toBeNull()
-  expect(missedHives(round)).toEqual(['b'])
   expect(walkedOrder(round)).toEqual(['a', 'b', 'c', 'd'])
 })
 
@@ -27,7 +31,7 @@ test('after a jump the round comes back for the hives it passed over', () => {
 })
 
 test('a round of one hive ends with its save, and Undo reopens it', () => {
-  const round = save(beginRound('yard', ['a'], 0))
+  const round = save(beginRound('orchard', ['a'], 0, NONE))
   expect(round).toMatchObject({ current: null, done: ['a'] })
   expect(markUndone(round, 'a')).toMatchObject({ current: 'a', done: [] })
 })
@@ -36,16 +40,29 @@ test('the last walk drops hives that are gone and appends new ones', () => {
   expect(walkingOrder(['a', 'b', 'new'], ['gone', 'b', 'a'])).toEqual(['b', 'a', 'new'])
 })
 
-test('a hive archived on another phone in mid-round is passed over', () => {
-  expect(withHives(save(start()), ['a', 'c', 'd'])).toMatchObject({
-    current: 'c',
-    hiveIds: ['a', 'c', 'd'],
-  })
+test('a hive archived elsewhere stays while it is on screen, and is gone on resuming', () => {
+  const active = ['a', 'c', 'd']
+  expect(withHives(save(start()), active).current).toBe('b')
+  expect(resumed(save(start()), active, NONE)).toMatchObject({ current: 'c', hiveIds: active })
+})
+
+test('today’s records say which hives are logged, and an inspected one is passed over', () => {
+  const summaries = new Map([
+    ['a', thisMorning],
+    ['b', { ...thisMorning, inspectedAt: null }],
+    ['c', inspected('2027-04-30T18:00')],
+  ])
+  expect([...loggedHives(start(), summaries)]).toEqual(['a', 'b'])
+  expect(start(summaries).current).toBe('b')
+  expect(resumed(start(), start().hiveIds, summaries).current).toBe('b')
+})
+
+test('a second round on one day walks every hive again', () => {
+  const summaries = new Map(start().hiveIds.map(id => [id, thisMorning]))
+  expect(markSaved(start(summaries), 'a', summaries).current).toBe('b')
 })
 
 test('yesterday’s round is not resumed', () => {
-  expect([2, 20].map(hours => isResumable(start(), 'yard', hours * 3_600_000))).toEqual([
-    true,
-    false,
-  ])
+  const after = hours => roundUnderWay({ orchard: start() }, 'orchard', NOW + hours * 3_600_000)
+  expect([after(2), after(20)]).toEqual([start(), null])
 })

@@ -25,9 +25,9 @@ test('a dead hive is found, and a deleted one is said to be deleted', () => {
 })
 
 test('only an active hive of today’s round is on it', () => {
-  const round = beginRound(apiary.id, [hive.id], 0)
-  expect(isOnRound(round, hive, 60_000)).toBe(true)
-  expect(isOnRound(round, hive, 86_400_000)).toBe(false)
-  expect(isOnRound(round, dead, 0)).toBe(false)
-  expect(isOnRound(round, aHive(anApiary()), 0)).toBe(false)
+  const rounds = { [apiary.id]: beginRound(apiary.id, [hive.id], 0, new Map()) }
+  expect(isOnRound(rounds, hive, 60_000)).toBe(true)
+  expect(isOnRound(rounds, hive, 86_400_000)).toBe(false)
+  expect(isOnRound(rounds, dead, 0)).toBe(false)
+  expect(isOnRound(rounds, aHive(anApiary()), 0)).toBe(false)
 })

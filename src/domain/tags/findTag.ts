@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { isResumable, type Round } from '../quickLog/round'
+import { roundUnderWay, type Rounds } from '../quickLog/round'
 import { plainTagCode } from './tagCode'
 import { findLiveHive, isActive, type HiveRecord, type HiveIndex } from '../hives/hiveIndex'
 
@@ -18,6 +18,6 @@ export function findTag(hiveIndex: HiveIndex, text: string): HiveRecord | TagMis
 }
 
 /** Whether a round under way takes in this hive. */
-export function isOnRound(round: Round | null, hive: HiveRecord, now: number): boolean {
-  return isActive(hive) && isResumable(round, hive.data.apiaryId, now)
+export function isOnRound(rounds: Rounds, hive: HiveRecord, now: number): boolean {
+  return isActive(hive) && !!roundUnderWay(rounds, hive.data.apiaryId, now)
 }

@@ -1,22 +1,57 @@
 import { withAnswer, type QuickAnswers } from '@/domain/quickLog/answers'
+import { wasVisitedOn } from '@/domain/quickLog/entry'
+import { dayOf } from '@/domain/time/days'
 import { forgetPhotoFile } from '@/services/attachments/photoCache'
 import { keepPhoto, recoverShot, takePhoto, type Shot } from '@/services/device/camera'
 import { newId } from '@/services/device/random'
-import { NO_PROBLEMS, withoutDraft, type Draft } from './quickLogState'
+import { logError } from '@/services/diagnostics/errorLog'
+import { raiseShield } from '../shieldStore'
+import {
+  afterDayChange,
+  NO_PROBLEMS,
+  withoutDraft,
+  type Draft,
+  type OldDraft,
+} from './quickLogState'
 import type { QuickLog } from './quickLogStore'
+
+export function setOldDraftsAside(quickLog: QuickLog): void {
+  const changes = afterDayChange(quickLog.state.getState(), Date.now())
+  if (changes) void quickLog.change({ ...changes, problems: NO_PROBLEMS })
+}
+
+/** The hive's draft, or a blank one. It adds to today's entry if the hive has one. */
+export function todaysDraft(quickLog: QuickLog, hiveId: string): Draft {
+  setOldDraftsAside(quickLog)
+  const draft = quickLog.state.getState().drafts[hiveId]
+  if (draft) return draft
+  const touchedAt = Date.now()
+  const today = dayOf(touchedAt)
+  const logged = wasVisitedOn(quickLog.logbook.state.getState().summaries.get(hiveId), today)
+  return { inspectionId: newId(), answers: {}, touchedAt, addsTo: logged ? today : undefined }
+}
 
 function reviseDraft(
   quickLog: QuickLog,
   hiveId: string,
   revise: (draft: Draft) => Partial<Draft>,
 ): Promise<void> {
+  const draft = todaysDraft(quickLog, hiveId)
+  const revised = { ...draft, ...revise(draft), touchedAt: Date.now() }
   const { drafts } = quickLog.state.getState()
-  const touchedAt = Date.now()
-  const draft = drafts[hiveId] ?? { inspectionId: newId(), answers: {}, touchedAt }
-  return quickLog.change({
-    drafts: { ...drafts, [hiveId]: { ...draft, ...revise(draft), touchedAt } },
-    failure: null,
-  })
+  return quickLog.change({ drafts: { ...drafts, [hiveId]: revised }, failure: null })
+}
+
+/** Leaves today's entry as it is: the next Save makes a second one. */
+export function startAnother(quickLog: QuickLog, hiveId: string): void {
+  raiseShield()
+  void reviseDraft(quickLog, hiveId, () => ({ addsTo: undefined }))
+}
+
+export async function discardOldDraft(quickLog: QuickLog, old: OldDraft): Promise<void> {
+  const oldDrafts = quickLog.state.getState().oldDrafts.filter(other => other !== old)
+  await quickLog.change({ oldDrafts, failure: null })
+  if (old.photo) await forgetPhotoFile(quickLog.photos, old.photo.id)
 }
 
 export function answer(quickLog: QuickLog, hiveId: string, change: QuickAnswers): void {
@@ -56,7 +91,8 @@ async function attach(quickLog: QuickLog, hiveId: string, getShot: Promise<Shot>
     )
     quickLog.photoWork = work
     await work
-  } catch {
+  } catch (error) {
+    logError('keeping a photo', error)
     quickLog.state.setState({ failure: 'photo' })
   } finally {
     quickLog.photoWork = Promise.resolve()

@@ -1,13 +1,16 @@
-import { anApiaryWithHives } from '@test/support/records'
-import { liveOfType } from '@/domain/records/record'
-import { Logbook } from '@/services/logbook/logbook'
+import {
+  ANSWERS,
+  apiary,
+  atFirstHive,
+  first,
+  idle,
+  noSpeech,
+  second,
+  startPhone,
+} from '@test/support/quickLog'
 import { countWaiting } from '@/services/logbook/logbookState'
-import { createMemoryStorage } from '@/services/storage/memoryStorage'
-import { hivePartition } from '@/services/logbook/partitionNames'
 import { recoverShot, takePhoto } from '@/services/device/camera'
-import { addPhoto, answer, recoverPhoto } from './draftActions'
-import { openQuickLog } from './quickLogStore'
-import { enterRound } from './roundActions'
+import { addPhoto, recoverPhoto } from './draftActions'
 import { saveDraft, undoSave } from './saveActions'
 
 jest.mock('@/services/device/camera', () => ({
@@ -15,38 +18,6 @@ jest.mock('@/services/device/camera', () => ({
   recoverShot: jest.fn(),
   keepPhoto: async (_files, uri) => ({ id: uri, width: 4, height: 3 }),
 }))
-
-const { apiary, hives, records } = anApiaryWithHives(2)
-const [first, second] = hives.map(({ id }) => id)
-const ANSWERS = { queen: 'yes', temperament: 4, strength: 3 }
-const noSpeech = () => ({})
-const idle = () => new Promise(resolve => setImmediate(resolve))
-
-/** A phone that keeps a copy of its storage after each write: every state that a kill can leave. */
-async function startPhone(values = new Map()) {
-  const memory = createMemoryStorage(values)
-  const kills = []
-  async function set(entries) {
-    for (const entry of entries) {
-      await memory.set([entry])
-      kills.push(new Map(values))
-    }
-  }
-  const logbook = await Logbook.open({ ...memory, set })
-  const quickLog = await openQuickLog(logbook, { remove: async () => {} })
-  const saved = async () => liveOfType(await logbook.read([hivePartition(first)]), 'inspection')
-  return { logbook, quickLog, kills, saved }
-}
-
-async function atFirstHive() {
-  const phone = await startPhone()
-  await phone.logbook.sync.receive(records, '1')
-  await enterRound(phone.quickLog, apiary.id)
-  answer(phone.quickLog, first, ANSWERS)
-  await idle()
-  phone.kills.length = 0
-  return phone
-}
 
 test('a kill at any write of Save, Undo and Save again leaves the record or its answers, never both', async () => {
   const { quickLog, kills } = await atFirstHive()
@@ -60,9 +31,9 @@ test('a kill at any write of Save, Undo and Save again leaves the record or its 
   const outcomes = new Set()
   for (const values of kills) {
     const restarted = await startPhone(values)
-    const { drafts, round } = restarted.quickLog.state.getState()
+    const { drafts, rounds } = restarted.quickLog.state.getState()
     const { length } = await restarted.saved()
-    expect([length, drafts[first]?.answers, round.current]).toEqual(
+    expect([length, drafts[first]?.answers, rounds[apiary.id].current]).toEqual(
       length ? [1, undefined, second] : [0, ANSWERS, first],
     )
     outcomes.add(length)

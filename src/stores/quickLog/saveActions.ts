@@ -1,90 +1,179 @@
-import { toInspection, withSpeech } from '@/domain/quickLog/answers'
+import {
+  isBlank,
+  notesOverflow,
+  QUESTIONS,
+  unanswered,
+  withSpeech,
+  type QuickAnswers,
+  type QuickProblem,
+} from '@/domain/quickLog/answers'
+import { entryOn } from '@/domain/quickLog/entry'
 import { markUndone } from '@/domain/quickLog/round'
-import type { SpokenAnswers } from '@/domain/quickLog/voice'
-import type { Inspection } from '@/domain/records/inspection'
-import type { AnyRecord, RecordOf } from '@/domain/records/record'
-import type { RecordType } from '@/domain/records/registry'
+import { dayOf } from '@/domain/time/days'
+import type { Story } from '@/domain/work/effects'
+import { logError } from '@/services/diagnostics/errorLog'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { ReadOnlyError } from '@/services/logbook/logbook'
-import { deletedRecord, newRecord } from '@/services/writes/recordWrites'
+import { hivePartition } from '@/services/logbook/partitionNames'
+import {
+  needsHistory,
+  replacedBy,
+  takenBack,
+  visitRecords,
+  type Visit,
+} from '@/services/writes/visitWrites'
 import { raiseShield } from '../shieldStore'
-import { afterSave, NO_PROBLEMS, withoutDraft, type Draft, type QuickSave } from './quickLogState'
+import { setOldDraftsAside, todaysDraft } from './draftActions'
+import {
+  afterSave,
+  holdsAnswers,
+  mayLeaveBlanks,
+  NO_TROUBLE,
+  openRound,
+  type Draft,
+  type OldDraft,
+  type QuickSave,
+} from './quickLogState'
 import type { QuickLog } from './quickLogStore'
 
-function recordsOf({ inspectionId, photo, undone }: Draft, inspection: Inspection): AnyRecord[] {
-  const identity = (id: string): Parameters<typeof newRecord>[2] => ({ id, after: undone?.[id] })
-  const records: AnyRecord[] = [newRecord('inspection', inspection, identity(inspectionId))]
-  if (photo) {
-    const { id, ...size } = photo
-    const { hiveId } = inspection
-    records.push(newRecord('photo', { hiveId, inspectionId, ...size }, identity(id)))
-  }
-  return records
+type SpeechReader = (notes: string) => QuickAnswers
+
+async function storyOf({ logbook }: QuickLog, hiveId: string, whole: boolean): Promise<Story> {
+  const history = whole ? await logbook.read([hivePartition(hiveId)]) : []
+  return { history, hiveIndex: hiveIndexOf(logbook.state.getState()) }
 }
 
-/** Gives the save once it is committed, or null with the reason left in the state. */
-export async function saveDraft(
+async function prepare(
   quickLog: QuickLog,
   hiveId: string,
-  readSpeech: (notes: string) => SpokenAnswers,
-): Promise<QuickSave | null> {
-  const { state } = quickLog
+  draft: Draft,
+  readSpeech: SpeechReader,
+): Promise<[Visit, Story]> {
+  const { addsTo, touchedAt } = draft
+  const answers = withSpeech(draft.answers, readSpeech(draft.answers.notes ?? ''))
+  const story = await storyOf(quickLog, hiveId, !!addsTo || needsHistory(answers))
+  const entry = entryOn(addsTo ? story.history : [], addsTo ?? dayOf(touchedAt))
+  return [{ ...draft, hiveId, at: new Date(touchedAt).toISOString(), answers, entry }, story]
+}
+
+/** The round that a save belongs to. A hive may have been moved out of the one on screen. */
+function apiaryOf({ state, logbook }: QuickLog, hiveId: string): string {
+  const hive = hiveIndexOf(logbook.state.getState()).hiveById.get(hiveId)
+  return openRound(state.getState())?.apiaryId ?? hive?.data.apiaryId ?? ''
+}
+
+async function commit(
+  quickLog: QuickLog,
+  draft: Draft,
+  visit: Visit,
+  story: Story,
+): Promise<QuickSave> {
+  const { hiveId } = visit
+  const records = visitRecords(visit, story)
+  const op = await quickLog.logbook.commit(records)
+  const replaced = replacedBy(records, story)
+  const apiaryId = apiaryOf(quickLog, hiveId)
+  return { op, records, replaced, draft, hiveId, apiaryId, savedAt: Date.now() }
+}
+
+/** One at a time. Gives null with the reason left in the state. */
+async function saving<T>(quickLog: QuickLog, work: () => Promise<T>): Promise<T | null> {
   if (quickLog.busy) return null
   quickLog.busy = true
   try {
-    const photoIsSafe = await quickLog.photoWork.then(
-      () => true,
-      () => false,
-    )
-    if (!photoIsSafe) return null
-    const draft = state.getState().drafts[hiveId]
-    const tapped = draft?.answers ?? {}
-    const at = new Date(draft?.touchedAt ?? 0).toISOString()
-    const hive = hiveIndexOf(quickLog.logbook.state.getState()).hiveById.get(hiveId)
-    const visit = { hiveId, apiaryId: hive?.data.apiaryId, at }
-    const result = toInspection(withSpeech(tapped, readSpeech(tapped.notes ?? '')), visit)
-    if ('problems' in result) state.setState({ problems: result.problems })
-    if (!draft || 'problems' in result) return null
-
-    const records = recordsOf(draft, result.inspection)
-    const lastSave = { op: await quickLog.logbook.commit(records), records, hiveId, draft }
-    raiseShield()
-    const next = afterSave(state.getState(), hiveId)
-    void quickLog.change({ ...next, lastSave, problems: NO_PROBLEMS, failure: null })
-    return lastSave
+    return await work()
   } catch (error) {
-    state.setState({ failure: error instanceof ReadOnlyError ? 'readOnly' : 'save' })
+    logError('saving a visit', error)
+    quickLog.state.setState({ failure: error instanceof ReadOnlyError ? 'readOnly' : 'save' })
     return null
   } finally {
+    // Also after pointing at blanks: a glove's bounce is not a second, deliberate Save.
+    raiseShield()
     quickLog.busy = false
   }
 }
 
-/** Deletes what the save wrote and brings its answers back. Says whether that worked. */
+function problemsOf({ answers, entry }: Visit, draft: Draft, keepBlanks: boolean): QuickProblem[] {
+  if (notesOverflow(answers.notes)) return ['notes']
+  const missing = unanswered(answers)
+  if (isBlank(answers) && !draft.photo && !draft.addsTo) return missing
+  return keepBlanks || entry.inspection || missing.length === QUESTIONS.length ? [] : missing
+}
+
+/**
+ * Gives the save once it is committed, "unchanged" if today's entry was only looked at, or null
+ * with the reason left in the state. Without `keepBlanks`, the first Save points at any blanks.
+ */
+export function saveDraft(
+  quickLog: QuickLog,
+  hiveId: string,
+  readSpeech: SpeechReader,
+  { keepBlanks = mayLeaveBlanks(quickLog.state.getState()) } = {},
+): Promise<QuickSave | 'unchanged' | null> {
+  const { state, logbook } = quickLog
+  return saving(quickLog, async () => {
+    const [photo] = await Promise.allSettled([quickLog.photoWork])
+    if (photo.status === 'rejected') return null
+    const draft = todaysDraft(quickLog, hiveId)
+    const [visit, story] = await prepare(quickLog, hiveId, draft, readSpeech)
+    const problems = problemsOf(visit, draft, keepBlanks)
+    if (problems.length > 0) {
+      state.setState({ problems })
+      return null
+    }
+    const save = holdsAnswers(draft) ? await commit(quickLog, draft, visit, story) : null
+    const place = save ?? { hiveId, apiaryId: apiaryOf(quickLog, hiveId) }
+    const next = afterSave(state.getState(), place, logbook.state.getState().summaries)
+    // Raised with the change, so that both are drawn in one pass.
+    raiseShield()
+    void quickLog.change({ ...next, ...(save && { lastSave: save }), ...NO_TROUBLE })
+    return save ?? 'unchanged'
+  })
+}
+
+/** Saves it under its own date, blanks and all. The hive stays on screen for today's visit. */
+export function saveOldDraft(
+  quickLog: QuickLog,
+  old: OldDraft,
+  readSpeech: SpeechReader,
+): Promise<QuickSave | null> {
+  const { hiveId, ...draft } = old
+  return saving(quickLog, async () => {
+    const [visit, story] = await prepare(quickLog, hiveId, draft, readSpeech)
+    const lastSave = await commit(quickLog, draft, visit, story)
+    const oldDrafts = quickLog.state.getState().oldDrafts.filter(other => other !== old)
+    void quickLog.change({ oldDrafts, lastSave, ...NO_TROUBLE })
+    return lastSave
+  })
+}
+
+/** Takes back all that the save wrote and brings its answers back. Says whether that worked. */
 export async function undoSave(quickLog: QuickLog, save: QuickSave): Promise<boolean> {
   if (quickLog.busy) return false
   quickLog.busy = true
   raiseShield()
-  const { hiveId } = save
-  const { drafts, round } = quickLog.state.getState()
-  const deletions = save.records.map(record => deletedRecord(record as RecordOf<RecordType>))
-  const undone = Object.fromEntries(
-    deletions.map(({ id, updatedAt, writeId }) => [id, { updatedAt, writeId }]),
-  )
+  const { hiveId, apiaryId } = save
+  const { drafts, rounds } = quickLog.state.getState()
+  const round = rounds[apiaryId]
   try {
+    const reversal = takenBack(save.records, save.replaced, await storyOf(quickLog, hiveId, true))
+    const versions = reversal.map(
+      ({ id, updatedAt, writeId }) => [id, { updatedAt, writeId }] as const,
+    )
+    const undone = { ...save.draft.undone, ...Object.fromEntries(versions) }
     // The draft goes first: after a kill between the two, the record stands and the draft is dropped.
     await quickLog.change({
       drafts: { ...drafts, [hiveId]: { ...save.draft, undone } },
-      round: round && markUndone(round, hiveId),
+      rounds: round ? { ...rounds, [apiaryId]: markUndone(round, hiveId) } : rounds,
       lastSave: null,
-      problems: NO_PROBLEMS,
-      failure: null,
+      ...NO_TROUBLE,
     })
-    await quickLog.logbook.commit(deletions)
+    await quickLog.logbook.commit(reversal)
+    setOldDraftsAside(quickLog)
     return true
-  } catch {
-    const restored = withoutDraft(quickLog.state.getState(), hiveId)
-    await quickLog.change({ drafts: restored, round, lastSave: save, failure: 'undo' })
+  } catch (error) {
+    logError('undoing a visit', error)
+    await quickLog.change({ drafts, rounds, lastSave: save, failure: 'undo' })
     return false
   } finally {
     quickLog.busy = false

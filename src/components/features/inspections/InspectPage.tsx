@@ -1,11 +1,23 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useInspectionDraft } from '@/hooks/useInspectionDraft'
 import { InspectionSteps } from './InspectionSteps'
+import { OldDraftChoice } from './OldDraftChoice'
 
 export function InspectPage({ hive }: { hive: HiveRecord }): ReactElement | null {
   const { opened, reopen } = useInspectionDraft(hive.id)
+  const [kept, setKept] = useState(false)
   if (!opened) return null
+  if (opened.isOld && !kept) {
+    return (
+      <OldDraftChoice
+        hive={hive}
+        opened={opened}
+        onKept={() => setKept(true)}
+        onDiscarded={reopen}
+      />
+    )
+  }
   return (
     <InspectionSteps
       key={opened.draft.inspectionId}

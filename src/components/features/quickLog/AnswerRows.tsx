@@ -21,7 +21,14 @@ export function AnswerRows({ hiveId }: { hiveId: string }): ReactElement {
         options={queenAnswerField.options.map(value => ({ value, label: t(`common.${value}`) }))}
         value={answers.queen}
         onChange={queen => give({ queen })}
-        note={answers.eggsSeen ? t('quickLog.eggsSeen') : undefined}
+        extra={{
+          icon: answers.eggsSeen ? 'egg' : 'egg-outline',
+          label: t('quickLog.eggs'),
+          size: 18,
+          lines: 1,
+          checked: !!answers.eggsSeen,
+          onPress: () => give({ eggsSeen: answers.eggsSeen ? null : true }),
+        }}
         problem={pointAt('queen', answers.queen ?? answers.eggsSeen)}
       />
       {(['temperament', 'strength'] as const).map(scale => (

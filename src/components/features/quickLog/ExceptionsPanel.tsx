@@ -2,31 +2,47 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveRow, YesNoChoice } from '@/components/glove'
+import { COUNT_NAMES } from '@/hooks/useAnswerWords'
+import { useFormats } from '@/hooks/useFormats'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useSession } from '@/hooks/useSession'
 import { clearDraft } from '@/stores/quickLog/draftActions'
 import { raiseShield } from '@/stores/shieldStore'
-import type { PanelProps } from './panels'
+import type { Count, PanelProps } from './panels'
 import { PanelTitle } from './PanelTitle'
+import { SaveButton } from './SaveButton'
 
-export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
+const HALF_WIDTH = { abreast: 2, inset: true, size: 18, lines: 2 }
+
+export function ExceptionsPanel({ hive, show, save }: PanelProps): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
   const { answers, give } = useQuickAnswers(hive.id)
-  const { miteCount } = answers
-  const mites = t('glove.mites')
+  const formats = useFormats()
   const [clearing, setClearing] = useState(false)
 
-  const toggle = (key: 'eggsSeen' | 'queenless' | 'checkNextVisit'): ReactElement => (
+  const toggle = (key: 'queenless' | 'checkNextVisit'): ReactElement => (
     <GloveButton
       role="checkbox"
-      size={18}
-      lines={2}
-      label={t(key === 'eggsSeen' ? 'quickLog.eggsSeen' : `flag.${key}`)}
-      checked={answers[key]}
-      onPress={() => give({ [key]: answers[key] ? undefined : true })}
+      {...HALF_WIDTH}
+      label={t(`flag.${key}`)}
+      checked={!!answers[key]}
+      onPress={() => give({ [key]: answers[key] ? null : true })}
     />
   )
+
+  function count(key: Count): ReactElement {
+    const name = t(COUNT_NAMES[key])
+    const value = answers[key]
+    return (
+      <GloveButton
+        {...HALF_WIDTH}
+        label={value == null ? name : t('common.pair', { name, value: formats.number(value) })}
+        checked={value != null}
+        onPress={() => show(key)}
+      />
+    )
+  }
 
   function clear(): void {
     if (!clearing) {
@@ -50,35 +66,31 @@ export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
           onPress={clear}
         />
       </GloveRow>
-      <View style={styles.spacer} />
       <GloveRow>
-        {toggle('eggsSeen')}
         {toggle('queenless')}
+        {toggle('checkNextVisit')}
       </GloveRow>
       <YesNoChoice
         label={t('flag.swarmCells')}
-        value={answers.swarmCells}
-        onChange={swarmCells => give({ swarmCells })}
+        value={answers.swarmCells ?? undefined}
+        onChange={swarmCells => give({ swarmCells: swarmCells ?? null })}
       />
       <YesNoChoice
         label={t('flag.disease')}
-        value={answers.disease}
-        onChange={disease => give({ disease })}
+        value={answers.disease ?? undefined}
+        onChange={disease => give({ disease: disease ?? null })}
       />
-      <GloveRow>
-        <GloveButton
-          size={18}
-          lines={2}
-          label={
-            miteCount === undefined ? mites : t('common.pair', { name: mites, value: miteCount })
-          }
-          checked={miteCount !== undefined}
-          onPress={() => show('mites')}
-        />
-        {toggle('checkNextVisit')}
+      <GloveRow style={styles.counts}>
+        {count('broodFrames')}
+        {count('framesBees')}
+      </GloveRow>
+      <GloveRow style={styles.counts}>
+        {count('miteCount')}
+        {count('miteDropPerDay')}
       </GloveRow>
       <GloveRow>
-        <GloveButton filled label={t('common.done')} onPress={() => show('answers')} />
+        <GloveButton label={t('common.done')} onPress={() => show('answers')} />
+        <SaveButton onPress={save} />
       </GloveRow>
     </>
   )
@@ -86,5 +98,5 @@ export function ExceptionsPanel({ hive, show }: PanelProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { flex: 2, justifyContent: 'center' },
-  spacer: { flex: 1 },
+  counts: { flexGrow: 1 },
 })

@@ -1,69 +1,135 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, Text, View } from 'react-native'
-import { GloveText } from '@/components/glove'
-import { fonts, tones } from '@/constants/theme'
-import { dayOf } from '@/domain/time/days'
+import { Pressable, StyleSheet, Text, View } from 'react-native'
+import { GloveButton, GloveRow, GloveText, useGloveWidth } from '@/components/glove'
+import { Icon } from '@/components/ui'
+import { colors, fonts, glove, radii, space, tones } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
-import { useFormats } from '@/hooks/useFormats'
-import { useHiveSummary } from '@/hooks/useLogbook'
-import { useQuickLog } from '@/hooks/useQuickLog'
-import { useAge, useToday } from '@/hooks/useToday'
-import { useTreatmentNote } from '@/hooks/useTreatmentNote'
+import { useAnswerWords } from '@/hooks/useAnswerWords'
+import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { briefLayout, CHEVRON_SIZE } from './briefLayout'
+import { useBrief } from './useBrief'
 
-/** As large as fits 344 pt: one line for a short name, and three for the longest. */
-function nameSize({ length }: string): number {
-  if (length <= 9) return 52
-  if (length <= 14) return 36
-  return length <= 26 ? 28 : 22
+// What a 640 pt screen leaves, which is two targets one above the other.
+const LEAST_HEIGHT = 138
+const TICKS_ABREAST = 2.6
+const LONGEST_TICK = 36
+// The ticks give way before the warnings get smaller than this.
+const SMALLEST_BESIDE_TICKS = 13
+const SHOWN_IN_ROWS = { queen: null, eggsSeen: null, temperament: null, strength: null }
+
+const listed = (parts: readonly (string | null)[]): string =>
+  parts.map(part => (part ? `\u00A0· ${part}` : '')).join('')
+
+function shortened(label: string): string {
+  const letters = [...label]
+  return letters.length > LONGEST_TICK
+    ? `${letters
+        .slice(0, LONGEST_TICK - 6)
+        .join('')
+        .trim()}…`
+    : label
 }
 
-export function HiveBrief({ hive }: { hive: HiveRecord }): ReactElement {
+export function HiveBrief({
+  hive,
+  onOpen,
+}: {
+  hive: HiveRecord
+  onOpen: () => void
+}): ReactElement {
   const { t } = useTranslation()
-  const age = useAge()
-  const today = useToday()
-  const formats = useFormats()
-  const summary = useHiveSummary(hive.id)
-  const oldDraftAt = useQuickLog(({ drafts }) => {
-    const touchedAt = drafts[hive.id]?.touchedAt
-    return touchedAt && dayOf(touchedAt) < today ? touchedAt : null
-  })
-  const logged = useQuickLog(
-    ({ round, screen }) => !!screen && 'apiaryId' in screen && !!round?.done.includes(hive.id),
+  const { visited, warnings, colony, note, ticks } = useBrief(hive)
+  const { answers } = useQuickAnswers(hive.id)
+  const wordsFor = useAnswerWords()
+  const [height, setHeight] = useState(LEAST_HEIGHT)
+  const fullWidth = useGloveWidth() - 2 * space.sm
+  const tickWidth = useGloveWidth(TICKS_ABREAST)
+  // What the panels hold is said here, so that nothing is saved unseen.
+  const entered = listed(wordsFor({ ...answers, ...SHOWN_IN_ROWS }).map(({ text }) => text))
+
+  function arrange(
+    tickCount: number,
+  ): ReturnType<typeof briefLayout> & { tickCount: number; alerts: string } {
+    const total = ticks.length - tickCount
+    const alerts = listed([...warnings, total > 0 ? t('quickLog.moreJobs', { total }) : null])
+    const essential = visited + alerts
+    const whole = essential + entered + listed([...colony, note])
+    const width = fullWidth - (tickCount > 0 ? tickWidth + glove.gap : 0)
+    const texts = { name: hive.data.name, essential, whole }
+    return { ...briefLayout(texts, width, height - space.xs), tickCount, alerts }
+  }
+  const beside = arrange(
+    Math.min(ticks.length, Math.floor((height + glove.gap) / (glove.target + glove.gap))),
   )
-  const treatment = useTreatmentNote(hive.id)
-  const warnings = [
-    ...(logged ? [t('round.alreadyLogged')] : []),
-    ...(oldDraftAt ? [t('quickLog.oldDraft', { day: formats.day(dayOf(oldDraftAt)) })] : []),
-    ...(summary?.flags ?? []).map(flag => t(`flag.${flag}`)),
-    ...(treatment ? [treatment] : []),
-  ]
+  const layout = beside.textSize < SMALLEST_BESIDE_TICKS ? arrange(0) : beside
+
   return (
-    <View style={styles.brief}>
-      <GloveText role="heading" size={nameSize(hive.data.name)} lines={3} style={styles.name}>
-        {hive.data.name}
-      </GloveText>
-      {/* The note comes last, so that only it is ever cut short. */}
-      <GloveText
-        testID="brief"
-        size={16}
-        lines={warnings.length > 3 ? 3 : 2}
-        adjustsFontSizeToFit={false}
-      >
-        {summary?.latest ? age(summary.latest.at) : t('age.never')}
-        <Text style={styles.warning}>{warnings.map(warning => ` · ${warning}`).join('')}</Text>
-        {summary?.lastNote ? (
-          <Text style={styles.note}>{` · ${summary.lastNote.text}`}</Text>
-        ) : null}
-      </GloveText>
-    </View>
+    <GloveRow
+      style={styles.brief}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <View style={styles.card}>
+        <Pressable
+          role="button"
+          aria-label={t('quickLog.lastVisits')}
+          onPress={onOpen}
+          style={({ pressed }) => [
+            StyleSheet.absoluteFill,
+            styles.opener,
+            pressed && styles.pressed,
+          ]}
+        />
+        <View testID="brief-card" style={styles.words}>
+          <View style={styles.heading}>
+            <GloveText role="heading" size={layout.nameSize} lines={3} style={styles.name}>
+              {hive.data.name}
+            </GloveText>
+            <Icon name="chevron-right" size={CHEVRON_SIZE} color={colors.ink} />
+          </View>
+          <GloveText
+            testID="brief"
+            size={layout.textSize}
+            lines={layout.lines}
+            adjustsFontSizeToFit={false}
+            allowFontScaling={false}
+          >
+            {visited}
+            <Text style={styles.warning}>{layout.alerts}</Text>
+            <Text style={styles.entered}>{entered}</Text>
+            {listed(colony)}
+            <Text style={styles.note}>{listed([note])}</Text>
+          </GloveText>
+        </View>
+      </View>
+      {layout.tickCount > 0 && (
+        <View style={[styles.ticks, { width: tickWidth }]}>
+          {ticks.slice(0, layout.tickCount).map((tick, index) => (
+            <GloveButton
+              key={index}
+              {...tick}
+              abreast={TICKS_ABREAST}
+              name={tick.label}
+              label={shortened(tick.label)}
+            />
+          ))}
+        </View>
+      )}
+    </GloveRow>
   )
 }
 
 const styles = StyleSheet.create({
   // Its height comes from the screen and not from the text, so no control moves between hives.
-  brief: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minHeight: 0, justifyContent: 'center' },
-  name: { flexShrink: 1 },
+  brief: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_HEIGHT },
+  card: { flex: 1 },
+  opener: { borderRadius: radii.card, backgroundColor: colors.fill },
+  pressed: { backgroundColor: tones.info.ground },
+  words: { flex: 1, justifyContent: 'center', paddingHorizontal: space.sm, pointerEvents: 'none' },
+  heading: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  name: { flex: 1 },
   warning: { color: tones.bad.text },
+  entered: { color: colors.primaryDeep },
   note: { fontFamily: fonts.medium },
+  ticks: { gap: glove.gap },
 })

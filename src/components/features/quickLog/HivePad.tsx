@@ -4,32 +4,42 @@ import { AccessibilityInfo } from 'react-native'
 import { GloveRow } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
-import { useVoiceReader } from '@/hooks/useQuickLog'
+import { useQuickLog, useVoiceReader } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
 import { haptics } from '@/services/device/haptics'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
 import { saveDraft } from '@/stores/quickLog/saveActions'
 import { raiseShield } from '@/stores/shieldStore'
 import { AnswerRows } from './AnswerRows'
+import { BriefPanel } from './BriefPanel'
 import { ExceptionsPanel } from './ExceptionsPanel'
 import { HiveBrief } from './HiveBrief'
-import { MitesPanel } from './MitesPanel'
+import { JobsPanel } from './JobsPanel'
+import { KeypadPanel } from './KeypadPanel'
 import { NotesPanel } from './NotesPanel'
+import { OldDraftPanel } from './OldDraftPanel'
 import type { Panel } from './panels'
 import { PhotoPanel } from './PhotoPanel'
 import { SaveButton } from './SaveButton'
 import { ToolRow } from './ToolRow'
+import { WorkPanel } from './WorkPanel'
 
 const PANELS = {
   notes: NotesPanel,
   photo: PhotoPanel,
   exceptions: ExceptionsPanel,
-  mites: MitesPanel,
+  brief: BriefPanel,
+  work: WorkPanel,
+  jobs: JobsPanel,
+  broodFrames: KeypadPanel,
+  framesBees: KeypadPanel,
+  miteCount: KeypadPanel,
+  miteDropPerDay: KeypadPanel,
 }
 
 interface HivePadProps {
   hive: HiveRecord
-  onSaved?: (save: QuickSave) => void
+  onSaved?: (save: QuickSave | 'unchanged') => void
   /** Buttons to the left of Save. */
   children?: ReactNode
 }
@@ -40,8 +50,11 @@ export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement
   const { quickLog } = useSession()
   const readSpeech = useVoiceReader()
   const [open, setOpen] = useState<{ hiveId: string; panel: Panel } | null>(null)
-  const panel = open?.hiveId === hive.id ? open.panel : 'answers'
-  if (open && open.hiveId !== hive.id) setOpen(null)
+  // The notes stay open from hive to hive, because remounting their field ends dictation.
+  const stays = open?.hiveId === hive.id || open?.panel === 'notes'
+  const panel = open && stays ? open.panel : 'answers'
+  if (open && !stays) setOpen(null)
+  const oldDraft = useQuickLog(({ oldDrafts }) => oldDrafts.find(old => old.hiveId === hive.id))
 
   function show(next: Panel): void {
     raiseShield()
@@ -71,11 +84,17 @@ export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement
 
   if (panel !== 'answers') {
     const OpenPanel = PANELS[panel]
-    return <OpenPanel hive={hive} show={show} save={save} />
+    return <OpenPanel hive={hive} panel={panel} show={show} save={save} />
   }
+  if (oldDraft)
+    return (
+      <OldDraftPanel hive={hive} draft={oldDraft}>
+        {children}
+      </OldDraftPanel>
+    )
   return (
     <>
-      <HiveBrief hive={hive} />
+      <HiveBrief hive={hive} onOpen={() => show('brief')} />
       <AnswerRows hiveId={hive.id} />
       <ToolRow hive={hive} show={show} />
       <GloveRow>

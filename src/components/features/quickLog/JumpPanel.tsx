@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveRow, PagedGrid } from '@/components/glove'
 import type { Round } from '@/domain/quickLog/round'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useLoggedHives } from '@/hooks/useLoggedHives'
 import { raiseShield } from '@/stores/shieldStore'
 import { RoundScanPanel } from '../scan/RoundScanPanel'
 import { PanelTitle } from './PanelTitle'
@@ -21,7 +22,7 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
   const { t } = useTranslation()
   const { hiveById } = useHiveIndex()
   const hives = round.hiveIds.flatMap(id => hiveById.get(id) ?? [])
-  const done = new Set(round.done)
+  const logged = useLoggedHives(round)
   const [scanning, setScanning] = useState(false)
 
   function showCamera(shown: boolean): void {
@@ -48,8 +49,8 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
         startAt={round.hiveIds.indexOf(round.current ?? '')}
         buttonFor={({ id, data: { name } }) => ({
           label: name,
-          name: done.has(id) ? `${name}, ${t('round.logged')}` : name,
-          checked: done.has(id),
+          name: logged.has(id) ? `${name}, ${t('round.logged')}` : name,
+          checked: logged.has(id),
           size: name.length > 18 ? 13 : 17,
           inset: name.length > SHORT_NAME,
           lines: 3,

@@ -16,7 +16,7 @@ export function NotesPanel({ hive, show, save }: PanelProps): ReactElement {
   const { t } = useTranslation()
   const { answers, give } = useQuickAnswers(hive.id)
   const excess = notesOverflow(answers.notes)
-  const line = (question: string, answer?: string | number): string =>
+  const line = (question: string, answer?: string | number | null): string =>
     t('common.pair', { name: question, value: answer ?? '—' })
   const soFar = [
     line(t('quickLog.queenSeen'), answers.queen && t(`common.${answers.queen}`)),

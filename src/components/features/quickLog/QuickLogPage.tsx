@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { useQuickLog } from '@/hooks/useQuickLog'
 import { goToQuickLog, useQuickLogScreen } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'
@@ -19,6 +20,10 @@ export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
   const { quickLog } = useSession()
   const navigation = useNavigation()
   useQuickLogScreen('hiveId', hive.id)
+  // A save made here closes the screen, so only an earlier one is undone from it.
+  const [earlierSave] = useState(() => quickLog.state.getState().lastSave)
+  const leaving = useQuickLog(({ lastSave, screen }) => !screen && lastSave !== earlierSave)
+  const { status } = hive.data
 
   function close(): void {
     // Close may be tapped while Save waits for a photo, and Save then closes too.
@@ -32,7 +37,8 @@ export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
     else notify({ failed: true, text: t('quickLog.failure.undo') })
   }
 
-  function leave(save: QuickSave): void {
+  function leave(save: QuickSave | 'unchanged'): void {
+    if (save === 'unchanged') return close()
     const undo = { label: t('common.undo'), run: () => void undoAndReopen(save) }
     // The confirmation is painted here first, so that it does not wait for the screen behind.
     requestAnimationFrame(() =>
@@ -45,7 +51,13 @@ export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
 
   return (
     <QuickLogFrame>
-      <StatusRow title={t('quickLog.title')} onClose={close} />
+      <StatusRow
+        title={t('quickLog.title')}
+        gone={leaving || status === 'active' ? null : status}
+        leaving={leaving}
+        onClose={close}
+        onUndo={leaving ? undefined : save => void undoSave(quickLog, save)}
+      />
       <HivePad hive={hive} onSaved={leave} />
     </QuickLogFrame>
   )

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GloveButton } from '@/components/glove'
-import { isResumable } from '@/domain/quickLog/round'
+import { roundUnderWay, whyGone } from '@/domain/quickLog/round'
 import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useHiveIndex } from '@/hooks/useLogbook'
@@ -26,12 +26,14 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { quickLog } = useSession()
   const hiveIndex = useHiveIndex()
   // A screen left open since the last visit must not pass over the hives that were logged then.
-  const kept = useQuickLog(state => state.round)
-  const round = useClockStore(({ now }) => (isResumable(kept, apiary.id, now) ? kept : null))
+  const rounds = useQuickLog(state => state.rounds)
+  const round = useClockStore(({ now }) => roundUnderWay(rounds, apiary.id, now))
   const [jumping, setJumping] = useState(false)
   const hive = hiveIndex.hiveById.get(round?.current ?? '')
   useQuickLogScreen('apiaryId', apiary.id)
-  useEffect(() => followHives(quickLog), [quickLog, hiveIndex])
+  const gone = hive && whyGone(hiveIndex, hive, apiary.id)
+  // A hive that has gone stays in the round until the keeper leaves it.
+  useEffect(() => followHives(quickLog, apiary.id), [quickLog, apiary.id, hiveIndex, gone])
 
   function showJump(shown: boolean): void {
     raiseShield()
@@ -41,7 +43,7 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
 
   function jump(hiveId: string | null): void {
     setJumping(false)
-    jumpToHive(quickLog, hiveId)
+    jumpToHive(quickLog, apiary.id, hiveId)
   }
 
   function undo(save: QuickSave): void {
@@ -66,7 +68,11 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
     })
     return (
       <HivePad hive={hive}>
-        <GloveButton icon="skip-next" label={t('glove.skip')} onPress={() => skipHive(quickLog)} />
+        <GloveButton
+          icon="skip-next"
+          label={t('glove.skip')}
+          onPress={() => skipHive(quickLog, apiary.id)}
+        />
         <GloveButton
           share={1.4}
           icon="view-grid"
@@ -81,7 +87,12 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
 
   return (
     <QuickLogFrame>
-      <StatusRow title={apiary.data.name} onClose={close} onUndo={round ? undo : undefined} />
+      <StatusRow
+        title={apiary.data.name}
+        gone={gone}
+        onClose={close}
+        onUndo={round ? undo : undefined}
+      />
       {body()}
     </QuickLogFrame>
   )

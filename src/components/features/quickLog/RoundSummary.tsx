@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { GloveButton, GloveText, PagedGrid } from '@/components/glove'
+import { fittingSize, GloveButton, GloveText, PagedGrid, useGloveWidth } from '@/components/glove'
 import { tones } from '@/constants/theme'
 import { needsAttention } from '@/domain/inspection/summary'
-import { missedHives, type Round } from '@/domain/quickLog/round'
+import type { Round } from '@/domain/quickLog/round'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useLoggedHives } from '@/hooks/useLoggedHives'
 import { useSummaries } from '@/hooks/useSummaries'
 import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
+import { BringCard } from './BringCard'
+
+// Names up to this long fit two to a row.
+const SHORT_NAME = 12
 
 interface RoundSummaryProps {
   round: Round
@@ -14,49 +19,70 @@ interface RoundSummaryProps {
   onFinish: () => void
 }
 
+function Tally({ text, color }: { text: string; color?: string }): ReactElement {
+  const width = useGloveWidth()
+  return (
+    <GloveText size={fittingSize(text, 22, { width, lines: 1 })} color={color}>
+      {text}
+    </GloveText>
+  )
+}
+
+/** Missed and troubled hives come first. Any other can be opened too, to add to its entry. */
 export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): ReactElement {
   const { t } = useTranslation()
   const { hiveById } = useHiveIndex()
   const summaries = useSummaries()
   const unsynced = useUnsyncedCount()
-  const missed = missedHives(round)
+  const width = useGloveWidth()
+  const logged = useLoggedHives(round)
+  const missed = round.hiveIds.filter(id => !logged.has(id))
   const troubled = round.hiveIds.filter(id => needsAttention(summaries.get(id)))
+  const hives = [...new Set([...missed, ...troubled, ...round.hiveIds])].flatMap(
+    id => hiveById.get(id) ?? [],
+  )
+  const title = t('round.doneCount', { done: logged.size, total: round.hiveIds.length })
 
-  function reasonsFor(hiveId: string): string {
+  function reasonsFor(hiveId: string, most: number): string {
     const { flags = [], latest } = summaries.get(hiveId) ?? {}
     const lowScore = flags.length === 0 && troubled.includes(hiveId)
     const reasons = [
-      missed.includes(hiveId) && t('round.missed'),
+      !logged.has(hiveId) && t('round.missed'),
       lowScore && t('score.value', { score: latest?.score }),
       ...flags.map(flag => t(`flag.${flag}`)),
     ].filter(Boolean)
-    const extra = reasons.length - 2
-    return reasons.slice(0, 2).join(' · ') + (extra > 0 ? ` +${extra}` : '')
+    const extra = reasons.length - most
+    return reasons.slice(0, most).join(' · ') + (extra > 0 ? ` +${extra}` : '') || t('round.logged')
   }
 
   return (
     <>
-      <GloveText role="heading" size={28} lines={2}>
-        {t('round.doneCount', { done: round.done.length, total: round.hiveIds.length })}
+      <GloveText role="heading" size={fittingSize(title, 36, { width, lines: 1 })}>
+        {title}
       </GloveText>
-      <GloveText size={18}>{t('round.missedCount', { total: missed.length })}</GloveText>
-      <GloveText size={18} color={troubled.length > 0 ? tones.bad.text : undefined}>
-        {t('round.attentionCount', { total: troubled.length })}
-      </GloveText>
-      <GloveText size={18}>
-        {unsynced > 0 ? t('round.waitingCount', { total: unsynced }) : t('round.allSynced')}
-      </GloveText>
+      <Tally text={t('round.missedCount', { total: missed.length })} />
+      <Tally
+        text={t('round.attentionCount', { total: troubled.length })}
+        color={troubled.length > 0 ? tones.bad.text : undefined}
+      />
+      <Tally
+        text={unsynced > 0 ? t('round.waitingCount', { total: unsynced }) : t('round.allSynced')}
+      />
       <PagedGrid
-        items={[...new Set([...missed, ...troubled])].flatMap(id => hiveById.get(id) ?? [])}
-        columns={1}
+        items={hives}
+        columns={hives.every(({ data }) => data.name.length <= SHORT_NAME) ? 2 : 1}
         buttonFor={({ id, data: { name } }) => ({
           label: name,
-          caption: reasonsFor(id),
-          name: `${name}, ${reasonsFor(id)}`,
-          size: name.length > 22 ? 15 : 20,
-          lines: 2,
+          caption: reasonsFor(id, 1),
+          captionSize: 16,
+          name: `${name}, ${reasonsFor(id, 2)}`,
+          invalid: troubled.includes(id),
+          checked: logged.has(id) && !troubled.includes(id),
+          inset: true,
+          size: 22,
           onPress: () => onJump(id),
         })}
+        footer={<BringCard hiveIds={round.hiveIds} />}
       >
         <GloveButton filled label={t('round.finish')} onPress={onFinish} />
       </PagedGrid>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GloveButton, GloveRow } from '@/components/glove'
-import { isResumable } from '@/domain/quickLog/round'
+import { roundUnderWay } from '@/domain/quickLog/round'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { goToQuickLog } from '@/hooks/useQuickLogScreen'
@@ -18,10 +18,12 @@ export function StartRoundButton({ apiaryId, inPlace }: StartRoundButtonProps): 
   const { t } = useTranslation()
   const { quickLog } = useSession()
   const { attempt } = useAttempt()
-  const underWay = useQuickLog(
-    ({ round }) =>
-      isResumable(round, apiaryId, Date.now()) && !!(round?.done.length || round?.skipped.length),
-  )
+  const underWay = useQuickLog(({ rounds, drafts }) => {
+    const round = roundUnderWay(rounds, apiaryId, Date.now())
+    return (
+      !!round && (round.done.length + round.skipped.length > 0 || !!drafts[round.current ?? ''])
+    )
+  })
   async function start(): Promise<void> {
     await enterRound(quickLog, apiaryId)
     if (!inPlace) goToQuickLog({ apiaryId })

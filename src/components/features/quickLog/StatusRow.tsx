@@ -1,44 +1,61 @@
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
-import { GloveButton, GloveRow, GloveText } from '@/components/glove'
+import { fittingSize, GloveButton, GloveRow, GloveText, useGloveWidth } from '@/components/glove'
 import { colors, glove, radii, space, tones } from '@/constants/theme'
+import type { Gone } from '@/domain/quickLog/round'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { syncStateOfSave } from '@/services/logbook/logbookState'
-import type { QuickSave } from '@/stores/quickLog/quickLogState'
+import { mayLeaveBlanks, offeredUndo, type QuickSave } from '@/stores/quickLog/quickLogState'
 
 interface StatusRowProps {
   /** Shown until there is something to confirm. */
   title: string
+  /** What has become of the hive on screen. */
+  gone?: Gone | null
+  /** The screen is closing on its own save. */
+  leaving?: boolean
   onClose: () => void
   onUndo?: (save: QuickSave) => void
 }
 
 /** The confirmation has this row to itself, so it covers no control and moves none. */
-export function StatusRow({ title, onClose, onUndo }: StatusRowProps): ReactElement {
+export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowProps): ReactElement {
   const { t } = useTranslation()
   const failure = useQuickLog(state => state.failure)
-  const save = useQuickLog(state => state.lastSave)
+  const save = useQuickLog(state => (leaving ? state.lastSave : offeredUndo(state)))
+  const pointing = useQuickLog(mayLeaveBlanks)
   const syncState = useLogbook(state => save && syncStateOfSave(state, save))
   const hiveName = useLogbook(
     state => save && hiveIndexOf(state).hiveById.get(save.hiveId)?.data.name,
   )
 
   const failureText = failure && t(`quickLog.failure.${failure}`)
-  const spoken = failureText ?? (hiveName && `${t('saveState.local')}: ${hiveName}`)
+  const goneText = gone && `${t(`quickLog.gone.${gone}`)} ${t('quickLog.answersKept')}`
+  const warning = pointing ? t('quickLog.saveAgain') : goneText
+  const message = failureText ?? warning
+  const spoken = message ?? (hiveName && `${t('saveState.local')}: ${hiveName}`)
   useEffect(() => {
     if (spoken) AccessibilityInfo.announceForAccessibility(spoken)
   }, [spoken])
 
-  const confirming = !failure && syncState
+  const confirming = !message && syncState
+  const undoable = save && onUndo && (!failure || failure === 'undo')
+  const width = useGloveWidth() - (undoable ? 2 : 1) * (glove.target + glove.gap) - 2 * space.sm
+  const text = message ?? title
   return (
     <GloveRow style={styles.row}>
       <GloveButton share={0} icon="close" label={t('glove.close')} onPress={onClose} />
       <View
         role="status"
-        style={[styles.status, confirming && styles.confirming, failure && styles.failed]}
+        style={[
+          styles.status,
+          confirming && styles.confirming,
+          !!warning && styles.warning,
+          failure && styles.failed,
+        ]}
       >
         {confirming ? (
           <>
@@ -50,12 +67,16 @@ export function StatusRow({ title, onClose, onUndo }: StatusRowProps): ReactElem
             </GloveText>
           </>
         ) : (
-          <GloveText size={failure ? 14 : 16} lines={3} color={failure ? colors.white : undefined}>
-            {failureText ?? title}
+          <GloveText
+            size={fittingSize(text, 16, { width, height: glove.target })}
+            lines={4}
+            color={failure ? colors.white : undefined}
+          >
+            {text}
           </GloveText>
         )}
       </View>
-      {save && onUndo && (!failure || failure === 'undo') && (
+      {undoable && (
         <GloveButton share={0} icon="undo" label={t('glove.undo')} onPress={() => onUndo(save)} />
       )}
     </GloveRow>
@@ -71,5 +92,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   confirming: { backgroundColor: tones.good.text },
+  warning: { backgroundColor: tones.warning.ground },
   failed: { backgroundColor: tones.bad.text },
 })

@@ -1,37 +1,46 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { GloveButton, GloveRow } from '@/components/glove'
-import { countExceptions } from '@/domain/quickLog/answers'
+import { GloveButton, GloveRow, type GloveButtonProps } from '@/components/glove'
+import { chosen, hasExceptions } from '@/domain/quickLog/answers'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
-import { addPhoto } from '@/stores/quickLog/draftActions'
+import { addPhoto, startAnother } from '@/stores/quickLog/draftActions'
 import type { PanelProps } from './panels'
+
+const TOOLS = 5
 
 export function ToolRow({ hive, show }: Pick<PanelProps, 'hive' | 'show'>): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
-  const { answers, give } = useQuickAnswers(hive.id)
+  const { answers, give, entry } = useQuickAnswers(hive.id)
   const latest = useHiveSummary(hive.id)?.latest
   const hasPhoto = useQuickLog(({ drafts }) => !!drafts[hive.id]?.photo)
-  const given = (
-    label: string,
-    has: boolean,
-  ): { label: string; name: string; checked: boolean } => ({
+  const given = (label: string, has: boolean): Omit<GloveButtonProps, 'onPress'> => ({
+    abreast: TOOLS,
     label,
     name: has ? t('quickLog.added', { item: label }) : label,
     checked: has,
   })
   return (
     <GloveRow>
-      <GloveButton
-        share={1.3}
-        icon="history"
-        label={t('quickLog.sameAsLast')}
-        disabled={!latest}
-        onPress={() => give({ temperament: latest?.temperament, strength: latest?.strength })}
-      />
+      {entry ? (
+        <GloveButton
+          abreast={TOOLS}
+          icon="plus"
+          label={t('quickLog.startAnother')}
+          onPress={() => startAnother(quickLog, hive.id)}
+        />
+      ) : (
+        <GloveButton
+          abreast={TOOLS}
+          icon="history"
+          label={t('quickLog.sameAsLast')}
+          disabled={!latest}
+          onPress={() => give({ temperament: latest?.temperament, strength: latest?.strength })}
+        />
+      )}
       <GloveButton
         icon="microphone"
         {...given(t('common.notes'), !!answers.notes?.trim())}
@@ -43,8 +52,16 @@ export function ToolRow({ hive, show }: Pick<PanelProps, 'hive' | 'show'>): Reac
         onPress={() => (hasPhoto ? show('photo') : addPhoto(quickLog, hive.id))}
       />
       <GloveButton
+        icon="hammer-wrench"
+        {...given(
+          t('quickLog.work'),
+          chosen(answers.work).length + chosen(answers.jobs).length > 0,
+        )}
+        onPress={() => show('work')}
+      />
+      <GloveButton
         icon="flag"
-        {...given(t('quickLog.more'), countExceptions(answers) > 0)}
+        {...given(t('quickLog.more'), hasExceptions(answers) || answers.miteCount != null)}
         onPress={() => show('exceptions')}
       />
     </GloveRow>

@@ -1,9 +1,13 @@
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 
-export type Panel = 'answers' | 'notes' | 'photo' | 'exceptions' | 'mites'
+/** What is typed on the keypad. */
+export type Count = 'broodFrames' | 'framesBees' | 'miteCount' | 'miteDropPerDay'
+
+export type Panel = 'answers' | 'brief' | 'notes' | 'photo' | 'work' | 'jobs' | 'exceptions' | Count
 
 export interface PanelProps {
   hive: HiveRecord
+  panel: Panel
   show: (panel: Panel) => void
   save: () => void
 }

@@ -1,29 +1,23 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
-import { isResumable } from '@/domain/quickLog/round'
-import { findLiveApiary } from '@/domain/hives/hiveIndex'
+import { roundUnderWay } from '@/domain/quickLog/round'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
+import { useClockStore } from '@/stores/clockStore'
 import { finishRound } from '@/stores/quickLog/roundActions'
 
 /** Says why a scan will open Quick Log and not the hive, and offers to end that. */
-export function RoundNote(): ReactElement | null {
+export function RoundNote(): ReactElement[] {
   const { t } = useTranslation()
   const { quickLog } = useSession()
-  const apiaryId = useQuickLog(({ round }) =>
-    round && isResumable(round, round.apiaryId, Date.now()) ? round.apiaryId : '',
-  )
-  const apiary = findLiveApiary(useHiveIndex(), apiaryId)
-  if (!apiary) return null
-  return (
-    <Banner tone="info" text={t('scan.roundUnderWay', { apiary: apiary.data.name })}>
-      <Button
-        look="secondary"
-        label={t('round.end')}
-        onPress={() => finishRound(quickLog, apiary.id)}
-      />
+  const rounds = useQuickLog(state => state.rounds)
+  const now = useClockStore(clock => clock.now)
+  const apiaries = useHiveIndex().apiaries.filter(({ id }) => roundUnderWay(rounds, id, now))
+  return apiaries.map(({ id, data }) => (
+    <Banner key={id} tone="info" text={t('scan.roundUnderWay', { apiary: data.name })}>
+      <Button look="secondary" label={t('round.end')} onPress={() => finishRound(quickLog, id)} />
     </Banner>
-  )
+  ))
 }

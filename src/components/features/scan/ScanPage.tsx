@@ -20,8 +20,8 @@ function openTag(quickLog: QuickLog, text: string): TagMiss | null {
   const hive = findTag(hiveIndexOf(quickLog.logbook.state.getState()), text)
   if (typeof hive === 'string') return hive
   Keyboard.dismiss()
-  if (isOnRound(quickLog.state.getState().round, hive, Date.now())) {
-    jumpToHive(quickLog, hive.id)
+  if (isOnRound(quickLog.state.getState().rounds, hive, Date.now())) {
+    jumpToHive(quickLog, hive.data.apiaryId, hive.id)
     goToQuickLog({ apiaryId: hive.data.apiaryId })
   } else {
     router.navigate(`/hive/${hive.id}`)

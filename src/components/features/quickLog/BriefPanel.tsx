@@ -1,0 +1,128 @@
+import { Image } from 'expo-image'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { GloveButton, GloveRow, GloveText, PagedText, type Block } from '@/components/glove'
+import { colors, glove, radii, tones } from '@/constants/theme'
+import { analysisOf, photosOf } from '@/domain/attachments/photos'
+import { visitsNewestFirst, type VisitRecord } from '@/domain/inspection/summary'
+import { groupedBy } from '@/domain/lists/grouping'
+import { answersOfInspection } from '@/domain/quickLog/entry'
+import { dayOf } from '@/domain/time/days'
+import { useAnswerWords } from '@/hooks/useAnswerWords'
+import { useFormats } from '@/hooks/useFormats'
+import { useHiveHistory } from '@/hooks/usePartition'
+import { usePhotoFile } from '@/hooks/usePhotoUri'
+import { useAge } from '@/hooks/useToday'
+import { useWorkText } from '@/hooks/useWorkText'
+import type { PanelProps } from './panels'
+import { PanelTitle } from './PanelTitle'
+import { useBrief } from './useBrief'
+
+const DAYS_SHOWN = 5
+const TEXT_SIZE = 20
+const PHOTO_HEIGHT = 258
+
+function VisitPhoto({ id, isUploaded }: { id: string; isUploaded: boolean }): ReactElement | null {
+  const { t } = useTranslation()
+  const { uri, isLoading } = usePhotoFile(id, 'full', isUploaded)
+  if (uri)
+    return (
+      <Image source={uri} alt={t('quickLog.photo')} contentFit="contain" style={styles.photo} />
+    )
+  return isLoading ? null : (
+    <GloveText size={18} lines={8}>
+      {t(isUploaded ? 'photoViewer.notDownloaded' : 'photoViewer.notUploaded')}
+    </GloveText>
+  )
+}
+
+/** The last few days on which the hive was visited, and the day of its newest note. */
+function useVisitBlocks(hiveId: string): Block[] {
+  const { t } = useTranslation()
+  const age = useAge()
+  const formats = useFormats()
+  const wordsFor = useAnswerWords()
+  const workText = useWorkText()
+  const { records: history, status } = useHiveHistory(hiveId)
+  if (status === 'loading') return []
+  const visits = visitsNewestFirst(history)
+  if (visits.length === 0) {
+    return [
+      {
+        size: TEXT_SIZE,
+        text: t(status === 'ready' ? 'hive.noHistory' : 'failure.unreadableTitle'),
+      },
+    ]
+  }
+
+  function blocksOf(day: string, records: VisitRecord[]): Block[] {
+    const seen = records.flatMap(record =>
+      record.type === 'inspection'
+        ? wordsFor(answersOfInspection(record.data))
+            .map(({ text }) => text)
+            .join('\u00A0· ')
+        : [],
+    )
+    const done = records.flatMap(record =>
+      record.type === 'action' && record.data.kind !== 'note' ? workText.action(record.data) : [],
+    )
+    const heading = `${formats.day(day)} · ${age(records[0]?.data.at ?? day)}`
+    return [
+      { heading: true, size: 22, color: colors.primaryDeep, text: heading },
+      { size: TEXT_SIZE, text: [...seen, done.join('\u00A0· ')].join('\n') },
+      ...records.map(({ data }) => ({ size: TEXT_SIZE, plain: true, text: data.notes ?? '' })),
+      ...records
+        .flatMap(({ id }) => photosOf(id, history))
+        .map(({ id }) => ({
+          height: PHOTO_HEIGHT,
+          node: <VisitPhoto key={id} id={id} isUploaded={!!analysisOf(id, history)} />,
+        })),
+    ]
+  }
+
+  const noted = visits.find(({ data }) => data.notes)
+  return [...groupedBy(visits, ({ data }) => dayOf(data.at))]
+    .filter(([, records], index) => index < DAYS_SHOWN || (noted && records.includes(noted)))
+    .flatMap(([day, records]) => blocksOf(day, records))
+}
+
+/** The brief, opened: nothing cut short, and every job at hand. */
+export function BriefPanel({ hive, show }: PanelProps): ReactElement {
+  const { t } = useTranslation()
+  const { warnings, colony, ticks } = useBrief(hive)
+  const blocks: Block[] = [
+    { size: TEXT_SIZE, color: tones.bad.text, text: warnings.join('\u00A0· ') },
+    { size: TEXT_SIZE, text: colony.join('\u00A0· ') },
+    ...ticks.map(tick => {
+      const wordy = tick.label.length > 50
+      return {
+        height: glove.target * (wordy ? 2.5 : 1),
+        node: (
+          <GloveRow style={styles.tick}>
+            <GloveButton
+              {...tick}
+              abreast={1}
+              size={wordy ? 16 : TEXT_SIZE}
+              lines={wordy ? 8 : 2}
+            />
+          </GloveRow>
+        ),
+      }
+    }),
+    ...useVisitBlocks(hive.id),
+  ]
+  return (
+    <>
+      <PanelTitle>{hive.data.name}</PanelTitle>
+      <PagedText blocks={blocks}>
+        <GloveButton filled label={t('common.done')} onPress={() => show('answers')} />
+      </PagedText>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  tick: { flex: 1 },
+  photo: { flex: 1, borderRadius: radii.card, backgroundColor: colors.fill },
+})

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next'
+import type { GloveButtonProps } from '@/components/glove'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { isTicked, tickOf } from '@/domain/quickLog/ticks'
+import { dayOf, daysBetween } from '@/domain/time/days'
+import type { StandingJob } from '@/domain/work/jobs'
+import { queenYearOf } from '@/domain/work/queen'
+import { useHiveSummary } from '@/hooks/useLogbook'
+import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { useAge, useToday } from '@/hooks/useToday'
+import { useTreatmentNote } from '@/hooks/useTreatmentNote'
+import { useWorkText } from '@/hooks/useWorkText'
+
+interface Brief {
+  /** When the hive was last inspected, or that today's entry is showing. */
+  visited: string
+  warnings: string[]
+  /** Its supers and its queen. */
+  colony: string[]
+  /** The newest note, with its own age if that is not the visit's. */
+  note: string | null
+  /** Standing jobs, and the answer to a standing swarm-cell flag. */
+  ticks: GloveButtonProps[]
+}
+
+const TICK = { role: 'checkbox', listed: true, size: 15, lines: 3 } as const
+
+/** What to know before opening a hive, from its summary alone. */
+export function useBrief(hive: HiveRecord): Brief {
+  const { t } = useTranslation()
+  const age = useAge()
+  const today = useToday()
+  const workText = useWorkText()
+  const treatment = useTreatmentNote(hive.id)
+  const { unsaved, entry, give } = useQuickAnswers(hive.id)
+  const { flags = [], work, inspectedAt, lastNote } = useHiveSummary(hive.id) ?? {}
+  const queenYear = queenYearOf(hive.data, work)
+
+  function jobTick(job: StandingJob): GloveButtonProps {
+    const count = job.dueOn ? daysBetween(today, job.dueOn) : null
+    const due =
+      count !== null && (count > 0 ? t('quickLog.inDays', { count }) : t('quickLog.dueNow'))
+    const checked = isTicked(job, unsaved)
+    const label = [workText.job(job), due].filter(Boolean).join(', ')
+    return { ...TICK, label, checked, onPress: () => give(tickOf(job, !checked)) }
+  }
+  const cellsGone = unsaved.swarmCells === false
+  const swarmTick = {
+    ...TICK,
+    label: t('quickLog.noSwarmCells'),
+    checked: cellsGone,
+    onPress: () =>
+      give({ swarmCells: cellsGone ? (entry?.inspection?.data.swarmCells ?? null) : false }),
+  }
+
+  function noteWords({ at, text }: NonNullable<typeof lastNote>): string {
+    if (dayOf(at) === (entry?.day ?? (inspectedAt && dayOf(inspectedAt)))) return text
+    return t('common.pair', { name: `${t('work.kind.note')} (${age(at)})`, value: text })
+  }
+
+  return {
+    visited: entry ? t('round.alreadyLogged') : inspectedAt ? age(inspectedAt) : t('age.never'),
+    warnings: [...flags.map(flag => t(`flag.${flag}`)), ...(treatment ? [treatment] : [])],
+    colony: [
+      ...(work?.supers ? [t('work.supersOn', { count: work.supers })] : []),
+      ...(queenYear ? [workText.queen(queenYear)] : []),
+    ],
+    note: lastNote ? noteWords(lastNote) : null,
+    ticks: [
+      ...(flags.includes('swarmCells') ? [swarmTick] : []),
+      ...(work?.jobs ?? []).map(jobTick),
+    ],
+  }
+}

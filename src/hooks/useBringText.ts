@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next'
+import { toBring } from '@/domain/quickLog/bring'
+import { useSummaries } from './useSummaries'
+
+/** "3 supers, feed for 5". Empty if these hives have no standing job. */
+export function useBringText(hiveIds: readonly string[]): string {
+  const { t } = useTranslation()
+  return toBring(hiveIds, useSummaries())
+    .map(({ kind, count }) => t(`bring.${kind}`, { count }))
+    .join(', ')
+}
