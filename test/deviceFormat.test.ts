@@ -31,7 +31,7 @@ test('a device store of format 1 opens whole', async () => {
   expect(state.summaries.get('hive-1')).toMatchObject({
     inspectionCount: 4,
     latest: { score: 100 },
-    lastNote: 'Über ruhig 🐝',
+    lastNote: { text: 'Über ruhig 🐝' },
   })
   expect(logbook.sync.checkpoint).toMatchObject({
     cursor: formatOne.meta.cursor,

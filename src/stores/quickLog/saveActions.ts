@@ -67,9 +67,10 @@ async function commit(
   draft: Draft,
   visit: Visit,
   story: Story,
-): Promise<QuickSave> {
+): Promise<QuickSave | null> {
   const { hiveId } = visit
   const records = visitRecords(visit, story)
+  if (records.length === 0) return null
   const op = await quickLog.logbook.commit(records)
   const replaced = replacedBy(records, story)
   const apiaryId = apiaryOf(quickLog, hiveId)
