@@ -153,7 +153,9 @@ withProviders('a failed analysis is tried again', async ({ page, server, provide
   await signIn(page, await accountWithPhotos(server, 1))
   await openHive(page)
   await button(page, 'Photo 1 of 1').click()
-  await expect(shown(page, 'Analysis failed')).toBeVisible()
+  await expect(shown(page, 'The AI model gave no suggestions')).toBeVisible()
+  await expect(shown(page, 'No blur, darkness or glare found.')).toBeVisible()
+  await screenshot(page, 'viewer-no-suggestions')
   vision.answer = vision.usual
   await button(page, 'Try again').click()
   await expect(shown(page, 'Capped brood fills the centre.')).toBeVisible()

@@ -1,8 +1,10 @@
 import { createAccount } from '@test/support/account'
+import { aBatch, aHarvest } from '@test/support/honey'
 import { aHive, anApiaryWithHives, daysAgo } from '@test/support/records'
 import {
   answer,
   button,
+  choose,
   field,
   goOffline,
   heading,
@@ -107,6 +109,38 @@ test('Pro lapses offline, and all 40 hives can still be logged', async ({ page, 
   await expect
     .poll(async () => (await account.pull('inspection')).length, { timeout: 30_000 })
     .toBe(40)
+})
+
+test('after Pro has lapsed, the sheet gives its reason, and archiving warns', async ({
+  page,
+  keeper,
+}) => {
+  await page.clock.setSystemTime('2026-10-08T12:00:00Z')
+  const { hives, records } = anApiaryWithHives(6, { winterDate: '2026-10-15' })
+  const batch = aBatch()
+  await keeper([...records, batch, aHarvest(hives[0], batch)])
+  await row(page, '1 reminder due').click()
+  await shown(page, /winter/i)
+    .first()
+    .click()
+  await page.getByRole('checkbox', { name: 'Remove queen excluders' }).click()
+  await expect(
+    shown(page, 'Winter checklist and countdown: adding to these needs Pro'),
+  ).toBeVisible()
+
+  await page.goto(`/batch/${batch.id}/label`)
+  await button(page, 'Print labels').click()
+  await expect(shown(page, 'jar labels: adding to these needs Pro')).toBeVisible()
+  await screenshot(page, 'upgrade-reason')
+
+  await page.goto(`/hive/${hives[0].id}`)
+  await button(page, 'Delete hive').click()
+  await expect(page.getByRole('dialog')).toContainText('reactivating will need Pro')
+  await screenshot(page, 'archive-warning')
+  await button(page, 'Cancel').click()
+  await button(page, 'Edit hive').click()
+  await choose(page, 'Status', 'Archived')
+  await expect(shown(page, 'reactivating will need Pro')).toBeVisible()
 })
 
 test.describe('on a public server', () => {

@@ -81,6 +81,7 @@ test('several hives are treated from one pack, and one record is then edited and
   await field(page, 'Product batch number').fill('L-77')
   await button(page, 'Save').click()
   await expect(page.getByRole('button', { name: /^Purchase: VarroMed · L-77/ })).toBeVisible()
+  await expect(field(page, 'Product batch number')).toHaveValue('L-77')
   await expect(field(page, 'Active ingredient')).toHaveValue('formic and oxalic acid')
 
   await field(page, 'Dose').fill('30 ml')
@@ -99,7 +100,6 @@ test('several hives are treated from one pack, and one record is then edited and
   const [pack] = await account.pull('medicinePurchase')
   expect((await account.pull('treatment'))[0].data).toMatchObject({
     purchaseId: pack.id,
-    batchOfProduct: 'L-77',
     withdrawalDays: 0,
     applications: [{ at: '2024-08-07', quantity: '30 ml' }],
   })

@@ -14,12 +14,13 @@ export function useTreatHives(): (values: TreatmentValues) => Promise<void> {
   const idFor = useStableIds()
   return async ({ hiveIds, ...treatment }) => {
     const places = placesOf(logbook.state.getState())
+    const groupId = hiveIds.length > 1 ? idFor('group') : undefined
     const records = hiveIds.map(hiveId => {
       const hiveName = places.hiveIndex.hiveById.get(hiveId)?.data.name
       const apiary = apiaryNote(places, hiveId, treatment.startAt)
       return newRecord(
         'treatment',
-        { ...treatment, hiveId, hiveName, ...apiary },
+        { ...treatment, hiveId, hiveName, ...apiary, groupId },
         { id: idFor(hiveId) },
       )
     })

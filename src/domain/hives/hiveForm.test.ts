@@ -1,4 +1,5 @@
 import { aHive, anApiary } from '@test/support/records'
+import { rejectionReason } from '../records/validate'
 import { freeHiveName } from './hiveNames'
 import { hiveEditSchema, typedHive } from './hiveForm'
 import { indexHives } from './hiveIndex'
@@ -21,4 +22,14 @@ test('a name that is taken gets a number, within the limit', () => {
   expect(freeHiveName('Hive 1', ['Hive 2'])).toBe('Hive 1')
   expect(freeHiveName('Hive 1', ['hive 1', 'Hive 1 (2)'])).toBe('Hive 1 (3)')
   expect(freeHiveName('x'.repeat(40), ['x'.repeat(40)])).toBe(`${'x'.repeat(36)} (2)`)
+})
+
+test('a queen of 2099 is refused when typed, and still valid where she is stored', () => {
+  const apiary = anApiary()
+  const hive = aHive(apiary, { queenYear: 2099 })
+  const { error } = hiveEditSchema(indexHives([apiary, hive]), hive.id).safeParse(
+    typedHive(hive.data),
+  )
+  expect(error.issues).toMatchObject([{ path: ['queenYear'], params: { key: 'future' } }])
+  expect(rejectionReason(hive)).toBeFalsy()
 })

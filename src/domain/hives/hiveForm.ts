@@ -2,14 +2,15 @@ import { z } from 'zod'
 import { HIVES_AT_ONCE_LIMIT, isNameTaken, numberedNames } from './hiveNames'
 import { momentFields, readMoment } from '../inspection/visitFields'
 import { idField } from '../records/fields'
-import { HIVE_NAME_LIMIT, hiveSchema, queenYearField, type Hive } from '../records/hive'
-import { optionalNumber, problem, requiredNumber } from '../typing/formFields'
+import { HIVE_NAME_LIMIT, hiveSchema, type Hive } from '../records/hive'
+import { problem, requiredNumber } from '../typing/formFields'
+import { typedQueenYear } from '../typing/queenYear'
 import { activeHives, type HiveIndex } from './hiveIndex'
 
 const hiveFields = z.object({
   name: hiveSchema.shape.name,
   type: hiveSchema.shape.type,
-  queenYear: optionalNumber(queenYearField),
+  queenYear: typedQueenYear,
   count: requiredNumber(z.number().int().min(1).max(HIVES_AT_ONCE_LIMIT)),
 })
 

@@ -12,6 +12,8 @@ export const treatmentSchema = z.object({
   apiaryName: textField(60).nullish(),
   /** Where the hive stood as far as was known at the save. Read it through `apiaryIdOf`. */
   apiaryId: idField.nullish(),
+  /** The same on the records of all the hives that were treated in one save. */
+  groupId: idField.nullish(),
   product: nameField(80),
   activeIngredient: textField(120),
   dose: textField(120),
@@ -21,6 +23,7 @@ export const treatmentSchema = z.object({
   /** Repeat applications, after the first: that one is `dose`, given on `startAt`. */
   applications: z.array(applicationSchema).max(MOST_APPLICATIONS).nullish(),
   withdrawalDays: z.number().int().min(0).max(730),
+  /** Blank while the linked purchase gives it. Read it through `withPack`. */
   batchOfProduct: textField(80),
   vet: textField(200).nullish(),
   prescription: textField(120).nullish(),

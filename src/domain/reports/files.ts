@@ -7,6 +7,8 @@ import type { Amount, Cell, Table } from './table'
 type Header = (columnKey: string) => string
 
 const STARTS_LIKE_FORMULA = /^\s*[=+\-@]/
+// Spreadsheets may split at these as well as at commas.
+const OTHER_SEPARATORS = /[;\t]/
 
 function csvCell(cell: Cell): Exclude<Cell, Amount> {
   if (cell && typeof cell === 'object') return cell.amount
@@ -17,7 +19,7 @@ function csvCell(cell: Cell): Exclude<Cell, Amount> {
 /** The byte-order mark tells spreadsheets that it is UTF-8. */
 export function toCsv({ columns, rows }: Table, header: Header): string {
   const lines = [columns.map(({ key }) => header(key)), ...rows.map(row => row.map(csvCell))]
-  return `\uFEFF${Papa.unparse(lines)}\r\n`
+  return `\uFEFF${Papa.unparse(lines, { quotes: cell => OTHER_SEPARATORS.test(cell) })}\r\n`
 }
 
 export interface ReportPages {

@@ -5,7 +5,7 @@ import { currencyDigits, saleTotals } from '../sales/money'
 import { totalsByCurrency } from '../sales/periods'
 import { isInWithdrawal, withdrawalEndsAt } from '../treatments/withdrawal'
 import { fromMetric } from '../display/units'
-import { inRange, oldestFirst, placeOf, type Place, type ReportContext } from './request'
+import { inRange, inScope, oldestFirst, placeOf, type Place, type ReportContext } from './request'
 import { rounded, tabulate, type Amount, type Table, withTotals } from './table'
 
 function batchNumbers(records: readonly AnyRecord[]): Map<string, string> {
@@ -32,10 +32,12 @@ export function harvestsTable(records: readonly AnyRecord[], context: ReportCont
       .join('\n')
   const weight = (kg: number): number | null => rounded(fromMetric('weight', kg, context.units))
   const harvests = datedIn(
-    liveOfType(records, 'harvest').map(({ data }) => ({
-      ...data,
-      ...placeOf(context, data, data.at),
-    })),
+    liveOfType(records, 'harvest')
+      .filter(({ data }) => inScope(context, data, data.at))
+      .map(({ data }) => ({
+        ...data,
+        ...placeOf(context, data, data.at),
+      })),
     context,
   )
   const table = tabulate<Harvest & Place>(

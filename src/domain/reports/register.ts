@@ -1,25 +1,25 @@
 import { daysBetween } from '../time/days'
 import type { Formats } from '../display/formats'
 import { groupedBy } from '../lists/grouping'
-import { allOfType, liveOfType, type AnyRecord } from '../records/record'
+import { liveOfType, type AnyRecord } from '../records/record'
 import type { MedicinePurchase, Treatment } from '../records/treatments'
+import { packsById, withPack } from '../treatments/packs'
 import { withdrawalEndsAt } from '../treatments/withdrawal'
-import { inRange, oldestFirst, placeOf, type Place, type ReportContext } from './request'
+import { inRange, inScope, oldestFirst, placeOf, type Place, type ReportContext } from './request'
 import { tabulate, type Table } from './table'
 
 type Use = Treatment & Place & { purchase?: MedicinePurchase }
 
 /** Every treatment that overlaps the range, whatever has become of its hive. */
 function usesIn(records: readonly AnyRecord[], context: ReportContext): Use[] {
-  const purchases = new Map(
-    allOfType(records, 'medicinePurchase').map(({ id, data }) => [id, data]),
-  )
+  const packs = packsById(records)
   const uses = liveOfType(records, 'treatment')
     .filter(({ data }) => data.startAt <= context.to && data.endAt >= context.from)
-    .map(({ data }) => {
-      const purchase = purchases.get(data.purchaseId ?? '')
-      const batchOfProduct = data.batchOfProduct || (purchase?.batchOfProduct ?? '')
-      return { ...data, ...placeOf(context, data, data.startAt), purchase, batchOfProduct }
+    .filter(({ data }) => inScope(context, data, data.startAt))
+    .map(record => {
+      const use = withPack(record, packs)
+      const batchOfProduct = use.batchOfProduct || (use.purchase?.batchOfProduct ?? '')
+      return { ...use, ...placeOf(context, use, use.startAt), batchOfProduct }
     })
   return oldestFirst(uses, ({ startAt }) => startAt)
 }
@@ -61,12 +61,13 @@ export function registerTable(records: readonly AnyRecord[], context: ReportCont
   )
 }
 
-/** Packs bought or disposed of in the range, and those that its treatments came from. */
+/** The packs that the treatments came from, and for all apiaries any bought or disposed of then. */
 function purchasesIn(records: readonly AnyRecord[], context: ReportContext): MedicinePurchase[] {
   const used = new Set(usesIn(records, context).map(({ purchaseId }) => purchaseId))
-  const purchases = allOfType(records, 'medicinePurchase').filter(({ id, deletedAt, data }) => {
+  const isForAll = !context.apiaryId && !context.hiveId
+  const purchases = liveOfType(records, 'medicinePurchase').filter(({ id, data }) => {
     const dated = inRange(context, data.at) || inRange(context, data.disposal?.at ?? '')
-    return used.has(id) || (dated && !deletedAt)
+    return used.has(id) || (dated && isForAll)
   })
   return oldestFirst(
     purchases.map(({ data }) => data),

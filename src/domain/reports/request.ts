@@ -1,9 +1,11 @@
 import { z } from 'zod'
+import { findLiveHive, type HiveRecord } from '../hives/hiveIndex'
 import { compareNames } from '../lists/naturalOrder'
+import { lastChangedAt } from '../records/merge'
 import type { Units } from '../records/settings'
 import { dayField } from '../records/fields'
 import { problem } from '../typing/formFields'
-import { apiaryNameOf, type Placed, type Places } from '../work/place'
+import { apiaryIdOf, apiaryNameOf, type Placed, type Places } from '../work/place'
 
 /** About 100 pages. A phone's PDF renderer holds the whole document in memory. */
 export const PDF_ROW_LIMIT = 3000
@@ -11,6 +13,9 @@ export const PDF_ROW_LIMIT = 3000
 export const reportRequestSchema = z
   .object({
     kind: z.enum(['inspections', 'work', 'register', 'medicines', 'harvests', 'sales']),
+    /** Blank means all. A hive's report follows it through every apiary. */
+    apiaryId: z.string().optional(),
+    hiveId: z.string().optional(),
     from: dayField,
     to: dayField,
     format: z.enum(['pdf', 'csv']),
@@ -20,7 +25,7 @@ export const reportRequestSchema = z
 export type ReportRequest = z.infer<typeof reportRequestSchema>
 export type ReportKind = ReportRequest['kind']
 
-export interface ReportContext extends Pick<ReportRequest, 'from' | 'to'>, Places {
+export interface ReportContext extends Omit<ReportRequest, 'kind' | 'format'>, Places {
   units: Units
   /** The keeper's words for a key of the locale file. */
   words: (key: string) => string
@@ -30,9 +35,28 @@ export function inRange({ from, to }: ReportContext, day: string): boolean {
   return from <= day && day <= to
 }
 
+/** Whether a record is of the hive that was asked for, or was made in the apiary. */
+export function inScope(context: ReportContext, record: Placed, when: string): boolean {
+  const { apiaryId, hiveId } = context
+  if (hiveId) return record.hiveId === hiveId
+  return !apiaryId || apiaryIdOf(context, record, when) === apiaryId
+}
+
 export interface Place {
   apiary?: string
   hive?: string
+}
+
+const ADDED_NUMBER = / \(\d+\)$/
+
+/** The number that a move added, as in "Hive 1 (2)", was not part of the name before that move. */
+function nameThen(places: Places, hive: HiveRecord, record: Placed, when: string): string {
+  const { name } = hive.data
+  if (!ADDED_NUMBER.test(name)) return name
+  const namedAt = lastChangedAt(hive, ['name'])
+  const namedIn = apiaryIdOf(places, { hiveId: hive.id }, new Date(namedAt).toISOString())
+  const cameLater = Date.parse(when) < namedAt && apiaryIdOf(places, record, when) !== namedIn
+  return cameLater ? name.replace(ADDED_NUMBER, '') : name
 }
 
 /** The apiary in which the hive stood then, and the name that the hive was recorded under. */
@@ -41,9 +65,12 @@ export function placeOf(
   record: Placed & { hiveName?: string | null },
   when: string,
 ): Place {
+  const hive = context.hiveIndex.hiveById.get(record.hiveId)
+  const name = record.hiveName ?? (hive && nameThen(context, hive, record, when))
+  const isDeleted = hive && !findLiveHive(context.hiveIndex, hive.id)
   return {
     apiary: apiaryNameOf(context, record, when),
-    hive: record.hiveName ?? context.hiveIndex.hiveById.get(record.hiveId)?.data.name,
+    hive: isDeleted ? `${name} (${context.words('reports.deleted')})` : name,
   }
 }
 

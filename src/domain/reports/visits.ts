@@ -1,20 +1,18 @@
 import dayjs from 'dayjs'
-import { findLiveHive } from '../hives/hiveIndex'
 import type { Placed } from '../work/place'
-import { inRange, oldestFirst, placeOf, type Place, type ReportContext } from './request'
+import { inRange, inScope, oldestFirst, placeOf, type Place, type ReportContext } from './request'
 import type { Column } from './table'
 
 type Located = Place & { local: string }
 
-/** What happened at live hives within the range, oldest first, with its place and local time. */
+/** What happened within the range, oldest first, with its place and local time. */
 export function visitRows<T extends Placed & { at: string }>(
   visits: readonly T[],
   context: ReportContext,
 ): (T & Located)[] {
   const rows = visits.flatMap(visit => {
     const local = dayjs(visit.at).format('YYYY-MM-DDTHH:mm')
-    const listed =
-      findLiveHive(context.hiveIndex, visit.hiveId) && inRange(context, local.slice(0, 10))
+    const listed = inRange(context, local.slice(0, 10)) && inScope(context, visit, visit.at)
     return listed ? [{ ...visit, ...placeOf(context, visit, visit.at), local }] : []
   })
   return oldestFirst(rows, ({ at }) => at)

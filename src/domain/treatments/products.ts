@@ -21,8 +21,10 @@ export type Product = (typeof PRODUCTS)[number]
 
 const plain = (name: string): string => name.toLowerCase().replace(/[\s-]/g, '')
 
+export const isSameProduct = (a: string, b: string): boolean => plain(a) === plain(b)
+
 export function findProduct(typed: string): Product | undefined {
-  return PRODUCTS.find(({ name }) => plain(name) === plain(typed))
+  return PRODUCTS.find(({ name }) => isSameProduct(name, typed))
 }
 
 export function suggestProducts(typed: string): Product[] {

@@ -21,10 +21,12 @@ interface TreatmentWindow extends Pick<
 /** The windows that can still matter, the one that ends last first. */
 export type TreatmentSummary = TreatmentWindow[]
 
-function windowOf({ id, updatedAt, data }: RecordOf<'treatment'>): TreatmentWindow {
+function windowOf({ id, updatedAt, stamps, data }: RecordOf<'treatment'>): TreatmentWindow {
   const { product, startAt, endAt, withdrawalDays, applications } = data
   const repeats = (applications ?? []).map(({ at }) => at)
-  const applyOn = [...new Set(startAt > dayOf(updatedAt) ? [startAt, ...repeats] : repeats)].sort()
+  // Its first write, so that an edit on the day does not make a plan look like work done.
+  const enteredOn = dayOf(stamps?.base.updatedAt ?? updatedAt)
+  const applyOn = [...new Set(startAt > enteredOn ? [startAt, ...repeats] : repeats)].sort()
   return { id, product, startAt, endAt, withdrawalDays, lastDay: withdrawalEndsAt(data), applyOn }
 }
 

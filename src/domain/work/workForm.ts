@@ -19,6 +19,7 @@ import type { Units } from '../records/settings'
 import { actionSchema, FEEDS, type Action, type Feed } from '../records/work'
 import { optionalNumber, typedNotes } from '../typing/formFields'
 import { optionalVolume, optionalWeight, typedVolume, typedWeight } from '../typing/measures'
+import { typedQueenYear } from '../typing/queenYear'
 import type { ActionRecord } from './actions'
 import type { Story } from './effects'
 import type { FeedSummary } from './feed'
@@ -42,7 +43,7 @@ const fields = z.object({
   pollen: optionalNumber(amountField),
   boxes: optionalNumber(z.number().int().min(1).max(MOST_BOXES)),
   weight: optionalNumber(amountField),
-  queenYear: numberField(shape.queenYear),
+  queenYear: typedQueenYear,
   queenSource: shape.queenSource.unwrap().unwrap(),
   otherApiaryId: z.string(),
   otherHiveId: z.string(),

@@ -47,13 +47,12 @@ export async function prepareReport(
     degrees: unitSymbol('temperature', units),
   })
   const context: ReportContext = {
-    from,
-    to,
+    ...request,
     units,
     words,
     ...placesOf(logbook.state.getState()),
   }
-  const records = await collectRecords(logbook, kind, onProgress)
+  const records = await collectRecords(logbook, request, onProgress)
   const { table, appendix } = REPORTS[kind]
   const main = table(records, context)
 
@@ -62,7 +61,10 @@ export async function prepareReport(
   const line = (key: string, value?: string | null): string =>
     i18n.t('common.pair', { name: header(key), value: value ?? '' })
   const titleOf = (section: string): string => words(`reports.kind.${section}`)
-  const name = [logbook.readOnly && words('reports.sample'), titleOf(kind), from, to]
+  const { hiveById, apiaryById } = context.hiveIndex
+  const scope = (hiveById.get(request.hiveId ?? '') ?? apiaryById.get(request.apiaryId ?? ''))?.data
+    .name
+  const name = [logbook.readOnly && words('reports.sample'), titleOf(kind), scope, from, to]
     .filter(Boolean)
     .join(' ')
   const pdf = (): Promise<void> =>
@@ -72,6 +74,7 @@ export async function prepareReport(
         language: i18n.language,
         intro: [
           ...(logbook.readOnly ? [words('reports.sample')] : []),
+          ...(scope ? [scope] : []),
           `${formats.shortDay(from)} – ${formats.shortDay(to)}`,
           ...(isRegister ? [line('keeper', keeperName), line('keeperAddress', keeperAddress)] : []),
         ],

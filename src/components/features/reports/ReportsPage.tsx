@@ -10,20 +10,25 @@ import { reportRequestSchema } from '@/domain/reports/request'
 import { useReportExport } from '@/hooks/useReportExport'
 import { useToday } from '@/hooks/useToday'
 import { GapsSheet } from './GapsSheet'
+import { ScopeFields } from './ScopeFields'
 
 const { kind, format } = reportRequestSchema.shape
+const ALL_HIVES = { apiaryId: '', hiveId: '' }
 
 export function ReportsPage(): ReactElement {
   const { t } = useTranslation()
   const today = useToday()
   const { stage, start, share, cancel } = useReportExport()
-  const { control, handleSubmit } = useSchemaForm(reportRequestSchema, {
+  const form = useSchemaForm(reportRequestSchema, {
     kind: 'inspections',
+    ...ALL_HIVES,
     from: addDays(today, -365),
     to: today,
     format: 'pdf',
   })
-  const isRegister = useWatch({ control, name: 'kind' }) === 'register'
+  const { control, handleSubmit } = form
+  const chosen = useWatch({ control, name: 'kind' })
+  const isOfHives = chosen !== 'sales'
   const footer = (
     <>
       {stage.name === 'stopped' && <Banner tone="bad" text={stage.reason} />}
@@ -35,7 +40,7 @@ export function ReportsPage(): ReactElement {
       <Button
         label={t('reports.export')}
         busy={stage.name === 'working'}
-        onPress={handleSubmit(start)}
+        onPress={handleSubmit(request => start(isOfHives ? request : { ...request, ...ALL_HIVES }))}
       />
     </>
   )
@@ -48,6 +53,7 @@ export function ReportsPage(): ReactElement {
           label={t('reports.report')}
           options={kind.options.map(value => ({ value, label: t(`reports.kind.${value}`) }))}
         />
+        {isOfHives && <ScopeFields form={form} />}
         <DayEntry control={control} name="from" label={t('reports.from')} />
         <DayEntry control={control} name="to" label={t('reports.to')} />
         <ChoiceEntry
@@ -56,7 +62,7 @@ export function ReportsPage(): ReactElement {
           label={t('reports.format')}
           options={format.options.map(value => ({ value, label: value.toUpperCase() }))}
         />
-        {isRegister && <AppText variant="caption">{t('reports.registerNote')}</AppText>}
+        {chosen === 'register' && <AppText variant="caption">{t('reports.registerNote')}</AppText>}
       </FormScroll>
       {stage.name === 'gaps' && (
         <GapsSheet gaps={stage.report.gaps} onExport={() => share(stage.report)} onClose={cancel} />

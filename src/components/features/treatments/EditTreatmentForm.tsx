@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useEditForm } from '@/components/forms'
-import { AppText, DeleteButton, OptionRow } from '@/components/ui'
+import { AppText, Banner, DeleteButton, OptionRow } from '@/components/ui'
 import type { RecordOf } from '@/domain/records/record'
+import { withPack, type Packs } from '@/domain/treatments/packs'
+import { courseDifferences, sharedFields } from '@/domain/treatments/siblings'
 import {
   treatmentFormSchema,
   typedTreatment,
@@ -20,50 +22,69 @@ import { TreatmentFields } from './TreatmentFields'
 interface EditTreatmentFormProps {
   hive: HiveRecord
   record: RecordOf<'treatment'>
+  packs: Packs
 }
 
-export function EditTreatmentForm({ hive, record }: EditTreatmentFormProps): ReactElement {
+export function EditTreatmentForm({ hive, record, packs }: EditTreatmentFormProps): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
   const today = useToday()
-  const { form, changesIn } = useEditForm(
-    treatmentFormSchema,
-    typedTreatment([hive.id], today, record.data),
-  )
-  const siblings = useSiblingTreatments(record, hive.data.apiaryId)
+  const stored = typedTreatment([hive.id], today, withPack(record, packs))
+  const { form, changesIn } = useEditForm(treatmentFormSchema, stored)
+  const siblings = useSiblingTreatments(record.data)
+  const differing = siblings.filter(({ data }) => courseDifferences(data, record.data).length > 0)
   const { isDirty } = useFormState({ control: form.control })
-  const [together, setTogether] = useState({ edit: false, delete: false })
+  const [ticked, setTicked] = useState({ edit: false, align: false, delete: false })
   const parent = `/hive/${hive.id}` as const
 
   async function submit(values: TreatmentValues): Promise<void> {
-    const { hiveIds: _fixed, ...changes } = changesIn(values)
-    const others = together.edit && isDirty ? siblings : []
+    const { hiveIds: _fixed, ...treatment } = values
+    const changes = sharedFields(treatment, Object.keys(changesIn(values)))
+    const others = isDirty
+      ? (ticked.edit ? siblings : []).map(other => editedRecord(other, changes))
+      : (ticked.align ? differing : []).map(other =>
+          editedRecord(other, sharedFields(treatment, courseDifferences(other.data, record.data))),
+        )
     // This one goes last: a large save is written in parts, and a retry must find the same changes.
-    await save([...others, record].map(treatment => editedRecord(treatment, changes)))
+    await save([...others, editedRecord(record, changes)])
     goBack(parent)
   }
 
   async function remove(): Promise<void> {
-    await save([...(together.delete ? siblings : []), record].map(deletedRecord))
+    await save([...(ticked.delete ? siblings : []), record].map(deletedRecord))
     goBack(parent)
   }
 
-  const offer = (action: keyof typeof together): ReactElement | false =>
-    siblings.length > 0 && (
-      <OptionRow
-        role="checkbox"
-        label={t('treatment.alsoOthers', { total: siblings.length })}
-        checked={together[action]}
-        onPress={() => setTogether({ ...together, [action]: !together[action] })}
-      />
+  function offer(action: keyof typeof ticked): ReactElement | false {
+    const total = (action === 'align' ? differing : siblings).length
+    return (
+      total > 0 && (
+        <OptionRow
+          role="checkbox"
+          label={t(action === 'align' ? 'treatment.alignOthers' : 'treatment.alsoOthers', {
+            total,
+          })}
+          checked={ticked[action]}
+          onPress={() => setTicked({ ...ticked, [action]: !ticked[action] })}
+        />
+      )
     )
+  }
+
   return (
     <FormPage
       title={t('treatment.edit')}
       parent={parent}
       form={form}
       onSubmit={submit}
-      footer={isDirty && offer('edit')}
+      footer={
+        <>
+          {offer(isDirty ? 'edit' : 'align')}
+          {isDirty && ticked.edit && differing.length > 0 && (
+            <Banner tone="warning" text={t('treatment.replacesOwn')} />
+          )}
+        </>
+      }
     >
       <AppText variant="title">{hive.data.name}</AppText>
       <TreatmentFields form={form} />

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
+import { packsById } from '@/domain/treatments/packs'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
-import { useHiveHistory } from '@/hooks/usePartition'
+import { useHiveHistory, useTypePartition } from '@/hooks/usePartition'
 import { EditTreatmentForm } from './EditTreatmentForm'
 
 interface EditTreatmentPageProps {
@@ -14,7 +15,10 @@ interface EditTreatmentPageProps {
 export function EditTreatmentPage({ hive, treatmentId }: EditTreatmentPageProps): ReactElement {
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
+  const purchases = useTypePartition('medicinePurchase')
   const record = liveOfType(history.records, 'treatment').find(({ id }) => id === treatmentId)
-  if (!record) return <MissingPage title={t('treatment.edit')} partition={history} />
-  return <EditTreatmentForm hive={hive} record={record} />
+  if (!record || purchases.status !== 'ready') {
+    return <MissingPage title={t('treatment.edit')} partition={record ? purchases : history} />
+  }
+  return <EditTreatmentForm hive={hive} record={record} packs={packsById(purchases.records)} />
 }

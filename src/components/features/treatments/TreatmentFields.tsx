@@ -49,12 +49,6 @@ export function TreatmentFields({ form }: TreatmentFormProps): ReactElement {
       <WithdrawalPreview form={form} />
       <SectionTitle>{t('treatment.forRegister')}</SectionTitle>
       <PurchaseChoice form={form} />
-      <TextEntry
-        control={control}
-        name="batchOfProduct"
-        label={t('treatment.batch')}
-        autoCorrect={false}
-      />
       <TextEntry control={control} name="vet" label={t('treatment.vet')} />
       <TextEntry control={control} name="prescription" label={t('treatment.prescription')} />
       <NotesEntry control={control} name="notes" label={t('common.notes')} />
