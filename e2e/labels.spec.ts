@@ -92,7 +92,7 @@ test('a cancelled print publishes nothing, and a printed label follows correctio
   await expect(shown(page, 'This must be after the harvest.')).toBeVisible()
   await dayField(page, 'Best before').fill('2027-06-10')
   await choose(page, 'Weight unit', 'Ounces')
-  await expect(field(page, 'Net weight')).toHaveValue('17.6')
+  await expect(field(page, 'Net weight')).toHaveValue('17.64')
   await screenshot(page, 'label-worded')
   await choose(page, 'Weight unit', 'Grams')
   await expect(field(page, 'Net weight')).toHaveValue('500')

@@ -3,7 +3,7 @@ import { labelSchema, type Label } from '../records/harvests'
 import { optionalNumber, problem, requiredNumber, typedDayWithin } from '../typing/formFields'
 import { typedNumber } from '../typing/numbers'
 import type { LabelFacts } from './facts'
-import { weightIn } from './netWeight'
+import { converted } from './netWeight'
 import type { LabelDraft } from './wording'
 
 const COPIES_LIMIT = 200
@@ -60,8 +60,7 @@ export function draftOf(typed: LabelTyped): LabelDraft {
 /** Text that is no weight yet stays as it is. */
 export function weightInOtherUnit(typed: LabelTyped): string {
   const { netWeight, weightUnit } = draftOf(typed)
-  const unit = weightUnit === 'g' ? 'oz' : 'g'
-  return netWeight === null ? typed.netWeight : String(weightIn(unit, { netWeight, weightUnit }))
+  return netWeight === null ? typed.netWeight : String(converted({ netWeight, weightUnit }))
 }
 
 interface Sources {

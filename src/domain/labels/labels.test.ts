@@ -46,6 +46,8 @@ test.each([
 test.each([
   ['340', 'g', '12'],
   ['16', 'oz', '454'],
+  ['500', 'g', '17.64'],
+  ['17,64', 'oz', '500'],
   ['', 'g', ''],
 ])('%j %s becomes %j when the unit is switched', (netWeight, weightUnit, converted) => {
   expect(weightInOtherUnit(labelData({ netWeight, weightUnit }))).toBe(converted)

@@ -117,7 +117,7 @@ function ornaments(template: Design['template'], label: Area, heading: Area): Bo
     stroke: 'none',
     strokeWidth: 0,
   })
-  const rule = { ...heading, y: heading.y + heading.height - 0.2, height: 0.2 }
+  const rule = { ...heading, y: heading.y + heading.height - 0.5, height: 0.2 }
   const band = { ...heading, x: heading.x - MARGIN, width: heading.width + 2 * MARGIN }
   return {
     plain: [filled(rule, LABEL_INK)],

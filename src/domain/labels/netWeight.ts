@@ -16,10 +16,18 @@ export interface WeightStatement {
 }
 
 /** Whole grams, or ounces to a tenth. */
-export function weightIn(unit: Weight['weightUnit'], { netWeight, weightUnit }: Weight): number {
+function weightIn(unit: Weight['weightUnit'], { netWeight, weightUnit }: Weight): number {
   if (unit === weightUnit) return netWeight
   if (unit === 'g') return Math.round(netWeight * GRAMS_PER_OUNCE)
   return Number((netWeight / GRAMS_PER_OUNCE).toFixed(1))
+}
+
+/** In the other unit. 500 g are 17.64 oz, because 17.6 oz would be printed as 499 g. */
+export function converted(weight: Weight): number {
+  if (weight.weightUnit === 'oz') return weightIn('g', weight)
+  const netWeight = weightIn('oz', weight)
+  const isExact = weightIn('g', { netWeight, weightUnit: 'oz' }) === weight.netWeight
+  return isExact ? netWeight : Number((weight.netWeight / GRAMS_PER_OUNCE).toFixed(2))
 }
 
 function euStatement(grams: number): WeightStatement {

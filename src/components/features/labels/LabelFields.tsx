@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, DayEntry, DecimalEntry, TextEntry } from '@/components/forms'
@@ -43,14 +43,8 @@ function FactEntry({
 /** The unit comes first, because changing it converts the weight. */
 function WeightEntries({ form }: Pick<LabelFieldsProps, 'form'>): ReactElement {
   const { t } = useTranslation()
-  const last = useRef<{ from: string; to: string } | null>(null)
-  function convert(): void {
-    const from = form.getValues('netWeight')
-    // Switching back gives 500 g again, and not the 499 g that 17.6 oz are.
-    const to = last.current?.to === from ? last.current.from : weightInOtherUnit(form.getValues())
-    last.current = { from, to }
-    form.setValue('netWeight', to, { shouldDirty: true })
-  }
+  const convert = (): void =>
+    form.setValue('netWeight', weightInOtherUnit(form.getValues()), { shouldDirty: true })
   return (
     <>
       <ChoiceEntry

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { FormPage, useEditForm } from '@/components/forms'
-import { Banner, ConfirmSheet } from '@/components/ui'
+import { Banner, Button, ConfirmSheet, Page } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
 import { withoutFacts, type LabelFacts } from '@/domain/labels/facts'
 import {
@@ -17,11 +17,11 @@ import { labelText, type LabelDraft } from '@/domain/labels/wording'
 import type { RecordOf } from '@/domain/records/record'
 import { useBuyersLink } from '@/hooks/useBuyersLink'
 import { usePlan } from '@/hooks/usePlan'
-import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { sharePdf } from '@/services/device/documents'
 import { editedRecord, sharedRecord } from '@/services/writes/recordWrites'
 import { notify } from '@/stores/noticeStore'
+import { openUpgrade } from '@/stores/planStore'
 import { ProGate } from '../plans/ProGate'
 import { LabelFields } from './LabelFields'
 import { LabelPreview } from './LabelPreview'
@@ -44,7 +44,6 @@ export function LabelForm({
   const { t, i18n } = useTranslation()
   const save = useSave()
   const hasPro = usePlan() === 'pro'
-  const { mayUsePro } = usePlanGate()
   const { url, caution } = useBuyersLink(issued)
   const [asking, setAsking] = useState<LabelValues | null>(null)
   const languageOf = ({ market }: LabelDraft): string => (market === 'us' ? 'en' : i18n.language)
@@ -86,26 +85,31 @@ export function LabelForm({
   }
 
   function allows(values: LabelValues): boolean {
-    if (!stored && !mayUsePro('harvests')) return false
     if (url && caution) setAsking(values)
     return !(url && caution)
   }
 
+  const page = { title: t('label.studio'), parent: `/batch/${record.id}` } as const
+  if (!stored && !hasPro) {
+    const footer = <Button label={t('label.print')} onPress={() => openUpgrade('harvests')} />
+    return (
+      <Page {...page} footer={footer}>
+        <ProGate feature="harvests" />
+      </Page>
+    )
+  }
   return (
     <FormPage
-      title={t('label.studio')}
-      parent={`/batch/${record.id}`}
+      {...page}
       form={form}
       allows={allows}
       onSubmit={publish}
-      header={(stored || hasPro) && <LabelPreview layout={layout} url={url} />}
+      header={<LabelPreview layout={layout} url={url} />}
       submitLabel={url ? t('label.print') : undefined}
     >
-      <ProGate feature="harvests" hasRecords={!!stored}>
-        {!layout.fits && <Banner tone="bad" text={t('invalid.labelOverflow')} />}
-        {!url && caution && <Banner tone="info" text={caution} />}
-        <LabelFields form={form} facts={facts} />
-      </ProGate>
+      {!layout.fits && <Banner tone="bad" text={t('invalid.labelOverflow')} />}
+      {!url && caution && <Banner tone="info" text={caution} />}
+      <LabelFields form={form} facts={facts} />
       {asking && caution && (
         <ConfirmSheet
           title={t('label.printAnywayTitle')}

@@ -10,7 +10,7 @@ interface ProGateProps {
   feature: PaidFeature
   /** The keeper has records here already, which a lapsed plan never hides. */
   hasRecords?: boolean
-  children: ReactNode
+  children?: ReactNode
 }
 
 /** Shows its children on the paid plan, and otherwise offers it. */
