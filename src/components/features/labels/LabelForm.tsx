@@ -22,6 +22,7 @@ import { sharePdf } from '@/services/device/documents'
 import { editedRecord, sharedRecord } from '@/services/writes/recordWrites'
 import { notify } from '@/stores/noticeStore'
 import { openUpgrade } from '@/stores/planStore'
+import { BatchNotices } from '../batches/BatchNotices'
 import { ProGate } from '../plans/ProGate'
 import { LabelFields } from './LabelFields'
 import { LabelPreview } from './LabelPreview'
@@ -57,7 +58,7 @@ export function LabelForm({
     return layOutLabel(label, text)
   }
 
-  const { form } = useEditForm(
+  const { form, changesIn } = useEditForm(
     labelFormSchema(label => layoutOf(label).fits, lastHarvestOn),
     start,
   )
@@ -77,8 +78,10 @@ export function LabelForm({
     const { copies: _copies, ...printed } = values
     // Compared with the record and not the form, so that a stored copy of a fact is dropped.
     const label = withoutFacts(printed, facts)
+    const changes = changesIn(values)
+    const chosen = Object.fromEntries(Object.entries(label).filter(([name]) => name in changes))
     await save([
-      stored ? editedRecord(stored, label) : sharedRecord('label', record.id, label, label),
+      stored ? editedRecord(stored, label) : sharedRecord('label', record.id, label, chosen),
     ])
     form.reset(form.getValues())
     await print(values)
@@ -107,6 +110,7 @@ export function LabelForm({
       header={<LabelPreview layout={layout} url={url} />}
       submitLabel={url ? t('label.print') : undefined}
     >
+      <BatchNotices batch={{ record, issued }} />
       {!layout.fits && <Banner tone="bad" text={t('invalid.labelOverflow')} />}
       {!url && caution && <Banner tone="info" text={caution} />}
       <LabelFields form={form} facts={facts} />
