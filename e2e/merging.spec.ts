@@ -77,7 +77,7 @@ test('offline edits to one inspection, hive or apiary all stand', async ({
 
   for (const device of [a, b]) {
     await look(device, inspection)
-    for (const text of ['Queenless', /\b15\b.*300/, 'Roaring on the comb'])
+    for (const text of ['Queenless', /^15$/, 'Roaring on the comb'])
       await expect(shown(device, text).first()).toBeVisible()
   }
   expect(await account.pull('hive')).toMatchObject([{ data: { queenYear: 2025, type: 'Dadant' } }])

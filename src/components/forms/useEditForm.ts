@@ -13,6 +13,9 @@ interface EditForm<Typed extends FieldValues, Values> {
   ) => Partial<NoInfer<Part>>
 }
 
+const textOf = (value: unknown): string =>
+  value && typeof value === 'object' ? JSON.stringify(value) : String(value ?? '')
+
 /**
  * A form on a record that a sync may change while it is open. `stored` is the record as it is now,
  * as the fields would show it. Fields that the keeper has not touched follow it.
@@ -44,7 +47,12 @@ export function useEditForm<Typed extends FieldValues, Values extends object>(
   ): Partial<Part> {
     // Compared as the form reads them, so that a blank field does not count as a change to "".
     const untouched = schema.safeParse(stored).data
-    return untouched ? changedFields(part(untouched), part(values)) : part(values)
+    if (untouched) return changedFields(part(untouched), part(values))
+    // The form would not accept the record as it is stored, so only the texts can be compared.
+    const differing = Object.entries(part(values)).filter(
+      ([name, value]) => !(name in stored) || textOf(value) !== textOf(stored[name]),
+    )
+    return Object.fromEntries(differing) as Partial<Part>
   }
 
   return { form, changesIn }
