@@ -2,27 +2,10 @@ import sharp from 'sharp'
 import { anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
 import { answer, button, field, goOffline, heading, option, row, shown } from './support/app'
 import { expect, test } from './support/fixtures'
+import { chosen, countTaps, startRound, stopTime } from './support/round'
 
 const QUEEN = ['Yes', 'No', 'Unsure']
 const answersFor = n => [QUEEN[n % 3], (n % 5) + 1, ((n * 2) % 5) + 1]
-const chosen = page => page.getByRole('radio', { checked: true })
-
-async function startRound(page) {
-  await row(page, 'Orchard').click()
-  await button(page, 'Start round').click()
-}
-
-async function stopTime(page) {
-  await page.clock.install()
-  await page.clock.pauseAt(Date.now() + 1000)
-}
-
-async function countTaps(context) {
-  const taps = { count: 0 }
-  await context.exposeFunction('noteTap', () => taps.count++)
-  await context.addInitScript(() => addEventListener('pointerup', () => window.noteTap(), true))
-  return taps
-}
 
 test('20 hives take 81 taps offline, through a kill, and reach a second device', async ({
   page,

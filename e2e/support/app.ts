@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test'
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true })
+export const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true })
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true })
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 /** Screens lower in the stack stay in the page, hidden. */
