@@ -1,5 +1,5 @@
 import { inEffect, withAnswer, withSpeech, type QuickAnswers } from '@/domain/quickLog/answers'
-import { answersOf, entryOn, wasVisitedOn, type Entry } from '@/domain/quickLog/entry'
+import { answersOf, entryOn, hasEntryOn, type Entry } from '@/domain/quickLog/entry'
 import { hivePartition } from '@/services/logbook/partitionNames'
 import { answer } from '@/stores/quickLog/draftActions'
 import { useLogbook } from './useLogbook'
@@ -22,7 +22,7 @@ const NONE: QuickAnswers = {}
 /** History is read only for a hive that was logged today, never on the way to the next one. */
 function useEntry(hiveId: string): Entry | null {
   const today = useToday()
-  const logged = useLogbook(({ summaries }) => wasVisitedOn(summaries.get(hiveId), today))
+  const logged = useLogbook(({ summaries }) => hasEntryOn(summaries.get(hiveId), today))
   const day = useQuickLog(({ drafts }) =>
     drafts[hiveId] ? drafts[hiveId].addsTo : logged ? today : undefined,
   )

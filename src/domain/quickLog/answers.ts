@@ -1,5 +1,5 @@
 import { NOTES_LIMIT } from '../records/fields'
-import type { QueenAnswer } from '../records/inspection'
+import { DEFAULT_SAMPLE_BEES, type QueenAnswer } from '../records/inspection'
 import type { Action, ActionKind } from '../records/work'
 import { cleanNotes } from '../typing/notes'
 
@@ -39,7 +39,7 @@ export interface QuickAnswers {
 export const QUESTIONS = ['queen', 'temperament', 'strength'] as const
 
 export type Question = (typeof QUESTIONS)[number]
-export type QuickProblem = Question | 'notes'
+export type QuickProblem = Question | 'notes' | 'miteCount'
 
 /** The work, jobs or ticks that stand, as pairs. */
 export function chosen<K extends string, V>(map?: Partial<Record<K, V | null>>): [K, V][] {
@@ -91,6 +91,10 @@ export function isBlank(answers: QuickAnswers): boolean {
     !cleanNotes(notes) &&
     chosen(work).length + chosen(jobs).length + chosen(ticked).length === 0
   )
+}
+
+export function hasTooManyMites({ miteCount, sampleBees }: QuickAnswers): boolean {
+  return (miteCount ?? 0) > (sampleBees ?? DEFAULT_SAMPLE_BEES)
 }
 
 export function notesOverflow(notes = ''): number {

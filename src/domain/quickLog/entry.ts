@@ -24,8 +24,10 @@ const NOT_WORK: ActionKind[] = ['mite_count', 'note', 'moved']
 
 const ANSWER_FOR: Partial<Record<QueenStatus, QueenAnswer>> = { seen: 'yes', not_seen: 'no' }
 
-export function wasVisitedOn(summary: HiveSummary | undefined, day: string): boolean {
-  return !!summary?.lastVisitAt && dayOf(summary.lastVisitAt) === day
+/** A visit made before the hive was moved is over: the next one is in another place. */
+export function hasEntryOn(summary: HiveSummary | undefined, day: string): boolean {
+  const at = summary?.lastVisitAt
+  return !!at && dayOf(at) === day && Date.parse(at) >= (summary.itinerary.moves?.at(-1)?.[0] ?? 0)
 }
 
 export function entryOn(history: readonly AnyRecord[], day: string): Entry {
@@ -36,15 +38,17 @@ export function entryOn(history: readonly AnyRecord[], day: string): Entry {
       actions.map(({ data }) => data),
     ).map(({ id }) => id),
   )
-  const inspection = inspectionsNewestFirst(history).find(({ data }) => dayOf(data.at) === day)
+  const movedAt = Date.parse(actions.find(({ data }) => data.kind === 'moved')?.data.at ?? '') || 0
+  const belongs = (at?: string | null): boolean =>
+    !!at && dayOf(at) === day && Date.parse(at) >= movedAt
+  const inspection = inspectionsNewestFirst(history).find(({ data }) => belongs(data.at))
   const entry: Entry = { day, inspection, actions: {}, jobs: {} }
   for (const action of actions) {
-    if (dayOf(action.data.at) === day) entry.actions[action.data.kind] ??= action
+    if (belongs(action.data.at)) entry.actions[action.data.kind] ??= action
   }
   for (const job of liveOfType(history, 'job')) {
     const { kind, createdAt } = job.data
-    if (standing.has(job.id) && createdAt && dayOf(createdAt) === day)
-      entry.jobs[kind ?? 'other'] = job
+    if (standing.has(job.id) && belongs(createdAt)) entry.jobs[kind ?? 'other'] = job
   }
   return entry
 }

@@ -1,5 +1,5 @@
 import { withAnswer, type QuickAnswers } from '@/domain/quickLog/answers'
-import { wasVisitedOn } from '@/domain/quickLog/entry'
+import { hasEntryOn } from '@/domain/quickLog/entry'
 import { dayOf } from '@/domain/time/days'
 import { forgetPhotoFile } from '@/services/attachments/photoCache'
 import { keepPhoto, recoverShot, takePhoto, type Shot } from '@/services/device/camera'
@@ -8,7 +8,7 @@ import { logError } from '@/services/diagnostics/errorLog'
 import { raiseShield } from '../shieldStore'
 import {
   afterDayChange,
-  NO_PROBLEMS,
+  NO_TROUBLE,
   withoutDraft,
   type Draft,
   type OldDraft,
@@ -17,7 +17,7 @@ import type { QuickLog } from './quickLogStore'
 
 export function setOldDraftsAside(quickLog: QuickLog): void {
   const changes = afterDayChange(quickLog.state.getState(), Date.now())
-  if (changes) void quickLog.change({ ...changes, problems: NO_PROBLEMS })
+  if (changes) void quickLog.change({ ...changes, ...NO_TROUBLE })
 }
 
 /** The hive's draft, or a blank one. It adds to today's entry if the hive has one. */
@@ -27,7 +27,7 @@ export function todaysDraft(quickLog: QuickLog, hiveId: string): Draft {
   if (draft) return draft
   const touchedAt = Date.now()
   const today = dayOf(touchedAt)
-  const logged = wasVisitedOn(quickLog.logbook.state.getState().summaries.get(hiveId), today)
+  const logged = hasEntryOn(quickLog.logbook.state.getState().summaries.get(hiveId), today)
   return { inspectionId: newId(), answers: {}, touchedAt, addsTo: logged ? today : undefined }
 }
 
@@ -39,7 +39,11 @@ function reviseDraft(
   const draft = todaysDraft(quickLog, hiveId)
   const revised = { ...draft, ...revise(draft), touchedAt: Date.now() }
   const { drafts } = quickLog.state.getState()
-  return quickLog.change({ drafts: { ...drafts, [hiveId]: revised }, failure: null })
+  return quickLog.change({
+    drafts: { ...drafts, [hiveId]: revised },
+    mayLeaveBlanks: false,
+    failure: null,
+  })
 }
 
 /** Leaves today's entry as it is: the next Save makes a second one. */
@@ -77,7 +81,7 @@ export function removePhoto(quickLog: QuickLog, hiveId: string): Promise<void> {
 export async function clearDraft(quickLog: QuickLog, hiveId: string): Promise<void> {
   await removePhoto(quickLog, hiveId)
   const drafts = withoutDraft(quickLog.state.getState(), hiveId)
-  await quickLog.change({ drafts, problems: NO_PROBLEMS })
+  await quickLog.change({ drafts, ...NO_TROUBLE })
 }
 
 async function attach(quickLog: QuickLog, hiveId: string, getShot: Promise<Shot>): Promise<void> {

@@ -1,5 +1,5 @@
 import type { HiveSummaries } from '@/domain/hives/summary'
-import { isBlank, QUESTIONS, type QuickAnswers, type QuickProblem } from '@/domain/quickLog/answers'
+import { isBlank, type QuickAnswers, type QuickProblem } from '@/domain/quickLog/answers'
 import { markSaved, roundUnderWay, type Round, type Rounds } from '@/domain/quickLog/round'
 import { isFromEarlierVisit } from '@/domain/quickLog/staleness'
 import type { AnyRecord } from '@/domain/records/record'
@@ -49,12 +49,14 @@ type QuickFailure = 'save' | 'readOnly' | 'undo' | 'photo' | 'cameraDenied' | 'd
 export interface QuickLogState extends KeptQuickLog {
   /** What the last Save found missing. */
   problems: readonly QuickProblem[]
+  /** Save has just pointed at the blanks of a part-answered hive, and another Save keeps them. */
+  mayLeaveBlanks: boolean
   failure: QuickFailure | null
 }
 
 export const NO_PROBLEMS: readonly QuickProblem[] = []
 
-export const NO_TROUBLE = { problems: NO_PROBLEMS, failure: null }
+export const NO_TROUBLE = { problems: NO_PROBLEMS, mayLeaveBlanks: false, failure: null }
 
 export function holdsAnswers(draft: Draft | undefined): boolean {
   if (!draft) return false
@@ -86,11 +88,6 @@ export function offeredUndo({ lastSave, screen, drafts }: KeptQuickLog): QuickSa
   const here =
     'hiveId' in screen ? screen.hiveId === lastSave.hiveId : screen.apiaryId === lastSave.apiaryId
   return here ? lastSave : null
-}
-
-/** Save has pointed at the blanks of a part-answered hive, and the next Save keeps them. */
-export function mayLeaveBlanks({ problems }: QuickLogState): boolean {
-  return problems.length > 0 && problems.length < QUESTIONS.length && !problems.includes('notes')
 }
 
 /** Sets earlier days' drafts aside and ends their Undo. Null if there is nothing of the kind. */

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Logbook } from '@/services/logbook/logbook'
 import type { PhotoFiles } from '@/services/storage/photoFiles'
 import { openDraftSlot } from '../draftRecovery'
-import { NO_PROBLEMS, type QuickLogState } from './quickLogState'
+import { NO_TROUBLE, type QuickLogState } from './quickLogState'
 import { asOldDrafts, recovered, storedOutline, type StoredQuickLog } from './recovery'
 
 const KEY = 'quick-log'
@@ -30,7 +30,7 @@ export async function openQuickLog(logbook: Logbook, photos: PhotoFiles): Promis
   const kept = await recovered(logbook, stored ?? {})
   const state: StoreApi<QuickLogState> = createStore<QuickLogState>(() => ({
     ...kept,
-    problems: NO_PROBLEMS,
+    ...NO_TROUBLE,
     failure: unreadable ? 'draft' : null,
   }))
 
@@ -42,8 +42,8 @@ export async function openQuickLog(logbook: Logbook, photos: PhotoFiles): Promis
     photoWork: Promise.resolve(),
     change(changes) {
       state.setState(changes)
-      const { problems: _problems, failure: _failure, ...lasting } = state.getState()
-      return keep(lasting)
+      const { drafts, oldDrafts, rounds, lastSave, screen, cameraFor } = state.getState()
+      return keep({ drafts, oldDrafts, rounds, lastSave, screen, cameraFor })
     },
   }
   return quickLog

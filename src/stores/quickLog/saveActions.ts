@@ -1,13 +1,15 @@
 import {
+  hasTooManyMites,
   isBlank,
   notesOverflow,
   QUESTIONS,
   unanswered,
+  withAnswer,
   withSpeech,
   type QuickAnswers,
   type QuickProblem,
 } from '@/domain/quickLog/answers'
-import { entryOn } from '@/domain/quickLog/entry'
+import { answersOf, entryOn } from '@/domain/quickLog/entry'
 import { markUndone } from '@/domain/quickLog/round'
 import { dayOf } from '@/domain/time/days'
 import type { Story } from '@/domain/work/effects'
@@ -27,7 +29,6 @@ import { setOldDraftsAside, todaysDraft } from './draftActions'
 import {
   afterSave,
   holdsAnswers,
-  mayLeaveBlanks,
   NO_TROUBLE,
   openRound,
   type Draft,
@@ -94,11 +95,17 @@ async function saving<T>(quickLog: QuickLog, work: () => Promise<T>): Promise<T 
   }
 }
 
-function problemsOf({ answers, entry }: Visit, draft: Draft, keepBlanks: boolean): QuickProblem[] {
+/** What no number of taps on Save gets past. */
+function faultsOf({ answers, entry }: Visit, { photo, addsTo }: Draft): QuickProblem[] {
   if (notesOverflow(answers.notes)) return ['notes']
+  if (hasTooManyMites(withAnswer(answersOf(entry), answers))) return ['miteCount']
+  return isBlank(answers) && !photo && !addsTo ? [...QUESTIONS] : []
+}
+
+/** The rest of a part-answered hive. With no question answered, there is no inspection to finish. */
+function blanksOf({ answers, entry }: Visit): QuickProblem[] {
   const missing = unanswered(answers)
-  if (isBlank(answers) && !draft.photo && !draft.addsTo) return missing
-  return keepBlanks || entry.inspection || missing.length === QUESTIONS.length ? [] : missing
+  return entry.inspection || missing.length === QUESTIONS.length ? [] : missing
 }
 
 /**
@@ -109,7 +116,7 @@ export function saveDraft(
   quickLog: QuickLog,
   hiveId: string,
   readSpeech: SpeechReader,
-  { keepBlanks = mayLeaveBlanks(quickLog.state.getState()) } = {},
+  { keepBlanks = quickLog.state.getState().mayLeaveBlanks } = {},
 ): Promise<QuickSave | 'unchanged' | null> {
   const { state, logbook } = quickLog
   return saving(quickLog, async () => {
@@ -117,9 +124,10 @@ export function saveDraft(
     if (photo.status === 'rejected') return null
     const draft = todaysDraft(quickLog, hiveId)
     const [visit, story] = await prepare(quickLog, hiveId, draft, readSpeech)
-    const problems = problemsOf(visit, draft, keepBlanks)
+    const faults = faultsOf(visit, draft)
+    const problems = faults.length > 0 || keepBlanks ? faults : blanksOf(visit)
     if (problems.length > 0) {
-      state.setState({ problems })
+      state.setState({ problems, mayLeaveBlanks: faults.length === 0 })
       return null
     }
     const save = holdsAnswers(draft) ? await commit(quickLog, draft, visit, story) : null

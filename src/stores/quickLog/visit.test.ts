@@ -10,7 +10,7 @@ import {
   second,
   startPhone,
 } from '@test/support/quickLog'
-import { aHive, aJob, anApiary, anInspection, daysAgo } from '@test/support/records'
+import { aHive, aJob, anAction, anApiary, anInspection, daysAgo } from '@test/support/records'
 import { loggedHives } from '@/domain/quickLog/round'
 import { tickOf } from '@/domain/quickLog/ticks'
 import { addDays, dayOf } from '@/domain/time/days'
@@ -78,6 +78,12 @@ describe('nothing is invented and nothing blocks', () => {
     expect(dataOf(await phone.saved())).toMatchObject([
       { queenStatus: 'eggs_only', eggsSeen: true, temperament: null, strength: null },
     ])
+  })
+
+  test('more mites than bees is not saved', async () => {
+    const phone = await inRound()
+    await phone.log({ ...ANSWERS, miteCount: 300, sampleBees: 100 })
+    expect([await phone.log(), phone.state().problems]).toEqual([null, ['miteCount']])
   })
 
   test('notes past the limit are not saved, however often Save is tapped', async () => {
@@ -177,6 +183,14 @@ describe('today’s entry', () => {
     startAnother(phone.quickLog, first)
     await phone.log({ ...ANSWERS, strength: 1 })
     expect(dataOf(await phone.saved())).toMatchObject([{ strength: 3 }, { strength: 1 }])
+  })
+
+  test('ends when the hive is moved', async () => {
+    const other = anApiary()
+    const move = anAction(hive, 'moved', { fromApiaryId: other.id, toApiaryId: apiary.id })
+    const phone = await inRound([other, anInspection(hive, { at: daysAgo(0.00001) }), move])
+    await phone.log(ANSWERS)
+    expect(await phone.saved()).toHaveLength(2)
   })
 
   test('from another device is not overwritten by answers begun before it arrived', async () => {

@@ -2,7 +2,14 @@ import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { GloveButton, GloveRow, GloveText, PagedText, type Block } from '@/components/glove'
+import {
+  GloveButton,
+  GloveGrid,
+  GloveText,
+  PagedText,
+  type Block,
+  type GloveButtonProps,
+} from '@/components/glove'
 import { colors, glove, radii, tones } from '@/constants/theme'
 import { analysisOf, photosOf } from '@/domain/attachments/photos'
 import { visitsNewestFirst, type VisitRecord } from '@/domain/inspection/summary'
@@ -21,6 +28,8 @@ import { useBrief } from './useBrief'
 
 const DAYS_SHOWN = 5
 const TEXT_SIZE = 20
+const SHORT_TICK = 36
+const LETTERS_A_LINE = 30
 const PHOTO_HEIGHT = 258
 
 function VisitPhoto({ id, isUploaded }: { id: string; isUploaded: boolean }): ReactElement | null {
@@ -87,6 +96,27 @@ function useVisitBlocks(hiveId: string): Block[] {
     .flatMap(([day, records]) => blocksOf(day, records))
 }
 
+/** Two abreast, and then each wordy one with the room that it needs. */
+function tickBlocks(ticks: readonly GloveButtonProps[]): Block[] {
+  const short = ticks.filter(({ label }) => label.length <= SHORT_TICK)
+  const pairs = short.flatMap((_, index) => (index % 2 ? [] : [short.slice(index, index + 2)]))
+  return [
+    ...pairs.map(pair => ({
+      height: glove.target,
+      node: <GloveGrid columns={pair.length} buttons={pair.map(tick => ({ ...tick, size: 16 }))} />,
+    })),
+    ...ticks
+      .filter(tick => !short.includes(tick))
+      .map(tick => {
+        const lines = Math.ceil(tick.label.length / LETTERS_A_LINE) + 1
+        return {
+          height: glove.target + (lines - 2) * TEXT_SIZE,
+          node: <GloveGrid columns={1} buttons={[{ ...tick, size: 16, lines }]} />,
+        }
+      }),
+  ]
+}
+
 /** The brief, opened: nothing cut short, and every job at hand. */
 export function BriefPanel({ hive, show }: PanelProps): ReactElement {
   const { t } = useTranslation()
@@ -94,22 +124,7 @@ export function BriefPanel({ hive, show }: PanelProps): ReactElement {
   const blocks: Block[] = [
     { size: TEXT_SIZE, color: tones.bad.text, text: warnings.join('\u00A0· ') },
     { size: TEXT_SIZE, text: colony.join('\u00A0· ') },
-    ...ticks.map(tick => {
-      const wordy = tick.label.length > 50
-      return {
-        height: glove.target * (wordy ? 2.5 : 1),
-        node: (
-          <GloveRow style={styles.tick}>
-            <GloveButton
-              {...tick}
-              abreast={1}
-              size={wordy ? 16 : TEXT_SIZE}
-              lines={wordy ? 8 : 2}
-            />
-          </GloveRow>
-        ),
-      }
-    }),
+    ...tickBlocks(ticks),
     ...useVisitBlocks(hive.id),
   ]
   return (
@@ -123,6 +138,5 @@ export function BriefPanel({ hive, show }: PanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tick: { flex: 1 },
   photo: { flex: 1, borderRadius: radii.card, backgroundColor: colors.fill },
 })

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
 import { GloveRow } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { QUESTIONS } from '@/domain/quickLog/answers'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useQuickLog, useVoiceReader } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
@@ -72,13 +73,14 @@ export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement
     }
     haptics.failure()
     const { problems, failure } = quickLog.state.getState()
-    const missing = problems.find(problem => problem !== 'notes')
+    const missing = QUESTIONS.find(question => problems.includes(question))
     if (missing && !failure) {
       // A phone's screen reader does not speak an alert that merely appears.
       const row = t(missing === 'queen' ? 'quickLog.queenSeen' : `rating.${missing}.name`)
       AccessibilityInfo.announceForAccessibility(`${row}: ${t('quickLog.chooseOne')}`)
     }
-    const needed = problems.includes('notes') ? 'notes' : 'answers'
+    const needed =
+      problems.find(problem => problem === 'notes' || problem === 'miteCount') ?? 'answers'
     if (!failure && needed !== panel) show(needed)
   }
 

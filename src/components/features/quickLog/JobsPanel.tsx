@@ -7,6 +7,7 @@ import {
   GloveRow,
   type GloveButtonProps,
 } from '@/components/glove'
+import { chosen } from '@/domain/quickLog/answers'
 import { JOB_KINDS } from '@/domain/records/work'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useWorkText } from '@/hooks/useWorkText'
@@ -51,6 +52,13 @@ export function JobsPanel({ hive, show }: PanelProps): ReactElement {
     },
   }
 
+  /** A date chosen with no job after it is for the job noted last. */
+  function finish(): void {
+    const [key, job] = chosen(answers.jobs).at(-1) ?? []
+    if (key && inDays) give({ jobs: { [key]: { ...job, inDays } } })
+    close()
+  }
+
   return (
     <>
       <PanelTitle>{t('job.title')}</PanelTitle>
@@ -70,7 +78,7 @@ export function JobsPanel({ hive, show }: PanelProps): ReactElement {
       />
       <GloveGrid columns={TILE_COLUMNS} buttons={[...tiles, other]} />
       <GloveRow>
-        <GloveButton filled label={t('common.done')} onPress={close} />
+        <GloveButton filled label={t('common.done')} onPress={finish} />
       </GloveRow>
     </>
   )

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveChoice, GloveRow, GloveText } from '@/components/glove'
 import { tones } from '@/constants/theme'
 import { MITE_ALERT_PER_100, mitesPer100 } from '@/domain/inspection/score'
+import { hasTooManyMites } from '@/domain/quickLog/answers'
 import { afterKey, type Key } from '@/domain/quickLog/keypad'
 import { DEFAULT_SAMPLE_BEES, inspectionSchema } from '@/domain/records/inspection'
 import { COUNT_NAMES } from '@/hooks/useAnswerWords'
@@ -27,11 +28,12 @@ export function KeypadPanel({ hive, panel, show }: PanelProps): ReactElement {
   const value = answers[count] ?? null
   const sampled = count === 'miteCount'
   const sampleBees = answers.sampleBees ?? DEFAULT_SAMPLE_BEES
+  const impossible = sampled && hasTooManyMites(answers)
   const per100 = mitesPer100(answers)
 
   function press(key: Key): void {
     const typed = afterKey(value, key)
-    // A key that would make an impossible count does nothing.
+    // A key that would pass the count's limit does nothing.
     if (!inspectionSchema.shape[count].safeParse(typed).success) return
     give({ [count]: typed, ...(sampled && { sampleBees }) })
   }
@@ -58,7 +60,12 @@ export function KeypadPanel({ hive, panel, show }: PanelProps): ReactElement {
             value: value === null ? '—' : formats.number(value),
           })}
         </GloveText>
-        {sampled && (
+        {impossible && (
+          <GloveText role="alert" size={16} lines={3} color={tones.bad.text} style={styles.centred}>
+            {t('invalid.tooManyMites')}
+          </GloveText>
+        )}
+        {sampled && !impossible && (
           <GloveText
             size={18}
             color={(per100 ?? 0) >= MITE_ALERT_PER_100 ? tones.bad.text : undefined}

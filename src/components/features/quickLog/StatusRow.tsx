@@ -8,7 +8,7 @@ import { useLogbook } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { syncStateOfSave } from '@/services/logbook/logbookState'
-import { mayLeaveBlanks, offeredUndo, type QuickSave } from '@/stores/quickLog/quickLogState'
+import { offeredUndo, type QuickSave } from '@/stores/quickLog/quickLogState'
 
 interface StatusRowProps {
   /** Shown until there is something to confirm. */
@@ -26,7 +26,7 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
   const { t } = useTranslation()
   const failure = useQuickLog(state => state.failure)
   const save = useQuickLog(state => (leaving ? state.lastSave : offeredUndo(state)))
-  const pointing = useQuickLog(mayLeaveBlanks)
+  const pointing = useQuickLog(state => state.mayLeaveBlanks)
   const syncState = useLogbook(state => save && syncStateOfSave(state, save))
   const hiveName = useLogbook(
     state => save && hiveIndexOf(state).hiveById.get(save.hiveId)?.data.name,
@@ -36,7 +36,8 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
   const goneText = gone && `${t(`quickLog.gone.${gone}`)} ${t('quickLog.answersKept')}`
   const warning = pointing ? t('quickLog.saveAgain') : goneText
   const message = failureText ?? warning
-  const spoken = message ?? (hiveName && `${t('saveState.local')}: ${hiveName}`)
+  // Not the hint about blanks, which would talk over the name of the first blank row.
+  const spoken = failureText ?? goneText ?? (hiveName && `${t('saveState.local')}: ${hiveName}`)
   useEffect(() => {
     if (spoken) AccessibilityInfo.announceForAccessibility(spoken)
   }, [spoken])

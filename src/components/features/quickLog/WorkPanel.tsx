@@ -74,7 +74,7 @@ export function WorkPanel({ hive, show }: PanelProps): ReactElement {
   const sameFeed: GloveButtonProps | undefined = lastFeed && {
     icon: 'history',
     size: 16,
-    label: workText.feed(lastFeed.feed, lastFeed.amount),
+    label: workText.feed(lastFeed.feed, lastFeed.amount).replace(/(\d) /, '$1\u00A0'),
     name: `${workText.action({ kind: 'fed', ...lastFeed })}, ${t('rating.lastTime')}`,
     onPress: () => record('fed', lastFeed),
   }

@@ -62,7 +62,7 @@ export function useBrief(hive: HiveRecord): Brief {
     visited: entry ? t('round.alreadyLogged') : inspectedAt ? age(inspectedAt) : t('age.never'),
     warnings: [...flags.map(flag => t(`flag.${flag}`)), ...(treatment ? [treatment] : [])],
     colony: [
-      ...(work?.supers ? [t('work.supersOn', { count: work.supers })] : []),
+      ...(work?.supers ? [t('work.supersOn', { count: work.supers }).replace(' ', '\u00A0')] : []),
       ...(queenYear ? [workText.queen(queenYear)] : []),
     ],
     note: lastNote ? noteWords(lastNote) : null,
