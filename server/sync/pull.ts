@@ -1,9 +1,8 @@
-import type { PullQuery, PullReply } from '@/domain/sync/wire'
+import { PAGE_LIMIT, type PullQuery, type PullReply } from '@/domain/sync/wire'
 import type { Database } from '../database/tables'
 import { HttpError } from '../errors'
 import { currentHead, requireKnownHead, stampOfHead } from './heads'
 
-const PAGE_RECORDS = 1000
 const PAGE_CHARACTERS = 1_000_000
 
 type Page = Pick<PullReply, 'next' | 'more' | 'head' | 'total'> & { bodies: string[] }
@@ -18,10 +17,10 @@ function readCursor(since: string): { stamp: number; place?: string } {
   return { stamp: Number(stamp), place }
 }
 
-function countThatFits(rows: readonly { body: string }[]): number {
+function countThatFits(rows: readonly { body: string }[], limit: number): number {
   let size = 0
   const tooMany = rows.findIndex(({ body }) => (size += body.length) > PAGE_CHARACTERS)
-  return Math.min(tooMany === -1 ? rows.length : tooMany, PAGE_RECORDS)
+  return Math.min(tooMany === -1 ? rows.length : tooMany, limit)
 }
 
 async function countRecords(db: Database, userId: string): Promise<number> {
@@ -38,19 +37,20 @@ export async function pull(db: Database, userId: string, query: PullQuery): Prom
   const { stamp, place } = query.since
     ? readCursor(query.since)
     : { stamp: stampOfHead(await currentHead(db, userId)), place: '' }
+  const { limit = PAGE_LIMIT } = query
   const downloading = place !== undefined
 
   const mine = db
     .selectFrom('records')
     .select(['body', 'stamp', 'place'])
     .where('user_id', '=', userId)
-    .limit(PAGE_RECORDS + 1)
+    .limit(limit + 1)
   const found = await (
     downloading
       ? mine.where('place', '>', place).orderBy('place')
       : mine.where('stamp', '>', stamp).orderBy('stamp')
   ).execute()
-  const rows = found.slice(0, countThatFits(found))
+  const rows = found.slice(0, countThatFits(found, limit))
   const cut = rows.length < found.length
   // Read after the rows, so that it covers them all.
   const head = await currentHead(db, userId)

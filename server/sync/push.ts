@@ -9,6 +9,7 @@ import {
 } from '@/domain/sync/wire'
 import { numberBatches } from '../batches/numberBatches'
 import type { Database } from '../database/tables'
+import { FastClockGuard } from './fastClocks'
 import { requireKnownHead } from './heads'
 import { withUserTransaction } from './userTransaction'
 import { findRecords } from './records'
@@ -31,7 +32,8 @@ export async function push(
   request: PushRequest,
 ): Promise<PushReply> {
   const records = request.records.map(sent => envelopeSchema.safeParse(sent).data)
-  const keys = records.flatMap(record => (record ? recordKey(record) : []))
+  const wellFormed = records.filter(record => record !== undefined)
+  const keys = wellFormed.map(recordKey)
   const { result: results, head } = await withUserTransaction(
     database,
     userId,
@@ -39,13 +41,16 @@ export async function push(
       const { db } = transaction
       await requireKnownHead(db, userId, request.seen)
       const newest = await findRecords(db, userId, keys)
+      const clocks = await FastClockGuard.open(db, userId, wellFormed)
       const unknownKeys = keys.filter(key => !newest.has(key))
       const bareTombstones = await takeVersions(db, userId, unknownKeys)
       const accepted: AnyRecord[] = []
 
+      const clamped = new Map<number, string>()
       const verdicts = request.records.map(({ writeId }, index): PushResult => {
-        const record = records[index]
-        if (!record) return { writeId, status: 'rejected', reason: 'invalid_record' }
+        const sent = records[index]
+        if (!sent) return { writeId, status: 'rejected', reason: 'invalid_record' }
+        const record = clocks.clamp(sent, newest.get(recordKey(sent)))
         const current = newest.get(recordKey(record)) ?? record
         const merged = mergeRecords(current, record)
         const reason = faultOf(record, current, merged)
@@ -55,6 +60,7 @@ export async function push(
           accepted.push(record)
           newest.set(recordKey(record), merged)
         }
+        if (record !== sent) clamped.set(index, recordKey(record))
         return { writeId, status: 'ok' }
       })
 
@@ -66,7 +72,11 @@ export async function push(
       }
       await keepVersions(db, userId, waiting)
       await numberBatches(transaction, await transaction.write(accepted))
-      return verdicts
+      const stored = await findRecords(db, userId, [...clamped.values()])
+      return verdicts.map((verdict, index) => {
+        const record = stored.get(clamped.get(index) ?? '')
+        return record ? { ...verdict, record } : verdict
+      })
     },
   )
   return { results, head }

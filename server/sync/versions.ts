@@ -22,6 +22,16 @@ export async function keepVersions(
     .execute()
 }
 
+export async function findVersions(
+  db: Database,
+  userId: string,
+  keys: readonly string[],
+): Promise<AnyRecord[]> {
+  if (keys.length === 0) return []
+  const mine = db.selectFrom('versions').select('body').where('user_id', '=', userId)
+  return (await mine.where('key', 'in', keys).execute()).map(recordIn)
+}
+
 /** Removes the kept versions of these records, and gives them. */
 export async function takeVersions(
   db: Database,

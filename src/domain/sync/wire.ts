@@ -3,6 +3,7 @@ import { entitlementSchema, usageSchema } from '../account/account'
 import { idField, instantField } from '../records/fields'
 
 export const PUSH_LIMIT = 200
+export const PAGE_LIMIT = 1000
 
 const marker = z.string().min(1).max(400)
 
@@ -32,12 +33,19 @@ export const pushReplySchema = z.object({
       writeId: z.string(),
       status: z.enum(['ok', 'rejected']),
       reason: z.string().optional(),
+      /** As the server now holds it. Only if it was sent with a time that had not come yet. */
+      record: envelopeSchema.optional(),
     }),
   ),
   head: marker,
 })
 
-export const pullQuerySchema = z.object({ since: marker.optional(), seen: marker.optional() })
+export const pullQuerySchema = z.object({
+  since: marker.optional(),
+  seen: marker.optional(),
+  /** Fewer records, for a weak signal. */
+  limit: z.coerce.number().int().min(1).max(PAGE_LIMIT).optional(),
+})
 
 export const pullReplySchema = z.object({
   records: z.array(envelopeSchema),
@@ -46,6 +54,8 @@ export const pullReplySchema = z.object({
   head: marker,
   /** How many records the account holds; sent with the first page of a first download. */
   total: z.number().optional(),
+  /** Lets a device see that its clock is wrong. */
+  serverTime: instantField.optional(),
   plan: entitlementSchema,
   usage: usageSchema,
 })

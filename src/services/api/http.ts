@@ -2,7 +2,7 @@ import { create, isAxiosError, type AxiosInstance, type AxiosRequestConfig } fro
 import type { z } from 'zod'
 
 // Android has no default time-out.
-const DEADLINE_MS = 20_000
+export const DEADLINE_MS = 20_000
 
 export type Http = AxiosInstance
 
@@ -11,18 +11,24 @@ export class ApiFailure extends Error {
   constructor(
     readonly code: string,
     readonly status: number | null = null,
+    /** A smaller request might have got through. */
+    readonly timedOut = false,
   ) {
     super(code)
   }
 }
 
+const TIME_OUTS: unknown[] = ['ECONNABORTED', 'ETIMEDOUT', 408, 504]
+
 function toFailure(error: unknown): ApiFailure {
-  const response = isAxiosError<{ code?: unknown } | null>(error) ? error.response : undefined
-  const code = response?.data?.code
+  const cause = isAxiosError<{ code?: unknown } | null>(error) ? error : undefined
+  const { status, data } = cause?.response ?? {}
+  const timedOut = TIME_OUTS.includes(status) || TIME_OUTS.includes(cause?.code)
+  if (typeof data?.code === 'string') return new ApiFailure(data.code, status, timedOut)
   // A reply without our code came from a proxy or a captive portal, whatever its status.
-  return typeof code === 'string'
-    ? new ApiFailure(code, response?.status)
-    : new ApiFailure('unreachable')
+  const failure = new ApiFailure('unreachable', null, timedOut)
+  if (cause) failure.message += `: ${cause.message}`
+  return failure
 }
 
 /** The token is fixed for the instance, so one user's queue can never travel under another's. */

@@ -6,10 +6,11 @@ import {
   type PullReply,
   type PushReply,
 } from '@/domain/sync/wire'
-import { request, type Http } from './http'
+import { RECORD_BYTES_LIMIT } from '@/domain/records/validate'
+import { DEADLINE_MS, request, type Http } from './http'
 
-// A full page on a weak signal needs longer than other calls.
-const PULL_DEADLINE_MS = 60_000
+// A request for one record cannot shrink, so it gets the time that the record needs at 8 kbit/s.
+const MS_PER_BYTE = 1
 
 export interface SyncApi {
   push(body: { records: AnyRecord[]; seen?: string }): Promise<PushReply>
@@ -18,8 +19,14 @@ export interface SyncApi {
 
 export function createSyncApi(http: Http): SyncApi {
   return {
-    push: data => request(http, pushReplySchema, { method: 'POST', url: '/sync', data }),
-    pull: params =>
-      request(http, pullReplySchema, { url: '/sync', params, timeout: PULL_DEADLINE_MS }),
+    push(data) {
+      const bytes = data.records.length === 1 ? JSON.stringify(data).length * 3 : 0
+      const timeout = DEADLINE_MS + bytes * MS_PER_BYTE
+      return request(http, pushReplySchema, { method: 'POST', url: '/sync', data, timeout })
+    },
+    pull(params) {
+      const timeout = DEADLINE_MS + (params.limit === 1 ? RECORD_BYTES_LIMIT : 0) * MS_PER_BYTE
+      return request(http, pullReplySchema, { url: '/sync', params, timeout })
+    },
   }
 }

@@ -42,7 +42,8 @@ export function logError(where: string, error: unknown): void {
   const same = entries.find(entry => entry.where === where && entry.what === what)
   const entry = { at: new Date().toISOString(), times: (same?.times ?? 0) + 1, where, what }
   entries = [...entries.filter(other => other !== same), entry].slice(-MOST_ENTRIES)
-  onChange(entries)
+  // A day without signal fails thousands of times, which need not cost as many writes.
+  if (Number.isInteger(Math.log2(entry.times))) onChange(entries)
 }
 
 /** For a failure that the app gets over: `work().catch(logged('reading a draft', null))`. */

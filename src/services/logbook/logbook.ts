@@ -1,23 +1,31 @@
 import pLimit from 'p-limit'
 import { createStore, type StoreApi } from 'zustand/vanilla'
+import { shallow } from 'zustand/vanilla/shallow'
 import type { AnyRecord } from '@/domain/records/record'
 import { toChunks } from '@/domain/sync/chunks'
 import { OpApplier, type Parts } from './opApplier'
 import { withPrefix, type KeyValue } from '../storage/keyValue'
 import type { LogbookState, StoredRecord } from './logbookState'
-import { readMeta, type Meta } from './meta'
+import { MetaFile } from './meta'
 import { Outbox } from './outbox'
 import { PageFiles } from './pageFiles'
 import { Rejections } from './rejections'
-import { CORE_PARTITION } from './partitionNames'
+import { CORE_PARTITION, isPartition } from './partitionNames'
 import { Partitions } from './partitions'
 import { Summaries } from './summaries'
+import { repairPlan } from './repair'
 import { Replica } from './replica'
 
 export class ReadOnlyError extends Error {}
 
+type ShownMeta = Pick<LogbookState, 'isComplete' | 'download' | 'repair'>
+
+function shownOf({ isComplete, download, repair }: ShownMeta): ShownMeta {
+  return { isComplete, download, repair }
+}
+
 /**
- * One user's records on this device. A save is committed by writing one op, and is filed on its
+ * One user's records on this device. A save is committed by writing one op, and is applied to its
  * partitions afterwards, so its cost does not depend on how much is stored.
  */
 export class Logbook {
@@ -34,18 +42,20 @@ export class Logbook {
 
   private constructor(
     private readonly parts: Parts,
-    meta: Meta,
+    storage: KeyValue,
   ) {
     this.state = parts.state
-    this.deviceOnly = withPrefix(parts.storage, 'device/')
-    this.applier = new OpApplier(parts, meta)
+    this.deviceOnly = withPrefix(storage, 'device/')
+    this.applier = new OpApplier(parts)
     this.sync = new Replica(parts, this.applier, records => this.commit(records))
   }
 
   static async open(storage: KeyValue): Promise<Logbook> {
-    const [keys, meta] = await Promise.all([storage.keys(''), readMeta(storage)])
-    const files = new PageFiles(storage, keys)
-    const outbox = new Outbox(storage, keys, meta.filedThrough)
+    const listing = storage.keys('').then(keys => ({ keys, files: new PageFiles(storage, keys) }))
+    const partitionNames = listing.then(({ files }) => files.names().filter(isPartition))
+    const meta = await MetaFile.open(storage, partitionNames)
+    const { keys, files } = await listing
+    const outbox = new Outbox(storage, keys, meta.value.appliedThrough)
     const state = createStore<LogbookState>(() => ({
       partitions: {},
       summaries: new Map(),
@@ -53,19 +63,31 @@ export class Logbook {
       waiting: new Map(outbox.counts),
       stuck: 0,
       rejections: new Map(),
-      hasPulled: meta.cursor !== null,
-      download: meta.download,
+      waitingPhotos: new Map(),
+      ...shownOf(meta.value),
     }))
+    meta.onChange = now => {
+      if (!shallow(shownOf(now), shownOf(state.getState()))) state.setState(shownOf(now))
+    }
     const partitions = new Partitions(files, state)
-    const [core, summaries, rejections] = await Promise.all([
+    let logbook: Logbook | null = null
+    files.onDamage = async name => {
+      const held = { ops: [...outbox.counts.keys()], partitions: partitions.names() }
+      await meta.write(before => repairPlan(name, before, held))
+      void logbook?.applyLeftovers()
+    }
+    const opening = [
       partitions.open([CORE_PARTITION]),
       Summaries.open(files, state),
       Rejections.open(files, state),
-    ])
+    ] as const
+    // A repair must not still be writing when a failed opening is tried again.
+    await Promise.allSettled(opening)
+    const [core, summaries, rejections] = await Promise.all(opening)
     partitions.show(core)
 
-    const parts = { state, storage, files, outbox, partitions, summaries, rejections }
-    const logbook = new Logbook(parts, meta)
+    const parts = { state, meta, files, outbox, partitions, summaries, rejections }
+    logbook = new Logbook(parts, storage)
     if (rejections.wereLost) await logbook.sync.saveCheckpoint({ resend: partitions.names() })
     await logbook.applyLeftovers()
     void logbook.applier.rebuildSummaries()
@@ -77,14 +99,13 @@ export class Logbook {
     const { outbox } = this.parts
     return this.commitLane(async () => {
       if (this.readOnly) throw new ReadOnlyError()
-      let number = 0
-      for (const chunk of toChunks(records)) {
-        const op = await outbox.add(chunk)
-        number = op.number
-        this.state.setState({ waiting: outbox.distinctCounts() })
-        void this.applier.serially(() => this.applier.apply(op.number, op))
+      const ops: Op[] = []
+      try {
+        for (const chunk of toChunks(records)) ops.push(await outbox.add(chunk))
+      } finally {
+        if (ops.length > 0) this.applySoon(ops)
       }
-      return number
+      return ops.at(-1)?.number ?? 0
     })
   }
 
@@ -99,11 +120,15 @@ export class Logbook {
     return this.applier.serially(async () => {})
   }
 
-  /** Files the ops that a kill or a storage fault kept out of their partitions. */
   applyLeftovers(): Promise<void> {
-    return this.applier.serially(async () => {
-      for (const number of this.applier.meta.unfiled) await this.applier.apply(number)
-    })
+    return this.applier.applyLeftovers()
+  }
+
+  /** The keeper has read that a repair is done. */
+  dismissRepair(): Promise<void> {
+    return this.applier.serially(() =>
+      this.parts.meta.write(({ isComplete }) => (isComplete ? { repair: null } : {})),
+    )
   }
 
   partitionNames(): string[] {
@@ -127,5 +152,11 @@ export class Logbook {
       partitions.countWatchers(names, -1)
       void this.settled()
     }
+  }
+
+  private applySoon(ops: readonly Op[]): void {
+    const numbers = ops.map(({ number }) => number)
+    void this.applier.serially(() => this.applier.apply(numbers, ops))
+    this.state.setState({ waiting: this.parts.outbox.distinctCounts() })
   }
 }

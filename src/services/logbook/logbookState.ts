@@ -1,7 +1,8 @@
 import { includesVersion } from '@/domain/records/merge'
-import { recordKey, type AnyRecord } from '@/domain/records/record'
+import { hiveIdOf, recordKey, type AnyRecord } from '@/domain/records/record'
 import type { HiveSummaries } from '@/domain/hives/summary'
 import type { Download } from './download'
+import type { Repair } from './meta'
 
 /** `op` is the save on this device that wrote this version. It never leaves the device. */
 export interface StoredRecord extends AnyRecord {
@@ -11,6 +12,13 @@ export interface StoredRecord extends AnyRecord {
 export interface Rejection {
   record: AnyRecord
   reason: string
+}
+
+/** Neither is known for a photo file that the server once had and has lost. */
+export interface WaitingPhoto {
+  hiveId?: string
+  /** Its inspection or action. */
+  ownerId?: string
 }
 
 /** What screens see. Every value is replaced, never changed. */
@@ -26,17 +34,38 @@ export interface LogbookState {
   stuck: number
   /** By record key. */
   rejections: ReadonlyMap<string, Rejection>
-  /** False until the server has sent its first page. */
-  hasPulled: boolean
+  /** False while records are still to come from the server, so that what is held is not all. */
+  isComplete: boolean
   download: Download | null
+  /** Damage that was found, until the keeper has been told. */
+  repair: Repair | null
+  /** By id, the photos whose files only this device has. Null while they are being counted. */
+  waitingPhotos: ReadonlyMap<string, WaitingPhoto> | null
 }
 
 export type SyncState = 'local' | 'synced' | 'error'
 
+function hasWaitingPhoto(state: LogbookState, by: keyof WaitingPhoto, id: string): boolean {
+  for (const photo of state.waitingPhotos?.values() ?? []) if (photo[by] === id) return true
+  return false
+}
+
+/** "Synced" means that this device could be lost with nothing of the record gone, photos included. */
 export function syncStateOf(state: LogbookState, record: StoredRecord): SyncState {
   const rejected = state.rejections.get(recordKey(record))?.record
   if (rejected && includesVersion(record, rejected)) return 'error'
-  return state.waiting.has(record.op ?? 0) ? 'local' : 'synced'
+  const isWaiting =
+    state.waiting.has(record.op ?? 0) || hasWaitingPhoto(state, 'ownerId', record.id)
+  return isWaiting ? 'local' : 'synced'
+}
+
+/** The worst state of the hive and all in its history. */
+export function syncStateOfHive(state: LogbookState, hiveId: string): SyncState {
+  for (const { record } of state.rejections.values()) {
+    if (record.id === hiveId || hiveIdOf(record) === hiveId) return 'error'
+  }
+  const isWaiting = state.waiting.has(state.hiveOps.get(hiveId) ?? 0)
+  return isWaiting || hasWaitingPhoto(state, 'hiveId', hiveId) ? 'local' : 'synced'
 }
 
 /** What one save wrote. */

@@ -1,12 +1,13 @@
 import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
-import { writeJson, type KeyValue } from '../storage/keyValue'
+import { logError, logged } from '../diagnostics/errorLog'
 import type { LogbookState, StoredRecord } from './logbookState'
-import { META_KEY, type Meta } from './meta'
+import type { MetaFile } from './meta'
 import type { Op, Outbox } from './outbox'
 import type { PageFiles } from './pageFiles'
+import { readOp } from './readOp'
 import type { Rejections } from './rejections'
-import { hiveOfPartition } from './partitionNames'
+import { hiveOfPartition, partitionOf } from './partitionNames'
 import type { Partition, Partitions } from './partitions'
 import type { Summaries } from './summaries'
 
@@ -14,7 +15,7 @@ const HIVES_PER_REBUILD_STEP = 20
 
 export interface Parts {
   state: StoreApi<LogbookState>
-  storage: KeyValue
+  meta: MetaFile
   files: PageFiles
   outbox: Outbox
   partitions: Partitions
@@ -24,20 +25,20 @@ export interface Parts {
 
 /** Puts committed and pulled records in their partitions. All work on partitions goes through `serially`. */
 export class OpApplier {
-  meta: Meta
-  /** Unfiled ops that the server already has. They are sent once more when filed. */
+  /** Unapplied ops that the server already has. They are sent once more when applied. */
   readonly delivered = new Set<number>()
+  /** Ops that a storage fault keeps out of their partitions. */
+  private readonly stuck = new Set<number>()
   private readonly lane = pLimit(1)
 
-  constructor(
-    private readonly parts: Parts,
-    stored: Meta,
-  ) {
-    const queued = [...parts.outbox.counts.keys()]
-    this.meta = {
-      ...stored,
-      filedThrough: queued.reduce((a, b) => Math.max(a, b), stored.filedThrough),
-      unfiled: queued.filter(op => op > stored.filedThrough || stored.unfiled.includes(op)),
+  constructor(private readonly parts: Parts) {
+    const { meta, outbox } = parts
+    const queued = [...outbox.counts.keys()]
+    meta.value = {
+      ...meta.value,
+      appliedThrough: outbox.newest,
+      // A repair may have lost track of which ops are applied, and applying twice does no harm.
+      unapplied: queued.filter(op => meta.value.repair || !meta.isApplied(op)),
     }
   }
 
@@ -45,29 +46,47 @@ export class OpApplier {
     return this.lane(() => work().finally(() => this.parts.partitions.release()))
   }
 
-  /** Never rejects: the op is committed, and stays in the outbox until it has been filed. */
-  async apply(number: number, op?: Op): Promise<void> {
-    const { outbox, state } = this.parts
-    const unfiled = this.meta.unfiled.filter(other => other !== number)
-    const filedThrough = Math.max(this.meta.filedThrough, number)
+  /** Never rejects: the ops are committed, and stay in the outbox until they have been applied. */
+  async apply(numbers: readonly number[], ops?: readonly Op[]): Promise<void> {
+    const { meta, outbox, state } = this.parts
+    const appliedThrough = Math.max(meta.value.appliedThrough, ...numbers)
+    const others = (): number[] => meta.value.unapplied.filter(other => !numbers.includes(other))
     try {
-      const { records } = op ?? (await outbox.read(number))
+      const read = ops ?? (await Promise.all(numbers.map(number => readOp(this.parts, number))))
       await this.store(
-        records.map(record => ({ ...record, op: number })),
+        read.flatMap(({ number, records }) => records.map(record => ({ ...record, op: number }))),
         false,
       )
-      await this.writeMeta({ filedThrough, unfiled })
-      this.delivered.delete(number)
-    } catch {
-      this.meta = { ...this.meta, filedThrough, unfiled: [...unfiled, number] }
+      await meta.write({ appliedThrough, unapplied: others() })
+      for (const number of numbers) {
+        this.delivered.delete(number)
+        this.stuck.delete(number)
+      }
+    } catch (error) {
+      logError('applying a save', error)
+      meta.value = { ...meta.value, appliedThrough, unapplied: [...others(), ...numbers] }
+      numbers.forEach(number => this.stuck.add(number))
     }
-    const stuck = this.meta.unfiled.reduce((sum, other) => sum + (outbox.counts.get(other) ?? 0), 0)
+    const stuck = [...this.stuck].reduce((sum, op) => sum + (outbox.counts.get(op) ?? 0), 0)
     if (stuck !== state.getState().stuck) state.setState({ stuck })
+  }
+
+  /** Applies what a kill, a storage fault or damage has kept out of the partitions. Never rejects. */
+  applyLeftovers(): Promise<void> {
+    const { meta, rejections } = this.parts
+    return this.serially(async () => {
+      for (const number of meta.value.unapplied) await this.apply([number])
+      const damaged = meta.value.repair?.partitions ?? []
+      if (damaged.length === 0) return
+      // No download brings back a record that the server rejected.
+      const rejected = rejections.pages.values().map(({ record }) => record)
+      const missing = rejected.filter(record => damaged.includes(partitionOf(record)))
+      await this.store(missing, false).catch(logged('restoring rejected records'))
+    })
   }
 
   async store(records: readonly StoredRecord[], fromServer: boolean): Promise<void> {
     const touched = await this.parts.partitions.merge(records)
-    this.summarize(touched)
     this.parts.rejections.settle(records, fromServer)
     await this.flush(touched)
   }
@@ -75,13 +94,12 @@ export class OpApplier {
   /** Only the partitions at hand, so that one which cannot be written holds up no other. */
   flush(touched: readonly Partition[]): Promise<void> {
     const { files, summaries, rejections } = this.parts
+    const histories = touched.flatMap(partition => {
+      const hiveId = hiveOfPartition(partition.name)
+      return hiveId ? [[hiveId, partition.values()] as const] : []
+    })
+    summaries.update(new Map(histories))
     return files.save([...touched, summaries.pages, rejections.pages])
-  }
-
-  async writeMeta(change: Partial<Meta>): Promise<void> {
-    const meta = { ...this.meta, ...change }
-    await writeJson(this.parts.storage, META_KEY, meta)
-    this.meta = meta
   }
 
   /** In small steps, so that the app stays usable. A step that fails is tried at the next start. */
@@ -94,18 +112,9 @@ export class OpApplier {
     })
     while (stale.length > 0) {
       const step = stale.splice(0, HIVES_PER_REBUILD_STEP)
-      await this.serially(async () => {
-        this.summarize(await partitions.openReadable(step))
-        await this.flush([])
-      }).catch(() => {})
+      await this.serially(async () => this.flush(await partitions.openReadable(step))).catch(
+        logged('rebuilding summaries'),
+      )
     }
-  }
-
-  private summarize(touched: readonly Partition[]): void {
-    const histories = touched.flatMap(partition => {
-      const hiveId = hiveOfPartition(partition.name)
-      return hiveId ? [[hiveId, partition.values()] as const] : []
-    })
-    this.parts.summaries.update(new Map(histories))
   }
 }

@@ -1,7 +1,13 @@
 import { recordKey, type AnyRecord } from '@/domain/records/record'
 import { toChunks } from '@/domain/sync/chunks'
-import { PUSH_LIMIT } from '@/domain/sync/wire'
-import { readJson, writeJson, type KeyValue } from '../storage/keyValue'
+import {
+  DamagedValueError,
+  parseJson,
+  setAside,
+  writeJson,
+  type KeyValue,
+} from '../storage/keyValue'
+import { looksLikeRecord } from './repair'
 
 /** One save. Writing it is the commit, and it stays unchanged until the server has it. */
 export interface Op {
@@ -9,14 +15,24 @@ export interface Op {
   records: AnyRecord[]
 }
 
+export class DamagedOpError extends DamagedValueError {
+  constructor(
+    key: string,
+    readonly text: string,
+  ) {
+    super(key)
+  }
+}
+
 /** The sync queue: `op/<number>-<record count>` values, so that counting it reads none. */
 export class Outbox {
   readonly counts = new Map<number, number>()
-  private newest: number
+  /** The highest number ever given to an op. */
+  newest: number
   /** The record keys of the ops that have been written or read since start-up. */
   private readonly known = new Map<number, string[]>()
-  /** All of those keys, and how many each op adds to them. Kept up, so that a save walks neither. */
-  private readonly knownKeys = new Set<string>()
+  /** The ops that write each of those keys. It counts for the first of them, in `distinct`. */
+  private readonly writers = new Map<string, number[]>()
   private readonly distinct: Map<number, number>
 
   /** `floor` is the highest number ever used, which the keys alone may no longer show. */
@@ -40,42 +56,53 @@ export class Outbox {
     const number = ++this.newest
     await writeJson(this.storage, `op/${number}-${records.length}`, records)
     this.counts.set(number, records.length)
-    this.note(number, records.map(recordKey))
+    this.note(number, records)
     return { number, records }
   }
 
   async read(number: number): Promise<Op> {
-    const records = await readJson<AnyRecord[]>(this.storage, this.keyOf(number))
-    if (!records) throw new Error(`Op ${number} is listed but cannot be read`)
-    this.note(number, records.map(recordKey))
+    const key = this.keyOf(number)
+    const text = (await this.storage.get([key]))[0] ?? ''
+    const records = parseJson(text)
+    if (!Array.isArray(records) || !records.every(looksLikeRecord)) {
+      throw new DamagedOpError(key, text)
+    }
+    this.note(number, records)
     return { number, records }
   }
 
-  /** The oldest ops after `after` that fit one push, less those for which `read` gives null. */
-  async nextChunk(after: number, read: (number: number) => Promise<Op | null>): Promise<Op[]> {
+  async replaceDamaged({ number, records }: Op, damaged: string): Promise<void> {
+    await setAside(this.storage, this.keyOf(number), damaged)
+    await writeJson(this.storage, this.keyOf(number), records)
+  }
+
+  /**
+   * The oldest ops after `after` that hold `size` records together, or the oldest alone if it holds
+   * more. Those for which `read` gives null are passed over.
+   */
+  async nextChunk(
+    after: number,
+    size: number,
+    read: (number: number) => Promise<Op | null>,
+  ): Promise<Op[]> {
     const ops: Op[] = []
-    let count = 0
-    for (const [number, size] of this.counts) {
+    let total = 0
+    for (const [number, count] of this.counts) {
       if (number <= after) continue
-      if (count + size > PUSH_LIMIT) break
+      if (total > 0 && total + count > size) break
       const op = await read(number)
       if (!op) continue
       ops.push(op)
-      count += size
+      total += count
     }
     return toChunks(ops)[0] ?? []
   }
 
-  async remove(numbers: readonly number[]): Promise<void> {
-    await this.storage.remove(numbers.map(number => this.keyOf(number)))
-    for (const number of numbers) {
-      this.counts.delete(number)
-      this.distinct.delete(number)
-    }
-    const known = [...this.known]
-    this.known.clear()
-    this.knownKeys.clear()
-    for (const [number, keys] of known) this.note(number, keys)
+  /** Forgets them even if it rejects: any that are left are sent once more after the next start. */
+  remove(numbers: readonly number[]): Promise<void> {
+    const keys = numbers.map(number => this.keyOf(number))
+    numbers.forEach(number => this.forget(number))
+    return this.storage.remove(keys)
   }
 
   /** Like `counts`, but a record that several known ops wrote (saved, undone, saved) counts once. */
@@ -83,12 +110,26 @@ export class Outbox {
     return new Map(this.distinct)
   }
 
-  private note(number: number, keys: string[]): void {
+  private note(number: number, records: readonly AnyRecord[]): void {
     if (this.known.has(number) || !this.counts.has(number)) return
-    const before = this.knownKeys.size
-    keys.forEach(key => this.knownKeys.add(key))
+    const keys = [...new Set(records.map(recordKey))]
     this.known.set(number, keys)
-    this.distinct.set(number, this.knownKeys.size - before)
+    this.distinct.set(number, keys.filter(key => !this.writers.has(key)).length)
+    for (const key of keys) this.writers.set(key, [...(this.writers.get(key) ?? []), number])
+  }
+
+  private forget(number: number): void {
+    for (const key of this.known.get(number) ?? []) {
+      const writers = this.writers.get(key) ?? []
+      const [next, ...rest] = writers.filter(other => other !== number)
+      if (next === undefined) {
+        this.writers.delete(key)
+        continue
+      }
+      this.writers.set(key, [next, ...rest])
+      if (writers[0] === number) this.distinct.set(next, (this.distinct.get(next) ?? 0) + 1)
+    }
+    for (const byOp of [this.counts, this.distinct, this.known]) byOp.delete(number)
   }
 
   private keyOf(number: number): string {

@@ -3,6 +3,9 @@ import { hiveIdOf, isCoreType, type AnyRecord } from '@/domain/records/record'
 // A partition is the records that are read together: the core, one hive's history, or one type.
 export const CORE_PARTITION = 'core'
 
+/** Paged like a partition, but not one. */
+export const REJECTIONS = 'rejected'
+
 const HIVE_PREFIX = 'hive/'
 const TYPE_PREFIX = 'type/'
 

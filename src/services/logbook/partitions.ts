@@ -5,8 +5,15 @@ import type { LogbookState, StoredRecord } from './logbookState'
 import type { PageFiles } from './pageFiles'
 import type { Pages } from './pages'
 import { hiveOfPartition, isPartition, partitionOf } from './partitionNames'
+import { looksLikeRecord } from './repair'
+import { logged } from '../diagnostics/errorLog'
 
 export type Partition = Pages<StoredRecord>
+
+function keyOfWhole(record: StoredRecord): string {
+  if (!looksLikeRecord(record)) throw new Error('Not a record')
+  return recordKey(record)
+}
 
 /** A mix of two versions is waiting for as long as this device's part of it is. */
 function mergeStored(current: StoredRecord, record: StoredRecord): StoredRecord {
@@ -31,16 +38,17 @@ export class Partitions {
 
   /** Opens all or none, so that a failure leaves no read still running. */
   async open(names: readonly string[]): Promise<Partition[]> {
-    const partitions = await Promise.all(
-      names.map(name => this.held.get(name) ?? this.files.load<StoredRecord>(name, recordKey)),
-    )
+    const loads = names.map(name => this.held.get(name) ?? this.files.load(name, keyOfWhole))
+    await Promise.allSettled(loads)
+    const partitions = await Promise.all(loads)
     partitions.forEach(partition => this.held.set(partition.name, partition))
     return partitions
   }
 
   /** Opens those that can be read. */
   async openReadable(names: readonly string[]): Promise<Partition[]> {
-    return (await Promise.all(names.map(name => this.open([name]).catch(() => [])))).flat()
+    const opening = names.map(name => this.open([name]).catch(logged('reading records', [])))
+    return (await Promise.all(opening)).flat()
   }
 
   /** Merges each record with the version in its partition. Gives the partitions touched. */

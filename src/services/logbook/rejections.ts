@@ -4,8 +4,9 @@ import { recordKey, type AnyRecord } from '@/domain/records/record'
 import type { LogbookState, Rejection } from './logbookState'
 import type { PageFiles } from './pageFiles'
 import type { Pages } from './pages'
+import { REJECTIONS } from './partitionNames'
+import { logged } from '../diagnostics/errorLog'
 
-const NAME = 'rejected'
 const keyOf = ({ record }: Rejection): string => recordKey(record)
 
 /** The records that the server rejected, each until a later version includes it. */
@@ -20,8 +21,8 @@ export class Rejections {
   }
 
   static async open(files: PageFiles, state: StoreApi<LogbookState>): Promise<Rejections> {
-    const stored = await files.load(NAME, keyOf).catch(() => null)
-    return new Rejections(stored ?? files.blank(NAME, keyOf), state, !stored)
+    const stored = await files.load(REJECTIONS, keyOf).catch(logged('reading rejections', null))
+    return new Rejections(stored ?? files.blank(REJECTIONS, keyOf), state, !stored)
   }
 
   add(rejection: Rejection): void {

@@ -1,11 +1,18 @@
 import { recordKey, type AnyRecord } from '@/domain/records/record'
-import type { PullReply, PushResult } from '@/domain/sync/wire'
+import { PUSH_LIMIT, type PullReply, type PushResult } from '@/domain/sync/wire'
+import { logged } from '../diagnostics/errorLog'
 import { downloadAfter } from './download'
 import type { OpApplier, Parts } from './opApplier'
-import { toWire } from './logbookState'
 import type { Checkpoint } from './meta'
 import type { Op } from './outbox'
-import { hiveOfPartition, partitionOf } from './partitionNames'
+import { partitionOf } from './partitionNames'
+import type { Partition } from './partitions'
+import { readOp } from './readOp'
+
+interface PageFacts extends Pick<PullReply, 'more' | 'total'> {
+  /** The cursor that the page was asked for with. */
+  since?: string | null
+}
 
 /** The logbook's side of a sync: what waits to be sent, and what the server answers. */
 export class Replica {
@@ -16,56 +23,60 @@ export class Replica {
   ) {}
 
   get checkpoint(): Checkpoint {
-    return this.applier.meta
+    return this.parts.meta.value
   }
 
   saveCheckpoint(change: Partial<Checkpoint>): Promise<void> {
-    return this.applier.serially(() => this.applier.writeMeta(change))
+    return this.applier.serially(() => this.parts.meta.write(change))
   }
 
-  async nextChunk(after: number): Promise<Op[]> {
-    const { outbox, state } = this.parts
-    const ops = await outbox.nextChunk(after, async number => {
-      if (this.applier.delivered.has(number)) return null
-      return outbox.read(number).catch(() => this.rebuildOp(number).catch(() => null))
+  async nextChunk(after: number, size = PUSH_LIMIT): Promise<Op[]> {
+    const { applier, parts } = this
+    const ops = await parts.outbox.nextChunk(after, size, async number => {
+      if (applier.delivered.has(number)) return null
+      return parts.outbox
+        .read(number)
+        .catch(() => applier.serially(() => readOp(parts, number)))
+        .catch(logged('reading a save', null))
     })
     // Reading them may have shown that some are versions of one record.
-    if (ops.length > 1) state.setState({ waiting: outbox.distinctCounts() })
+    if (ops.length > 1) parts.state.setState({ waiting: parts.outbox.distinctCounts() })
     return ops
   }
 
-  /** Takes the server's answer to a push of `sent`, and drops the `ops` that it came from. */
-  acknowledge(sent: AnyRecord[], results: PushResult[], ops: Op[]): Promise<void> {
+  /** Takes the server's answer to each of `sent`, and drops the `ops` that they came from. */
+  acknowledge(sent: ReadonlyMap<AnyRecord, PushResult>, ops: Op[]): Promise<void> {
     const { applier } = this
-    const { partitions, rejections, outbox, state } = this.parts
-    const verdicts = new Map(results.map(result => [result.writeId, result]))
+    const { meta, partitions, rejections, outbox, state } = this.parts
     return applier.serially(async () => {
-      const { unfiled } = applier.meta
-      for (const record of sent) {
-        const verdict = verdicts.get(record.writeId)
-        if (!verdict) throw new Error('The reply left out a record')
-        if (verdict.status === 'ok') {
-          rejections.settle([record], true)
-          continue
-        }
-        const [partition] = await partitions.open([partitionOf(record)]).catch(error => {
-          // Its op is unfiled, so it stays, and the rejection is noted when it is sent again.
-          if (ops.some(op => unfiled.includes(op.number) && op.records.includes(record))) return []
+      const corrected = new Set<Partition>()
+      for (const [record, verdict] of sent) {
+        if (verdict.status === 'ok') rejections.settle([record], true)
+        if (verdict.status === 'ok' && !verdict.record) continue
+        const op = ops.find(({ records }) => records.includes(record))
+        const [partition] = await partitions.open([partitionOf(record)]).catch((error: unknown) => {
+          // An unapplied op stays, and its answer is taken when it is sent again.
+          if (op && !meta.isApplied(op.number)) return []
           throw error
         })
-        const held = partition?.get(recordKey(record))
+        if (!partition) continue
+        if (verdict.record) corrected.add(partition)
+        const held = partition.get(recordKey(record))
         // Merged with another device's later edit, it has that one's writeId but still this op.
-        const lastSave = ops.find(({ number }) => number === held?.op)
-        if (held?.writeId === record.writeId || lastSave?.records.includes(record)) {
-          rejections.add({ record, reason: verdict.reason ?? 'rejected' })
-        }
+        const isLastSave = held?.writeId === record.writeId || (op && op.number === held?.op)
+        if (!isLastSave) continue
+        if (!verdict.record) rejections.add({ record, reason: verdict.reason ?? 'rejected' })
+        // A merge would keep the fast clock's stamps. A server that lost data is sent ours first.
+        else if (!op || !meta.value.resend.includes(partition.name)) partition.put(verdict.record)
       }
-      await applier.flush([])
-      await applier.writeMeta({})
+      partitions.show([...corrected])
+      await applier.flush([...corrected])
+      await meta.write({})
       const numbers = ops.map(({ number }) => number)
-      numbers.filter(number => unfiled.includes(number)).forEach(it => applier.delivered.add(it))
-      await outbox.remove(numbers.filter(number => !unfiled.includes(number)))
-      state.setState({ waiting: outbox.distinctCounts() })
+      numbers.filter(op => !meta.isApplied(op)).forEach(op => applier.delivered.add(op))
+      await outbox
+        .remove(numbers.filter(op => meta.isApplied(op)))
+        .finally(() => state.setState({ waiting: outbox.distinctCounts() }))
     })
   }
 
@@ -73,44 +84,43 @@ export class Replica {
   receive(
     records: readonly AnyRecord[],
     cursor: string,
-    page: Pick<PullReply, 'more' | 'total'> = { more: false },
+    page: PageFacts = { more: false },
   ): Promise<void> {
     const { applier } = this
+    const { meta, partitions } = this.parts
     return applier.serially(async () => {
-      await applier.store(await this.setAsideUnstorable(records), true)
-      const download = downloadAfter(applier.meta.download, records.length, page)
-      const moved = cursor !== applier.meta.cursor || download !== applier.meta.download
-      if (!moved) return
-      await applier.writeMeta({ cursor, download })
-      this.parts.state.setState({ hasPulled: true, download })
+      await applier.store(await this.queueUnstorable(records), true)
+      const repaired = page.more ? [] : (meta.value.repair?.partitions ?? [])
+      if (repaired.length > 0) await applier.flush(await partitions.open(repaired))
+      // Damage was found meanwhile, and the download starts again.
+      if (page.since && page.since !== meta.value.cursor) return
+      const isComplete = !page.more
+      if (cursor === meta.value.cursor && isComplete === meta.value.isComplete) return
+      await meta.write(({ download, repair }) => ({
+        cursor,
+        isComplete,
+        download: downloadAfter(download, records.length, page),
+        repair: repair && isComplete ? { ...repair, partitions: [] } : repair,
+      }))
     })
   }
 
   /** For a server that has lost data: all that is held goes up again, and is then pulled afresh. */
   startOver(): Promise<void> {
+    const { meta, partitions } = this.parts
     this.applier.delivered.clear()
     return this.applier.serially(() =>
-      this.applier.writeMeta({ cursor: null, seen: null, resend: this.parts.partitions.names() }),
+      meta.write({ cursor: null, seen: null, resend: partitions.names() }),
     )
   }
 
-  /** Makes an unreadable op again from the partitions that it was filed on. */
-  private rebuildOp(number: number): Promise<Op | null> {
-    const { partitions, state } = this.parts
-    return this.applier.serially(async () => {
-      if (this.applier.meta.unfiled.includes(number)) return null
-      const { summaries, hiveOps } = state.getState()
-      const writtenSince = partitions.names().filter(name => {
-        const hiveId = hiveOfPartition(name)
-        return !hiveId || !summaries.has(hiveId) || (hiveOps.get(hiveId) ?? 0) >= number
-      })
-      const held = (await partitions.open(writtenSince)).flatMap(partition => partition.values())
-      return { number, records: held.filter(({ op }) => op === number).map(toWire) }
-    })
+  /** For an account that has just been made: there is nothing to wait for. */
+  expectNothing(): Promise<void> {
+    return this.applier.serially(() => this.parts.meta.write({ isComplete: true }))
   }
 
   /** Pulled records whose partition cannot be read wait as an op, so that they stop no download. */
-  private async setAsideUnstorable(records: readonly AnyRecord[]): Promise<AnyRecord[]> {
+  private async queueUnstorable(records: readonly AnyRecord[]): Promise<AnyRecord[]> {
     const names = new Set(records.map(partitionOf))
     for (const { name } of await this.parts.partitions.openReadable([...names])) names.delete(name)
     for (const name of names) await this.commit(records.filter(it => partitionOf(it) === name))

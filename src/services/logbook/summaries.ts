@@ -3,6 +3,7 @@ import { SUMMARY_VERSION, summarizeHive, type HiveSummary } from '@/domain/hives
 import type { LogbookState, StoredRecord } from './logbookState'
 import type { PageFiles } from './pageFiles'
 import type { Pages } from './pages'
+import { logged } from '../diagnostics/errorLog'
 
 interface SummaryEntry {
   hiveId: string
@@ -23,7 +24,8 @@ export class Summaries {
 
   static async open(files: PageFiles, state: StoreApi<LogbookState>): Promise<Summaries> {
     // Unlike records, summaries can be made again, so an unreadable page is only a delay.
-    const pages = await files.load(NAME, keyOf).catch(() => files.blank(NAME, keyOf))
+    const stored = await files.load(NAME, keyOf).catch(logged('reading summaries'))
+    const pages = stored ?? files.blank(NAME, keyOf)
     const summaries = new Summaries(pages, state)
     summaries.publish(pages.values().filter(({ version }) => version === SUMMARY_VERSION))
     return summaries

@@ -46,20 +46,20 @@ test('no value lands in iOS’s shared file, and no read asks for over 200 keys'
   expect(mockPhone.valuesInSharedFile()).toEqual([])
 })
 
-test('wherever the disk fills, a save is either refused or kept', async () => {
+test('wherever the disk fills, a save either fails or is kept', async () => {
   const outcomes = new Set()
   let kept = 0
   for (let room = 0; room < 30_000; room += 2500) {
     const logbook = await open()
     mockPhone.capacity = mockPhone.usedBytes() + room
     const saved = await logbook.save(longVisits(1)).then(Boolean, () => false)
-    outcomes.add(!saved ? 'refused' : logbook.state.getState().stuck ? 'unfiled' : 'filed')
+    outcomes.add(!saved ? 'failed' : logbook.state.getState().stuck ? 'stuck' : 'applied')
     if (saved) kept++
     mockPhone.capacity = Infinity
     expect(await history()).toHaveLength(kept)
     expect(countWaiting((await open()).state.getState())).toBe(kept)
   }
-  expect([...outcomes]).toEqual(['refused', 'unfiled', 'filed'])
+  expect([...outcomes]).toEqual(['failed', 'stuck', 'applied'])
 })
 
 test.each(['meta', 'core/0'])('a read of %s that throws is not taken for empty', async failing => {

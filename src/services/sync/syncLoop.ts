@@ -1,8 +1,8 @@
-import type { PullReply } from '@/domain/sync/wire'
 import { ApiFailure } from '../api/http'
 import type { SyncApi } from '../api/sync'
+import { logError } from '../diagnostics/errorLog'
 import type { Logbook } from '../logbook/logbook'
-import { exchange } from './exchange'
+import { exchange, type PulledPage } from './exchange'
 import { backoff, RetryScheduler } from './retryScheduler'
 
 const POLL_MS = 20_000
@@ -13,7 +13,7 @@ const AFTER_SAVE_MS = 1200
 export type SyncOutcome = 'synced' | 'unreachable' | 'failed' | 'signedOut'
 
 interface SyncListener {
-  onPage(page: PullReply): void
+  onPage(page: PulledPage): void
   onOutcome(outcome: SyncOutcome): void
 }
 
@@ -29,6 +29,7 @@ function pauseAfter(failures: number): number {
 }
 
 function outcomeOf(error: unknown): SyncOutcome {
+  logError('syncing', error)
   if (!(error instanceof ApiFailure)) return 'failed'
   if (error.status === 401) return 'signedOut'
   return error.status === null ? 'unreachable' : 'failed'
@@ -56,6 +57,7 @@ export function startSyncLoop(logbook: Logbook, api: SyncApi, listener: SyncList
 
   const stopWatching = logbook.state.subscribe((state, before) => {
     if (state.waiting.size > before.waiting.size) scheduler.runWithin(AFTER_SAVE_MS)
+    if (state.repair !== before.repair && !state.isComplete) scheduler.runWithin(0)
   })
 
   function stop(): void {
