@@ -60,6 +60,6 @@ test('a device store of format 1 opens whole', async () => {
 })
 
 test('a store written by a newer release is refused, not overwritten', async () => {
-  const newer = storageOf({ ...formatOne, meta: { ...formatOne.meta, format: 2 } })
+  const newer = storageOf({ ...formatOne, meta: { ...formatOne.meta, format: 99 } })
   await expect(Logbook.open(newer)).rejects.toThrow('newer release')
 })

@@ -19,7 +19,7 @@ function deletionStamp(record: AnyRecord): Version {
 }
 
 /** The write that last changed this field or one of its group. */
-function fieldStamp(record: AnyRecord, field: string): Version {
+export function fieldStamp(record: AnyRecord, field: string): Version {
   const stamps = record.stamps?.fields ?? {}
   return mergeGroupOf(record.type, field)
     .flatMap(name => (Object.hasOwn(stamps, name) && stamps[name]) || [])

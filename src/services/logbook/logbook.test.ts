@@ -108,15 +108,17 @@ test.each(['read', 'write'])('a history that fails to %s holds up no other', asy
   }
 })
 
-test('an unreadable history is shown as such, never as empty', async () => {
+test('a history that fails to read is shown as such, never as empty or damaged', async () => {
   const { values, hives } = await storedSeasons(1, 1)
   const name = hivePartition(hives[0].id)
-  values.set(`${name}/0`, '[{"type":"insp')
-  const logbook = await Logbook.open(createMemoryStorage(values))
+  const before = values.get(`${name}/0`)
+  const fails = (access, key) => access === 'read' && key.startsWith(name)
+  const logbook = await Logbook.open(faultyStorage(values, fails))
   logbook.watch([name])
   await logbook.save([anInspection(hives[0])])
   expect(logbook.state.getState().partitions[name]).toBe('unreadable')
-  expect(values.get(`${name}/0`)).toBe('[{"type":"insp')
+  expect(values.get(`${name}/0`)).toBe(before)
+  expect(logbook.state.getState().repair).toBeNull()
 })
 
 test('unreadable summaries are made again, and no old page of them comes back', async () => {

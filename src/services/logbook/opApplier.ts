@@ -34,11 +34,12 @@ export class OpApplier {
   constructor(private readonly parts: Parts) {
     const { meta, outbox } = parts
     const queued = [...outbox.counts.keys()]
+    const isRepairing = meta.value.repair && !meta.value.isComplete
     meta.value = {
       ...meta.value,
       appliedThrough: outbox.newest,
       // A repair may have lost track of which ops are applied, and applying twice does no harm.
-      unapplied: queued.filter(op => meta.value.repair || !meta.isApplied(op)),
+      unapplied: queued.filter(op => isRepairing || !meta.isApplied(op)),
     }
   }
 

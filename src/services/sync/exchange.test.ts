@@ -12,9 +12,9 @@ let server, account, phone, hives
 
 beforeEach(async () => {
   server = await startTestServer()
-  const yard = anApiaryWithHives(45)
-  hives = yard.hives
-  account = await createAccount(server.url, yard.records)
+  const apiary = anApiaryWithHives(45)
+  hives = apiary.hives
+  account = await createAccount(server.url, apiary.records)
   phone = new Device(server, account.token, 0)
   await phone.restart()
   await phone.sync()
@@ -30,15 +30,18 @@ async function log(...inspections) {
   return inspections
 }
 
-/** Makes a stored value unreadable, and gives the way to mend it. */
-function damage(key) {
-  const text = phone.values.get(key)
-  phone.values.set(key, text.slice(0, 20))
-  return () => phone.values.set(key, text)
+/** Makes every read of a stored value fail, and gives the way to end that. */
+function failReads(failing) {
+  const { values } = phone
+  values.get = key => {
+    if (key === failing) throw new Error('disk I/O error')
+    return Map.prototype.get.call(values, key)
+  }
+  return () => delete values.get
 }
 
 test.each([400, 413, 422])(
-  'a push refused whole with %i marks only its bad record',
+  'a push rejected whole with %i marks only its bad record',
   async status => {
     const saved = await log(...hives.slice(0, 5).map(hive => anInspection(hive)))
     const [bad] = saved.splice(3, 1)
@@ -57,7 +60,7 @@ test.each([400, 413, 422])(
   },
 )
 
-test('a refused record can be deleted, which clears its error', async () => {
+test('a rejected record can be deleted, which clears its error', async () => {
   const [bad] = await log(anInspection(hives[0], { temperament: 9 }))
   await phone.sync()
   expect([...state().rejections.values()]).toMatchObject([{ reason: 'invalid_field:temperament' }])
@@ -69,16 +72,16 @@ test('a refused record can be deleted, which clears its error', async () => {
 test('an unreadable list of errors blocks no start, and the server gives it again', async () => {
   const [bad] = await log(anInspection(hives[0], { temperament: 9 }))
   await phone.sync()
-  damage('rejected/0')
+  failReads('rejected/0')
   expect(await phone.restart()).toBe(true)
   await phone.sync()
   await phone.restart()
   expect([...state().rejections.values()]).toMatchObject([{ record: bad }])
 })
 
-test('a save whose queue entry cannot be read is sent from its shelf', async () => {
+test('a save whose queue entry cannot be read is sent from its partition', async () => {
   const saved = await log(anInspection(hives[0]), anInspection(hives[1]))
-  damage('op/1-1')
+  failReads('op/1-1')
   await phone.sync()
   expect(await onServer()).toEqual(ids(saved))
   expect(countWaiting(state())).toBe(0)
@@ -87,7 +90,7 @@ test('a save whose queue entry cannot be read is sent from its shelf', async () 
 test('an unreadable history stops neither push nor pull, and is whole once mended', async () => {
   const [old] = await log(anInspection(hives[0]))
   await phone.sync()
-  const mend = damage(`${hivePartition(hives[0].id)}/0`)
+  const mend = failReads(`${hivePartition(hives[0].id)}/0`)
   const [here, bad] = await log(anInspection(hives[0]), anInspection(hives[0], { strength: 9 }))
   const [there, elsewhere] = [anInspection(hives[0]), anInspection(hives[1])]
   await account.push([there, elsewhere])
@@ -113,7 +116,7 @@ test('resending to a restored server resumes, and goes round an unreadable histo
   const saved = await log(...hives.map(hive => anInspection(hive)))
   await phone.sync()
   await restore()
-  const mend = damage(`${hivePartition(hives[0].id)}/0`)
+  const mend = failReads(`${hivePartition(hives[0].id)}/0`)
 
   let pushes = 0
   const weakSignal = async (request, pass) =>
