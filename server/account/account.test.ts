@@ -15,7 +15,11 @@ beforeAll(async () => (server = await startTestServer()))
 afterAll(() => server.stop())
 
 const signIn = (email, password) => callerOf(server.url).post('/auth/sign-in', { email, password })
-const edited = of => ({ ...of, updatedAt: daysAgo(-1), writeId: `edit-${of.writeId}` })
+const edited = of => ({
+  ...of,
+  updatedAt: new Date(Date.now() + 1).toISOString(),
+  writeId: `edit-${of.writeId}`,
+})
 const writes = records => records.map(({ writeId }) => writeId).sort()
 
 test('changing the password needs the old one, and signs the other devices out', async () => {

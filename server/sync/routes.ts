@@ -17,8 +17,7 @@ import { push } from './push'
 
 export const syncRoutes: Routes = async (app, { db }) => {
   app.addHook('onRequest', requireUser(db))
-  // A page shrinks to an eighth. Brotli would save a little more, for much more of the server's time.
-  await app.register(compress, { global: false, encodings: ['gzip'] })
+  await app.register(compress, { global: false })
 
   app.post(
     '/sync',
@@ -32,7 +31,8 @@ export const syncRoutes: Routes = async (app, { db }) => {
   app.get(
     '/sync',
     {
-      compress: {},
+      // A page shrinks to an eighth. Brotli would save little more, for more of the server's time.
+      compress: { encodings: ['gzip'] },
       schema: { querystring: pullQuerySchema, response: { 200: pullReplySchema } },
     },
     async (request, reply) => {

@@ -26,6 +26,8 @@ const version = (of, updatedAt, data = {}, writeId = randomUUID()) => ({
   writeId,
   data: { ...of.data, ...data },
 })
+// Later than all made so far, but too little for the server to take it for a fast clock.
+const secondsOn = seconds => new Date(Date.now() + seconds * 1000).toISOString()
 const ids = records => records.map(({ id }) => id).sort()
 const many = (count, make) => Array.from({ length: count }, (_, n) => make(n))
 
@@ -43,6 +45,7 @@ test('the wire format, with fields that only a newer app knows', async () => {
     more: false,
     head: pushed.body.head,
     total: 1,
+    serverTime: expect.any(String),
     plan: { plan: 'free', proSource: null, proExpiresAt: null },
     usage: { month: expect.stringMatching(/^\d{4}-\d\d$/), aiAnalyses: 0 },
   })
@@ -59,7 +62,7 @@ test('each record has its own result, and the valid ones are stored', async () =
     record('spaceship', {}),
     { ...anInspection(hive), updatedAt: 'yesterday' },
     anInspection(hive, { extra: 'x'.repeat(33_000) }),
-    version(stored, daysAgo(-1), { hiveId: 'another' }),
+    version(stored, secondsOn(1), { hiveId: 'another' }),
     valid,
   ]
   const { results } = (await ann.post('/sync', { records })).body
@@ -111,17 +114,17 @@ test('a record logged long ago still reaches a phone that has pulled since', asy
   expect(await ann.download(next)).toEqual([late])
 })
 
-test('deleting a refused edit keeps the newest valid data, also behind a stale write', async () => {
+test('deleting a rejected edit keeps the newest valid data, also behind a stale write', async () => {
   const apiary = anApiary({ name: 'Current' })
   const ann = await keeper([apiary])
-  const tombstone = { ...version(apiary, daysAgo(-1), { name: '' }), deletedAt: daysAgo(0) }
+  const tombstone = { ...version(apiary, secondsOn(1), { name: '' }), deletedAt: daysAgo(0) }
   await ann.push([version(apiary, daysAgo(9), { name: 'Stale' }), tombstone])
   expect(await ann.download()).toEqual([{ ...tombstone, data: apiary.data }])
 })
 
-describe('a refused edit is deleted, and a restored server lacks the record', () => {
+describe('a rejected edit is deleted, and a restored server lacks the record', () => {
   const apiary = anApiary({ name: 'Valid' })
-  const tombstone = { ...version(apiary, daysAgo(-1), { name: '' }), deletedAt: daysAgo(0) }
+  const tombstone = { ...version(apiary, secondsOn(1), { name: '' }), deletedAt: daysAgo(0) }
 
   test('no phone is sent its invalid data', async () => {
     expect(await (await keeper([tombstone])).download()).toEqual([])
@@ -142,7 +145,7 @@ describe('a refused edit is deleted, and a restored server lacks the record', ()
 
   test('a later edit does', async () => {
     const ann = await keeper([tombstone])
-    const later = version(apiary, daysAgo(-2))
+    const later = version(apiary, secondsOn(2))
     await ann.push([later])
     expect(await ann.download()).toEqual([later])
   })
@@ -157,7 +160,7 @@ test('a first download gives hives first, then hive by hive, and misses no write
   expect(first.records).toHaveLength(1000)
   expect(ids(first.records.slice(0, core.length))).toEqual(ids(core))
 
-  const renamed = version(hives[0], daysAgo(-1), { name: 'Renamed' })
+  const renamed = version(hives[0], secondsOn(1), { name: 'Renamed' })
   await ann.push([renamed])
   const all = [...first.records, ...(await ann.download(first.next))]
   expect(all.at(-1)).toEqual(renamed)
@@ -196,7 +199,7 @@ test('a head that the server never gave this user is answered with 409', async (
 test('two users with the same ids never meet', async () => {
   const anns = anApiary({ name: 'Ann’s' })
   const ann = await keeper([anns])
-  const bobs = { ...version(anns, daysAgo(-1), { name: 'Bob’s' }), deletedAt: daysAgo(0) }
+  const bobs = { ...version(anns, secondsOn(1), { name: 'Bob’s' }), deletedAt: daysAgo(0) }
   const bob = await keeper([version(anns, daysAgo(1), { name: 'Bob’s old' }), bobs])
   expect(await ann.download()).toEqual([anns])
   expect(await bob.download('0')).toEqual([bobs])

@@ -29,8 +29,20 @@ export const BREAKAGES = [
     file: 'src/services/logbook/replica.ts',
     from: 'const numbers = ops.map(({ number }) => number)',
     to: `const numbers = (await Promise.all([...outbox.counts.keys()].map(n => outbox.read(n))))
-      .filter(op => op.records.every(record => sent.some(({ id }) => id === record.id)))
+      .filter(op => op.records.every(record => [...sent.keys()].some(({ id }) => id === record.id)))
       .map(({ number }) => number)`,
+  },
+  {
+    rule: 'Nothing counts as made later than the server received it',
+    file: 'server/sync/push.ts',
+    from: 'clocks.clamp(sent, newest.get(recordKey(sent)))',
+    to: 'sent',
+  },
+  {
+    rule: 'A phone with a fast clock takes the server’s version in place of its own',
+    file: 'src/services/logbook/replica.ts',
+    from: 'partition.put(verdict.record)',
+    to: 'void 0',
   },
   {
     rule: 'One invalid record does not fail the others',

@@ -9,7 +9,8 @@ import { aHive, anInspection } from '../support/records'
 export const isSpoilt = record => record.data.temperament === 9
 
 /** What a keeper can change in a record. A mite count means nothing without its sample. */
-export function factsOf({ data: { miteCount, sampleBees, ...fields }, deletedAt }) {
+export function factsOf({ data, deletedAt }) {
+  const { miteCount, sampleBees, at: _at, createdAt: _createdAt, ...fields } = data
   return { ...fields, mites: `${miteCount}/${sampleBees}`, deleted: !!deletedAt }
 }
 
@@ -39,7 +40,9 @@ export class Keeper {
   /** Every confirmed write: its `record`, the facts that it `changed`, and those `before` it. */
   writes = []
   count = 0
-  startedAt = Date.now()
+  /** The true time, which is also the server's. */
+  now = Date.now()
+  hasServerLostData = false
 
   edited(record, field = 0) {
     const edits = EDITS[record.type]
@@ -70,13 +73,18 @@ export class Keeper {
   }
 
   async write(device, salt, build) {
-    const time = this.startedAt + ++this.count * 1000 + device.clockOffset
+    this.count++
+    this.now += 1000
+    const time = this.now + device.clockOffset
     const writes = atTime(time, build).map(([built, previous], index) => {
       const writeId = `${salt}-${this.count}-${index}`
       const record = JSON.parse(JSON.stringify(built).replaceAll(built.writeId, writeId))
       const before = previous ? factsOf(previous) : {}
       const changed = Object.entries(factsOf(record)).filter(([it, value]) => value !== before[it])
-      return { record, before, changed: Object.fromEntries(changed) }
+      // The server pulls a write from the future back, to no earlier than when it was truly made.
+      const isAhead = Date.parse(record.updatedAt) > this.now
+      const earliest = isAhead ? { updatedAt: new Date(this.now - 999).toISOString() } : record
+      return { record, before, changed: Object.fromEntries(changed), isAhead, earliest }
     })
     await device.logbook.commit(writes.map(({ record }) => record))
     device.confirmed.push(...writes)

@@ -12,12 +12,15 @@ const inOrder = records => plain(records.map(toWire)).sort((a, b) => a.id.locale
 const RECURRING = ['deleted', 'temperament']
 
 /** A confirmed value of a field stands unless a later write changed that field. */
-export function assertValuesStand(held, confirmed, { writes }, where) {
+export function assertValuesStand(held, confirmed, { writes, hasServerLostData }, where) {
   const byId = new Map(held.map(record => [record.id, factsOf(record)]))
-  for (const { record, before, changed } of confirmed) {
+  for (const { record, before, changed, earliest } of confirmed) {
     const kept = byId.get(record.id)
     assert(kept, `A confirmed record is missing from ${where}`)
-    const later = writes.filter(it => it.record.id === record.id && rank(it.record) > rank(record))
+    const others = writes.filter(it => it.record.id === record.id && it.record !== record)
+    const later = others.filter(it => rank(it.record) > rank(earliest))
+    // A restored server has forgotten when it first received a fast clock's write.
+    const mayComeAgain = hasServerLostData && later.some(({ isAhead }) => isAhead)
     for (const [fact, value] of Object.entries(changed)) {
       assert(
         kept[fact] === value ||
@@ -25,11 +28,19 @@ export function assertValuesStand(held, confirmed, { writes }, where) {
         `A confirmed value is missing from ${where}\n${record.id}: ${fact} is not ${value}`,
       )
       assert(
-        RECURRING.includes(fact) || kept[fact] !== before[fact],
+        RECURRING.includes(fact) || mayComeAgain || kept[fact] !== before[fact],
         'An edit lost to the version that it edited',
       )
     }
   }
+}
+
+export function assertNothingAhead(onServer, { now }) {
+  const times = onServer.flatMap(({ updatedAt, data }) => [updatedAt, data.at ?? data.createdAt])
+  assert(
+    times.every(time => Date.parse(time) <= now + 1000),
+    'A record counts as made later than the server received it',
+  )
 }
 
 export function assertAgree(held, onServer) {

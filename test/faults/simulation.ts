@@ -8,6 +8,7 @@ import { isSpoilt, Keeper } from './keeper'
 import { NETWORK_FAULTS } from './network'
 import {
   assertAgree,
+  assertNothingAhead,
   assertQueueDrained,
   assertSummariesCurrent,
   assertValuesStand,
@@ -58,6 +59,7 @@ async function settleAndCheck(server, devices, keeper) {
 
   const rows = await server.db.selectFrom('records').select('body').execute()
   const onServer = rows.map(({ body }) => JSON.parse(body))
+  assertNothingAhead(onServer, keeper)
   for (const device of devices) {
     assertValuesStand(onServer, device.confirmed, keeper, 'the server')
     await device.restart()
@@ -72,6 +74,7 @@ async function play({ clockOffsets, steps }, server, token, restoreEmpty) {
   await restoreEmpty()
   let restore = restoreEmpty
   const keeper = new Keeper()
+  Date.now = () => keeper.now
   const devices = clockOffsets.map(offset => new Device(server, token, offset))
   for (const device of devices) await device.restart()
 
@@ -83,6 +86,7 @@ async function play({ clockOffsets, steps }, server, token, restoreEmpty) {
     if (step.kind === 'storageFault') device.fault = { kind: step.fault, after: step.after }
     if (step.kind === 'backUp') restore = await backUp(server)
     if (step.kind === 'restore') await restore()
+    keeper.hasServerLostData ||= step.kind === 'restore'
   }
   await settleAndCheck(server, devices, keeper)
 }
@@ -90,12 +94,14 @@ async function play({ clockOffsets, steps }, server, token, restoreEmpty) {
 /** Plays seeded histories on three phones and the real server. Gives fast-check's run details. */
 export async function simulate(parameters) {
   const server = await startTestServer({ DATABASE_URL: ':memory:' })
+  const { now } = Date
   try {
     const { token } = await createAccount(server.url)
     const restoreEmpty = await backUp(server)
     const property = fc.asyncProperty(histories, it => play(it, server, token, restoreEmpty))
     return await fc.check(property, parameters)
   } finally {
+    Date.now = now
     await server.stop()
   }
 }

@@ -98,11 +98,16 @@ export class Outbox {
     return toChunks(ops)[0] ?? []
   }
 
-  /** Forgets them even if it rejects: any that are left are sent once more after the next start. */
-  remove(numbers: readonly number[]): Promise<void> {
-    const keys = numbers.map(number => this.keyOf(number))
+  async remove(numbers: readonly number[]): Promise<void> {
+    try {
+      await this.storage.remove(numbers.map(number => this.keyOf(number)))
+    } catch (error) {
+      // Some may be gone, and would look damaged if they stayed listed.
+      const left = new Set(await this.storage.keys('op/'))
+      numbers.filter(op => !left.has(this.keyOf(op))).forEach(op => this.forget(op))
+      throw error
+    }
     numbers.forEach(number => this.forget(number))
-    return this.storage.remove(keys)
   }
 
   /** Like `counts`, but a record that several known ops wrote (saved, undone, saved) counts once. */

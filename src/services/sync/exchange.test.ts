@@ -72,8 +72,9 @@ test('a rejected record can be deleted, which clears its error', async () => {
 test('an unreadable list of errors blocks no start, and the server gives it again', async () => {
   const [bad] = await log(anInspection(hives[0], { temperament: 9 }))
   await phone.sync()
-  failReads('rejected/0')
+  const mend = failReads('rejected/0')
   expect(await phone.restart()).toBe(true)
+  mend()
   await phone.sync()
   await phone.restart()
   expect([...state().rejections.values()]).toMatchObject([{ record: bad }])
