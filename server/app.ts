@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify'
-import { accountRoutes } from './account/routes'
+import { accountRoutes, accountStatusRoutes } from './account/routes'
 import { authRoutes } from './auth/routes'
 import { batchRoutes } from './batches/routes'
 import { readConfig, type Environment } from './config'
@@ -15,6 +15,7 @@ import { serveWebApp } from './web/serveWebApp'
 const resources: Routes[] = [
   authRoutes,
   accountRoutes,
+  accountStatusRoutes,
   syncRoutes,
   photoRoutes,
   weatherRoutes,

@@ -85,7 +85,15 @@ test('deleting leaves no row of the user in any table, and all of everyone elseâ
   expect(await callerOf(server.url).call('DELETE', '/account')).toEqual(
     errorReply(401, 'signed_out'),
   )
-  expect((await ann.call('DELETE', '/account')).status).toBe(204)
+  const exists = async ({ userId }) =>
+    (await callerOf(server.url).call('GET', `/accounts/${userId}`)).body.exists
+  expect(await ann.call('DELETE', '/account')).toEqual(errorReply(400, 'invalid_request'))
+  expect(await ann.call('DELETE', '/account', { password: 'a guess' })).toEqual(
+    errorReply(403, 'wrong_password'),
+  )
+  expect(await exists(ann)).toBe(true)
+  expect((await ann.call('DELETE', '/account', { password: PASSWORD })).status).toBe(204)
+  expect([await exists(ann), await exists(bob)]).toEqual([false, true])
   while ((await tablesNaming(ann)).includes('users')) await delay(10)
   expect(await tablesNaming(ann)).toEqual([])
   expect((await ann.call('GET', '/sync')).status).toBe(401)

@@ -66,7 +66,7 @@ test('deleting the only account leaves nothing of it in a table or in the file',
   server = await serveFolder()
   const { token } = (await callerOf(server.url).post('/auth/sign-in', { email, password })).body
   expect(readFileSync(copy).includes(data.user.id)).toBe(true)
-  await callerOf(server.url, token).call('DELETE', '/account')
+  await callerOf(server.url, token).call('DELETE', '/account', { password })
   await server.app.close()
   expect(readFileSync(copy).includes(data.user.id)).toBe(false)
 })

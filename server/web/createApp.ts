@@ -7,8 +7,9 @@ import { limitJsonShape } from './jsonLimits'
 import { loggerOptions } from './logging'
 
 const BODY_BYTES_LIMIT = 64 * 1024
-// Long enough for a photo on a weak signal. Fastify's default is to wait for ever.
-const REQUEST_MS = 300_000
+// Fastify's default is to wait for ever. A photo of 2 MB at 10 kbit/s needs 27 minutes.
+const REQUEST_MS = 30 * 60_000
+const SILENCE_MS = 120_000
 
 /** What every route shares: limits, validation, errors, logging and security headers. */
 export async function createApp(config: Config): Promise<FastifyInstance> {
@@ -17,6 +18,7 @@ export async function createApp(config: Config): Promise<FastifyInstance> {
     trustProxy: config.TRUST_PROXY ?? false,
     bodyLimit: BODY_BYTES_LIMIT,
     requestTimeout: REQUEST_MS,
+    connectionTimeout: SILENCE_MS,
     // Some QR readers and chat apps add one to the buyers' link.
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: sendError,

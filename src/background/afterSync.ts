@@ -1,3 +1,4 @@
+import { logged } from '@/services/diagnostics/errorLog'
 import { backoff, RetryScheduler } from '@/services/sync/retryScheduler'
 import type { Session } from '@/stores/sessionStore'
 import { useSyncStore } from '@/stores/syncStore'
@@ -10,10 +11,7 @@ const LONGEST_BACKOFF_MS = 120_000
 export function afterEachSync(work: (isStopped: () => boolean) => Promise<void>): () => void {
   const scheduler: RetryScheduler = new RetryScheduler({
     work: () =>
-      work(() => scheduler.isStopped).then(
-        () => true,
-        () => false,
-      ),
+      work(() => scheduler.isStopped).then(() => true, logged('working after a sync', false)),
   })
   const request = (): void =>
     scheduler.runWithin(backoff(AFTER_SYNC_MS, LONGEST_BACKOFF_MS, scheduler.failures))

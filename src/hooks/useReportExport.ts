@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PDF_ROW_LIMIT, type ReportRequest } from '@/domain/reports/request'
 import type { PreparedReport } from '@/services/reports/prepareReport'
+import { logged } from '@/services/diagnostics/errorLog'
 import { useFormats } from './useFormats'
 import { useSession } from './useSession'
 import { useSettings } from './useSettings'
@@ -38,13 +39,18 @@ export function useReportExport(): ReportExport {
   }
 
   async function start(request: ReportRequest): Promise<void> {
+    const before = logbook.state.getState()
+    if (!before.isComplete) return stop(t('sync.exportLater'))
+    if (before.stuck > 0) return stop(t('sync.stuck'))
     onProgress(0)
     const report = await loadReports()
       .then(({ prepareReport }) =>
         prepareReport(request, { logbook, settings, formats, onProgress }),
       )
-      .catch(() => null)
+      .catch(logged('preparing a report', null))
     if (!report) return stop(t('failure.unreadableTitle'))
+    // Reading the histories may have found damage.
+    if (logbook.state.getState().repair !== before.repair) return stop(t('sync.exportLater'))
     if (report.rowCount === 0) return stop(t('reports.empty'))
     if (request.format === 'pdf' && report.rowCount > PDF_ROW_LIMIT) {
       return stop(t('reports.tooLong', { limit: PDF_ROW_LIMIT }))

@@ -10,6 +10,7 @@ import { keepAppOffline } from '@/services/device/offlineCopy'
 import { useLanguage } from './useLanguage'
 import { resumeSession, useSessionStore } from '@/stores/sessionStore'
 import { followClock } from '@/stores/clockStore'
+import { logUncaughtErrors } from '@/services/diagnostics/uncaughtErrors'
 
 const FONTS = {
   Inter_400Regular,
@@ -28,6 +29,7 @@ export function useStartup(): boolean {
   const translated = useLanguage()
   const ready = opened && translated && (fontsLoaded || fontError !== null)
 
+  useEffect(() => logUncaughtErrors(), [])
   useEffect(() => {
     // The router mounts the root again around its "not found" screen.
     if (useSessionStore.getState().status === 'starting') void resumeSession()

@@ -3,14 +3,16 @@ import type { z } from 'zod'
 import { ApiFailure } from '@/services/api/http'
 import { ReadOnlyError } from '@/services/logbook/logbook'
 import { InvalidRecordError } from '@/services/writes/recordWrites'
+import { logError } from '@/services/diagnostics/errorLog'
 import { i18n } from './i18n'
 
 function lookUp(key: string, fallback: ParseKeys, values?: Record<string, unknown>): string {
   return i18n.t((i18n.exists(key) ? key : fallback) as 'invalid.other', { replace: values })
 }
 
-/** What to tell the keeper about a failed save or call. A server code reads `rejection.<code>`. */
+/** Logs a failed save or call, and gives its words. A server code reads `rejection.<code>`. */
 export function describeError(error: unknown): string {
+  logError('shown to the keeper', error)
   if (error instanceof ApiFailure) return lookUp(`refusal.${error.code}`, 'refusal.server_error')
   if (error instanceof ReadOnlyError) return i18n.t('failure.readOnly')
   if (error instanceof InvalidRecordError) return i18n.t('failure.invalidRecord')

@@ -13,8 +13,12 @@ const readClock = (): Clock => ({ now: Date.now(), today: dayOf(Date.now()) })
 
 export const useClockStore = create<Clock>(readClock)
 
+export function tickClock(): void {
+  useClockStore.setState(readClock())
+}
+
 /** Keeps the clock right in an app that stays open for days. Gives the way to stop. */
 export function followClock(): () => void {
-  const timer = setInterval(() => useClockStore.setState(readClock()), TICK_MS)
+  const timer = setInterval(tickClock, TICK_MS)
   return () => clearInterval(timer)
 }

@@ -3,22 +3,23 @@ import { API_URL } from '@/constants/config'
 import type { Credentials, PasswordReset, SignedIn, Usage, User } from '@/domain/account/account'
 import type { PullReply } from '@/domain/sync/wire'
 import { queryClient } from '@/lib/queryClient'
-import { eraseAccount } from '@/services/api/account'
+import { accountExists, eraseAccount } from '@/services/api/account'
 import { authenticate, redeemResetCode, revokeToken, type Entrance } from '@/services/api/auth'
 import { createHttp, type Http } from '@/services/api/http'
-import { logError } from '@/services/diagnostics/errorLog'
-import { storeErrorLog } from '@/services/diagnostics/storedErrorLog'
+import { Uploader } from '@/services/attachments/uploader'
+import { logError, logged } from '@/services/diagnostics/errorLog'
+import { eraseErrorLog, storeErrorLog } from '@/services/diagnostics/storedErrorLog'
 import { closable, type ClosableStorage } from '@/services/storage/closableStorage'
 import { claimStorage, deviceStorage } from '@/services/storage/deviceStorage'
-import { readJson, withPrefix, writeJson, type KeyValue } from '@/services/storage/keyValue'
+import { withPrefix, type KeyValue } from '@/services/storage/keyValue'
 import { Logbook } from '@/services/logbook/logbook'
 import { openPhotoFiles, type PhotoFiles } from '@/services/storage/photoFiles'
 import { dropToken, keepToken, readToken } from '@/services/storage/token'
+import { dropDeletedPhotoFiles } from './deletedPhotos'
 import { dismissNotice } from './noticeStore'
 import { openQuickLog, type QuickLog } from './quickLog/quickLogStore'
-import { startSyncing, stopSyncing } from './syncStore'
-
-const ACCOUNT_KEY = 'account'
+import { forgetAccount, keepAccount, readAccount } from './storedAccount'
+import { startSyncing, stopSyncing, useSyncStore } from './syncStore'
 
 /** What the server last said of the user. Kept, so that it is known offline. */
 export interface Account {
@@ -26,16 +27,12 @@ export interface Account {
   usage: Usage | null
 }
 
-interface StoredAccount extends Account {
-  /** Set once the server has deleted the account, until the device has erased it too. */
-  deleted?: true
-}
-
 /** All that belongs to one user on this device. */
 export interface Session {
   userId: string
   logbook: Logbook
   photos: PhotoFiles
+  uploader: Uploader
   quickLog: QuickLog
   http: Http
 }
@@ -57,16 +54,17 @@ const prefixOf = (userId: string): string => `${userId}/`
 export async function openSession(userId: string, storage: KeyValue, http: Http): Promise<Session> {
   const logbook = await Logbook.open(withPrefix(storage, prefixOf(userId)))
   const photos = openPhotoFiles(userId)
-  return { userId, logbook, photos, http, quickLog: await openQuickLog(logbook, photos) }
+  const uploader = new Uploader(logbook, photos)
+  return { userId, logbook, photos, uploader, http, quickLog: await openQuickLog(logbook, photos) }
 }
 
 function noteAccount({ plan, usage }: PullReply): void {
   const { account: before } = useSessionStore.getState()
   const account = before && { user: { ...before.user, ...plan }, usage }
-  if (JSON.stringify(account) === JSON.stringify(before)) return
+  if (!account || JSON.stringify(account) === JSON.stringify(before)) return
   useSessionStore.setState({ account })
   // If this write fails, the next start shows the older plan until it syncs.
-  writeJson(deviceStorage, ACCOUNT_KEY, account).catch(() => {})
+  keepAccount(deviceStorage, account).catch(logged('storing the account'))
 }
 
 // One logbook for each user for as long as the app runs: two would overwrite each other's pages.
@@ -81,11 +79,15 @@ async function sessionOf(userId: string, http: Http): Promise<Session> {
   return session
 }
 
-async function enter(account: Account, token: string | null): Promise<void> {
+async function enter(account: Account, token: string | null, isNew = false): Promise<void> {
   const session = await sessionOf(account.user.id, createHttp(API_URL, token))
+  if (isNew) await session.logbook.sync.expectNothing().catch(logged('opening a new account'))
   queryClient.clear()
   useSessionStore.setState({ status: 'ready', session, account })
-  startSyncing(session.logbook, session.http, noteAccount)
+  startSyncing(session, page => {
+    noteAccount(page)
+    dropDeletedPhotoFiles(session, page.records).catch(logged('removing deleted photos'))
+  })
 }
 
 function leave(): void {
@@ -94,8 +96,8 @@ function leave(): void {
   useSessionStore.setState({ status: 'ready', session: null, account: null })
 }
 
-async function forgetAccount(): Promise<void> {
-  await deviceStorage.remove([ACCOUNT_KEY])
+async function forgetSignIn(): Promise<void> {
+  await forgetAccount(deviceStorage)
   await dropToken()
 }
 
@@ -104,11 +106,12 @@ async function eraseFromDevice(userId: string): Promise<void> {
   opened.delete(userId)
   await deviceStorage.remove(await deviceStorage.keys(prefixOf(userId)))
   await openPhotoFiles(userId).removeAll()
-  await forgetAccount()
+  await eraseErrorLog(deviceStorage)
+  await forgetSignIn()
 }
 
 async function enterStoredAccount(): Promise<void> {
-  const account = await readJson<StoredAccount>(deviceStorage, ACCOUNT_KEY)
+  const account = await readAccount(deviceStorage)
   if (account && !account.deleted) return enter(account, await readToken())
   if (account) await eraseFromDevice(account.user.id)
   leave()
@@ -135,18 +138,21 @@ export function resumeSession(): Promise<void> {
   return (resuming ??= openStoredSession().finally(() => (resuming = undefined)))
 }
 
-async function admit({ token, user }: SignedIn): Promise<void> {
+async function admit({ token, user }: SignedIn, isNew = false): Promise<void> {
   const account = { user, usage: null }
   stopSyncing()
   // In this order, a kill can never leave one user's records beside another's token.
   await dropToken()
-  await writeJson(deviceStorage, ACCOUNT_KEY, account)
+  await keepAccount(deviceStorage, account)
   await keepToken(token)
-  await enter(account, token)
+  await enter(account, token, isNew)
 }
 
 export async function signIn(entrance: Entrance, credentials: Credentials): Promise<void> {
-  await admit(await authenticate(createHttp(API_URL), entrance, credentials))
+  await admit(
+    await authenticate(createHttp(API_URL), entrance, credentials),
+    entrance === 'sign-up',
+  )
 }
 
 export async function signInWithCode(reset: PasswordReset): Promise<void> {
@@ -160,26 +166,46 @@ export async function signInWithCode(reset: PasswordReset): Promise<void> {
 export async function signOut(): Promise<void> {
   const { session } = useSessionStore.getState()
   if (session?.logbook.readOnly) return enterStoredAccount()
-  await forgetAccount()
+  await forgetSignIn()
   leave()
   // Signing out must work with no signal.
-  if (session) revokeToken(session.http).catch(() => {})
+  if (session) revokeToken(session.http).catch(logged('revoking the token'))
 }
 
-/**
- * Nothing on the device is touched until the server has deleted the account. `withdraw` then
- * removes what the app has put elsewhere, while the records that list it can still be read.
- */
-export async function deleteAccount(
-  { http, userId }: Session,
-  withdraw: () => Promise<void>,
-): Promise<void> {
-  await eraseAccount(http)
+/** Removes what the app has put outside its store, while the records that list it can be read. */
+type Withdraw = () => Promise<void>
+
+async function eraseAndLeave(userId: string, withdraw: Withdraw): Promise<void> {
   stopSyncing()
   const { account } = useSessionStore.getState()
   // With this mark, the next start finishes an erasure that was cut short. A full disk can reject
   // it, and must not stop the erasure.
-  await writeJson(deviceStorage, ACCOUNT_KEY, { ...account, deleted: true }).catch(() => {})
-  await withdraw().catch(() => {})
+  if (account) {
+    await keepAccount(deviceStorage, { ...account, deleted: true }).catch(logged('erasing'))
+  }
+  await withdraw().catch(logged('erasing'))
   await eraseFromDevice(userId).finally(leave)
+}
+
+/** Like `signOut`, but nothing of the user stays on the device, synced or not. */
+export async function eraseAndSignOut(
+  { http, userId }: Session,
+  withdraw: Withdraw,
+): Promise<void> {
+  const hasToken = useSyncStore.getState().outcome !== 'signedOut'
+  await eraseAndLeave(userId, withdraw)
+  if (hasToken) revokeToken(http).catch(logged('revoking the token'))
+}
+
+/** Nothing on the device is touched until the server has said that the account is gone. */
+export async function deleteAccount(
+  { http, userId }: Session,
+  password: string,
+  withdraw: Withdraw,
+): Promise<void> {
+  await eraseAccount(http, password).catch(async (error: unknown) => {
+    // Only the reply may have been lost, this time or the last.
+    if (await accountExists(http, userId).catch(logged('checking the account', true))) throw error
+  })
+  await eraseAndLeave(userId, withdraw)
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radii, sizes, space } from '@/constants/theme'
+import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { AppText } from './AppText'
 import { RoundButton } from './RoundButton'
 import { Row } from './Row'
@@ -21,7 +22,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const { bottom } = useSafeAreaInsets()
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <View style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable aria-hidden tabIndex={-1} style={styles.outside} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: bottom + space.lg }]}>
           <Row spread>
@@ -33,7 +34,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
           {footer}
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   )
 }

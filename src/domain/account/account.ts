@@ -22,6 +22,8 @@ export const passwordChangeSchema = z.object({
   currentPassword: passwordField,
   newPassword: newPasswordField,
 })
+export const accountDeletionSchema = z.object({ password: passwordField })
+export const accountStatusSchema = z.object({ exists: z.boolean() })
 export const codeRequestSchema = z.object({ email: emailField })
 export const passwordResetSchema = z.object({
   email: emailField,

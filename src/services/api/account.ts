@@ -1,4 +1,9 @@
-import { accountDataSchema, type AccountData, type PasswordChange } from '@/domain/account/account'
+import {
+  accountDataSchema,
+  accountStatusSchema,
+  type AccountData,
+  type PasswordChange,
+} from '@/domain/account/account'
 import { command, request, type Http } from './http'
 
 // Ten seasons of records are tens of megabytes.
@@ -15,6 +20,10 @@ export function fetchAccountData(http: Http): Promise<AccountData> {
   })
 }
 
-export function eraseAccount(http: Http): Promise<void> {
-  return command(http, { method: 'DELETE', url: '/account' })
+export function eraseAccount(http: Http, password: string): Promise<void> {
+  return command(http, { method: 'DELETE', url: '/account', data: { password } })
+}
+
+export async function accountExists(http: Http, userId: string): Promise<boolean> {
+  return (await request(http, accountStatusSchema, { url: `/accounts/${userId}` })).exists
 }

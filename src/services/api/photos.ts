@@ -6,22 +6,25 @@ import {
 } from '@/domain/attachments/wire'
 import type { Analysis } from '@/domain/records/attachments'
 import { ApiFailure, request, type Http } from './http'
+import { whileMoving } from './transfer'
 
-// A photo file is about a megabyte, and the signal in an apiary is weak.
-const TRANSFER_DEADLINE_MS = 120_000
-
-export async function uploadPhoto(http: Http, photoId: string, file: Blob): Promise<void> {
+export async function uploadPhoto(
+  http: Http,
+  photoId: string,
+  file: Blob,
+  upload: AbortController,
+): Promise<void> {
   const data = new FormData()
   data.append('id', photoId)
   data.append('file', file)
-  await request(http, uploadReplySchema, {
+  const post = {
     method: 'POST',
     url: '/photos',
     data,
     // On a phone axios would label the form as URL-encoded. The platform adds the boundary.
     headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: TRANSFER_DEADLINE_MS,
-  })
+  }
+  await whileMoving(config => request(http, uploadReplySchema, { ...config, ...post }), upload)
 }
 
 export async function downloadPhoto(
@@ -29,11 +32,13 @@ export async function downloadPhoto(
   photoId: string,
   size: PhotoSize,
 ): Promise<ArrayBuffer> {
-  const { data, headers } = await http.get<ArrayBuffer>(`/photos/${photoId}`, {
-    params: { size },
-    responseType: 'arraybuffer',
-    timeout: TRANSFER_DEADLINE_MS,
-  })
+  const { data, headers } = await whileMoving(config =>
+    http.get<ArrayBuffer>(`/photos/${photoId}`, {
+      ...config,
+      params: { size },
+      responseType: 'arraybuffer',
+    }),
+  )
   // A captive portal's page must not be kept as the photo file.
   if (headers['content-type'] !== 'image/jpeg') throw new ApiFailure('unreachable')
   return data

@@ -36,16 +36,17 @@ async function aDevice(records, settings: object = { WEATHER_URL: provider.url }
   const http = createHttp(server.url, account.token)
   const calls = []
   http.interceptors.request.use(config => (calls.push(config.url), config))
-  const pictures = new Map()
-  const files = { formPartOf: async id => pictures.get(id) ?? null } as PhotoFiles
+  const photoFiles = new Map()
+  const files = { formPartOf: async id => photoFiles.get(id) ?? null } as PhotoFiles
   return {
     account,
     logbook,
-    pictures,
+    photoFiles,
     callsTo: path => calls.filter(url => url === path).length,
     sync: () => exchange(logbook, createSyncApi(http)),
     newAttacher: () => new WeatherAttacher(logbook, http),
-    newUploader: () => new Uploader(logbook, files, http),
+    http,
+    newUploader: () => new Uploader(logbook, files),
     async weatherOf({ id, data }) {
       const history = await logbook.read([hivePartition(data.hiveId)])
       const inspection = liveOfType(history, 'inspection').find(other => other.id === id)
@@ -149,15 +150,15 @@ describe('weather', () => {
   })
 })
 
-test('pictures go up after their records, once, and again to a server that lost them', async () => {
+test('photo files go up after their records, once, and again to a server that lost them', async () => {
   const { hives, records } = anApiaryWithHives(1)
   const visit = anInspection(hives[0])
   const [broken, mine, anotherDevices] = [1, 2, 3].map(() => aPhoto(visit))
   const device = await aDevice([...records, visit, broken, mine, anotherDevices])
-  device.pictures.set(broken.id, new Blob(['broken']))
-  device.pictures.set(mine.id, new Blob([new Uint8Array(await (await comb()).toBuffer())]))
+  device.photoFiles.set(broken.id, new Blob(['broken']))
+  device.photoFiles.set(mine.id, new Blob([new Uint8Array(await (await comb()).toBuffer())]))
   const uploader = device.newUploader()
-  const pass = () => uploader.run(no, () => {})
+  const pass = () => uploader.run(device.http, no, () => {})
   await pass()
   expect(device.callsTo('/photos')).toBe(0)
 
@@ -172,8 +173,8 @@ test('pictures go up after their records, once, and again to a server that lost 
 
   await server.db.deleteFrom('pictures').execute()
   await server.db.deleteFrom('analyses').execute()
+  await device.logbook.sync.startOver()
   await device.sync()
-  uploader.recheckUploads()
   await pass()
   expect((await download(server.url, device.account, mine.id)).status).toBe(200)
   expect((await device.account.call('GET', analysisPath)).body).toEqual(analysis)

@@ -1,81 +1,85 @@
-import { unsentPhotos } from '@/domain/attachments/photos'
 import { ApiFailure, type Http } from '../api/http'
 import { listMissingPhotoFiles, uploadPhoto } from '../api/photos'
+import { logError } from '../diagnostics/errorLog'
 import type { Logbook } from '../logbook/logbook'
-import { syncStateOf } from '../logbook/logbookState'
 import type { PhotoFiles } from '../storage/photoFiles'
-import { hivePartition } from '../logbook/partitionNames'
+import { PhotoOutbox } from './photoOutbox'
 
-const REJECTED_FOR_GOOD = ['not_found', 'not_a_picture', 'too_large']
+// Sending such a file again would never help. The first code is the API's.
+const UNUSABLE = ['not_a_picture', 'too_large']
+// An upload cannot be resumed, so it first lets a save try to get through beside it.
+const SAVE_PATIENCE_MS = 10_000
 
-/**
- * Sends the photo files that this device holds and the server lacks. It stores nothing itself: a
- * photo is unsent for as long as it has no analysis record, so closing the app loses no upload.
- */
+/** Sends the photo files that this device holds and the server lacks, one at a time. */
 export class Uploader {
-  private readonly queue = new Set<string>()
-  /** Queued at some time in this run. Their analysis records may not have arrived yet. */
-  private readonly seen = new Set<string>()
-  private readonly marksRead = new Map<string, number>()
+  private readonly outbox: PhotoOutbox
+  private readonly unusable = new Set<string>()
+  /** When each last failed, so that one troublesome file holds up no other. */
+  private readonly failedAt = new Map<string, number>()
   private needsRecheck = true
+  private running: Promise<void> | undefined
 
   constructor(
     private readonly logbook: Logbook,
     private readonly files: PhotoFiles,
-    private readonly http: Http,
-  ) {}
-
-  /** The server may have lost photo files that it once had, so the next pass asks it. */
-  recheckUploads(): void {
-    this.needsRecheck = true
+  ) {
+    this.outbox = new PhotoOutbox(logbook, files)
+    logbook.state.subscribe(() => {
+      // The server has lost records, so it may have lost photo files too.
+      if (logbook.sync.checkpoint.resend.length > 0) this.needsRecheck = true
+    })
   }
 
   /** Call after a sync. Rejects at the first failure, and the next pass carries on. */
-  async run(isStopped: () => boolean, onSent: () => void): Promise<void> {
-    await this.queueUnsent()
+  run(http: Http, isStopped: () => boolean, onSent: () => void): Promise<void> {
+    this.running ??= this.sendAll(http, isStopped, onSent).finally(() => (this.running = undefined))
+    return this.running
+  }
+
+  private async sendAll(http: Http, isStopped: () => boolean, onSent: () => void): Promise<void> {
     if (this.needsRecheck) {
-      for (const id of await listMissingPhotoFiles(this.http)) {
-        this.seen.add(id)
-        this.queue.add(id)
-      }
+      await this.outbox.addMissing(await listMissingPhotoFiles(http))
       this.needsRecheck = false
     }
-    for (const id of [...this.queue]) {
+    const queue = (await this.outbox.readyToSend())
+      .filter(id => !this.unusable.has(id))
+      .sort((a, b) => (this.failedAt.get(a) ?? 0) - (this.failedAt.get(b) ?? 0))
+    for (const id of queue) {
       if (isStopped()) return
-      this.queue.delete(id)
       try {
-        const file = await this.files.formPartOf(id)
-        if (!file) continue
-        await uploadPhoto(this.http, id, file)
+        await this.send(http, id)
+        this.outbox.markSent(id)
       } catch (error) {
-        if (error instanceof ApiFailure && REJECTED_FOR_GOOD.includes(error.code)) {
-          // Deleted meanwhile. If that is undone, it is found again.
-          if (error.code === 'not_found') this.seen.delete(id)
-          continue
-        }
-        // To the back, so that one troublesome photo file holds up no other.
-        this.queue.add(id)
-        throw error
+        const code = error instanceof ApiFailure ? error.code : ''
+        this.failedAt.set(id, Date.now())
+        if (UNUSABLE.includes(code)) this.unusable.add(id)
+        // A photo that is not found was deleted meanwhile, which the next pull shows.
+        else if (code !== 'not_found') throw error
+        logError('uploading a photo', error)
+        this.outbox.dropMissing(id)
+        continue
       }
       onSent()
     }
   }
 
-  private async queueUnsent(): Promise<void> {
-    for (const [hiveId, { attachments }] of this.logbook.state.getState().summaries) {
-      const mark = attachments.photos?.mark
-      if (mark === undefined || mark === this.marksRead.get(hiveId)) continue
-      const history = await this.logbook.read([hivePartition(hiveId)]).catch(() => null)
-      if (!history) continue
-      const state = this.logbook.state.getState()
-      const unsent = unsentPhotos(history).filter(({ id }) => !this.seen.has(id))
-      // The server takes a photo file only once it has the photo's record.
-      const ready = unsent.filter(photo => syncStateOf(state, photo) !== 'local')
-      for (const { id } of ready) {
-        this.seen.add(id)
-        this.queue.add(id)
-      }
-      if (ready.length === unsent.length) this.marksRead.set(hiveId, mark)
-    }
+  /** Gives way to a save that it holds up. The sync of that save starts the next pass. */
+  private async send(http: Http, id: string): Promise<void> {
+    const file = await this.files.formPartOf(id)
+    if (!file) return
+    const { state } = this.logbook
+    const upload = new AbortController()
+    const timers: ReturnType<typeof setTimeout>[] = []
+    const stopWatching = state.subscribe(({ waiting }, before) => {
+      if (waiting.size <= before.waiting.size) return
+      const op = Math.max(...waiting.keys())
+      timers.push(
+        setTimeout(() => state.getState().waiting.has(op) && upload.abort(), SAVE_PATIENCE_MS),
+      )
+    })
+    await uploadPhoto(http, id, file, upload).finally(() => {
+      stopWatching()
+      timers.forEach(timer => clearTimeout(timer))
+    })
   }
 }

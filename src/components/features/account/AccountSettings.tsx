@@ -6,6 +6,7 @@ import { useSession } from '@/hooks/useSession'
 import { useSessionStore } from '@/stores/sessionStore'
 import { useSyncStore } from '@/stores/syncStore'
 import { SignOutButton } from '../auth/SignOutButton'
+import { AccountGoneNotice } from './AccountGoneNotice'
 import { DeleteAccountButton } from './DeleteAccountButton'
 import { DownloadDataButton } from './DownloadDataButton'
 
@@ -14,7 +15,9 @@ export function AccountSettings(): ReactElement | null {
   const { logbook } = useSession()
   const email = useSessionStore(({ account }) => account?.user.email)
   const revoked = useSyncStore(({ outcome }) => outcome === 'signedOut')
+  const isGone = useSyncStore(({ isAccountGone }) => isAccountGone)
   if (logbook.readOnly) return null
+  if (isGone) return <AccountGoneNotice />
   return (
     <Card title={t('account.title')}>
       <AppText>{email}</AppText>

@@ -2,17 +2,19 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, EmptyState, Page, PageList, RoundButton } from '@/components/ui'
-import { useHiveIndex } from '@/hooks/useLogbook'
+import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { DemoBanner } from '../demo/DemoBanner'
 import { DueReminders } from '../reminders/DueReminders'
 import { SyncBanner } from '../sync/SyncBanner'
 import { ApiaryRow } from './ApiaryRow'
 import { RestoreLink } from './RestoreLink'
+import { IfComplete } from '../sync/IfComplete'
 
 export function ApiariesPage(): ReactElement {
   const { t } = useTranslation()
   const { apiaries } = useHiveIndex()
+  const isComplete = useLogbook(state => state.isComplete)
   const { mayAddApiary } = usePlanGate()
   function add(): void {
     if (mayAddApiary()) router.push('/apiary/new')
@@ -30,7 +32,9 @@ export function ApiariesPage(): ReactElement {
               onPress={() => router.push('/find-hive')}
             />
           )}
-          {apiaries.length > 0 && <RoundButton icon="plus" label={t('apiary.add')} onPress={add} />}
+          {(apiaries.length > 0 || !isComplete) && (
+            <RoundButton icon="plus" label={t('apiary.add')} onPress={add} />
+          )}
         </>
       }
     >
@@ -47,9 +51,11 @@ export function ApiariesPage(): ReactElement {
         }
         footer={<RestoreLink />}
         empty={
-          <EmptyState icon="beehive-outline" title={t('apiary.none')} text={t('apiary.noneText')}>
-            <Button icon="plus" label={t('apiary.add')} onPress={add} />
-          </EmptyState>
+          <IfComplete>
+            <EmptyState icon="beehive-outline" title={t('apiary.none')} text={t('apiary.noneText')}>
+              <Button icon="plus" label={t('apiary.add')} onPress={add} />
+            </EmptyState>
+          </IfComplete>
         }
       />
     </Page>

@@ -19,6 +19,8 @@ import { CapMeter } from '../plans/CapMeter'
 import { StartRoundButton } from '../quickLog/StartRoundButton'
 import { PrintTagsButton } from '../scan/PrintTagsButton'
 import { ApiaryWeather } from '../weather/ApiaryWeather'
+import { IfComplete } from '../sync/IfComplete'
+import { IncompleteNotice } from '../sync/IncompleteNotice'
 
 export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
@@ -51,6 +53,7 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
         renderItem={hive => <HiveRow hive={hive} />}
         header={
           <>
+            <IncompleteNotice />
             <CapMeter cap="hives" />
             <ApiaryWeather apiary={apiary} />
             {data.notes ? (
@@ -83,9 +86,11 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
           </>
         }
         empty={
-          <EmptyState icon="bee" title={t('hive.none')} text={t('hive.noneText')}>
-            <Button icon="plus" label={t('hive.add')} onPress={addHive} />
-          </EmptyState>
+          <IfComplete>
+            <EmptyState icon="bee" title={t('hive.none')} text={t('hive.noneText')}>
+              <Button icon="plus" label={t('hive.add')} onPress={addHive} />
+            </EmptyState>
+          </IfComplete>
         }
       />
     </Page>

@@ -1,25 +1,35 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ConfirmSheet } from '@/components/ui'
-import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
+import { useUnsynced } from '@/hooks/useUnsynced'
 import { signOut } from '@/stores/sessionStore'
+import { EraseSheet } from '../account/EraseSheet'
 
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation()
-  const [asking, setAsking] = useState(false)
-  const count = useUnsyncedCount()
+  const [question, setQuestion] = useState<'signOut' | 'erase' | null>(null)
+  const { records, photos, isAllSynced } = useUnsynced()
+  const sentences = [
+    isAllSynced && t('auth.signOutSynced'),
+    records > 0 && t('auth.signOutWaiting', { count: records }),
+    photos > 0 && t('auth.signOutPhotos', { count: photos }),
+  ]
+  const close = (): void => setQuestion(null)
   return (
     <>
-      <Button look="secondary" label={t('auth.signOut')} onPress={() => setAsking(true)} />
-      {asking && (
+      <Button look="secondary" label={t('auth.signOut')} onPress={() => setQuestion('signOut')} />
+      {question === 'signOut' && (
         <ConfirmSheet
           title={t('auth.signOutTitle')}
-          text={count > 0 ? t('auth.signOutWaiting', { count }) : t('auth.signOutSynced')}
+          text={sentences.filter(Boolean).join('\n\n')}
           confirmLabel={t('auth.signOut')}
           onConfirm={signOut}
-          onClose={() => setAsking(false)}
-        />
+          onClose={close}
+        >
+          <Button look="secondary" label={t('erase.open')} onPress={() => setQuestion('erase')} />
+        </ConfirmSheet>
       )}
+      {question === 'erase' && <EraseSheet onClose={close} />}
     </>
   )
 }

@@ -13,6 +13,8 @@ import { SwarmAlerts } from '../reminders/SwarmAlerts'
 import { TreatmentSchedule } from '../treatments/TreatmentSchedule'
 import { AttentionList } from './AttentionList'
 import { RankedHive } from './RankedHive'
+import { IfComplete } from '../sync/IfComplete'
+import { IncompleteNotice } from '../sync/IncompleteNotice'
 
 export function HealthPage(): ReactElement {
   const { t } = useTranslation()
@@ -27,26 +29,31 @@ export function HealthPage(): ReactElement {
         keyOf={({ id }) => id}
         renderItem={hive => <RankedHive hive={hive} />}
         header={
-          ranked.length > 0 && (
-            <>
-              {miteAlerts > 0 && (
-                <Banner
-                  tone="bad"
-                  text={t('health.miteAlert', { count: miteAlerts, limit: MITE_ALERT_PER_100 })}
-                />
-              )}
-              <AttentionList hives={attention} />
-              <SwarmAlerts />
-              <VarroaChart readings={mites} />
-              <TreatmentSchedule />
-              <SectionTitle>{t('health.ranked')}</SectionTitle>
-            </>
-          )
+          <>
+            <IncompleteNotice />
+            {ranked.length > 0 && (
+              <>
+                {miteAlerts > 0 && (
+                  <Banner
+                    tone="bad"
+                    text={t('health.miteAlert', { count: miteAlerts, limit: MITE_ALERT_PER_100 })}
+                  />
+                )}
+                <AttentionList hives={attention} />
+                <SwarmAlerts />
+                <VarroaChart readings={mites} />
+                <TreatmentSchedule />
+                <SectionTitle>{t('health.ranked')}</SectionTitle>
+              </>
+            )}
+          </>
         }
         empty={
-          <EmptyState icon="heart-pulse" title={t('health.none')} text={t('health.noneText')}>
-            <Button label={t('missing.home')} onPress={() => router.navigate('/')} />
-          </EmptyState>
+          <IfComplete>
+            <EmptyState icon="heart-pulse" title={t('health.none')} text={t('health.noneText')}>
+              <Button label={t('missing.home')} onPress={() => router.navigate('/')} />
+            </EmptyState>
+          </IfComplete>
         }
       />
     </Page>

@@ -24,6 +24,8 @@ import { HiveActions } from './HiveActions'
 import { HiveCard } from './HiveCard'
 import { InactiveBanner } from './InactiveBanner'
 import { TimelineRow } from './TimelineRow'
+import { IfComplete } from '../sync/IfComplete'
+import { IncompleteNotice } from '../sync/IncompleteNotice'
 
 export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
@@ -59,6 +61,7 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
         )}
         header={
           <>
+            <IncompleteNotice />
             <InactiveBanner hive={hive} />
             <TreatmentBanner hiveId={hive.id} />
             <HiveCard hive={hive} />
@@ -72,11 +75,13 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
         empty={
           charted ? undefined : (
             <PartitionStatus partition={history}>
-              <EmptyState
-                icon="clipboard-text-outline"
-                title={t('hive.noHistory')}
-                text={t('hive.noHistoryText')}
-              />
+              <IfComplete>
+                <EmptyState
+                  icon="clipboard-text-outline"
+                  title={t('hive.noHistory')}
+                  text={t('hive.noHistoryText')}
+                />
+              </IfComplete>
             </PartitionStatus>
           )
         }

@@ -7,7 +7,7 @@ import type { Round } from '@/domain/quickLog/round'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useLoggedHives } from '@/hooks/useLoggedHives'
 import { useSummaries } from '@/hooks/useSummaries'
-import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
+import { useUnsynced } from '@/hooks/useUnsynced'
 import { BringCard } from './BringCard'
 
 // Names up to this long fit two to a row.
@@ -33,7 +33,7 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
   const { t } = useTranslation()
   const { hiveById } = useHiveIndex()
   const summaries = useSummaries()
-  const unsynced = useUnsyncedCount()
+  const { records, photos, isAllSynced } = useUnsynced()
   const width = useGloveWidth()
   const logged = useLoggedHives(round)
   const missed = round.hiveIds.filter(id => !logged.has(id))
@@ -65,9 +65,9 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
         text={t('round.attentionCount', { total: troubled.length })}
         color={troubled.length > 0 ? tones.bad.text : undefined}
       />
-      <Tally
-        text={unsynced > 0 ? t('round.waitingCount', { total: unsynced }) : t('round.allSynced')}
-      />
+      {records > 0 && <Tally text={t('round.waitingCount', { total: records })} />}
+      {photos > 0 && <Tally text={t('sync.photosWaiting', { count: photos })} />}
+      {isAllSynced && <Tally text={t('round.allSynced')} />}
       <PagedGrid
         items={hives}
         columns={hives.every(({ data }) => data.name.length <= SHORT_NAME) ? 2 : 1}

@@ -22,6 +22,8 @@ export function CalendarOffer({ hiveId }: { hiveId?: string }): ReactElement {
   if (deviceCalendar) return <CalendarToggle />
 
   async function download(): Promise<void> {
+    if (!logbook.state.getState().isComplete)
+      return notify({ failed: true, text: t('sync.exportLater') })
     const events = withdrawalDays(overviewOf(logbook.state.getState()))
       .filter(ends => ends[0].day >= today)
       .filter(ends => !hiveId || ends.some(({ hive }) => hive.id === hiveId))

@@ -8,6 +8,7 @@ import { ThemeProvider } from 'react-native-paper'
 import { paperTheme } from '@/constants/paperTheme'
 import { i18n } from '@/lib/i18n'
 import { queryClient } from '@/lib/queryClient'
+import { ErrorBoundary } from './ErrorBoundary'
 import { TapShield } from './TapShield'
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
@@ -18,7 +19,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
           <KeyboardProvider>
             <ThemeProvider theme={paperTheme}>
               <StatusBar style="dark" />
-              {children}
+              <ErrorBoundary>{children}</ErrorBoundary>
               <TapShield />
             </ThemeProvider>
           </KeyboardProvider>

@@ -7,6 +7,8 @@ import { Icon, type IconName } from '@/components/ui'
 import { colors, fonts } from '@/constants/theme'
 import { haptics } from '@/services/device/haptics'
 import { loadQrReader } from '@/services/device/qrReader'
+import { logged } from '@/services/diagnostics/errorLog'
+import { ErrorBoundary } from './ErrorBoundary'
 
 const BAR_HEIGHT = 60
 const PRELOAD_MS = 1000
@@ -24,12 +26,16 @@ export function MainTabs(): ReactElement {
   const { bottom } = useSafeAreaInsets()
   useEffect(() => {
     // Scan then only has to ask for the camera. If this fails, Scan tries again and says so.
-    const timer = setTimeout(() => loadQrReader().catch(() => {}), PRELOAD_MS)
+    const timer = setTimeout(
+      () => loadQrReader().catch(logged('loading the QR reader')),
+      PRELOAD_MS,
+    )
     return () => clearTimeout(timer)
   }, [])
   return (
     <Tabs
       screenListeners={{ tabPress: haptics.tap }}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

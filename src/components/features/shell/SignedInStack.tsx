@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useNeedsOnboarding } from '@/hooks/useNeedsOnboarding'
 import { useSession } from '@/hooks/useSession'
+import { goBack } from '@/lib/navigation'
 import { Onboarding } from '../onboarding/Onboarding'
 import { BackgroundWork } from './BackgroundWork'
+import { ErrorBoundary } from './ErrorBoundary'
 
 // A stray swipe of a glove must not close Quick Log, and no slide should delay it.
 const GLOVED = { animation: 'none', gestureEnabled: false } as const
@@ -22,7 +24,11 @@ export function SignedInStack(): ReactElement {
     <>
       <Stack
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => standIn || children}
+        screenLayout={({ children, route }) => (
+          <ErrorBoundary onBack={route.name === '(tabs)' ? undefined : goBack}>
+            {standIn || children}
+          </ErrorBoundary>
+        )}
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="quick-log/[hiveId]" options={GLOVED} />

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { Pill } from '@/components/ui'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useSession } from '@/hooks/useSession'
-import { syncStateOf, type StoredRecord } from '@/services/logbook/logbookState'
+import { syncStateOf, syncStateOfHive, type StoredRecord } from '@/services/logbook/logbookState'
+import { hivePartition } from '@/services/logbook/partitionNames'
 
 const LOOKS = {
   local: { tone: 'info', icon: 'cellphone-check' },
@@ -19,9 +20,17 @@ export function SyncBadge({ record }: { record: StoredRecord }): ReactElement | 
   return <Pill label={t(`syncBadge.${syncState}`)} {...LOOKS[syncState]} />
 }
 
-/** Shows while anything in the hive's history has yet to reach the server. */
-export function HiveSyncBadge({ hiveId }: { hiveId: string }): ReactElement | null {
+/** Shows while anything of the hive has yet to reach the server, or to come back after damage. */
+export function HiveSyncBadge({ hiveId }: { hiveId: string }): ReactElement {
   const { t } = useTranslation()
-  const local = useLogbook(({ waiting, hiveOps }) => waiting.has(hiveOps.get(hiveId) ?? 0))
-  return local ? <Pill label={t('syncBadge.local')} {...LOOKS.local} /> : null
+  const syncState = useLogbook(state => syncStateOfHive(state, hiveId))
+  const isDamaged = useLogbook(({ repair }) => !!repair?.partitions.includes(hivePartition(hiveId)))
+  return (
+    <>
+      {isDamaged && (
+        <Pill label={t('syncBadge.incomplete')} tone="warning" icon="cloud-download-outline" />
+      )}
+      {syncState !== 'synced' && <Pill label={t(`syncBadge.${syncState}`)} {...LOOKS[syncState]} />}
+    </>
+  )
 }

@@ -2,16 +2,29 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
+import { useFormats } from '@/hooks/useFormats'
 import { useLogbook } from '@/hooks/useLogbook'
+import { useClockStore } from '@/stores/clockStore'
 import { useSyncStore } from '@/stores/syncStore'
-import { DownloadProgress } from './DownloadProgress'
+import { AccountGoneNotice } from '../account/AccountGoneNotice'
+import { IncompleteNotice } from './IncompleteNotice'
+import { RepairNotice } from './RepairNotice'
+
+function WrongClockNotice({ errorMs }: { errorMs: number }): ReactElement {
+  const { t } = useTranslation()
+  const { moment } = useFormats()
+  const now = useClockStore(clock => clock.now)
+  return <Banner tone="warning" text={t('sync.wrongClock', { moment: moment(now - errorMs) })} />
+}
 
 /** What the Apiaries tab and the status screen both say. */
 export function SyncNotices(): ReactElement {
   const { t } = useTranslation()
   const signedOut = useSyncStore(({ outcome }) => outcome === 'signedOut')
+  const isGone = useSyncStore(({ isAccountGone }) => isAccountGone)
+  const clockErrorMs = useSyncStore(status => status.clockErrorMs)
   const stuck = useLogbook(state => state.stuck > 0)
-  const download = useLogbook(state => state.download)
+  if (isGone) return <AccountGoneNotice />
   return (
     <>
       {signedOut && (
@@ -20,7 +33,9 @@ export function SyncNotices(): ReactElement {
         </Banner>
       )}
       {stuck && <Banner tone="warning" text={t('sync.stuck')} />}
-      {download && <DownloadProgress {...download} />}
+      {clockErrorMs !== 0 && <WrongClockNotice errorMs={clockErrorMs} />}
+      <RepairNotice />
+      <IncompleteNotice />
     </>
   )
 }

@@ -7,6 +7,7 @@ import { useLogbook } from '@/hooks/useLogbook'
 import { useSession } from '@/hooks/useSession'
 import { countWaiting } from '@/services/logbook/logbookState'
 import { syncAndWait, useSyncStore } from '@/stores/syncStore'
+import { ShareErrorLogButton } from './ShareErrorLogButton'
 
 export function SyncSummary(): ReactElement {
   const { t } = useTranslation()
@@ -15,8 +16,20 @@ export function SyncSummary(): ReactElement {
   const { attempt, busy } = useAttempt()
   const { outcome, lastSyncedAt } = useSyncStore()
   const count = useLogbook(countWaiting)
+  const photos = useLogbook(({ waitingPhotos }) => waitingPhotos?.size)
+  const rejected = useLogbook(({ rejections }) => rejections.size)
+  const [title, ...others] = [
+    count && t('sync.waiting', { count }),
+    photos && t('sync.photosWaiting', { count: photos }),
+    rejected && t('sync.refused', { count: rejected }),
+  ].filter(line => typeof line === 'string')
   return (
-    <Card title={count > 0 ? t('sync.waiting', { count }) : t('sync.nothingWaiting')}>
+    <Card title={title ?? t(photos === 0 ? 'sync.nothingWaiting' : 'common.loading')}>
+      {others.map(line => (
+        <AppText key={line} variant="title">
+          {line}
+        </AppText>
+      ))}
       <AppText variant="caption">
         {lastSyncedAt
           ? t('sync.lastSynced', { moment: moment(lastSyncedAt) })
@@ -34,6 +47,7 @@ export function SyncSummary(): ReactElement {
           onPress={() => void attempt(syncAndWait)}
         />
       )}
+      <ShareErrorLogButton />
     </Card>
   )
 }

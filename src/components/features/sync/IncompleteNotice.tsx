@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner } from '@/components/ui'
+import { useLogbook } from '@/hooks/useLogbook'
+import { DownloadProgress } from './DownloadProgress'
+
+/** For a screen whose lists or scores would mislead while records are still to come. */
+export function IncompleteNotice(): ReactElement | null {
+  const { t } = useTranslation()
+  const isComplete = useLogbook(state => state.isComplete)
+  const isRepairing = useLogbook(state => state.repair !== null)
+  const download = useLogbook(state => state.download)
+  if (isComplete) return null
+  return (
+    <>
+      {isRepairing && <Banner tone="warning" text={t('sync.repairing')} />}
+      {download && <DownloadProgress {...download} />}
+      {!download && !isRepairing && <Banner tone="info" text={t('sync.stillToCome')} />}
+    </>
+  )
+}

@@ -1,0 +1,16 @@
+import { useLogbook } from './useLogbook'
+import { useUnsyncedCount } from './useUnsyncedCount'
+
+interface Unsynced {
+  records: number
+  photos: number
+  /** The device could be lost now with nothing gone. False while photos are still being counted. */
+  isAllSynced: boolean
+}
+
+/** All that only this device holds. */
+export function useUnsynced(): Unsynced {
+  const records = useUnsyncedCount()
+  const photos = useLogbook(({ waitingPhotos }) => waitingPhotos?.size)
+  return { records, photos: photos ?? 0, isAllSynced: records === 0 && photos === 0 }
+}
