@@ -25,8 +25,7 @@ function awardBadges({ logbook, quickLog }: Session): () => void {
   let hasSaved = logbook.state.getState().hiveOps.size > 0
 
   async function work(): Promise<boolean> {
-    const { hasPulled, download } = logbook.state.getState()
-    if (!hasPulled || download) return true
+    if (!logbook.state.getState().isComplete) return true
     if (quickLog.state.getState().screen || useNoticeStore.getState().notice?.action) return true
     const earned = await reviseBadges(logbook)
     if (hasSaved) unannounced.push(...earned)

@@ -12,7 +12,7 @@ import {
   RoundButton,
 } from '@/components/ui'
 import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/hiveIndex'
-import { useHiveIndex } from '@/hooks/useLogbook'
+import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { HiveRow } from '../hives/HiveRow'
 import { CapMeter } from '../plans/CapMeter'
@@ -28,6 +28,7 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const hiveIndex = useHiveIndex()
   const hives = hivesForListing(hiveIndex, id)
   const anyActive = hives.some(isActive)
+  const isComplete = useLogbook(state => state.isComplete)
   const { mayAddHives } = usePlanGate()
   function addHive(): void {
     if (mayAddHives(1)) router.push(`/apiary/${id}/add-hives`)
@@ -37,7 +38,9 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
       title={data.name}
       action={
         <>
-          {hives.length > 0 && <RoundButton icon="plus" label={t('hive.add')} onPress={addHive} />}
+          {(hives.length > 0 || !isComplete) && (
+            <RoundButton icon="plus" label={t('hive.add')} onPress={addHive} />
+          )}
           <RoundButton
             icon="pencil-outline"
             label={t('apiary.edit')}
