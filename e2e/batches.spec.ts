@@ -68,3 +68,36 @@ test('a batch that has to give up its number says so', async ({ page, server }) 
   await expect(shown(page, 'This batch was 2025-001 and is now 2025-002')).toBeVisible()
   await screenshot(page, 'batch-renumbered')
 })
+
+test('a warning that the first release stored on a batch shows until its harvest goes', async ({
+  page,
+  keeper,
+}) => {
+  const { hives, records } = anApiaryWithHives(2)
+  const batch = aBatch({ honeyType: 'Rape', apiaryName: 'Orchard' })
+  const [rape, lime] = ['Rape', 'Lime'].map((honeyType, n) =>
+    aHarvest(hives[n], batch, { honeyType, weightKg: n + 1 }),
+  )
+  batch.data.warnings = [
+    {
+      harvestId: rape.id,
+      treatmentId: 'since-deleted',
+      hiveName: 'Hive 1',
+      product: 'Apivar',
+      at: '2025-06-10',
+      withdrawalEndsAt: '2025-06-15',
+    },
+  ]
+  await keeper([...records, batch, rape, lime])
+  await page.goto('/harvests')
+  const listed = row(page, 'Batch 2025-001')
+  await expect(listed).toContainText(/Lime, Rape.*Withdrawal warning/)
+  await listed.click()
+  await expect(shown(page, 'Hive 1 was harvested on 10 Jun 2025')).toBeVisible()
+  await row(page, 'Harvest: 1.0 kg').click()
+  await confirmDelete(page)
+  await expect(heading(page, 'Batch 2025-001')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(listed).toContainText('Lime · Orchard · 10 Jun 2025')
+  await expect(listed).not.toContainText(/Rape|Withdrawal warning/)
+})
