@@ -1,8 +1,8 @@
-import { aBatch, aSpringTreatment } from '@test/support/honey'
+import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
 import { anApiaryWithHives, record } from '@test/support/records'
 import { button, choose, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
-import { dayField, fill, signInAsPro } from './support/honey'
+import { confirmDelete, dayField, fill, signInAsPro } from './support/honey'
 
 test('an apiary’s honey goes into an old batch as one weight, once, with one warning', async ({
   page,

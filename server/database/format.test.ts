@@ -4,6 +4,8 @@ import { sql } from 'kysely'
 import { callerOf } from '@test/support/caller'
 import { anApiary } from '@test/support/records'
 import { createTestStore, startTestServer } from '@test/support/server'
+import { patchRecord } from '@/domain/records/merge'
+import { stampAfter } from '@/domain/records/record'
 import { readConfig } from '../config'
 import { openDatabase } from './open'
 import { sqliteFile } from './sqlite'
@@ -56,6 +58,14 @@ test.each(fixtures)('%s opens whole', async name => {
   const { number, publicToken } = first('batchNumber').data
   expect(await (await fetch(`${server.url}/honey/${publicToken}`)).text()).toContain(number)
   expect((await keeper.post('/sync', { records: [anApiary()] })).body.results[0].status).toBe('ok')
+
+  const hive = first('hive')
+  const edits = [{ type: 'Dadant' }, { queenYear: 2025 }].map((changes, index) =>
+    patchRecord(hive, { changes }, { updatedAt: stampAfter(hive, 0), writeId: `edit-${index}` }),
+  )
+  await keeper.post('/sync', { records: edits })
+  const edited = (await keeper.download()).find(({ id }) => id === hive.id)
+  expect(edited.data).toEqual({ ...hive.data, type: 'Dadant', queenYear: 2025 })
 })
 
 test('deleting the only account leaves nothing of it in a table or in the file', async () => {
