@@ -4,7 +4,6 @@ import { isNameTaken, numberedNames } from '../hives/hiveNames'
 import {
   miteFields,
   momentFields,
-  numberField,
   photoFields,
   readMites,
   readMoment,

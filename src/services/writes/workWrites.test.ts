@@ -149,7 +149,7 @@ describe('effects', () => {
       text: '',
       createdAt: noon('05-01'),
     })
-    const [done] = keeper.save(tickedJob(job, { at: noon('05-08') }))
+    const [done] = keeper.save(tickedJob(job, noon('05-08')))
     expect(keeper.work()).toMatchObject({ supers: 1, jobs: undefined })
     keeper.save([editedJob(done, { done: false })])
     expect(keeper.work()).toMatchObject({ supers: 1, jobs: [{ id: job.id }] })

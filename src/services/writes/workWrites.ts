@@ -94,31 +94,9 @@ export function editedJob(job: JobRecord, { done, ...changes }: Partial<JobValue
   return editedRecord(job, { ...changes, createdAt, ...(done === false && { doneAt: null }) })
 }
 
-/** The job, done, and then its action if it has a kind. `work` may add details such as a feed. */
-export function tickedJob(
-  job: JobRecord,
-  work: Omit<Action, 'hiveId' | 'kind'>,
-  identity?: Identity,
-): [JobRecord, ...ActionRecord[]] {
+/** The job, done, and then its action if it has a kind. */
+export function tickedJob(job: JobRecord, at: string): [JobRecord, ...ActionRecord[]] {
   const { hiveId, kind } = job.data
-  const done = editedRecord(job, { doneAt: work.at })
-  if (!isJobKind(kind)) return [done]
-  return [done, newRecord('action', { ...work, hiveId, kind }, identity)]
-}
-
-/**
- * Takes back the work among the records of one save: its actions, with their photos and effects,
- * its new jobs and its ticks. `story` must already hold that save.
- */
-export function undoneWork(saved: readonly AnyRecord[], story: Story): AnyRecord[] {
-  const actionIds = new Set(liveOfType(saved, 'action').map(({ id }) => id))
-  const ticked = new Map(liveOfType(saved, 'job').map(({ id, data }) => [id, !!data.doneAt]))
-  return [
-    ...liveOfType(story.history, 'action')
-      .filter(({ id }) => actionIds.has(id))
-      .flatMap(action => deletedAction(action, story)),
-    ...liveOfType(story.history, 'job')
-      .filter(({ id }) => ticked.has(id))
-      .map(job => (ticked.get(job.id) ? editedRecord(job, { doneAt: null }) : deletedRecord(job))),
-  ]
+  const done = editedRecord(job, { doneAt: at })
+  return isJobKind(kind) ? [done, newRecord('action', { hiveId, at, kind })] : [done]
 }

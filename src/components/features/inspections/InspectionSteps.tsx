@@ -35,7 +35,7 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
   const { form, step, goTo } = useDraftForm(opened)
   const freePhotos = useAddedPhotos(form)
   const [hints, setHints] = useState(opened.firstTime)
-  // The first Save points at a blank answer, and a second one keeps the blanks.
+  // Save points at the first blank answer. A second Save with that still blank keeps the blanks.
   const [pointedAt, setPointedAt] = useState<Step>()
   const index = STEPS.indexOf(step)
   const previous = STEPS[index - 1]
@@ -60,8 +60,8 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
   )
 
   async function store(values: InspectionValues): Promise<void> {
-    const blank = !pointedAt && firstStepAsking(unanswered(values.findings))
-    if (blank) {
+    const blank = firstStepAsking(unanswered(values.findings))
+    if (blank && blank !== pointedAt) {
       setPointedAt(blank)
       return goTo(blank)
     }

@@ -29,7 +29,7 @@ export function JobList({ hiveId, history }: JobListProps): ReactElement | null 
 
   async function tick(jobId: string): Promise<void> {
     const job = liveOfType(history, 'job').find(({ id }) => id === jobId)
-    if (job) await save(tickedJob(job, { at: new Date().toISOString() }), t('job.done'))
+    if (job) await save(tickedJob(job, new Date().toISOString()), t('job.done'))
     // The next job moves up under the finger.
     raiseShield()
   }
