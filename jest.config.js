@@ -2,7 +2,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<roo
 const shared = { moduleNameMapper, modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'] }
 
 const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|uuid'
+  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|uuid|@exodus/bytes'
 
 const onPhone = platform => ({
   ...shared,
@@ -22,6 +22,7 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
       testMatch: ['<rootDir>/{src,server,test}/**/*.test.ts'],
       moduleNameMapper: {
         ...moduleNameMapper,

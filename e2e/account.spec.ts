@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process'
 import { readFileSync } from 'node:fs'
+import { strFromU8, unzipSync } from 'fflate'
 import { createAccount } from '@test/support/account'
 import { anApiaryWithHives } from '@test/support/records'
 import { answer, button, field, heading, row, screenshot, shown, signIn } from './support/app'
@@ -112,7 +113,8 @@ test('deleting offers the download, then empties the server and the device', asy
 
   const download = page.waitForEvent('download')
   await button(sheet, 'Download my data').click()
-  const data = JSON.parse(readFileSync(await (await download).path(), 'utf8'))
+  const files = unzipSync(readFileSync(await (await download).path()))
+  const data = JSON.parse(strFromU8(files['account.json']))
   expect(data.records).toEqual(expect.arrayContaining(records))
   await screenshot(page, 'delete-account')
 

@@ -19,8 +19,12 @@ function cacheFile(name: string): File {
   return new File(Paths.cache, letters.join('') + ext)
 }
 
-/** Opens the share sheet with a text file; a browser downloads it. */
-export async function shareText(name: string, mimeType: string, text: string): Promise<void> {
+/** Opens the share sheet with a file; a browser downloads it. */
+export async function shareText(
+  name: string,
+  mimeType: string,
+  text: string | Uint8Array,
+): Promise<void> {
   const file = cacheFile(name)
   file.create({ overwrite: true })
   file.write(text)

@@ -3,7 +3,7 @@ import { printableHtml, type Printable } from '@/domain/documents/printable'
 const FRAME_ID = 'print-frame'
 const DOWNLOAD_START_MS = 60_000
 
-export async function shareText(name: string, mimeType: string, text: string): Promise<void> {
+export async function shareText(name: string, mimeType: string, text: BlobPart): Promise<void> {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
   Object.assign(document.createElement('a'), { href, download: name }).click()
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS)

@@ -5,8 +5,14 @@ import { useAttempt } from '@/hooks/useAttempt'
 import { useSession } from '@/hooks/useSession'
 import { useToday } from '@/hooks/useToday'
 import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
-import { fetchAccountData } from '@/services/api/account'
 import { shareText } from '@/services/device/documents'
+import { logged } from '@/services/diagnostics/errorLog'
+
+interface Outcome {
+  shared: boolean
+  leftOut: number
+  photosLeftOut: number
+}
 
 export function DownloadDataButton(): ReactElement {
   const { t } = useTranslation()
@@ -14,16 +20,18 @@ export function DownloadDataButton(): ReactElement {
   const today = useToday()
   const unsynced = useUnsyncedCount()
   const { attempt, busy, failure } = useAttempt()
-  const [outcome, setOutcome] = useState<{ shared: boolean; leftOut: number } | null>(null)
+  const [outcome, setOutcome] = useState<Outcome | null>(null)
 
   async function download(): Promise<void> {
     setOutcome(null)
-    const text = JSON.stringify(await fetchAccountData(http))
-    const shared = await shareText(`beekeeping-log-${today}.json`, 'application/json', text).then(
-      () => true,
-      () => false,
-    )
-    setOutcome({ shared, leftOut: unsynced })
+    const { packDownload } = await import('../import/loaded')
+    let shared = true
+    const photosLeftOut = await packDownload(http, async (zip, part) => {
+      const name = `beekeeping-log-${today}${part > 1 ? `-${part}` : ''}.zip`
+      const sharing = shareText(name, 'application/zip', zip).then(() => true)
+      shared = (await sharing.catch(logged('sharing a download', false))) && shared
+    })
+    setOutcome({ shared, leftOut: unsynced, photosLeftOut })
   }
 
   const problem = outcome?.shared === false ? t('account.downloadFailed') : failure
@@ -39,6 +47,12 @@ export function DownloadDataButton(): ReactElement {
       {problem && <Banner tone="bad" text={problem} />}
       {outcome?.shared && outcome.leftOut > 0 && (
         <Banner tone="warning" text={t('account.notInDownload', { count: outcome.leftOut })} />
+      )}
+      {outcome?.shared && outcome.photosLeftOut > 0 && (
+        <Banner
+          tone="warning"
+          text={t('account.photosLeftOut', { number: outcome.photosLeftOut })}
+        />
       )}
     </>
   )

@@ -11,6 +11,7 @@ const LINKS = [
   { name: 'winter', icon: 'snowflake' },
   { name: 'inventory', icon: 'package-variant-closed' },
   { name: 'reports', icon: 'file-export-outline' },
+  { name: 'import', icon: 'file-import-outline' },
   { name: 'sync-status', icon: 'cloud-sync-outline' },
   { name: 'settings', icon: 'cog-outline' },
 ] as const

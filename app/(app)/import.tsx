@@ -1,0 +1,1 @@
+export { LazyImportPage as default } from '@/components/features/import/LazyImportPage'

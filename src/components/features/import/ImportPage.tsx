@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner, Button, EmptyState, Page, PageScroll } from '@/components/ui'
+import { FILE_BYTES_LIMIT, RejectedFile, requireSize, ROW_LIMIT } from '@/domain/import/limits'
+import { useAttempt } from '@/hooks/useAttempt'
+import { useFormats } from '@/hooks/useFormats'
+import { pickFile, type PickedFile } from '@/services/device/pickFile'
+import { openFile, type Download, type Spreadsheet } from '@/services/import/openFile'
+import { dismissNotice } from '@/stores/noticeStore'
+import { DownloadPreview } from './DownloadPreview'
+import { PastImports } from './PastImports'
+import { SpreadsheetPreview } from './SpreadsheetPreview'
+
+interface Opened {
+  file: PickedFile
+  content: Spreadsheet | Download
+}
+
+export function ImportPage(): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const { attempt, busy, failure } = useAttempt()
+  const [opened, setOpened] = useState<Opened | RejectedFile | null>(null)
+
+  async function open(file: PickedFile | null, encoding?: string): Promise<void> {
+    if (!file) return
+    dismissNotice()
+    try {
+      requireSize(file.size, FILE_BYTES_LIMIT)
+      setOpened({ file, content: await openFile(await file.read(), encoding) })
+    } catch (error) {
+      if (!(error instanceof RejectedFile)) throw error
+      setOpened(error)
+    }
+  }
+
+  if (opened && 'file' in opened) {
+    const { file, content } = opened
+    const source = { file, onClose: () => setOpened(null) }
+    if ('entries' in content) return <DownloadPreview source={source} download={content} />
+    return (
+      <SpreadsheetPreview
+        key={content.encoding}
+        source={source}
+        spreadsheet={content}
+        onEncoding={encoding => attempt(() => open(file, encoding))}
+      />
+    )
+  }
+
+  const rejection =
+    opened && t(`import.rejected.${opened.reason}`, { figure: formats.number(opened.figure) })
+  const problem = failure ?? rejection
+  return (
+    <Page
+      title={t('more.import')}
+      parent="/more"
+      footer={
+        <>
+          {problem && !busy && <Banner tone="bad" text={problem} />}
+          <Button
+            icon="folder-open-outline"
+            label={t('import.choose')}
+            busy={busy}
+            onPress={() => attempt(async () => open(await pickFile()))}
+          />
+        </>
+      }
+    >
+      <PageScroll>
+        <EmptyState
+          icon="file-import-outline"
+          title={t('import.title')}
+          text={t('import.intro', { rows: formats.number(ROW_LIMIT) })}
+        />
+        <PastImports />
+      </PageScroll>
+    </Page>
+  )
+}

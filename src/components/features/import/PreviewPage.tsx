@@ -1,0 +1,88 @@
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText, Banner, Button, Page, PageScroll, RoundButton } from '@/components/ui'
+import { fingerprint } from '@/domain/import/fingerprint'
+import { useAttempt } from '@/hooks/useAttempt'
+import { useSession } from '@/hooks/useSession'
+import type { PickedFile } from '@/services/device/pickFile'
+import type { ImportPlan } from '@/services/import/importPlan'
+import { runImport } from '@/services/import/runImport'
+import { notify } from '@/stores/noticeStore'
+import { raiseShield } from '@/stores/shieldStore'
+import { Progress } from './Progress'
+import type { LongWork } from './useLongWork'
+
+export interface Source {
+  file: PickedFile
+  /** Of a workbook that has several. */
+  sheet?: string | null
+  onClose: () => void
+}
+
+interface PreviewPageProps {
+  source: Source
+  unit: 'rows' | 'records'
+  planning?: LongWork<ImportPlan>
+  /** A question is still open. */
+  waiting?: boolean
+  children: ReactNode
+}
+
+/** The frame of a preview, with the button that imports it. */
+export function PreviewPage({
+  source,
+  unit,
+  planning,
+  waiting,
+  children,
+}: PreviewPageProps): ReactElement {
+  const { t } = useTranslation()
+  const session = useSession()
+  const { attempt, busy, failure } = useAttempt()
+  const [saved, setSaved] = useState(0)
+  const plan = planning?.result
+  const fileName = [source.file.name, source.sheet].filter(Boolean).join(' · ')
+
+  async function save(): Promise<void> {
+    if (!plan) return
+    await runImport(
+      session,
+      { id: fingerprint(`${fileName} ${source.file.size}`), fileName },
+      plan,
+      setSaved,
+    )
+    notify({ text: t('import.done') })
+    raiseShield()
+    source.onClose()
+  }
+
+  const problem = failure ?? planning?.failure
+  const progress = busy ? saved : (planning?.progress ?? null)
+  return (
+    <Page
+      title={t('more.import')}
+      parent="/more"
+      action={
+        !busy && <RoundButton icon="close" label={t('common.cancel')} onPress={source.onClose} />
+      }
+      footer={
+        <>
+          {problem && <Banner tone="bad" text={problem} />}
+          {waiting && <AppText variant="caption">{t('import.answerFirst')}</AppText>}
+          {progress !== null && <Progress share={progress} />}
+          <Button
+            label={plan ? t(`import.${unit}`, { count: plan.count }) : t('more.import')}
+            busy={busy}
+            disabled={waiting || !plan?.count || planning?.progress !== null}
+            onPress={() => attempt(save)}
+          />
+        </>
+      }
+    >
+      <PageScroll>
+        <AppText variant="sheetTitle">{fileName}</AppText>
+        {children}
+      </PageScroll>
+    </Page>
+  )
+}

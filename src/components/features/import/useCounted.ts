@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next'
+import { useFormats } from '@/hooks/useFormats'
+
+/** "Inspections: 1,250". */
+export function useCounted(): (name: string, count: number) => string {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  return (name, count) => t('common.pair', { name, value: formats.number(count) })
+}

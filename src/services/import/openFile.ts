@@ -1,0 +1,157 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js'
+import { detect } from 'chardet'
+import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate'
+import Papa from 'papaparse'
+import readWorkbook from 'read-excel-file/universal'
+import { downloadSchema, RECORDS_PATH } from '@/domain/import/download'
+import {
+  FILE_BYTES_LIMIT,
+  RejectedFile,
+  requireSize,
+  ROW_LIMIT,
+  SHEET_BYTES_LIMIT,
+} from '@/domain/import/limits'
+import { chooseSheets, type SheetChoice } from '@/domain/import/sheets'
+import { headerIndex, ROWS_ABOVE_HEADER, type Sheet } from '@/domain/import/table'
+import { ownWordsOf, type OwnWords, type ReportTexts } from '@/domain/import/words/ownWords'
+import { LANGUAGES, type Language } from '@/locales/languages'
+import { loadTexts } from '@/locales/texts'
+import { logError } from '../diagnostics/errorLog'
+
+export interface Spreadsheet extends SheetChoice {
+  own: OwnWords
+  /** Of a text file. */
+  encoding?: string
+}
+
+export interface Download {
+  entries: unknown[]
+  /** By their paths. */
+  files: Unzipped
+}
+
+const SAMPLE_BYTES = 32_000
+
+const isZip = (bytes: Uint8Array): boolean => strFromU8(bytes.subarray(0, 4), true) === 'PK\x03\x04'
+
+/** Sizes are added up before anything is unpacked, and nothing unpacks past its stated size. */
+function unzip(bytes: Uint8Array): Unzipped {
+  let size = 0
+  let limit = SHEET_BYTES_LIMIT
+  unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      size += originalSize
+      if (name === RECORDS_PATH) limit = FILE_BYTES_LIMIT
+      return false
+    },
+  })
+  requireSize(size, limit)
+  return unzipSync(bytes)
+}
+
+/** Judged where the first accent is: all of a large file would take the library many seconds. */
+function encodingOf(bytes: Uint8Array): string {
+  const start = Math.max(0, bytes.findIndex(byte => byte > 0x7f) - SAMPLE_BYTES / 2)
+  return detect(bytes.subarray(start, start + SAMPLE_BYTES)) ?? 'UTF-8'
+}
+
+/** The app's own report puts a zero-width space before text that starts like a formula. */
+const cleaned = (cell: string): string => cell.replace(/^\u200B|\0/g, '')
+
+function csvSheet(name: string, saved: string, own: OwnWords): Sheet {
+  const text = saved.replace(/\r\n?/g, '\n').replace(/([,;]) +(?="[^",;\n])/g, '$1')
+  // Papa is shown the header alone: a title or decimal commas would mislead it.
+  const lines = text.slice(0, SAMPLE_BYTES).split('\n', ROWS_ABOVE_HEADER)
+  const header =
+    lines[
+      headerIndex(
+        lines.map(line => line.split(/[,;\t|]/)),
+        own,
+      )
+    ]
+  const rows: string[][] = []
+  let filled = 0
+  Papa.parse<string[]>(text, {
+    delimiter: Papa.parse(header ?? '').meta.delimiter,
+    step({ data, errors }) {
+      // After a stray quotation mark, there is no telling where a row ends.
+      if (errors.length > 0) throw new RejectedFile('openQuote', rows.length + 1)
+      const cells = data.slice(0, data.findLastIndex(Boolean) + 1).map(cleaned)
+      if (cells.length > 0 && ++filled > ROW_LIMIT + ROWS_ABOVE_HEADER) {
+        throw new RejectedFile('tooManyRows', ROW_LIMIT)
+      }
+      rows.push(cells)
+    },
+  })
+  return { name, rows }
+}
+
+/** A workbook's dates have no zone. The library gives them as UTC, and a time alone as in 1900. */
+function cellText(cell: unknown): string {
+  if (typeof cell === 'number') return String(Number(cell.toPrecision(15)))
+  if (!(cell instanceof Date)) return cleaned(String(cell ?? '')).replace(/_x000D_|\r/g, '')
+  const text = new Date(Math.round(cell.getTime() / 1000) * 1000).toISOString()
+  return cell.getUTCFullYear() < 1905
+    ? text.slice(11, 16)
+    : text
+        .slice(0, 19)
+        .replace(/T00:00:00/, '')
+        .replace('T', ' ')
+}
+
+async function zippedSheets(files: Unzipped, own: OwnWords): Promise<Sheet[]> {
+  const texts = Object.entries(files).filter(([path]) => /^(?!__MACOSX).*\.[ct]sv$/i.test(path))
+  if (texts.length > 0) {
+    return texts.map(([path, bytes]) =>
+      csvSheet(path.replace(/.*\/|\.\w+$/g, ''), legacyHookDecode(bytes, encodingOf(bytes)), own),
+    )
+  }
+  // Handed over uncompressed: the library would inflate in a Worker, which Hermes lacks.
+  const sheets = await readWorkbook(zipSync(files, { level: 0 }), { trim: false })
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.map(row => row.map(cellText)),
+  }))
+}
+
+async function loadOwnWords(): Promise<OwnWords> {
+  const texts = await Promise.all((Object.keys(LANGUAGES) as Language[]).map(loadTexts))
+  return ownWordsOf(texts as unknown as ReportTexts[])
+}
+
+const downloadIn = (json: string, files: Unzipped = {}): Download => ({
+  entries: downloadSchema.parse(JSON.parse(json)).records,
+  files,
+})
+
+async function read(
+  bytes: Uint8Array,
+  own: OwnWords,
+  chosen?: string,
+): Promise<Spreadsheet | Download> {
+  if (isZip(bytes)) {
+    const files = unzip(bytes)
+    const records = files[RECORDS_PATH]
+    if (records) return downloadIn(strFromU8(records), files)
+    return { ...chooseSheets(await zippedSheets(files, own), own), own }
+  }
+  if (String.fromCharCode(bytes[0] ?? 0) === '{') return downloadIn(strFromU8(bytes))
+  requireSize(bytes.length, SHEET_BYTES_LIMIT)
+  const encoding = chosen ?? encodingOf(bytes)
+  const text = legacyHookDecode(bytes, encoding)
+  if (/^%PDF|[\x01-\x08]/.test(text.slice(0, 100))) throw new RejectedFile('unreadable')
+  return { ...chooseSheets([csvSheet('', text, own)], own), own, encoding }
+}
+
+/** Tells a file's kind by its content. `encoding` is the keeper's, where the library's was wrong. */
+export async function openFile(
+  bytes: Uint8Array,
+  encoding?: string,
+): Promise<Spreadsheet | Download> {
+  const own = await loadOwnWords()
+  return read(bytes, own, encoding).catch((error: unknown) => {
+    if (error instanceof RejectedFile) throw error
+    logError('opening a file to import', error)
+    throw new RejectedFile('unreadable')
+  })
+}

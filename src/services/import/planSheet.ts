@@ -1,0 +1,114 @@
+import type { Plan } from '@/domain/billing/plans'
+import { isOwnReport } from '@/domain/import/columns'
+import { missingEntries, type Entry } from '@/domain/import/entries'
+import { findHomes, pastTheCap, type HiveHome, type Placing } from '@/domain/import/homes'
+import type { Table } from '@/domain/import/table'
+import { visitReader, type Reading, type UnreadRow, type Visit } from '@/domain/import/visits'
+import type { OwnWords } from '@/domain/import/words/ownWords'
+import type { Hive } from '@/domain/records/hive'
+import type { AnyRecord } from '@/domain/records/record'
+import { hiveIndexOf } from '../logbook/coreRecords'
+import type { Logbook } from '../logbook/logbook'
+import { hivePartition } from '../logbook/partitionNames'
+import { newApiary, newHives } from '../writes/hiveWrites'
+import { newRecord } from '../writes/recordWrites'
+import type { ImportPlan } from './importPlan'
+import { pacedMap, pacer, type OnProgress } from './pacing'
+
+export interface SheetRequest extends Reading, Placing {
+  table: Table
+  own: OwnWords
+  plan: Plan
+}
+
+export interface SheetPlan extends ImportPlan {
+  inspections: number
+  actions: number
+  /** The times of the first and the last row that could be read. */
+  span?: [number, number]
+  unread: UnreadRow[]
+  hasNamesakes: boolean
+}
+
+const lastVisit = ({ visits }: HiveHome): Visit => visits.reduce((a, b) => (b.at >= a.at ? b : a))
+
+function hiveRecord({ id, name, apiary }: HiveHome, status: Hive['status']): AnyRecord {
+  const [hive] = newHives(apiary.id, { name, count: 1, names: [name], type: '', queenYear: null })
+  return newRecord('hive', { ...(hive?.data as Hive), status }, { id })
+}
+
+export async function planSheet(
+  logbook: Logbook,
+  request: SheetRequest,
+  onProgress: OnProgress,
+): Promise<SheetPlan> {
+  const { table, own, plan } = request
+  const rows = await pacedMap(table.rows, visitReader(table, request, own), s => onProgress(s / 2))
+  const visits = rows.filter(row => 'at' in row)
+  const state = logbook.state.getState()
+  const hiveIndex = hiveIndexOf(state)
+  const homes = findHomes(visits, { hiveIndex, summaries: state.summaries }, request)
+
+  const isOwn = isOwnReport(table, own)
+  const pace = pacer(onProgress)
+  const missing: Entry[][] = []
+  for (const [done, home] of homes.entries()) {
+    const history = home.isNew ? [] : await logbook.read([hivePartition(home.id)])
+    for (const entries of missingEntries(home.visits, home.id, history, isOwn)) {
+      if (entries.length > 0) missing.push(entries)
+    }
+    await pace(0.5 + done / homes.length / 2)
+  }
+
+  // The hives that were visited last are those that stay active.
+  const added = homes
+    .filter(({ isNew }) => isNew)
+    .map(home => ({ ...home, apiaryId: home.apiary.id, last: lastVisit(home) }))
+    .sort((a, b) => b.last.at - a.last.at)
+  const isDead = ({ last }: { last: Visit }): boolean =>
+    last.work.some(({ kind }) => kind === 'died')
+  const capped = pastTheCap(
+    added.filter(home => !isDead(home)),
+    hiveIndex,
+    plan,
+  )
+  const apiaries = new Map(
+    added.flatMap(({ apiary }) => (apiary.isNew ? [[apiary.id, apiary.name]] : [])),
+  )
+  const entries = missing.flat()
+  const countOf = (wanted: string): number => entries.filter(({ type }) => type === wanted).length
+  const times = visits.map(({ at }) => at)
+
+  return {
+    count: missing.length,
+    known: visits.length - missing.length,
+    inspections: countOf('inspection'),
+    actions: countOf('action'),
+    span:
+      times.length > 0
+        ? [times.reduce((a, b) => Math.min(a, b)), times.reduce((a, b) => Math.max(a, b))]
+        : undefined,
+    unread: rows.filter(row => 'cause' in row),
+    hasNamesakes: homes.some(({ hasNamesake }) => hasNamesake),
+    newHives: added.map(({ id, name, apiary }) => ({
+      name,
+      apiary: apiary.name,
+      capped: capped.has(id),
+    })),
+    writes: [
+      ...[...apiaries].map(([id, name]) => () => ({
+        ...newApiary({ name, notes: '', lat: null, lon: null }),
+        id,
+      })),
+      ...added.map(
+        home => () =>
+          hiveRecord(home, isDead(home) ? 'dead' : capped.has(home.id) ? 'archived' : 'active'),
+      ),
+      ...entries.map(
+        ({ type, id, data }) =>
+          () =>
+            newRecord(type, data, { id }),
+      ),
+    ],
+  }
+}
