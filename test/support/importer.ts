@@ -33,7 +33,7 @@ export async function anImporter(records = [], storage = createMemoryStorage()) 
     const today = dayOf(Date.now())
     const doubts = doubtsOf(table, columns, today)
     const replies = { apiary: { name: 'Orchard' }, ...given }
-    const request = { table, own, plan, columns, today, ...readingOf(doubts, replies, today) }
+    const request = { table, own, plan, columns, ...readingOf(doubts, replies, today) }
     const asks = !isSettled(doubts, replies)
     return { ...(await planSheet(logbook, request, quiet)), columns, doubts, asks }
   }

@@ -44,21 +44,23 @@ const RANGE = /\b([01])\s?(?:[-–_]|\.\.|to|bis|à|a)\s?(10|[3-9])\b/
 /** With this many of the report's headers, the score among them, a file is the app's own. */
 const OWN_HEADERS = 15
 
-function survey({ rows }: Table, index: number): { values: string[]; empty: number } {
+function survey({ rows }: Table, index: number): Pick<Column, 'values' | 'repeats'> {
   const counts = new Map<string, number>()
-  let empty = 0
-  for (const { cells } of rows) {
+  let [filled, reach] = [0, 0]
+  rows.forEach(({ cells }, line) => {
     const cell = cells[index]?.trim()
-    if (!cell) empty++
-    else if (counts.size < MOST_VALUES || counts.has(cell)) {
-      counts.set(cell, (counts.get(cell) ?? 0) + 1)
-    }
-  }
+    if (!cell) return
+    filled++
+    reach = line + 1
+    if (counts.size < MOST_VALUES || counts.has(cell)) counts.set(cell, (counts.get(cell) ?? 0) + 1)
+  })
+  // A few gaps are slips. Many are a habit.
+  const repeats = reach - filled > 1 && filled <= reach * 0.6
   const values = new Map<string, string>()
   for (const [value] of [...counts].sort((a, b) => b[1] - a[1])) {
     if (!isBlank(value) && !values.has(valueKey(value))) values.set(valueKey(value), value)
   }
-  return { values: [...values.values()], empty }
+  return { values: [...values.values()], repeats }
 }
 
 const figuresIn = (values: readonly string[]): number[] =>
@@ -150,7 +152,7 @@ function ownField(header: string, table: Table, own: OwnWords): Field {
 
 export function suggestColumns(table: Table, own: OwnWords): Column[] {
   const columns = table.headers.map((header, index): Column => {
-    const { values, empty } = survey(table, index)
+    const { values, repeats } = survey(table, index)
     return {
       index,
       header,
@@ -158,7 +160,7 @@ export function suggestColumns(table: Table, own: OwnWords): Column[] {
       field: 'other',
       scale: scaleOf(header, values),
       units: unitsNamedIn(header),
-      repeats: empty > 1 && empty * 5 >= table.rows.length * 2 && !!table.rows[0]?.cells[index],
+      repeats,
       meanings: new Map(),
     }
   })

@@ -1,6 +1,6 @@
 import { apiarySchema } from '../records/apiary'
 import { HIVE_NAME_LIMIT } from '../records/hive'
-import { addDays } from '../time/days'
+import { dayOf } from '../time/days'
 import { isBlank, nameIn, remembered } from './cells'
 import { datePartOf, isOwnReport, type Column } from './columns'
 import { dateIn, dayIn, instantOf, lacksYear, timeIn, type DateOrder } from './dates'
@@ -31,7 +31,7 @@ export interface Reading {
   year: number
   /** For a sheet that is one hive's card, and does not name it. */
   hive: string
-  today: string
+  now: number
 }
 
 const DITTO = /^(["”〃]|''|-\s?["|]{1,2}\s?-|ditto|dito|idem)$/i
@@ -74,7 +74,7 @@ export function dateTextReader(columns: readonly Column[]): (row: Row) => string
 /** Call what it gives for each row in order. */
 export function visitReader(
   table: Table,
-  { columns, order, year, hive: onlyHive, today }: Reading,
+  { columns, order, year, hive: onlyHive, now }: Reading,
   own: OwnWords,
 ): (row: Row) => Visit | UnreadRow {
   const verbatim = isOwnReport(table, own)
@@ -96,15 +96,18 @@ export function visitReader(
   })
   const timeOf = remembered(timeIn)
   const clock = columnOf('time')
-  // A date with a zone may be a day ahead of the device's.
-  const tomorrow = addDays(today, 1)
+  const tonight = Date.parse(`${dayOf(now)}T23:59:59.999`)
+  const anchors = columns.filter(({ field }) => field === 'date' || field === 'hive')
   const rowsAt = new Map<number, number>()
 
   return row => {
     const [text, hive, apiary] = [dateTextOf(row), hiveOf(row), apiaryOf(row)]
     const date = dateOf(text)
     if (!date?.day) return { row, cause: isBlank(text) ? 'noDate' : 'badDate', text }
-    if (date.day > tomorrow && !verbatim) return { row, cause: 'futureDate', text }
+    // A row may take its date or its hive from above, but not both.
+    if (anchors.length > 1 && anchors.every(({ index }) => !row.cells[index]?.trim())) {
+      return { row, cause: 'noDate', text: '' }
+    }
     if (!hive) return { row, cause: 'noHive', text: '' }
     if (hive.length > HIVE_NAME_LIMIT) return { row, cause: 'longName', text: hive }
     if (apiary.length > APIARY_NAME_LIMIT) return { row, cause: 'longName', text: apiary }
@@ -123,9 +126,10 @@ export function visitReader(
       time ?? (date.time || undefined),
       date.time ? date.offset : undefined,
     )
+    if (written > tonight) return { row, cause: 'futureDate', text }
     // A millisecond apart, rows of one minute keep the file's order.
     const earlier = rowsAt.get(written) ?? 0
     rowsAt.set(written, Math.min(earlier + 1, 999))
-    return { row, apiary, hive, at: written + earlier, ...findings }
+    return { row, apiary, hive, at: Math.min(written + earlier, now), ...findings }
   }
 }

@@ -15,7 +15,7 @@ import { newRecord } from '../writes/recordWrites'
 import type { ImportPlan } from './importPlan'
 import { pacedMap, pacer, type OnProgress } from './pacing'
 
-export interface SheetRequest extends Reading, Placing {
+export interface SheetRequest extends Omit<Reading, 'now'>, Placing {
   table: Table
   own: OwnWords
   plan: Plan
@@ -33,7 +33,7 @@ export interface SheetPlan extends ImportPlan {
 const lastVisit = ({ visits }: HiveHome): Visit => visits.reduce((a, b) => (b.at >= a.at ? b : a))
 
 function hiveRecord({ id, name, apiary }: HiveHome, status: Hive['status']): AnyRecord {
-  const [hive] = newHives(apiary.id, { name, count: 1, names: [name], type: '', queenYear: null })
+  const [hive] = newHives(apiary.id, { names: [name], type: '', queenYear: null })
   return newRecord('hive', { ...(hive?.data as Hive), status }, { id })
 }
 
@@ -43,7 +43,8 @@ export async function planSheet(
   onProgress: OnProgress,
 ): Promise<SheetPlan> {
   const { table, own, plan } = request
-  const rows = await pacedMap(table.rows, visitReader(table, request, own), s => onProgress(s / 2))
+  const read = visitReader(table, { ...request, now: Date.now() }, own)
+  const rows = await pacedMap(table.rows, read, share => onProgress(share / 2))
   const visits = rows.filter(row => 'at' in row)
   const state = logbook.state.getState()
   const hiveIndex = hiveIndexOf(state)

@@ -250,6 +250,11 @@ describe('dates', () => {
     expect(new Set(await days(['2024-05-13', '', '', '〃']))).toEqual(new Set(['2024-05-13']))
   })
 
+  test('makes no visits of a template’s unused rows', async () => {
+    const { inspections } = await imported(`${sheet(['2024-05-13'])}${'\n;;FALSE'.repeat(5)}`)
+    expect(inspections).toHaveLength(1)
+  })
+
   test('joins a date from its parts', async () => {
     const { inspections } = await imported('Year,Month,Day,Colony,FOB\n2021,4,3,A,8')
     expect(dayOf(inspections[0].at)).toBe('2021-04-03')

@@ -54,6 +54,7 @@ export function ApiariesPage(): ReactElement {
           <IfComplete>
             <EmptyState icon="beehive-outline" title={t('apiary.none')} text={t('apiary.noneText')}>
               <Button icon="plus" label={t('apiary.add')} onPress={add} />
+              <Button look="link" label={t('more.import')} onPress={() => router.push('/import')} />
             </EmptyState>
           </IfComplete>
         }

@@ -4,9 +4,11 @@ import { Banner, Button, EmptyState, Page, PageScroll } from '@/components/ui'
 import { FILE_BYTES_LIMIT, RejectedFile, requireSize, ROW_LIMIT } from '@/domain/import/limits'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useFormats } from '@/hooks/useFormats'
+import { useLogbook } from '@/hooks/useLogbook'
 import { pickFile, type PickedFile } from '@/services/device/pickFile'
 import { openFile, type Download, type Spreadsheet } from '@/services/import/openFile'
 import { dismissNotice } from '@/stores/noticeStore'
+import { IncompleteNotice } from '../sync/IncompleteNotice'
 import { DownloadPreview } from './DownloadPreview'
 import { PastImports } from './PastImports'
 import { SpreadsheetPreview } from './SpreadsheetPreview'
@@ -20,6 +22,8 @@ export function ImportPage(): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
   const { attempt, busy, failure } = useAttempt()
+  // Until all records are here, there is no telling what a file would add.
+  const isComplete = useLogbook(state => state.isComplete)
   const [opened, setOpened] = useState<Opened | RejectedFile | null>(null)
 
   async function open(file: PickedFile | null, encoding?: string): Promise<void> {
@@ -62,12 +66,14 @@ export function ImportPage(): ReactElement {
             icon="folder-open-outline"
             label={t('import.choose')}
             busy={busy}
+            disabled={!isComplete}
             onPress={() => attempt(async () => open(await pickFile()))}
           />
         </>
       }
     >
       <PageScroll>
+        <IncompleteNotice />
         <EmptyState
           icon="file-import-outline"
           title={t('import.title')}

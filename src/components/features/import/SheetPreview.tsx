@@ -50,7 +50,7 @@ export function SheetPreview({
       (onProgress: OnProgress) =>
         planSheet(
           logbook,
-          { table, own, plan, columns, today, ...readingOf(doubts, replies, today) },
+          { table, own, plan, columns, ...readingOf(doubts, replies, today) },
           onProgress,
         ),
       [logbook, table, own, plan, columns, today, doubts, replies],
