@@ -31,6 +31,9 @@
       #root [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
+      }
+      /* Set on the screen itself, this left it hidden in Chromium if its list changed on return. */
+      #root [aria-hidden='true'][style*='display: none'] > * {
         content-visibility: hidden;
       }
       /* Or the keyboard would reach the tabs that lie behind the one shown. */
