@@ -110,6 +110,18 @@ test('an edit stays waiting, or rejected, when a later one from elsewhere is mer
   expect(stateOf(a).rejections.size).toBe(0)
 })
 
+test('deleting a rejected edit undoes that edit and no other', async () => {
+  await edit(b, inspection, { notes: 'Calm' })
+  const valid = editedRecord(inspection, { temperament: 1, storesKg: 5 })
+  await save(a, { ...valid, data: { ...valid.data, temperament: 9 } })
+  await a.sync()
+  await save(a, deletedRecord(await heldBy(a, inspection)))
+  await syncBoth()
+  const { data, deletedAt } = await agreed(inspection)
+  expect([data, deletedAt]).toEqual([{ ...inspection.data, notes: 'Calm' }, expect.any(String)])
+  expect(stateOf(a).rejections.size).toBe(0)
+})
+
 test('an edit that would make the merged record too large is rejected', async () => {
   await edit(a, inspection, { sketch: 'x'.repeat(20_000) })
   await edit(b, inspection, { sound: 'x'.repeat(20_000) })

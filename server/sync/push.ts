@@ -13,6 +13,7 @@ import { FastClockGuard } from './fastClocks'
 import { requireKnownHead } from './heads'
 import { withUserTransaction } from './userTransaction'
 import { findRecords } from './records'
+import { withValidData } from './rejectedTombstones'
 import { keepVersions, takeVersions } from './versions'
 
 function faultOf(record: AnyRecord, current: AnyRecord, merged: AnyRecord): string | null {
@@ -55,7 +56,7 @@ export async function push(
         const merged = mergeRecords(current, record)
         const reason = faultOf(record, current, merged)
         if (reason && !record.deletedAt) return { writeId, status: 'rejected', reason }
-        if (reason) bareTombstones.push({ ...record, data: {}, stamps: undefined })
+        if (reason) bareTombstones.push({ ...record, data: {} })
         else {
           accepted.push(record)
           newest.set(recordKey(record), merged)
@@ -66,8 +67,8 @@ export async function push(
 
       const waiting: AnyRecord[] = []
       for (const tombstone of bareTombstones) {
-        const data = newest.get(recordKey(tombstone))?.data
-        if (data) accepted.push({ ...tombstone, data })
+        const valid = newest.get(recordKey(tombstone))
+        if (valid) accepted.push(withValidData(tombstone, valid))
         else waiting.push(tombstone)
       }
       await keepVersions(db, userId, waiting)

@@ -54,6 +54,12 @@ export const BREAKAGES = [
     const accepted: AnyRecord[] = []`,
   },
   {
+    rule: 'What a damaged page held is downloaded again',
+    file: 'src/services/logbook/repair.ts',
+    from: 'cursor: null,',
+    to: '',
+  },
+  {
     rule: 'A restored server refuses a head that it does not know',
     file: 'server/sync/heads.ts',
     from: 'if (!known)',

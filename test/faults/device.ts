@@ -10,6 +10,8 @@ export class Device {
   confirmed = []
   /** The next storage fault: `{ kind, after }`, counted in accesses. */
   fault = null
+  /** The stored value that was last cut short: `{ key, text }`. */
+  damaged = null
 
   constructor(server, token, clockOffset) {
     Object.assign(this, { server, token, clockOffset })

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict'
 import {
   deletedRecord,
   editedRecord,
@@ -30,6 +31,8 @@ function atTime(time, work) {
   Date.now = () => time
   try {
     return work()
+  } catch (error) {
+    assert.fail(`A valid edit cannot be made\n${error}`)
   } finally {
     Date.now = now
   }
@@ -86,8 +89,8 @@ export class Keeper {
       const earliest = isAhead ? { updatedAt: new Date(this.now - 999).toISOString() } : record
       return { record, before, changed: Object.fromEntries(changed), isAhead, earliest }
     })
-    await device.logbook.commit(writes.map(({ record }) => record))
-    device.confirmed.push(...writes)
+    const op = await device.logbook.commit(writes.map(({ record }) => record))
+    device.confirmed.push(...writes.map(write => ({ ...write, op })))
     this.writes.push(...writes)
   }
 

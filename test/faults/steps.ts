@@ -39,6 +39,7 @@ const anyStep = weighted(
       after: fc.nat(12),
     }),
   ],
+  [2, step('damage', { device, pick: fc.nat(11), kept: fc.constantFrom(0, 0.3, 0.6, 0.9) })],
   [1, step('restart', { device })],
   [1, step('backUp')],
   [1, step('restore')],
