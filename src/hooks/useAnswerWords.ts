@@ -33,7 +33,7 @@ export function useAnswerWords(): (answers: QuickAnswers) => WordedAnswer[] {
     const findings = {
       queen: queen && !queenless && t(`queenStatus.${queenWords[queen]}`),
       queenless: queenless && t('flag.queenless'),
-      eggsSeen: sign(t('quickLog.eggs'), answers.eggsSeen),
+      eggsSeen: sign(t('queenStatus.eggs_only'), answers.eggsSeen),
       temperament: figure(t('rating.temperament.name'), answers.temperament),
       strength: figure(t('rating.strength.name'), answers.strength),
       swarmCells: sign(t('flag.swarmCells'), answers.swarmCells),

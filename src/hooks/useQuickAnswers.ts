@@ -1,4 +1,10 @@
-import { inEffect, withAnswer, withSpeech, type QuickAnswers } from '@/domain/quickLog/answers'
+import {
+  inEffect,
+  takingBack,
+  withAnswer,
+  withSpeech,
+  type QuickAnswers,
+} from '@/domain/quickLog/answers'
 import { answersOf, entryOn, hasEntryOn, type Entry } from '@/domain/quickLog/entry'
 import { hivePartition } from '@/services/logbook/partitionNames'
 import { answer } from '@/stores/quickLog/draftActions'
@@ -14,7 +20,11 @@ interface QuickAnswersView {
   /** What was tapped, with the gaps filled by what the notes say. */
   unsaved: QuickAnswers
   entry: Entry | null
+  /** What that entry holds. */
+  saved: QuickAnswers
   give: (change: QuickAnswers) => void
+  /** Drops unsaved answers. Giving null would also erase what the entry holds. */
+  takeBack: (change: QuickAnswers) => void
 }
 
 const NONE: QuickAnswers = {}
@@ -36,11 +46,13 @@ export function useQuickAnswers(hiveId: string): QuickAnswersView {
   const entry = useEntry(hiveId)
   const tapped = useQuickLog(({ drafts }) => drafts[hiveId]?.answers ?? NONE)
   const unsaved = withSpeech(tapped, readSpeech(tapped.notes ?? ''))
-  const answers = entry ? withAnswer(answersOf(entry), unsaved) : unsaved
+  const saved = entry ? answersOf(entry) : NONE
   return {
-    answers: inEffect(answers),
+    answers: inEffect(withAnswer(saved, unsaved)),
     unsaved,
     entry,
+    saved,
     give: change => answer(quickLog, hiveId, change),
+    takeBack: change => answer(quickLog, hiveId, takingBack(change, saved)),
   }
 }

@@ -5,7 +5,7 @@ import { colors, glove, radii, tones } from '@/constants/theme'
 import { GloveText } from './GloveText'
 import { fittingSize } from './textFit'
 import { useBounceGuard } from './useBounceGuard'
-import { useGloveWidth } from './useGloveWidth'
+import { shareOf, useGloveWidth } from './useGloveWidth'
 
 // A gloved finger rolls as it lifts, and the tap must still count.
 const ROLL_ALLOWANCE = 40
@@ -55,8 +55,9 @@ export function GloveButton(props: GloveButtonProps): ReactElement {
   const dark = checked || props.filled
   const color = dark ? colors.white : disabled ? colors.muted : colors.ink
   const [deaf, deafen] = useBounceGuard()
-  const minWidth = Math.min(glove.target, useGloveWidth(MOST_ABREAST))
-  const inside = useGloveWidth(props.abreast) - 2 * glove.border
+  const row = useGloveWidth()
+  const minWidth = Math.min(glove.target, shareOf(row, MOST_ABREAST))
+  const inside = shareOf(row, props.abreast) - 2 * glove.border
   const width = inside - (listed ? ICON_SIZE + 2 * glove.border : props.inset ? 2 * MARK_SIZE : 0)
   const lines = props.lines ?? (icon ? 2 : 1)
   const fitted = (text: string, size: number, most: number): number =>

@@ -21,11 +21,17 @@ const widths = new Map(
   WIDTHS.flatMap(([letters, ems]) => [...letters].map(it => [it, ems] as const)),
 )
 
+/** An accent adds no width. Remembered, because `normalize` is slow on Hermes. */
+function learnWidth(letter: string): number {
+  const base = letter.normalize('NFD').charAt(0)
+  const ems = widths.get(base) ?? (base < '\u2100' ? USUAL_WIDTH : SYMBOL_WIDTH)
+  widths.set(letter, ems)
+  return ems
+}
+
 function emsOf(word: string): number {
   let ems = 0
-  for (const letter of word.normalize('NFD').replace(/[\u0300-\u036f]/g, '')) {
-    ems += widths.get(letter) ?? (letter < '\u2100' ? USUAL_WIDTH : SYMBOL_WIDTH)
-  }
+  for (const letter of word) ems += widths.get(letter) ?? learnWidth(letter)
   return ems
 }
 

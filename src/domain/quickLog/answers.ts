@@ -63,6 +63,21 @@ export function withSpeech(tapped: QuickAnswers, spoken: QuickAnswers): QuickAns
   return withAnswer(spoken, tapped)
 }
 
+/** Takes back the answers that `change` names, but only as far as what is already `saved`. */
+export function takingBack(change: QuickAnswers, saved: QuickAnswers): QuickAnswers {
+  const restored = <T extends object>(names: T, values?: T): T =>
+    Object.fromEntries(
+      Object.keys(names).map(name => [name, values?.[name as keyof T] ?? null]),
+    ) as T
+  const { work, jobs, ticked, ...findings } = change
+  return {
+    ...restored(findings, saved),
+    work: work && restored(work, saved.work),
+    jobs: jobs && restored(jobs, saved.jobs),
+    ticked: ticked && restored(ticked),
+  }
+}
+
 /** "Queenless" covers the queen's row without erasing it, so unticking it brings the row back. */
 export function inEffect(answers: QuickAnswers): QuickAnswers {
   if (!answers.queenless) return answers

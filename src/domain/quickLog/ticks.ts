@@ -5,14 +5,18 @@ import type { QuickAnswers } from './answers'
 const workFor = ({ kind }: StandingJob): ActionKind | undefined =>
   isJobKind(kind) ? kind : undefined
 
-/** A job of a kind is ticked by its work, whether that came from the brief, the panel or speech. */
-export function isTicked(job: StandingJob, unsaved: QuickAnswers): boolean {
+/**
+ * A job of a kind is ticked by its work, whether that came from the brief, the panel or speech.
+ * Work that was `saved` before the job was noted does not count.
+ */
+export function isTicked(job: StandingJob, answers: QuickAnswers, saved: QuickAnswers): boolean {
   const kind = workFor(job)
-  return !!(kind ? unsaved.work?.[kind] : unsaved.ticked?.[job.id])
+  const ticked = !!answers.ticked?.[job.id]
+  return kind ? !!answers.work?.[kind] && (ticked || !saved.work?.[kind]) : ticked
 }
 
-/** The answer that ticks a job off, or takes that back. */
-export function tickOf(job: StandingJob, done: boolean): QuickAnswers {
+/** The answer that ticks a job off. */
+export function tickOf(job: StandingJob): QuickAnswers {
   const kind = workFor(job)
-  return { ticked: { [job.id]: done || null }, work: kind && { [kind]: done ? {} : null } }
+  return { ticked: { [job.id]: true }, work: kind && { [kind]: {} } }
 }

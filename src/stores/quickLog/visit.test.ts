@@ -11,6 +11,7 @@ import {
   startPhone,
 } from '@test/support/quickLog'
 import { aHive, aJob, anAction, anApiary, anInspection, daysAgo } from '@test/support/records'
+import { takingBack } from '@/domain/quickLog/answers'
 import { loggedHives } from '@/domain/quickLog/round'
 import { tickOf } from '@/domain/quickLog/ticks'
 import { addDays, dayOf } from '@/domain/time/days'
@@ -104,7 +105,7 @@ describe('one Save, one Undo', () => {
     ])
     const before = phone.summary()
     const status = () => hiveIndexOf(phone.logbook.state.getState()).hiveById.get(first).data.status
-    for (const job of before.work.jobs) answer(phone.quickLog, first, tickOf(job, true))
+    for (const job of before.work.jobs) answer(phone.quickLog, first, tickOf(job))
     await phone.log({ ...ANSWERS, work: { died: {} }, jobs: { other: { text: 'Scorch the box' } } })
     const after = { work: { supers: 1, jobs: [{ text: 'Scorch the box' }] }, inspectionCount: 1 }
     expect(phone.logbook.state.getState().waiting.size).toBe(1)
@@ -183,6 +184,22 @@ describe('today’s entry', () => {
     startAnother(phone.quickLog, first)
     await phone.log({ ...ANSWERS, strength: 1 })
     expect(dataOf(await phone.saved())).toMatchObject([{ strength: 3 }, { strength: 1 }])
+  })
+
+  test('keeps its feed when the job to feed again is ticked and unticked, and gains one if ticked', async () => {
+    const phone = await inRound()
+    const saved = { work: { fed: {} }, jobs: { fed: {} } }
+    await phone.log(saved)
+    const tick = tickOf(phone.summary().work.jobs[0])
+    const counts = async () => [
+      (await phone.saved('action')).length,
+      phone.summary().work.jobs?.length,
+    ]
+    answer(phone.quickLog, first, tick)
+    await phone.log(takingBack(tick, saved))
+    expect(await counts()).toEqual([1, 1])
+    await phone.log(tick)
+    expect(await counts()).toEqual([2, undefined])
   })
 
   test('ends when the hive is moved', async () => {

@@ -6,8 +6,10 @@ import { needsAttention } from '@/domain/inspection/summary'
 import type { Round } from '@/domain/quickLog/round'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useLoggedHives } from '@/hooks/useLoggedHives'
+import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSummaries } from '@/hooks/useSummaries'
 import { useUnsynced } from '@/hooks/useUnsynced'
+import { holdsAnswers } from '@/stores/quickLog/quickLogState'
 import { BringCard } from './BringCard'
 
 // Names up to this long fit two to a row.
@@ -36,11 +38,12 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
   const { records, photos, isAllSynced } = useUnsynced()
   const width = useGloveWidth()
   const logged = useLoggedHives(round)
+  const drafts = useQuickLog(state => state.drafts)
+  const unsaved = round.hiveIds.filter(id => holdsAnswers(drafts[id]))
   const missed = round.hiveIds.filter(id => !logged.has(id))
   const troubled = round.hiveIds.filter(id => needsAttention(summaries.get(id)))
-  const hives = [...new Set([...missed, ...troubled, ...round.hiveIds])].flatMap(
-    id => hiveById.get(id) ?? [],
-  )
+  const unsettled = new Set([...missed, ...unsaved, ...troubled])
+  const hives = [...new Set([...unsettled, ...round.hiveIds])].flatMap(id => hiveById.get(id) ?? [])
   const title = t('round.doneCount', { done: logged.size, total: round.hiveIds.length })
 
   function reasonsFor(hiveId: string, most: number): string {
@@ -48,6 +51,7 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
     const lowScore = flags.length === 0 && troubled.includes(hiveId)
     const reasons = [
       !logged.has(hiveId) && t('round.missed'),
+      holdsAnswers(drafts[hiveId]) && t('hive.unsaved'),
       lowScore && t('score.value', { score: latest?.score }),
       ...flags.map(flag => t(`flag.${flag}`)),
     ].filter(Boolean)
@@ -77,7 +81,7 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
           captionSize: 16,
           name: `${name}, ${reasonsFor(id, 2)}`,
           invalid: troubled.includes(id),
-          checked: logged.has(id) && !troubled.includes(id),
+          checked: !unsettled.has(id),
           inset: true,
           size: 22,
           onPress: () => onJump(id),

@@ -32,7 +32,7 @@ export function useBrief(hive: HiveRecord): Brief {
   const today = useToday()
   const workText = useWorkText()
   const treatment = useTreatmentNote(hive.id)
-  const { unsaved, entry, give } = useQuickAnswers(hive.id)
+  const { answers, saved, entry, give, takeBack } = useQuickAnswers(hive.id)
   const { flags = [], work, inspectedAt, lastNote } = useHiveSummary(hive.id) ?? {}
   const queenYear = queenYearOf(hive.data, work)
 
@@ -40,17 +40,18 @@ export function useBrief(hive: HiveRecord): Brief {
     const count = job.dueOn ? daysBetween(today, job.dueOn) : null
     const due =
       count !== null && (count > 0 ? t('quickLog.inDays', { count }) : t('quickLog.dueNow'))
-    const checked = isTicked(job, unsaved)
+    const checked = isTicked(job, answers, saved)
     const label = [workText.job(job), due].filter(Boolean).join(', ')
-    return { ...TICK, label, checked, onPress: () => give(tickOf(job, !checked)) }
+    return { ...TICK, label, checked, onPress: () => (checked ? takeBack : give)(tickOf(job)) }
   }
-  const cellsGone = unsaved.swarmCells === false
+  // Cells found today are for the next visit to answer: a tick now would erase the finding.
+  const asksOfCells = flags.includes('swarmCells') && !saved.swarmCells
+  const cellsGone = answers.swarmCells === false
   const swarmTick = {
     ...TICK,
     label: t('quickLog.noSwarmCells'),
     checked: cellsGone,
-    onPress: () =>
-      give({ swarmCells: cellsGone ? (entry?.inspection?.data.swarmCells ?? null) : false }),
+    onPress: () => (cellsGone ? takeBack : give)({ swarmCells: false }),
   }
 
   function noteWords({ at, text }: NonNullable<typeof lastNote>): string {
@@ -66,9 +67,6 @@ export function useBrief(hive: HiveRecord): Brief {
       ...(queenYear ? [workText.queen(queenYear)] : []),
     ],
     note: lastNote ? noteWords(lastNote) : null,
-    ticks: [
-      ...(flags.includes('swarmCells') ? [swarmTick] : []),
-      ...(work?.jobs ?? []).map(jobTick),
-    ],
+    ticks: [...(asksOfCells ? [swarmTick] : []), ...(work?.jobs ?? []).map(jobTick)],
   }
 }
