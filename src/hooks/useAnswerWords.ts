@@ -23,7 +23,7 @@ export function useAnswerWords(): (answers: QuickAnswers) => WordedAnswer[] {
   const workText = useWorkText()
   const pair = (name: string, value: string): string => t('common.pair', { name, value })
   const figure = (name: string, value?: number | null): string | false =>
-    value != null && pair(name, formats.number(value))
+    value != null && pair(name, formats.number(value)).replace(/ (?=\S+$)/, '\u00A0')
   const sign = (name: string, seen?: boolean | null): string | false =>
     seen != null && (seen ? name : pair(name, t('common.no')))
 

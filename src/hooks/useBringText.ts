@@ -6,6 +6,6 @@ import { useSummaries } from './useSummaries'
 export function useBringText(hiveIds: readonly string[]): string {
   const { t } = useTranslation()
   return toBring(hiveIds, useSummaries())
-    .map(({ kind, count }) => t(`bring.${kind}`, { count }))
+    .map(({ kind, count }) => t(`bring.${kind}`, { count }).replace(/(\d) /, '$1\u00A0'))
     .join(', ')
 }

@@ -57,9 +57,16 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
           onPress: () => onJump(id),
         })}
       >
-        <GloveButton size={16} lines={2} label={t('round.end')} onPress={() => onJump(null)} />
+        <GloveButton
+          abreast={3.7}
+          size={16}
+          lines={2}
+          label={t('round.end')}
+          onPress={() => onJump(null)}
+        />
         <GloveButton
           filled
+          abreast={3.7}
           size={16}
           label={t('glove.back')}
           onPress={() => onJump(round.current)}

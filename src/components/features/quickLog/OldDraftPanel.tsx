@@ -78,6 +78,7 @@ export function OldDraftPanel({ hive, draft, children }: OldDraftPanelProps): Re
 const styles = StyleSheet.create({
   draft: {
     flex: 1,
+    justifyContent: 'center',
     gap: glove.gap,
     padding: space.md,
     borderRadius: radii.card,

@@ -44,6 +44,7 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
   const troubled = round.hiveIds.filter(id => needsAttention(summaries.get(id)))
   const unsettled = new Set([...missed, ...unsaved, ...troubled])
   const hives = [...new Set([...unsettled, ...round.hiveIds])].flatMap(id => hiveById.get(id) ?? [])
+  const columns = hives.every(({ data }) => data.name.length <= SHORT_NAME) ? 2 : 1
   const title = t('round.doneCount', { done: logged.size, total: round.hiveIds.length })
 
   function reasonsFor(hiveId: string, most: number): string {
@@ -74,10 +75,10 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
       {isAllSynced && <Tally text={t('round.allSynced')} />}
       <PagedGrid
         items={hives}
-        columns={hives.every(({ data }) => data.name.length <= SHORT_NAME) ? 2 : 1}
+        columns={columns}
         buttonFor={({ id, data: { name } }) => ({
           label: name,
-          caption: reasonsFor(id, 1),
+          caption: reasonsFor(id, columns === 1 ? 2 : 1),
           captionSize: 16,
           name: `${name}, ${reasonsFor(id, 2)}`,
           invalid: troubled.includes(id),

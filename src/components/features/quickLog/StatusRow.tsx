@@ -45,7 +45,7 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
   const confirming = !message && syncState
   const undoable = save && onUndo && (!failure || failure === 'undo')
   const width = useGloveWidth() - (undoable ? 2 : 1) * (glove.target + glove.gap) - 2 * space.sm
-  const text = message ?? title
+  const text = message ?? (syncState ? t(`glove.saveState.${syncState}`) : title)
   return (
     <GloveRow style={styles.row}>
       <GloveButton share={0} icon="close" label={t('glove.close')} onPress={onClose} />
@@ -60,8 +60,8 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
       >
         {confirming ? (
           <>
-            <GloveText size={18} color={colors.white}>
-              {t(`glove.saveState.${syncState}`)}
+            <GloveText size={fittingSize(text, 18, { width, lines: 1 })} color={colors.white}>
+              {text}
             </GloveText>
             <GloveText size={(hiveName?.length ?? 0) > 20 ? 12 : 16} lines={2} color={colors.white}>
               {hiveName}
