@@ -42,7 +42,7 @@ function awardBadges({ logbook, quickLog }: Session): () => void {
   }
   const stops = [
     logbook.state.subscribe(({ waiting }) => (hasSaved ||= waiting.size > 0)),
-    logbook.state.subscribe((now, before) => now.download !== before.download && request()),
+    logbook.state.subscribe((now, before) => now.isComplete !== before.isComplete && request()),
     onOverviewChange(logbook, request),
     quickLog.state.subscribe(request),
     useNoticeStore.subscribe(request),
@@ -54,9 +54,11 @@ function awardBadges({ logbook, quickLog }: Session): () => void {
 
 async function sendBadges({ logbook, http }: Session): Promise<void> {
   const synced = await logbook.read([typePartition('badge')])
-  const records = (await ownBadges(logbook)).filter(
-    own => !synced.some(badge => badge.id === own.id && includesVersion(badge, own)),
-  )
+  const records = (await ownBadges(logbook)).filter(own => {
+    const badge = synced.find(({ id }) => id === own.id)
+    // Not by version alone: the server sets back the stamps of a clock that runs fast.
+    return !badge || (!badge.deletedAt !== !own.deletedAt && !includesVersion(badge, own))
+  })
   if (records.length > 0) await createSyncApi(http).push({ records })
 }
 
