@@ -34,7 +34,7 @@ test('says what waits and when it last synced, also after a restart', async ({ p
   expect(await account.pull('inspection')).toHaveLength(1)
 })
 
-test('a refused record says why, opens for editing, and can be retried', async ({
+test('a rejected record says why, opens for editing, and can be retried', async ({
   page,
   keeper,
 }) => {
@@ -46,9 +46,12 @@ test('a refused record says why, opens for editing, and can be retried', async (
   })
   await logHive(page)
   await expect(shown(page, '1 record could not be synced')).toBeVisible()
+  await row(page, 'Orchard').click()
+  await expect(row(page, 'Hive 1')).toContainText('Sync error')
+  await button(page, 'Back').click()
   await button(page, 'Review').click()
   await expect(shown(page, 'did not accept this entry: Temperament')).toBeVisible()
-  await screenshot(page, 'sync-refused')
+  await screenshot(page, 'sync-rejected')
   await button(page, 'Edit').click()
   await expect(page).toHaveURL(/\/hive\/.+\/inspection\/.+\/edit$/)
 

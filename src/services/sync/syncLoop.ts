@@ -29,7 +29,6 @@ function pauseAfter(failures: number): number {
 }
 
 function outcomeOf(error: unknown): SyncOutcome {
-  logError('syncing', error)
   if (!(error instanceof ApiFailure)) return 'failed'
   if (error.status === 401) return 'signedOut'
   return error.status === null ? 'unreachable' : 'failed'
@@ -49,7 +48,10 @@ export function startSyncLoop(logbook: Logbook, api: SyncApi, listener: SyncList
   }
 
   async function attempt(): Promise<boolean> {
-    const outcome = await catchUp().catch(outcomeOf)
+    const outcome = await catchUp().catch((error: unknown) => {
+      if (!scheduler.isStopped) logError('syncing', error)
+      return outcomeOf(error)
+    })
     if (!scheduler.isStopped) listener.onOutcome(outcome)
     if (outcome === 'signedOut') stop()
     return outcome === 'synced'
