@@ -5,6 +5,7 @@ import { createAccount } from '@test/support/account'
 import { anApiaryWithHives } from '@test/support/records'
 import { answer, button, field, heading, row, screenshot, shown, signIn } from './support/app'
 import { expect, test } from './support/fixtures'
+import { storedValues } from './support/deviceStore'
 
 const NEW_PASSWORD = 'fresh foundation'
 
@@ -23,16 +24,7 @@ async function resetWith(page, code) {
   await button(page, 'Set password and sign in').click()
 }
 
-const storedKeys = page =>
-  page.evaluate(
-    () =>
-      new Promise(resolve => {
-        indexedDB.open('beekeeping-log').onsuccess = ({ target: { result: db } }) => {
-          const read = db.transaction('values').objectStore('values').getAllKeys()
-          read.onsuccess = () => resolve(read.result)
-        }
-      }),
-  )
+const storedKeys = async page => Object.keys(await storedValues(page))
 
 test('a forgotten password is reset with the operator’s code', async ({ page, server }) => {
   const { email } = await createAccount(server.url, anApiaryWithHives(1).records)
@@ -117,6 +109,11 @@ test('deleting offers the download, then empties the server and the device', asy
   const data = JSON.parse(strFromU8(files['account.json']))
   expect(data.records).toEqual(expect.arrayContaining(records))
   await screenshot(page, 'delete-account')
+
+  await secret(page, 'Password').fill('a guess')
+  await button(sheet, 'Delete everything').click()
+  await expect(shown(page, 'The current password is wrong')).toBeVisible()
+  await secret(page, 'Password').fill(account.password)
 
   // A captive portal answers 200 to anything.
   await page

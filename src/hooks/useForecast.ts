@@ -8,6 +8,7 @@ import {
 import { sampleWeek } from '@/domain/weather/sampleWeek'
 import { fetchWeather } from '@/services/api/weather'
 import { readJson, writeJson } from '@/services/storage/keyValue'
+import { logged } from '@/services/diagnostics/errorLog'
 import { useSession } from './useSession'
 
 const REFRESH_MS = 15 * 60_000
@@ -30,7 +31,7 @@ export function useForecast(coordinates: Coordinates): ForecastView {
       if (logbook.readOnly) return sampleWeek(Date.now())
       const forecast = await fetchWeather(http, coordinates)
       // Only the offline copy is lost if this fails.
-      writeJson(logbook.deviceOnly, key, forecast).catch(() => {})
+      writeJson(logbook.deviceOnly, key, forecast).catch(logged('storing a forecast'))
       return forecast
     },
     retry: false,

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PDF_ROW_LIMIT, type ReportRequest } from '@/domain/reports/request'
 import type { PreparedReport } from '@/services/reports/prepareReport'
-import { logged } from '@/services/diagnostics/errorLog'
+import { logError, logged } from '@/services/diagnostics/errorLog'
 import { useFormats } from './useFormats'
 import { useSession } from './useSession'
 import { useSettings } from './useSettings'
@@ -35,7 +35,10 @@ export function useReportExport(): ReportExport {
 
   function share(report: PreparedReport): Promise<void> {
     onProgress(1)
-    return report.share().then(cancel, () => stop(t('reports.failed')))
+    return report.share().then(cancel, (error: unknown) => {
+      logError('sharing a report', error)
+      stop(t('reports.failed'))
+    })
   }
 
   async function start(request: ReportRequest): Promise<void> {

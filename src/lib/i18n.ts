@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next'
 import english from '@/locales/en.json'
 import { pickLanguage, tagOf } from '@/locales/languages'
 import { loadTexts } from '@/locales/texts'
+import { logged } from '@/services/diagnostics/errorLog'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -29,7 +30,7 @@ let wanted = i18n.language
 export async function speak(locale: string): Promise<void> {
   const language = pickLanguage([locale])
   wanted = language
-  const texts = await loadTexts(language).catch(() => null)
+  const texts = await loadTexts(language).catch(logged('loading a language', null))
   // A later choice may have loaded first.
   if (!texts || wanted !== language) return
   const tag = tagOf(language)

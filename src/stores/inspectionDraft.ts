@@ -6,6 +6,7 @@ import type { Units } from '@/domain/records/settings'
 import { newId } from '@/services/device/random'
 import { readJson, writeJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/logbook/logbook'
+import { logged } from '@/services/diagnostics/errorLog'
 import { draftedHives, INSPECTION_DRAFT_PREFIX } from './draftedHives'
 import { openDraftSlot, savedFromDraft } from './draftRecovery'
 
@@ -52,7 +53,7 @@ export async function openInspectionDraft(
   const storage = logbook.deviceOnly
   const [{ stored, unreadable, keep: write }, guided] = await Promise.all([
     openDraftSlot<InspectionDraft>(logbook, INSPECTION_DRAFT_PREFIX + hiveId, outline),
-    readJson<boolean>(storage, GUIDED_KEY).catch(() => false),
+    readJson<boolean>(storage, GUIDED_KEY).catch(logged('reading a preference', false)),
   ])
   const saved = stored ? await savedFromDraft(logbook, hiveId, stored) : []
   const unfinished = saved.length > 0 ? null : stored

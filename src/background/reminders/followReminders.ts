@@ -7,6 +7,7 @@ import { notifier } from '@/services/device/notifier'
 import type { Logbook } from '@/services/logbook/logbook'
 import { useSessionStore, type Session } from '@/stores/sessionStore'
 import { CHECKLISTS, onOverviewChange } from '@/services/logbook/overview'
+import { logged } from '@/services/diagnostics/errorLog'
 import {
   keepCalendarChoice,
   mirrorCalendar,
@@ -39,10 +40,7 @@ const isOpen = (logbook: Logbook): boolean =>
   useSessionStore.getState().session?.logbook === logbook
 
 const fails = (work: Promise<void>): Promise<boolean> =>
-  work.then(
-    () => false,
-    () => true,
-  )
+  work.then(() => false, logged('placing reminders', true))
 
 async function refreshNotifications(logbook: Logbook): Promise<void> {
   const notifications = await notifier.permission()
@@ -69,7 +67,7 @@ export function refreshReminders(logbook: Logbook): Promise<void> {
 
 /** The system asks the keeper only if it still may. Never rejects. */
 export async function askForNotifications(logbook: Logbook): Promise<void> {
-  await notifier.requestPermission().catch(() => {})
+  await notifier.requestPermission().catch(logged('asking for notifications'))
   await refreshReminders(logbook)
 }
 
@@ -113,7 +111,7 @@ export function followReminders({
     if (isOpen(logbook)) return
     void serially(async () => {
       useReminderStore.setState(useReminderStore.getInitialState())
-      await notifier.clear().catch(() => {})
+      await notifier.clear().catch(logged('clearing notifications'))
     })
   }
 }

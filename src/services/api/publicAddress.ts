@@ -6,6 +6,7 @@ import {
 } from '@/domain/harvests/provenance'
 import { readJson, writeJson, type KeyValue } from '../storage/keyValue'
 import { request, type Http } from './http'
+import { logged } from '../diagnostics/errorLog'
 
 const KEY = 'publicAddress'
 
@@ -17,7 +18,7 @@ export function serverAddress(): string {
 /** Keeps the answer, so that labels print offline. */
 export async function fetchPublicAddress(http: Http, storage: KeyValue): Promise<PublicAddress> {
   const address = await request(http, publicAddressSchema, { url: PUBLIC_ADDRESS_PATH })
-  await writeJson(storage, KEY, address).catch(() => {})
+  await writeJson(storage, KEY, address).catch(logged('storing the public address'))
   return address
 }
 

@@ -14,6 +14,7 @@ import type { Logbook } from '../logbook/logbook'
 import { newRecord } from '../writes/recordWrites'
 import { hivePartition } from '../logbook/partitionNames'
 import { WeatherLookup } from './weatherLookup'
+import { logged } from '../diagnostics/errorLog'
 
 const HIVES_PER_PASS = 25
 
@@ -74,7 +75,9 @@ export class WeatherAttacher {
 
   /** Adds the hive's new weather records to `found`. False if the rest must wait. */
   private async collect({ hiveId, mark }: Task, found: AnyRecord[]): Promise<boolean> {
-    const history = await this.logbook.read([hivePartition(hiveId)]).catch(() => [])
+    const history = await this.logbook
+      .read([hivePartition(hiveId)])
+      .catch(logged('reading records', []))
     const places = placesOf(this.logbook.state.getState())
     const gaps = weatherGaps(history, visit => knownApiaryId(places, visit, visit.at))
       .filter(({ time }) => time >= Date.now() - WEATHER_REACH_MS)

@@ -10,6 +10,7 @@ import {
 import type { Http } from '../api/http'
 import { fetchWeather } from '../api/weather'
 import { readJson, writeJson, type KeyValue } from '../storage/keyValue'
+import { logged } from '../diagnostics/errorLog'
 
 const MISSES_KEY = 'weatherMisses'
 const MOST_MISSES = 5000
@@ -48,7 +49,9 @@ export class WeatherLookup {
     if (this.isResting) return 'later'
 
     this.recentCalls.push(Date.now())
-    const reply = await fetchWeather(this.http, coordinates, hour).catch(() => null)
+    const reply = await fetchWeather(this.http, coordinates, hour).catch(
+      logged('fetching weather', null),
+    )
     this.failures = reply ? 0 : this.failures + 1
     if (!reply) return this.rest(Math.min(HOUR_MS, 5000 * 2 ** this.failures))
     // Sample weather never goes on a real record.

@@ -3,6 +3,7 @@ import { fetchPlan, verifyPurchase } from '../api/billing'
 import { ApiFailure, type Http } from '../api/http'
 import type { AppStore, Transaction } from '../device/appStore'
 import type { Billing } from './billing'
+import { logError, logged } from '../diagnostics/errorLog'
 
 export interface StoreBilling extends Billing {
   /** Hears of purchases that complete by themselves: renewals, approvals, cash payments. */
@@ -30,7 +31,12 @@ export function createStoreBilling(store: AppStore, http: Http, userId: string):
       throw error
     })
     if (state === 'pending') behind = true
-    else await finish().catch(() => (behind = true))
+    else {
+      await finish().catch((error: unknown) => {
+        logError('finishing a purchase', error)
+        behind = true
+      })
+    }
     return state
   }
 
@@ -77,7 +83,9 @@ export function createStoreBilling(store: AppStore, http: Http, userId: string):
       await deliverOwned(true)
     },
     listen: onVerified =>
-      store.onTransaction(transaction => void deliver(transaction).then(onVerified, () => {})),
+      store.onTransaction(
+        transaction => void deliver(transaction).then(onVerified, logged('verifying a purchase')),
+      ),
     async catchUp() {
       if (!behind) return false
       behind = false

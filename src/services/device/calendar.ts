@@ -5,6 +5,7 @@ import { addDays } from '@/domain/time/days'
 import type { AllDayEvent } from '@/domain/reminders/calendarDays'
 import { i18n } from '@/lib/i18n'
 import { accessOf, type DeviceAccess } from './deviceAccess'
+import { logged } from '../diagnostics/errorLog'
 
 /** `id` is the one that `put` last gave for this event. */
 export interface DeviceCalendar {
@@ -57,7 +58,9 @@ async function chooseCalendar(): Promise<string> {
 async function findEvents({ reference, day }: AllDayEvent, id?: string): Promise<string[]> {
   const calendarIds = (await writableCalendars()).map(calendar => calendar.id)
   const [from, to] = [new Date(addDays(day, -1)), new Date(addDays(day, 2))]
-  const known = id ? await Calendar.getEventAsync(id).catch(() => null) : null
+  const known = id
+    ? await Calendar.getEventAsync(id).catch(logged('finding a calendar event', null))
+    : null
   const nearby = calendarIds.length > 0 ? await Calendar.getEventsAsync(calendarIds, from, to) : []
   const ours = [known, ...nearby].flatMap(event =>
     event?.notes?.includes(reference) ? event.id : [],

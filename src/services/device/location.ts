@@ -1,4 +1,5 @@
 import * as Location from 'expo-location'
+import { logged } from '../diagnostics/errorLog'
 
 // Under trees a fix may never come, and the form must not wait for ever.
 const FIX_DEADLINE_MS = 20_000
@@ -17,5 +18,5 @@ async function askDevice(): Promise<Fix> {
 }
 
 export function findCurrentLocation(): Promise<Fix> {
-  return askDevice().catch(() => 'unavailable')
+  return askDevice().catch(logged('finding the location', 'unavailable'))
 }

@@ -13,7 +13,7 @@ const indexes = new WeakMap<readonly AnyRecord[], CoreIndex>()
 /** Built once for each change of the core partition, however many screens ask. */
 function indexCore({ partitions }: LogbookState): CoreIndex {
   const core = partitions[CORE_PARTITION]
-  if (typeof core !== 'object') throw new Error('A logbook opens with its core shelf')
+  if (typeof core !== 'object') throw new Error('A logbook opens with its core partition')
   const index = indexes.get(core) ?? {
     hiveIndex: indexHives(core),
     settings: liveOfType(core, 'settings')[0],

@@ -1,6 +1,7 @@
 import { openDB, type IDBPDatabase } from 'idb'
 import type { PhotoFiles } from './photoFiles'
 
+// The name that browsers already have it stored under.
 const PHOTO_FILES = 'pictures'
 
 export function openPhotoFiles(userId: string): PhotoFiles {

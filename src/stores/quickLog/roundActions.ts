@@ -13,6 +13,7 @@ import {
 } from '@/domain/quickLog/round'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { readJson, writeJson } from '@/services/storage/keyValue'
+import { logged } from '@/services/diagnostics/errorLog'
 import { raiseShield } from '../shieldStore'
 import { holdsAnswers, NO_TROUBLE, withoutEmptyDrafts } from './quickLogState'
 import type { QuickLog } from './quickLogStore'
@@ -39,7 +40,9 @@ export async function finishRound(quickLog: QuickLog, apiaryId: string): Promise
   if (round.done.length > 0) {
     // The order is a convenience, so a fault in keeping it stops nothing.
     const { deviceOnly } = quickLog.logbook
-    await writeJson(deviceOnly, walkKey(apiaryId), walkedOrder(round)).catch(() => {})
+    await writeJson(deviceOnly, walkKey(apiaryId), walkedOrder(round)).catch(
+      logged('storing the walking order'),
+    )
   }
   const { [apiaryId]: _finished, ...rounds } = quickLog.state.getState().rounds
   await quickLog.change({ rounds })
@@ -58,7 +61,9 @@ export async function enterRound(quickLog: QuickLog, apiaryId: string): Promise<
     if (!roundUnderWay(rounds, id, Date.now())) await finishRound(quickLog, id)
   }
   const { deviceOnly } = quickLog.logbook
-  const lastWalk = await readJson<string[]>(deviceOnly, walkKey(apiaryId)).catch(() => null)
+  const lastWalk = await readJson<string[]>(deviceOnly, walkKey(apiaryId)).catch(
+    logged('reading the walking order'),
+  )
   const order = walkingOrder(active, lastWalk ?? [])
   // The last round's Undo must not reach into this one.
   if (lastSave?.apiaryId === apiaryId) quickLog.state.setState({ lastSave: null })

@@ -22,6 +22,7 @@ import { sharePdf } from '@/services/device/documents'
 import { editedRecord, sharedRecord } from '@/services/writes/recordWrites'
 import { notify } from '@/stores/noticeStore'
 import { openUpgrade } from '@/stores/planStore'
+import { logError } from '@/services/diagnostics/errorLog'
 import { BatchNotices } from '../batches/BatchNotices'
 import { ProGate } from '../plans/ProGate'
 import { LabelFields } from './LabelFields'
@@ -68,9 +69,10 @@ export function LabelForm({
     if (!url) return
     const title = t('label.fileName', { number: issued?.number })
     const run = { ...label, layout: layoutOf(label), url, title, language: languageOf(label) }
-    await sharePdf(labelSheets(run)).catch(() =>
-      notify({ failed: true, text: t('label.printFailed') }),
-    )
+    await sharePdf(labelSheets(run)).catch((error: unknown) => {
+      logError('printing labels', error)
+      notify({ failed: true, text: t('label.printFailed') })
+    })
   }
 
   /** Saving puts the producer and region on the buyers' page. */

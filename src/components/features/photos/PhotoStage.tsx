@@ -7,6 +7,7 @@ import { AppText, RoundButton } from '@/components/ui'
 import { colors, sizes, space } from '@/constants/theme'
 import type { PhotoRecord } from '@/domain/attachments/photos'
 import { usePhotoFile } from '@/hooks/usePhotoUri'
+import { logged } from '@/services/diagnostics/errorLog'
 import type { ZoomablePhotoProps } from './ZoomablePhoto'
 
 function StillPhoto({ uri, label, zoom }: ZoomablePhotoProps): ReactElement {
@@ -15,7 +16,9 @@ function StillPhoto({ uri, label, zoom }: ZoomablePhotoProps): ReactElement {
 }
 
 // A browser that lost its signal before it had stored the whole app still has the buttons.
-const ZoomablePhoto = lazy(() => import('./ZoomablePhoto').catch(() => ({ default: StillPhoto })))
+const ZoomablePhoto = lazy(() =>
+  import('./ZoomablePhoto').catch(logged('loading the photo viewer', { default: StillPhoto })),
+)
 
 const BUTTON_ZOOM = 3
 
