@@ -28,7 +28,7 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
         key: 'queen',
         value: row => queenFinding(row) && words(`queenStatus.${queenFinding(row)}`),
       },
-      { key: 'eggs', value: row => yesNo(row.eggsSeen) },
+      { key: 'eggs', value: row => yesNo(row.eggsSeen), sparse: true },
       { key: 'broodPattern', value: row => row.broodPattern },
       { key: 'temperament', value: row => row.temperament },
       { key: 'strength', value: row => row.strength },
@@ -45,7 +45,7 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
         csvOnly: true,
       },
       { key: 'mitesPer100', value: row => rounded(mitesPer100(row)) },
-      { key: 'miteDrop', value: row => row.miteDropPerDay },
+      { key: 'miteDrop', value: row => row.miteDropPerDay, sparse: true },
       { key: 'swarmCells', value: row => yesNo(row.swarmCells) },
       {
         key: 'disease',
@@ -56,7 +56,7 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
             .join(', ') ||
             yesNo(signs.length > 0)),
       },
-      { key: 'checkNextVisit', value: row => yesNo(row.checkNextVisit) },
+      { key: 'checkNextVisit', value: row => yesNo(row.checkNextVisit), sparse: true },
       {
         key: 'queenAnswer',
         value: row => row.queenAnswer && words(`common.${row.queenAnswer}`),

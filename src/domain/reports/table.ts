@@ -12,6 +12,8 @@ export interface Column<Row> {
   value: (row: Row) => Cell
   /** Left out of the PDF, where the page is too narrow or another section has it. */
   csvOnly?: boolean
+  /** Seldom filled in, so the PDF makes room for it only if a row has it. */
+  sparse?: boolean
   /** Holds `YYYY-MM-DD` dates, which the PDF writes the keeper's way. */
   dated?: boolean
 }
@@ -24,7 +26,14 @@ export interface Table {
 }
 
 export function tabulate<Row>(columns: Column<Row>[], rows: readonly Row[]): Table {
-  return { columns, rows: rows.map(row => columns.map(({ value }) => value(row))) }
+  const cells = rows.map(row => columns.map(({ value }) => value(row)))
+  const isEmpty = (index: number): boolean => cells.every(row => (row[index] ?? '') === '')
+  return {
+    columns: columns.map((column, index) =>
+      column.sparse && isEmpty(index) ? { ...column, csvOnly: true } : column,
+    ),
+    rows: cells,
+  }
 }
 
 /** Each total gives its cells by column key. */

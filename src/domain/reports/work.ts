@@ -65,10 +65,8 @@ export function workTable(records: readonly AnyRecord[], context: ReportContext)
     { key: 'job.done', value: row => row.doneAt && dayOf(row.doneAt), dated: true },
     { key: 'notes', value: row => row.notes },
   ]
-  // Each kind fills only a few columns, so the page has room only for those in use.
-  const fitted = columns.map(column => ({
-    ...column,
-    csvOnly: column.csvOnly || rows.every(row => (column.value(row) ?? '') === ''),
-  }))
-  return tabulate(fitted, rows)
+  return tabulate(
+    columns.map(column => ({ ...column, sparse: true })),
+    rows,
+  )
 }

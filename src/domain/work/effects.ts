@@ -17,7 +17,7 @@ export interface Story {
   history: readonly AnyRecord[]
 }
 
-export interface Effects {
+interface Effects {
   hives: Map<string, Partial<Pick<Hive, 'status' | 'apiaryId'>>>
   /** By action id, the moves that now begin somewhere else. */
   moveStarts: Map<string, string>

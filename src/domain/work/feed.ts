@@ -3,7 +3,7 @@ import { dayOf } from '../time/days'
 import { seasonOf, type Hemisphere } from '../time/seasons'
 
 /** Litres of syrup and kilograms of the rest. `times` also counts feeds that gave no amount. */
-export type FeedTotal = Partial<Record<Feed, number>> & { times: number }
+type FeedTotal = Partial<Record<Feed, number>> & { times: number }
 
 export interface FeedSummary {
   /** Each kind of feed with the last amount given of it, the most recently used first. */

@@ -13,7 +13,7 @@ const fields = z.object({
 })
 
 export type JobValues = z.output<typeof fields>
-export type JobTyped = JobValues & { dated: boolean; dueOn: string }
+type JobTyped = JobValues & { dated: boolean; dueOn: string }
 
 export const jobFormSchema: z.ZodType<JobValues, JobTyped> = z
   .custom<JobTyped>()

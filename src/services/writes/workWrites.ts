@@ -13,7 +13,7 @@ import { deletedRecord, editedRecord, newRecord } from './recordWrites'
 type Identity = Parameters<typeof newRecord>[2]
 
 /** The action comes first, then the hives and other moves that it changes. */
-export type ActionWrite = [ActionRecord, ...AnyRecord[]]
+type ActionWrite = [ActionRecord, ...AnyRecord[]]
 
 /** The records that follow from a change, and what it settles of the action itself. */
 function consequences(change: ActionChange, story: Story): [Partial<Action>, AnyRecord[]] {
