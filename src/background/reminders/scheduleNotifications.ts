@@ -6,16 +6,19 @@ import { notificationText } from '@/lib/reminderText'
 import { notifier } from '@/services/device/notifier'
 import { readJson, writeJson } from '@/services/storage/keyValue'
 import type { Logbook } from '@/services/logbook/logbook'
-import { overviewOf } from '@/services/logbook/overview'
+import { CHECKLISTS, overviewOf } from '@/services/logbook/overview'
 import { wordingFor } from './wording'
 
 const ALERT_LOG_KEY = 'swarm-alerts'
 
 /** Brings the device's pending notifications into line with the records, touching only changes. */
-export async function scheduleNotifications({ state, deviceOnly }: Logbook): Promise<void> {
+export async function scheduleNotifications(logbook: Logbook): Promise<void> {
+  const { state, deviceOnly } = logbook
   const alertLog = await readJson<SwarmAlertLog>(deviceOnly, ALERT_LOG_KEY)
   const pending = await notifier.pending()
-  const overview = overviewOf(state.getState())
+  // Read here, because no screen has read them when this runs in the background.
+  const checklists = await logbook.read([CHECKLISTS])
+  const overview = { ...overviewOf(state.getState()), checklists }
   const now = Date.now()
   const from = firstSchedulableDay(now)
   const alerted = alertLog ? lastAlerts(alertLog, from) : {}
