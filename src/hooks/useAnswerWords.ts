@@ -10,7 +10,7 @@ export const COUNT_NAMES = {
   miteDropPerDay: 'mites.drop',
 } as const
 
-export interface WordedAnswer {
+interface WordedAnswer {
   text: string
   /** The change that takes it back. */
   undo: QuickAnswers

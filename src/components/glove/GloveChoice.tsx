@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui'
-import { colors, glove, tones } from '@/constants/theme'
+import { glove, tones } from '@/constants/theme'
 import { GloveButton, type GloveButtonProps } from './GloveButton'
 import { GloveRow } from './GloveRow'
 import { GloveText } from './GloveText'

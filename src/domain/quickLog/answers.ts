@@ -8,7 +8,7 @@ export type WorkDetails = Pick<Action, 'amount' | 'feed' | 'queenYear'>
 /** A job is of a kind of work, or only words. */
 export type JobKey = ActionKind | 'other'
 
-export interface JobDetails {
+interface JobDetails {
   text?: string
   /** Counted from the day of the visit. */
   inDays?: number
@@ -38,7 +38,7 @@ export interface QuickAnswers {
 
 export const QUESTIONS = ['queen', 'temperament', 'strength'] as const
 
-export type Question = (typeof QUESTIONS)[number]
+type Question = (typeof QUESTIONS)[number]
 export type QuickProblem = Question | 'notes' | 'miteCount'
 
 /** The work, jobs or ticks that stand, as pairs. */

@@ -59,7 +59,7 @@ describe.each(Object.keys(LANGUAGES))('%s', language => {
     for (const flag of ['queenless', 'swarmCells', 'checkNextVisit']) {
       expect(read(texts.flag[flag]).findings).toEqual({ [flag]: true })
     }
-    expect(read(texts.quickLog.eggsSeen).findings).toEqual({ eggsSeen: true })
+    expect(read(texts.queenStatus.eggs_only).findings).toEqual({ eggsSeen: true })
   })
 
   test('reads work and jobs by the words on their buttons', () => {
