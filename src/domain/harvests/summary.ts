@@ -15,21 +15,20 @@ export type HarvestSummary = {
 } | null
 
 /** Honey of one type that one hive gave to a batch on one day. */
-export interface Portion extends Pick<Harvest, 'hiveId' | 'apiaryId' | 'at' | 'honeyType'> {
-  /** The `idHash` of its batch. */
-  batch: string
-}
+export type Portion = Pick<Harvest, 'hiveId' | 'apiaryId' | 'at' | 'honeyType'>
 
-export function portionsIn(hiveId: string, summary: HarvestSummary): Portion[] {
-  if (!summary) return []
-  const noted = Object.entries(summary.kg)
-  return Object.entries(summary.portions).flatMap(([honeyType, portions]) =>
-    portions.split(' ').map(portion => {
-      const [batch = '', at = ''] = portion.split('/')
-      const apiaryId = noted.find(([, days]) => at in days)?.[0] || null
-      return { batch, hiveId, apiaryId, at, honeyType }
-    }),
-  )
+export function portionsIn(summary: HarvestSummary, hiveId: string, batchHash: string): Portion[] {
+  const portions: Portion[] = []
+  for (const honeyType in summary?.portions) {
+    const entries = summary.portions[honeyType]
+    if (!entries?.includes(batchHash)) continue
+    for (const [hash, at = ''] of entries.split(' ').map(entry => entry.split('/'))) {
+      if (hash !== batchHash) continue
+      const apiaryId = Object.entries(summary.kg).find(([, days]) => at in days)?.[0] || null
+      portions.push({ hiveId, apiaryId, at, honeyType })
+    }
+  }
+  return portions
 }
 
 export function summarizeHarvests(history: readonly AnyRecord[]): HarvestSummary {

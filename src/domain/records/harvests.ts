@@ -86,7 +86,6 @@ export const harvestSchemas = {
 
 export type Harvest = z.infer<typeof harvestSchema>
 export type Sale = z.infer<typeof saleSchema>
-export type Batch = z.infer<typeof batchSchema>
 export type BatchNumber = z.infer<typeof batchNumberSchema>
 export type ConfirmedWarning = z.infer<typeof warningSchema>
 export type Label = z.infer<typeof labelSchema>
