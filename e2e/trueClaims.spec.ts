@@ -193,6 +193,28 @@ test('Sign out can erase the device, and leaves the server’s records', async (
   await expect(row(page, 'Orchard')).toBeVisible()
 })
 
+test('a device that was signed out before the deletion can be erased too', async ({
+  page,
+  keeper,
+}) => {
+  const account = await keeper(anApiaryWithHives(1).records)
+  await page.goto('/settings')
+  await button(page, 'Sign out').click()
+  const checked = page.waitForResponse(/\/accounts\//)
+  await button(sheet(page), 'Sign out').click()
+  await checked
+  await expect(button(page, 'Erase from this device')).toHaveCount(0)
+
+  await account.call('DELETE', '/account', { password: account.password })
+  await page.reload()
+  await button(page, 'Erase from this device').scrollIntoViewIfNeeded()
+  await screenshot(page, 'leftover-account')
+  await button(page, 'Erase from this device').click()
+  await button(sheet(page), 'Delete').click()
+  await expect(shown(page, 'no longer exists')).toHaveCount(0)
+  expect(await leftOf(page, account)).toEqual([])
+})
+
 test('a photo that is deleted elsewhere loses its file here', async ({ page, server }) => {
   const { records, hives } = anApiaryWithHives(1)
   const visit = anInspection(hives[0])

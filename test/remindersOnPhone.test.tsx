@@ -140,7 +140,9 @@ test('deleting the account takes its events out of the calendar', async () => {
   await chooseCalendarSync(session.logbook, true)
   expect(events()).toHaveLength(1)
   const http = { request: async () => ({ status: 204 }) }
-  await deleteAccount({ ...session, http }, () => chooseCalendarSync(session.logbook, false))
+  await deleteAccount({ ...session, http }, 'password', () =>
+    chooseCalendarSync(session.logbook, false),
+  )
   expect(events()).toEqual([])
 })
 

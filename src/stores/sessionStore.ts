@@ -101,11 +101,15 @@ async function forgetSignIn(): Promise<void> {
   await dropToken()
 }
 
-async function eraseFromDevice(userId: string): Promise<void> {
+export async function eraseRecordsOf(userId: string): Promise<void> {
   await opened.get(userId)?.storage.close()
   opened.delete(userId)
-  await deviceStorage.remove(await deviceStorage.keys(prefixOf(userId)))
   await openPhotoFiles(userId).removeAll()
+  await deviceStorage.remove(await deviceStorage.keys(prefixOf(userId)))
+}
+
+async function eraseFromDevice(userId: string): Promise<void> {
+  await eraseRecordsOf(userId)
   await eraseErrorLog(deviceStorage)
   await forgetSignIn()
 }

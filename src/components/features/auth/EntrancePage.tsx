@@ -9,6 +9,7 @@ import { colors, radii, sizes } from '@/constants/theme'
 import type { Entrance } from '@/services/api/auth'
 import { DemoButton } from '../demo/DemoButton'
 import { CredentialsForm } from './CredentialsForm'
+import { LeftoverNotice } from '../account/LeftoverNotice'
 
 function openReset(email: string): void {
   router.push({ pathname: '/forgot-password', params: email ? { email } : {} })
@@ -39,6 +40,7 @@ export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement
           onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
         />
         <DemoButton />
+        <LeftoverNotice />
       </FormScroll>
     </Page>
   )

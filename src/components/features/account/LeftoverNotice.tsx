@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Banner, DeleteButton } from '@/components/ui'
+import { findLeftoverAccount } from '@/stores/leftoverAccounts'
+import { eraseRecordsOf } from '@/stores/sessionStore'
+
+export function LeftoverNotice(): ReactElement | null {
+  const { t } = useTranslation()
+  const { data: leftover, refetch } = useQuery({
+    queryKey: ['leftoverAccount'],
+    queryFn: findLeftoverAccount,
+    gcTime: 0,
+  })
+  if (!leftover) return null
+  const list = t('unsynced.records', { count: leftover.unsentRecords })
+  return (
+    <Banner tone="info" text={t('erase.leftover')}>
+      <DeleteButton
+        label={t('erase.open')}
+        title={t('erase.open')}
+        text={t('erase.text')}
+        onConfirm={async () => {
+          await eraseRecordsOf(leftover.userId)
+          await refetch()
+        }}
+      >
+        {leftover.unsentRecords > 0 && (
+          <Banner tone="warning" text={t('unsynced.lost', { list })} />
+        )}
+      </DeleteButton>
+    </Banner>
+  )
+}
