@@ -3,6 +3,9 @@ import { liveOfType, recordKey } from '../records/record'
 import { rejectionReason } from '../records/validate'
 import { summarizeHive } from '../hives/summary'
 import { isInWithdrawal } from '../treatments/withdrawal'
+import { indexHives } from '../hives/hiveIndex'
+import { warningsOf } from '../warnings/warnings'
+import { demoYear } from './demoYear'
 import { demoRecords } from './demoRecords'
 
 // Every fifth day of two years, one of them a leap year.
@@ -16,16 +19,28 @@ test('on any day, the demo is valid, lies in the past and tells the same story',
     expect(new Set(records.map(recordKey)).size).toBe(records.length)
     expect(records.filter(({ data: { at } }) => at && dayOf(at) > today)).toEqual([])
 
-    const flags = liveOfType(records, 'hive').map(
-      ({ id }) => summarizeHive(records.filter(({ data }) => data.hiveId === id)).flags,
+    const hives = liveOfType(records, 'hive')
+    const summaries = new Map(
+      hives.map(({ id }) => [id, summarizeHive(records.filter(({ data }) => data.hiveId === id))]),
     )
+    const outlook = { hiveIndex: indexHives(records), summaries, settings: {}, today }
+    const warnings = hives.map(hive => warningsOf(hive, outlook).map(({ kind }) => kind))
+    const inSeason = demoYear(today).beeMonth(addDays(today, -2)) <= 8
+    expect(warnings).toEqual([
+      [],
+      inSeason ? ['weakening'] : [],
+      ['mitesRising'],
+      expect.arrayContaining(['recountMites']),
+      expect.arrayContaining(['noQueen']),
+    ])
+    const flags = [...summaries.values()].map(summary => summary.flags)
     expect(flags).toEqual([[], [], ['swarmCells', 'checkNextVisit'], ['mites'], ['queenless']])
     expect(new Set(all('weather').map(({ source }) => source))).toEqual(new Set(['sample']))
 
     expect(all('action').map(({ kind }) => kind)).toEqual(
       expect.arrayContaining(['requeened', 'split', 'united', 'moved', 'died']),
     )
-    expect(summarizeHive(records).work.jobs).toHaveLength(2)
+    expect(summarizeHive(records).work.jobs).toHaveLength(5)
 
     const treatments = all('treatment')
     expect(treatments.some(one => one.endAt < today && isInWithdrawal(one, today))).toBe(true)

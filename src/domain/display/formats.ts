@@ -9,6 +9,8 @@ export interface Formats {
   day(day: string): string
   /** The same in figures, for a narrow column. */
   shortDay(day: string): string
+  /** "3 Jun", under a heading that gives the year. */
+  dayOfYear(day: string): string
   /** "June 2027" for "2027-06". */
   month(month: string): string
   /** An instant, in the device's zone. */
@@ -27,6 +29,7 @@ const DATE = { day: 'numeric', month: 'short', year: 'numeric' } as const
 const DATE_STYLES = {
   day: { ...DATE, timeZone: 'UTC' },
   shortDay: { day: '2-digit', month: '2-digit', year: 'numeric', timeZone: 'UTC' },
+  dayOfYear: { day: 'numeric', month: 'short', timeZone: 'UTC' },
   month: { month: 'long', year: 'numeric', timeZone: 'UTC' },
   moment: { ...DATE, hour: 'numeric', minute: '2-digit' },
 } as const
@@ -64,6 +67,7 @@ function createFormats(locale: string, units: Units): Formats {
     units,
     day: day => date('day', day),
     shortDay: day => date('shortDay', day),
+    dayOfYear: day => date('dayOfYear', day),
     month: month => date('month', `${month}-01`),
     moment: instant => date('moment', instant),
     number: (value, digits = 1) => decimal(value, 0, digits),

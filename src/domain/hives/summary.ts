@@ -4,14 +4,15 @@ import { summarizeInspections, type InspectionSummary } from '../inspection/summ
 import type { AnyRecord } from '../records/record'
 import { latestOf } from '../time/newestFirst'
 import { summarizeTreatments, type TreatmentSummary } from '../treatments/summary'
+import { summarizeWarnings, type WarningSummary } from '../warnings/signs'
 import { itineraryOf, type Itinerary } from '../work/place'
 import { summarizeWork, type WorkSummary } from '../work/summary'
 
 /** Raise this when a summary's shape or rules change: devices then rebuild theirs. */
-export const SUMMARY_VERSION = 4
+export const SUMMARY_VERSION = 5
 
 /** All that lists need of a hive, so that they never read its history. Keep it small. */
-export interface HiveSummary extends InspectionSummary {
+export interface HiveSummary extends InspectionSummary, WarningSummary {
   /** The later of `inspectedAt` and `work.workedAt`. */
   lastVisitAt: string | null
   work: WorkSummary
@@ -29,6 +30,7 @@ export function summarizeHive(history: readonly AnyRecord[]): HiveSummary {
   const work = summarizeWork(history)
   return {
     ...inspections,
+    ...summarizeWarnings(history, inspections),
     lastVisitAt: latestOf([inspections.inspectedAt, work.workedAt]) ?? null,
     work,
     itinerary: itineraryOf(history),

@@ -16,7 +16,7 @@ test('a hive with mites needs attention even when a later visit scores 100', () 
     [anInspection(fine, { miteCount: 8 })],
   ]
   const summaries = new Map(histories.map(all => [all[0].data.hiveId, summarizeHive(all)]))
-  const board = healthBoard(hives, summaries)
+  const board = healthBoard(hives, { summaries, today: dayOf(Date.now()) })
   expect(board.ranked).toEqual([weak, fine, mity, unscored])
   expect(board.attention).toEqual([weak, mity])
   expect(board.mites.map(({ hive }) => hive)).toEqual([mity, fine])

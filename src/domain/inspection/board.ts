@@ -1,7 +1,6 @@
-import type { HiveSummaries } from '../hives/summary'
 import type { HiveRecord } from '../hives/hiveIndex'
+import { needsAttention, type Outlook } from '../warnings/warnings'
 import { MITE_ALERT_PER_100 } from './score'
-import { needsAttention } from './summary'
 
 const UNSCORED = 101
 
@@ -21,7 +20,8 @@ export interface HealthBoard {
 }
 
 /** Hives that tie keep the order in which they were given. */
-export function healthBoard(hives: readonly HiveRecord[], summaries: HiveSummaries): HealthBoard {
+export function healthBoard(hives: readonly HiveRecord[], outlook: Outlook): HealthBoard {
+  const { summaries } = outlook
   const ranked = hives
     .map(hive => ({ hive, score: summaries.get(hive.id)?.latest?.score ?? UNSCORED }))
     .sort((a, b) => a.score - b.score)
@@ -34,7 +34,7 @@ export function healthBoard(hives: readonly HiveRecord[], summaries: HiveSummari
     .sort((a, b) => b.per100 - a.per100)
   return {
     ranked,
-    attention: ranked.filter(({ id }) => needsAttention(summaries.get(id))),
+    attention: ranked.filter(hive => needsAttention(hive, outlook)),
     mites,
     miteAlerts: mites.filter(({ per100 }) => per100 >= MITE_ALERT_PER_100).length,
   }

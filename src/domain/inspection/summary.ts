@@ -2,7 +2,7 @@ import type { Inspection } from '../records/inspection'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import { newestFirst } from '../time/newestFirst'
 import { standingFlags, type Flag } from './flags'
-import { healthScore, mitesPer100, scoreBand } from './score'
+import { healthScore, mitesPer100 } from './score'
 
 const NOTE_EXCERPT_LENGTH = 80
 
@@ -61,10 +61,4 @@ export function summarizeInspections(history: readonly AnyRecord[]): InspectionS
     lastMites,
     inspectionCount: inspections.length,
   }
-}
-
-export function needsAttention(summary: InspectionSummary | undefined): boolean {
-  if (!summary) return false
-  const { flags, latest } = summary
-  return flags.length > 0 || (!!latest && scoreBand(latest.score) === 'poor')
 }

@@ -6,8 +6,7 @@ import { healthBoard } from '@/domain/inspection/board'
 import { MITE_ALERT_PER_100 } from '@/domain/inspection/score'
 import { sortByName } from '@/domain/lists/naturalOrder'
 import { activeHives } from '@/domain/hives/hiveIndex'
-import { useSummaries } from '@/hooks/useSummaries'
-import { useHiveIndex } from '@/hooks/useLogbook'
+import { useOutlook } from '@/hooks/useWarnings'
 import { VarroaChart } from '../charts/VarroaChart'
 import { SwarmAlerts } from '../reminders/SwarmAlerts'
 import { TreatmentSchedule } from '../treatments/TreatmentSchedule'
@@ -18,10 +17,10 @@ import { IncompleteNotice } from '../sync/IncompleteNotice'
 
 export function HealthPage(): ReactElement {
   const { t } = useTranslation()
-  const hiveIndex = useHiveIndex()
-  const summaries = useSummaries()
+  const outlook = useOutlook()
+  const { hiveIndex } = outlook
   const hives = hiveIndex.apiaries.flatMap(({ id }) => sortByName(activeHives(hiveIndex, id)))
-  const { ranked, attention, mites, miteAlerts } = healthBoard(hives, summaries)
+  const { ranked, attention, mites, miteAlerts } = healthBoard(hives, outlook)
   return (
     <Page kind="tab" title={t('tabs.health')}>
       <PageList

@@ -76,7 +76,7 @@ function useVisitBlocks(hiveId: string): Block[] {
     const done = records.flatMap(record =>
       record.type === 'action' && record.data.kind !== 'note' ? workText.action(record.data) : [],
     )
-    const heading = `${formats.day(day)} · ${age(records[0]?.data.at ?? day)}`
+    const heading = [...new Set([formats.day(day), age(records[0]?.data.at ?? day)])].join(' · ')
     return [
       { heading: true, size: 22, color: colors.primaryDeep, text: heading },
       { size: TEXT_SIZE, text: [...seen, done.join('\u00A0· ')].join('\n') },

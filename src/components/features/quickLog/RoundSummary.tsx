@@ -2,13 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { fittingSize, GloveButton, GloveText, PagedGrid, useGloveWidth } from '@/components/glove'
 import { tones } from '@/constants/theme'
-import { needsAttention } from '@/domain/inspection/summary'
 import type { Round } from '@/domain/quickLog/round'
-import { useHiveIndex } from '@/hooks/useLogbook'
+import { needsAttention, warningsOf } from '@/domain/warnings/warnings'
 import { useLoggedHives } from '@/hooks/useLoggedHives'
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { useSummaries } from '@/hooks/useSummaries'
 import { useUnsynced } from '@/hooks/useUnsynced'
+import { useOutlook } from '@/hooks/useWarnings'
 import { holdsAnswers } from '@/stores/quickLog/quickLogState'
 import { BringCard } from './BringCard'
 
@@ -33,28 +32,34 @@ function Tally({ text, color }: { text: string; color?: string }): ReactElement 
 /** Missed and troubled hives come first. Any other can be opened too, to add to its entry. */
 export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): ReactElement {
   const { t } = useTranslation()
-  const { hiveById } = useHiveIndex()
-  const summaries = useSummaries()
+  const outlook = useOutlook()
+  const { hiveById } = outlook.hiveIndex
   const { records, photos, isAllSynced } = useUnsynced()
   const width = useGloveWidth()
   const logged = useLoggedHives(round)
   const drafts = useQuickLog(state => state.drafts)
   const unsaved = round.hiveIds.filter(id => holdsAnswers(drafts[id]))
   const missed = round.hiveIds.filter(id => !logged.has(id))
-  const troubled = round.hiveIds.filter(id => needsAttention(summaries.get(id)))
+  const troubled = round.hiveIds.filter(id => {
+    const hive = hiveById.get(id)
+    return hive && needsAttention(hive, outlook)
+  })
   const unsettled = new Set([...missed, ...unsaved, ...troubled])
   const hives = [...new Set([...unsettled, ...round.hiveIds])].flatMap(id => hiveById.get(id) ?? [])
   const columns = hives.every(({ data }) => data.name.length <= SHORT_NAME) ? 2 : 1
   const title = t('round.doneCount', { done: logged.size, total: round.hiveIds.length })
 
   function reasonsFor(hiveId: string, most: number): string {
-    const { flags = [], latest } = summaries.get(hiveId) ?? {}
-    const lowScore = flags.length === 0 && troubled.includes(hiveId)
+    const { flags = [], latest } = outlook.summaries.get(hiveId) ?? {}
+    const hive = hiveById.get(hiveId)
+    const warnings = hive ? warningsOf(hive, outlook) : []
+    const lowScore = flags.length + warnings.length === 0 && troubled.includes(hiveId)
     const reasons = [
       !logged.has(hiveId) && t('round.missed'),
       holdsAnswers(drafts[hiveId]) && t('hive.unsaved'),
       lowScore && t('score.value', { score: latest?.score }),
       ...flags.map(flag => t(`flag.${flag}`)),
+      ...warnings.map(({ kind }) => t(`warning.name.${kind}`)),
     ].filter(Boolean)
     const extra = reasons.length - most
     return reasons.slice(0, most).join(' · ') + (extra > 0 ? ` +${extra}` : '') || t('round.logged')

@@ -9,6 +9,7 @@ import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useAge, useToday } from '@/hooks/useToday'
 import { useTreatmentNote } from '@/hooks/useTreatmentNote'
+import { useWarnings } from '@/hooks/useWarnings'
 import { useWorkText } from '@/hooks/useWorkText'
 
 interface Brief {
@@ -32,6 +33,7 @@ export function useBrief(hive: HiveRecord): Brief {
   const today = useToday()
   const workText = useWorkText()
   const treatment = useTreatmentNote(hive.id)
+  const early = useWarnings(hive).map(({ short }) => short)
   const { answers, saved, entry, give, takeBack } = useQuickAnswers(hive.id)
   const { flags = [], work, inspectedAt, lastNote } = useHiveSummary(hive.id) ?? {}
   const queenYear = queenYearOf(hive.data, work)
@@ -61,7 +63,11 @@ export function useBrief(hive: HiveRecord): Brief {
 
   return {
     visited: entry ? t('round.alreadyLogged') : inspectedAt ? age(inspectedAt) : t('age.never'),
-    warnings: [...flags.map(flag => t(`flag.${flag}`)), ...(treatment ? [treatment] : [])],
+    warnings: [
+      ...flags.map(flag => t(`flag.${flag}`)),
+      ...early,
+      ...(treatment ? [treatment] : []),
+    ],
     colony: [
       ...(work?.supers ? [t('work.supersOn', { count: work.supers }).replace(' ', '\u00A0')] : []),
       ...(queenYear ? [workText.queen(queenYear)] : []),

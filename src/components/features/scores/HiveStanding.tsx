@@ -7,6 +7,7 @@ import { useAge } from '@/hooks/useToday'
 import { DraftPill } from './DraftPill'
 import { FlagPills } from './FlagPills'
 import { ScoreChip } from './ScoreChip'
+import { WarningPills } from './WarningPills'
 
 interface HiveStandingProps {
   hive: HiveRecord
@@ -14,7 +15,7 @@ interface HiveStandingProps {
   children?: ReactNode
 }
 
-/** A hive's score, never without its age and its flags. */
+/** A hive's score, never without its age, its flags and its warnings. */
 export function HiveStanding({ hive, children }: HiveStandingProps): ReactElement {
   const { t } = useTranslation()
   const age = useAge()
@@ -32,6 +33,7 @@ export function HiveStanding({ hive, children }: HiveStandingProps): ReactElemen
         </>
       )}
       {active && summary && <FlagPills flags={summary.flags} />}
+      {summary?.signs && <WarningPills hive={hive} />}
       {active && <DraftPill hiveId={hive.id} />}
       {children}
     </Row>

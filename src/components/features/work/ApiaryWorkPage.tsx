@@ -17,7 +17,7 @@ export function ApiaryWorkPage({ apiaryId }: { apiaryId: string }): ReactElement
   if (!first) {
     return (
       <Page title={t('work.record')} parent={parent}>
-        <EmptyState icon="beehive-outline" title={t('hive.none')} />
+        <EmptyState icon="beehive-outline" title={t('health.none')} />
       </Page>
     )
   }

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react'
+import { Pill } from '@/components/ui'
+import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { useWarnings } from '@/hooks/useWarnings'
+
+const ICONS = {
+  weakening: 'trending-down',
+  noQueen: 'crown-outline',
+  mitesRising: 'trending-up',
+  recountMites: 'bug-outline',
+} as const
+
+export function WarningPills({ hive }: { hive: HiveRecord }): ReactElement {
+  return (
+    <>
+      {useWarnings(hive).map(({ kind, short }) => (
+        <Pill key={kind} tone="warning" icon={ICONS[kind]} label={short} />
+      ))}
+    </>
+  )
+}
