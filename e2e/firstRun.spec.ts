@@ -1,5 +1,15 @@
 import { anApiaryWithHives } from '@test/support/records'
-import { answer, button, field, goOffline, heading, row, screenshot, shown } from './support/app'
+import {
+  answer,
+  button,
+  field,
+  fromMenu,
+  goOffline,
+  heading,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 
 test('check 1: a new account is empty, and then lists its one apiary', async ({
@@ -78,7 +88,7 @@ test('check 3: a Quick Log saved in airplane mode is local, survives a restart, 
 test('leaving a form asks before typed text is lost', async ({ page, keeper }) => {
   await keeper(anApiaryWithHives(1).records)
   await row(page, 'Orchard').click()
-  await button(page, 'Edit apiary').click()
+  await fromMenu(page, 'Edit apiary')
   await field(page, 'Notes').fill('Gate code 4411')
   await button(page, 'Back').click()
   await button(page, 'Cancel').click()
@@ -119,7 +129,7 @@ test('an unknown address says so, also while a save is being confirmed', async (
 }) => {
   await keeper(anApiaryWithHives(1).records)
   await row(page, 'Orchard').click()
-  await button(page, 'Edit apiary').click()
+  await fromMenu(page, 'Edit apiary')
   await button(page, 'Save').click()
   await expect(page.getByRole('status')).toBeVisible()
   await page.evaluate(() => {

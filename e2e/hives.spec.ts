@@ -1,5 +1,5 @@
 import { aHive, anApiary, anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
-import { button, choose, field, heading, row, screenshot, shown } from './support/app'
+import { button, choose, field, fromMenu, heading, row, screenshot, shown } from './support/app'
 import { expect, test } from './support/fixtures'
 import { signInAsPro } from './support/honey'
 
@@ -62,7 +62,7 @@ test('deleting an apiary moves its hives, or takes them with it', async ({ page,
     aHive(heath),
   ])
   await row(page, 'Orchard').click()
-  await button(page, 'Edit apiary').click()
+  await fromMenu(page, 'Edit apiary')
   await field(page, 'Notes').fill('Half-typed')
   await button(page, 'Delete apiary').click()
   await expect(button(page, 'Its hives: Move hives to Heath')).toBeVisible()
@@ -73,7 +73,7 @@ test('deleting an apiary moves its hives, or takes them with it', async ({ page,
 
   await row(page, 'Heath').click()
   await expect(row(page, 'Hive 1 (2)')).toBeVisible()
-  await button(page, 'Edit apiary').click()
+  await fromMenu(page, 'Edit apiary')
   await button(page, 'Delete apiary').click()
   await expect(button(page, 'Archive hives instead')).toBeVisible()
   await button(page, 'Delete').click()

@@ -8,10 +8,11 @@ import { createTextAudit } from './support/textAudit'
 
 /** The buttons that show more of a screen: a sheet, or a form's errors. */
 const OPENERS = {
-  '/apiary/[apiaryId]': 'tags.print',
+  '/apiary/[apiaryId]': 'apiary.menu',
   '/apiary/[apiaryId]/edit': 'apiaryDetail.delete',
   '/apiary/[apiaryId]/move': 'common.save',
   '/hive/[hiveId]': 'score.about',
+  '/hive/[hiveId]/edit': 'tags.print',
   '/hive/[hiveId]/treatment/new': 'common.save',
   '/settings': 'account.delete',
 }

@@ -1,6 +1,16 @@
 import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
 import { aHive, anApiary, aSettings, anApiaryWithHives, daysAgo } from '@test/support/records'
-import { button, choose, field, goOffline, heading, row, screenshot, shown } from './support/app'
+import {
+  button,
+  choose,
+  field,
+  fromMenu,
+  goOffline,
+  heading,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { pdfText, printFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
 import { dayField, fill, signInAsPro } from './support/honey'
@@ -29,7 +39,7 @@ test('hives are moved together, found by search, and one tag is printed again', 
   const moor = anApiary({ name: 'Étang Bas' })
   const account = await signInAsPro(page, server, [...records, moor, aHive(moor)])
   await row(page, 'Orchard').click()
-  await button(page, 'Move hives').click()
+  await fromMenu(page, 'Move hives')
   await button(page, 'Hives: 3 of 3').click()
   await page.getByRole('checkbox', { name: 'Hive 3' }).click()
   await button(page, 'Done').click()

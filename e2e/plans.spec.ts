@@ -119,7 +119,7 @@ test('after Pro has lapsed, the sheet gives its reason, and archiving warns', as
   const { hives, records } = anApiaryWithHives(6, { winterDate: '2026-10-15' })
   const batch = aBatch()
   await keeper([...records, batch, aHarvest(hives[0], batch)])
-  await row(page, '1 reminder due').click()
+  await button(page, '1 reminder due').click()
   await shown(page, /winter/i)
     .first()
     .click()

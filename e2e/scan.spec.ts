@@ -3,7 +3,17 @@ import { expect } from '@playwright/test'
 import { toBuffer as qrImage } from 'qrcode'
 import sharp from 'sharp'
 import { aHive, anApiary, anApiaryWithHives } from '@test/support/records'
-import { answer, button, field, goOffline, heading, row, screenshot, shown } from './support/app'
+import {
+  answer,
+  button,
+  field,
+  fromMenu,
+  goOffline,
+  heading,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { pdfPageImages, pdfText, printFrom, readQr } from './support/documents'
 import { test } from './support/fakeCamera'
 import { gloveFaults } from './support/gloveAudit'
@@ -43,7 +53,7 @@ test('check 7: a printed tag opens its hive offline, and a foreign code shows th
   await goOffline(page)
 
   await row(page, 'Orchard').click()
-  await button(page, 'Print hive tags').click()
+  await fromMenu(page, 'Print hive tags')
   await screenshot(page, 'tags-sheet')
   const pdf = await printFrom(page, button(page, 'Print 18 tags'))
   if (process.env.SCREENSHOTS) writeFileSync(`${process.env.SCREENSHOTS}/tags.pdf`, pdf)

@@ -146,9 +146,9 @@ test('reminders show in the app, follow a sync and open their hive or apiary', a
     ...hives.map(hive => aJuneTreatment(hive, 2024)),
     anInspection(hives[1], { at: '2024-06-14T12:00:00Z', swarmCells: true }),
   ])
-  await expect(row(page, '2 reminders due')).toBeVisible({ timeout: 60_000 })
+  await expect(button(page, '2 reminders due')).toBeVisible({ timeout: 60_000 })
   await screenshot(page, 'reminders-due')
-  await row(page, '2 reminders due').click()
+  await button(page, '2 reminders due').click()
   await expect(row(page, 'Last day of withdrawal after Apivar')).toContainText('Orchard: 5 hives')
   await screenshot(page, 'reminders')
   await row(page, 'Last day of withdrawal after Apivar').click()

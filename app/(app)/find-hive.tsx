@@ -1,1 +1,1 @@
-export { FindHivePage as default } from '@/components/features/hives/FindHivePage'
+export { SearchPage as default } from '@/components/features/search/SearchPage'

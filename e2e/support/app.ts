@@ -36,6 +36,11 @@ export async function choose(page, name, choice) {
   await page.getByRole('radio', { name: choice }).click()
 }
 
+export async function fromMenu(page, name) {
+  await button(page, 'More actions').click()
+  await button(page, name).click()
+}
+
 export async function answer(page, queen, temperament, strength) {
   await option(page, 'Queen seen', queen).click()
   await option(page, 'Temperament', temperament).click()

@@ -6,23 +6,26 @@ import { AppText } from './AppText'
 interface CardProps {
   title?: string
   onPress?: () => void
+  /** Stands out inside a white card. */
+  tinted?: boolean
   style?: StyleProp<ViewStyle>
   children?: ReactNode
 }
 
-export function Card({ title, onPress, style, children }: CardProps): ReactElement {
+export function Card({ title, onPress, tinted, style, children }: CardProps): ReactElement {
   const content = (
     <>
       {title ? <AppText variant="title">{title}</AppText> : null}
       {children}
     </>
   )
-  if (!onPress) return <View style={[styles.card, style]}>{content}</View>
+  const look = [styles.card, tinted && styles.tinted]
+  if (!onPress) return <View style={[look, style]}>{content}</View>
   return (
     <Pressable
       role="button"
       onPress={onPress}
-      style={({ pressed }) => [styles.card, pressed && styles.pressed, style]}
+      style={({ pressed }) => [look, pressed && styles.pressed, style]}
     >
       {content}
     </Pressable>
@@ -36,5 +39,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     gap: space.sm,
   },
+  tinted: { backgroundColor: colors.primaryTint },
   pressed: { backgroundColor: colors.fill },
 })

@@ -1,15 +1,21 @@
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
 import { colors } from '@/constants/theme'
 import { AppText } from './AppText'
+import { Chip } from './Chip'
 import { FieldFrame, type FieldNote } from './FieldFrame'
 import { Icon } from './Icon'
 import { Options, type OptionsProps } from './Options'
 import { Row } from './Row'
 import { Sheet } from './Sheet'
 
-export type ChoiceProps<T> = OptionsProps<T> & FieldNote & { afterOptions?: ReactNode }
+export type ChoiceProps<T> = OptionsProps<T> &
+  FieldNote & {
+    afterOptions?: ReactNode
+    /** Draws it small, for outside a form. */
+    chip?: Pick<ComponentProps<typeof Chip>, 'icon' | 'active' | 'style'>
+  }
 
 /** A field whose options open in a sheet. */
 export function Choice<T>({
@@ -17,6 +23,7 @@ export function Choice<T>({
   help,
   onChange,
   afterOptions,
+  chip,
   ...list
 }: ChoiceProps<T>): ReactElement {
   const { t } = useTranslation()
@@ -28,19 +35,23 @@ export function Choice<T>({
   }
   return (
     <>
-      <Pressable
-        role="button"
-        aria-label={`${list.label}: ${shown}`}
-        onPress={() => setOpen(true)}
-        style={({ pressed }) => pressed && styles.pressed}
-      >
-        <FieldFrame label={list.label} error={error} help={help}>
-          <Row spread>
-            <AppText style={styles.value}>{shown}</AppText>
-            <Icon name="chevron-down" color={colors.outline} />
-          </Row>
-        </FieldFrame>
-      </Pressable>
+      {chip ? (
+        <Chip {...chip} chooses={list.label} label={shown} onPress={() => setOpen(true)} />
+      ) : (
+        <Pressable
+          role="button"
+          aria-label={`${list.label}: ${shown}`}
+          onPress={() => setOpen(true)}
+          style={({ pressed }) => pressed && styles.pressed}
+        >
+          <FieldFrame label={list.label} error={error} help={help}>
+            <Row spread>
+              <AppText style={styles.value}>{shown}</AppText>
+              <Icon name="chevron-down" color={colors.outline} />
+            </Row>
+          </FieldFrame>
+        </Pressable>
+      )}
       {open && (
         <Sheet title={list.label} onClose={() => setOpen(false)}>
           <Options {...list} onChange={choose} />

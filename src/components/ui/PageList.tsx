@@ -27,7 +27,7 @@ export function PageList<T>(props: PageListProps<T>): ReactElement {
       ListHeaderComponent={
         header ? <View style={[styles.row, styles.header]}>{header}</View> : null
       }
-      ListFooterComponent={footer}
+      ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
       ListEmptyComponent={empty}
       // Otherwise a new first row would appear above the top, out of sight.
       maintainVisibleContentPosition={KEEP_AT_TOP}

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
-import { colors, radii, sizes } from '@/constants/theme'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { colors, radii, sizes, space } from '@/constants/theme'
+import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
+
+const LARGEST_COUNT = 99
 
 interface RoundButtonProps {
   icon: IconName
   label: string
   onPress: () => void
+  /** Shown as a badge. `label` must say it too. */
+  count?: number
 }
 
-export function RoundButton({ icon, label, onPress }: RoundButtonProps): ReactElement {
+export function RoundButton({ icon, label, onPress, count = 0 }: RoundButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -18,6 +23,13 @@ export function RoundButton({ icon, label, onPress }: RoundButtonProps): ReactEl
       style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Icon name={icon} />
+      {count > 0 && (
+        <View style={styles.badge}>
+          <AppText variant="pill" color={colors.white} maxFontSizeMultiplier={1.2}>
+            {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+          </AppText>
+        </View>
+      )}
     </Pressable>
   )
 }
@@ -30,6 +42,17 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    right: -space.xs,
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingVertical: 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.error,
   },
   pressed: { backgroundColor: colors.border },
 })

@@ -11,6 +11,8 @@ export interface Formats {
   shortDay(day: string): string
   /** "3 Jun", under a heading that gives the year. */
   dayOfYear(day: string): string
+  /** "Mon". */
+  weekday(day: string): string
   /** "June 2027" for "2027-06". */
   month(month: string): string
   /** An instant, in the device's zone. */
@@ -30,6 +32,7 @@ const DATE_STYLES = {
   day: { ...DATE, timeZone: 'UTC' },
   shortDay: { day: '2-digit', month: '2-digit', year: 'numeric', timeZone: 'UTC' },
   dayOfYear: { day: 'numeric', month: 'short', timeZone: 'UTC' },
+  weekday: { weekday: 'short', timeZone: 'UTC' },
   month: { month: 'long', year: 'numeric', timeZone: 'UTC' },
   moment: { ...DATE, hour: 'numeric', minute: '2-digit' },
 } as const
@@ -68,6 +71,7 @@ function createFormats(locale: string, units: Units): Formats {
     day: day => date('day', day),
     shortDay: day => date('shortDay', day),
     dayOfYear: day => date('dayOfYear', day),
+    weekday: day => date('weekday', day),
     month: month => date('month', `${month}-01`),
     moment: instant => date('moment', instant),
     number: (value, digits = 1) => decimal(value, 0, digits),

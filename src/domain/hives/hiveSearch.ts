@@ -1,14 +1,9 @@
+import { hasEvery, searchable, searchWords } from '../search/notes'
 import { hivesForListing, type HiveRecord, type HiveIndex } from './hiveIndex'
-
-const plain = (text: string): string =>
-  text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
 
 /** "Hive 1" is a likelier aim of "1" than "Hive 12" is, so whole numbers come first. */
 function fitOf(names: string, words: readonly string[]): 'exact' | 'partial' | null {
-  if (!words.every(word => names.includes(word))) return null
+  if (!hasEvery(names, words)) return null
   const numbers = names.match(/\d+/g)?.map(Number) ?? []
   const typed = words.flatMap(word => word.match(/\d+/g) ?? [])
   return typed.every(number => numbers.includes(Number(number))) ? 'exact' : 'partial'
@@ -16,12 +11,12 @@ function fitOf(names: string, words: readonly string[]): 'exact' | 'partial' | n
 
 /** Hives that have every typed word in their own name or their apiary's. */
 export function searchHives(hiveIndex: HiveIndex, typed: string): HiveRecord[] {
-  const words = plain(typed).split(/\s+/).filter(Boolean)
+  const words = searchWords(typed)
   const found: Record<'exact' | 'partial', HiveRecord[]> = { exact: [], partial: [] }
   for (const apiary of hiveIndex.apiaries) {
     for (const hive of hivesForListing(hiveIndex, apiary.id)) {
       const fit = words.length
-        ? fitOf(plain(`${hive.data.name} ${apiary.data.name}`), words)
+        ? fitOf(searchable(`${hive.data.name} ${apiary.data.name}`), words)
         : 'exact'
       if (fit) found[fit].push(hive)
     }

@@ -2,6 +2,7 @@ import { summarizeAttachments, type AttachmentSummary } from '../attachments/sum
 import { summarizeHarvests, type HarvestSummary } from '../harvests/summary'
 import { summarizeInspections, type InspectionSummary } from '../inspection/summary'
 import type { AnyRecord } from '../records/record'
+import { notesIn, stampOf } from '../search/notes'
 import { latestOf } from '../time/newestFirst'
 import { summarizeTreatments, type TreatmentSummary } from '../treatments/summary'
 import { summarizeWarnings, type WarningSummary } from '../warnings/signs'
@@ -9,12 +10,14 @@ import { itineraryOf, type Itinerary } from '../work/place'
 import { summarizeWork, type WorkSummary } from '../work/summary'
 
 /** Raise this when a summary's shape or rules change: devices then rebuild theirs. */
-export const SUMMARY_VERSION = 5
+export const SUMMARY_VERSION = 6
 
 /** All that lists need of a hive, so that they never read its history. Keep it small. */
 export interface HiveSummary extends InspectionSummary, WarningSummary {
   /** The later of `inspectedAt` and `work.workedAt`. */
   lastVisitAt: string | null
+  /** Tells the search whether its index of this hive's notes is up to date. */
+  noteStamp: string
   work: WorkSummary
   itinerary: Itinerary
   treatments: TreatmentSummary
@@ -32,6 +35,7 @@ export function summarizeHive(history: readonly AnyRecord[]): HiveSummary {
     ...inspections,
     ...summarizeWarnings(history, inspections),
     lastVisitAt: latestOf([inspections.inspectedAt, work.workedAt]) ?? null,
+    noteStamp: stampOf(notesIn(history)),
     work,
     itinerary: itineraryOf(history),
     treatments: summarizeTreatments(history),

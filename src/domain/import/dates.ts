@@ -1,5 +1,5 @@
 import { remembered } from './cells'
-import { fold } from './words/lexicon'
+import { fold } from '../typing/fold'
 
 const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const
 export type DateOrder = (typeof DATE_ORDERS)[number]

@@ -4,9 +4,11 @@ import type { Forecast, ForecastDay } from './forecast'
 const OUTLOOK_DAYS = 7
 const GOOD_DAYS_FOR_FLOW = 3
 
+export type NectarDay = ForecastDay & { good: boolean }
+
 export interface NectarOutlook {
   /** Today and the six days after it, as far as the forecast reaches. */
-  days: { date: string; good: boolean }[]
+  days: NectarDay[]
   goodDays: number
   /** Null when the days that an old forecast does not reach could decide it. */
   flowLikely: boolean | null
@@ -25,7 +27,7 @@ export function nectarOutlook(
   const today = new Date(now + forecast.utcOffsetSeconds * 1000).toISOString().slice(0, 10)
   const days = forecast.days
     .filter(({ date }) => date >= today && date <= addDays(today, OUTLOOK_DAYS - 1))
-    .map(day => ({ date: day.date, good: isGoodDay(day) }))
+    .map(day => ({ ...day, good: isGoodDay(day) }))
   const goodDays = days.filter(({ good }) => good).length
   const flowLikely = goodDays >= GOOD_DAYS_FOR_FLOW
   const isPossible = goodDays + OUTLOOK_DAYS - days.length >= GOOD_DAYS_FOR_FLOW

@@ -1,19 +1,23 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Page, PageList, RoundButton } from '@/components/ui'
+import { AppText, Button, EmptyState, Page, PageList, RoundButton, Row } from '@/components/ui'
+import { useDayPlan } from '@/hooks/useDayPlan'
 import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { DemoBanner } from '../demo/DemoBanner'
-import { DueReminders } from '../reminders/DueReminders'
 import { SyncBanner } from '../sync/SyncBanner'
 import { ApiaryRow } from './ApiaryRow'
 import { RestoreLink } from './RestoreLink'
+import { TodayCard } from './TodayCard'
 import { IfComplete } from '../sync/IfComplete'
 
 export function ApiariesPage(): ReactElement {
   const { t } = useTranslation()
-  const { apiaries } = useHiveIndex()
+  const { apiaries, hivesByApiary } = useHiveIndex()
+  const hasHives = [...hivesByApiary.values()].some(hives => hives.length > 0)
+  const plan = useDayPlan()
+  const dueCount = plan?.due.length ?? 0
   const isComplete = useLogbook(state => state.isComplete)
   const { mayAddApiary } = usePlanGate()
   function add(): void {
@@ -25,16 +29,21 @@ export function ApiariesPage(): ReactElement {
       title={t('tabs.apiaries')}
       action={
         <>
-          {apiaries.length > 1 && (
+          {hasHives && (
             <RoundButton
               icon="magnify"
               label={t('hiveChoice.find')}
               onPress={() => router.push('/find-hive')}
             />
           )}
-          {(apiaries.length > 0 || !isComplete) && (
-            <RoundButton icon="plus" label={t('apiary.add')} onPress={add} />
-          )}
+          <RoundButton
+            icon="bell-outline"
+            count={dueCount}
+            label={
+              dueCount > 0 ? t('reminders.dueCount', { count: dueCount }) : t('reminders.title')
+            }
+            onPress={() => router.push('/reminders')}
+          />
         </>
       }
     >
@@ -46,7 +55,15 @@ export function ApiariesPage(): ReactElement {
           <>
             <DemoBanner />
             <SyncBanner />
-            <DueReminders />
+            {plan && hasHives && <TodayCard plan={plan} />}
+            {(apiaries.length > 0 || !isComplete) && (
+              <Row spread>
+                <AppText role="heading" aria-level={2} variant="title">
+                  {t('reports.allApiaries')}
+                </AppText>
+                <RoundButton icon="plus" label={t('apiary.add')} onPress={add} />
+              </Row>
+            )}
           </>
         }
         footer={<RestoreLink />}

@@ -1,33 +1,55 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import {
   ActionRow,
   AppText,
   Button,
-  Card,
+  Chip,
   EmptyState,
   Page,
   PageList,
   RoundButton,
+  SheetLine,
 } from '@/components/ui'
 import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/hiveIndex'
+import { excerptAround } from '@/domain/search/notes'
 import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { HiveRow } from '../hives/HiveRow'
 import { CapMeter } from '../plans/CapMeter'
 import { StartRoundButton } from '../quickLog/StartRoundButton'
-import { PrintTagsButton } from '../scan/PrintTagsButton'
 import { ApiaryWeather } from '../weather/ApiaryWeather'
 import { IfComplete } from '../sync/IfComplete'
 import { IncompleteNotice } from '../sync/IncompleteNotice'
+import { ApiaryMenu } from './ApiaryMenu'
+
+function ApiaryActions({ apiaryId }: { apiaryId: string }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <>
+      <ActionRow>
+        <Chip
+          icon="hammer-wrench"
+          label={t('work.record')}
+          onPress={() => router.push(`/apiary/${apiaryId}/work`)}
+        />
+        <Chip
+          icon="pill"
+          label={t('apiaryDetail.treat')}
+          onPress={() => router.push(`/apiary/${apiaryId}/treat`)}
+        />
+      </ActionRow>
+      <StartRoundButton apiaryId={apiaryId} />
+    </>
+  )
+}
 
 export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const { id, data } = apiary
-  const hiveIndex = useHiveIndex()
-  const hives = hivesForListing(hiveIndex, id)
-  const anyActive = hives.some(isActive)
+  const hives = hivesForListing(useHiveIndex(), id)
   const isComplete = useLogbook(state => state.isComplete)
   const { mayAddHives } = usePlanGate()
   function addHive(): void {
@@ -41,14 +63,10 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
           {(hives.length > 0 || !isComplete) && (
             <RoundButton icon="plus" label={t('hive.add')} onPress={addHive} />
           )}
-          <RoundButton
-            icon="pencil-outline"
-            label={t('apiary.edit')}
-            onPress={() => router.push(`/apiary/${id}/edit`)}
-          />
+          <ApiaryMenu apiary={apiary} />
         </>
       }
-      footer={anyActive && <StartRoundButton apiaryId={id} />}
+      footer={hives.some(isActive) && <ApiaryActions apiaryId={id} />}
     >
       <PageList
         items={hives}
@@ -57,37 +75,21 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
         header={
           <>
             <IncompleteNotice />
-            <CapMeter cap="hives" />
-            <ApiaryWeather apiary={apiary} />
-            {data.notes ? (
-              <Card>
-                <AppText numberOfLines={4}>{data.notes}</AppText>
-              </Card>
-            ) : null}
-            {anyActive && (
-              <ActionRow>
-                <Button
-                  look="secondary"
-                  label={t('work.record')}
-                  onPress={() => router.push(`/apiary/${id}/work`)}
-                />
-                <Button
-                  look="secondary"
-                  label={t('apiaryDetail.treat')}
-                  onPress={() => router.push(`/apiary/${id}/treat`)}
-                />
-                {hiveIndex.apiaries.length > 1 && (
-                  <Button
-                    look="secondary"
-                    label={t('apiaryDetail.move')}
-                    onPress={() => router.push(`/apiary/${id}/move`)}
-                  />
-                )}
-                <PrintTagsButton apiary={apiary} hives={hives.filter(isActive)} />
-              </ActionRow>
-            )}
+            <View>
+              <ApiaryWeather apiary={apiary} />
+              {data.notes ? (
+                <SheetLine
+                  icon="note-text-outline"
+                  title={t('common.notes')}
+                  text={excerptAround(data.notes)}
+                >
+                  <AppText selectable>{data.notes}</AppText>
+                </SheetLine>
+              ) : null}
+            </View>
           </>
         }
+        footer={<CapMeter cap="hives" />}
         empty={
           <IfComplete>
             <EmptyState icon="bee" title={t('hive.none')} text={t('hive.noneText')}>

@@ -1,36 +1,47 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, LinkRow, Row } from '@/components/ui'
+import { AppText, LinkRow, Pill, Row } from '@/components/ui'
+import { colors } from '@/constants/theme'
 import { FLAGS } from '@/domain/inspection/flags'
 import { activeHives, worstVisit, type ApiaryRecord } from '@/domain/hives/hiveIndex'
-import { useSummaries } from '@/hooks/useSummaries'
-import { useHiveIndex } from '@/hooks/useLogbook'
+import { concernsOf, WARNING_KINDS } from '@/domain/search/concerns'
 import { useAge } from '@/hooks/useToday'
+import { useOutlook } from '@/hooks/useWarnings'
+import { concernName } from '@/lib/concernText'
 import { FlagPills } from '../scores/FlagPills'
 import { ScoreChip } from '../scores/ScoreChip'
+import { useVisitTexts } from './useVisitTexts'
 
 export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const age = useAge()
-  const hives = activeHives(useHiveIndex(), apiary.id)
-  const summaries = useSummaries()
-  const worst = worstVisit(hives, summaries)
-  const flags = FLAGS.filter(flag =>
-    hives.some(({ id }) => summaries.get(id)?.flags.includes(flag)),
-  )
+  const outlook = useOutlook()
+  const { bring, lastVisit } = useVisitTexts(apiary.id)
+  const hives = activeHives(outlook.hiveIndex, apiary.id)
+  const worst = worstVisit(hives, outlook.summaries)
+  const concerns = new Set(hives.flatMap(hive => concernsOf(hive, outlook)))
+  const count = t('apiary.hiveCount', { count: hives.length })
   return (
     <LinkRow
       title={apiary.data.name}
-      detail={t('apiary.hiveCount', { count: hives.length })}
+      detail={hives.length > 0 && lastVisit ? `${count} · ${lastVisit}` : count}
       onPress={() => router.push(`/apiary/${apiary.id}`)}
     >
-      {worst && (
+      {bring ? <AppText color={colors.primaryDeep}>{bring}</AppText> : null}
+      {(worst || concerns.size > 0) && (
         <Row>
-          <AppText variant="caption">{t('score.worst')}</AppText>
-          <ScoreChip score={worst.score} />
-          <AppText variant="caption">{age(worst.at)}</AppText>
-          <FlagPills flags={flags} />
+          {worst && (
+            <>
+              <AppText variant="caption">{t('score.worst')}</AppText>
+              <ScoreChip score={worst.score} />
+              <AppText variant="caption">{age(worst.at)}</AppText>
+            </>
+          )}
+          <FlagPills flags={FLAGS.filter(flag => concerns.has(flag))} />
+          {WARNING_KINDS.filter(kind => concerns.has(kind)).map(kind => (
+            <Pill key={kind} tone="warning" label={concernName(kind, t)} />
+          ))}
         </Row>
       )}
     </LinkRow>

@@ -5,7 +5,7 @@ import {
   ActionRow,
   Button,
   DeleteButton,
-  EmptyState,
+  NothingYet,
   Page,
   PageList,
   RoundButton,
@@ -78,13 +78,13 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
             )
           }
           empty={
-            <EmptyState icon="water-off-outline" title={t('batch.empty')}>
+            <NothingYet icon="water-off-outline" title={t('batch.empty')}>
               <DeleteButton
                 title={t('batch.deleteTitle')}
                 text={t('batch.deleteText')}
                 onConfirm={remove}
               />
-            </EmptyState>
+            </NothingYet>
           }
         />
       </PartitionStatus>

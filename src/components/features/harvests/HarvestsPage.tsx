@@ -5,7 +5,7 @@ import {
   Button,
   Card,
   Choice,
-  EmptyState,
+  NothingYet,
   Figure,
   Page,
   PageScroll,
@@ -74,7 +74,7 @@ export function HarvestsPage(): ReactElement {
         ) : (
           <PageScroll>
             <ProGate feature="harvests">
-              <EmptyState
+              <NothingYet
                 icon="water-outline"
                 title={t('harvest.none')}
                 text={t('harvest.noneText')}

@@ -1,36 +1,63 @@
-import { router } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button, EmptyState, Page, PageList, SectionTitle } from '@/components/ui'
 import { healthBoard } from '@/domain/inspection/board'
 import { MITE_ALERT_PER_100 } from '@/domain/inspection/score'
 import { sortByName } from '@/domain/lists/naturalOrder'
-import { activeHives } from '@/domain/hives/hiveIndex'
+import { activeHives, findLiveApiary } from '@/domain/hives/hiveIndex'
+import { hivesByConcern } from '@/domain/search/concerns'
 import { useOutlook } from '@/hooks/useWarnings'
 import { VarroaChart } from '../charts/VarroaChart'
 import { SwarmAlerts } from '../reminders/SwarmAlerts'
 import { TreatmentSchedule } from '../treatments/TreatmentSchedule'
 import { AttentionList } from './AttentionList'
+import { HealthFilters } from './HealthFilters'
 import { RankedHive } from './RankedHive'
 import { IfComplete } from '../sync/IfComplete'
 import { IncompleteNotice } from '../sync/IncompleteNotice'
+
+function NoHives({ filtered }: { filtered: boolean }): ReactElement {
+  const { t } = useTranslation()
+  return filtered ? (
+    <EmptyState icon="filter-outline" title={t('health.noMatch')}>
+      <Button label={t('health.clear')} onPress={() => router.setParams({ apiary: '', flag: '' })} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="heart-pulse" title={t('health.none')} text={t('health.noneText')}>
+      <Button label={t('missing.home')} onPress={() => router.navigate('/')} />
+    </EmptyState>
+  )
+}
 
 export function HealthPage(): ReactElement {
   const { t } = useTranslation()
   const outlook = useOutlook()
   const { hiveIndex } = outlook
-  const hives = hiveIndex.apiaries.flatMap(({ id }) => sortByName(activeHives(hiveIndex, id)))
+  const { apiary = '', flag = '' } = useLocalSearchParams<{ apiary?: string; flag?: string }>()
+  const chosen = findLiveApiary(hiveIndex, apiary)
+  const hives = (chosen ? [chosen] : hiveIndex.apiaries).flatMap(({ id }) =>
+    sortByName(activeHives(hiveIndex, id)),
+  )
   const { ranked, attention, mites, miteAlerts } = healthBoard(hives, outlook)
+  const byFlag = new Map([...hivesByConcern(attention, outlook), ['attention', attention]])
+  const flagged = byFlag.get(flag)
+  const hasFilters = !!chosen || hives.length > 0
   return (
     <Page kind="tab" title={t('tabs.health')}>
+      {hasFilters && (
+        <HealthFilters apiaryId={chosen?.id ?? ''} flag={flagged ? flag : ''} byFlag={byFlag} />
+      )}
       <PageList
-        items={ranked}
+        // Another filter starts at the top.
+        key={`${apiary}/${flag}`}
+        items={flagged ?? ranked}
         keyOf={({ id }) => id}
         renderItem={hive => <RankedHive hive={hive} />}
         header={
           <>
             <IncompleteNotice />
-            {ranked.length > 0 && (
+            {!flagged && ranked.length > 0 && (
               <>
                 {miteAlerts > 0 && (
                   <Banner
@@ -39,9 +66,9 @@ export function HealthPage(): ReactElement {
                   />
                 )}
                 <AttentionList hives={attention} />
-                <SwarmAlerts />
+                <SwarmAlerts apiaryId={chosen?.id} />
                 <VarroaChart readings={mites} />
-                <TreatmentSchedule />
+                <TreatmentSchedule apiaryId={chosen?.id} />
                 <SectionTitle>{t('health.ranked')}</SectionTitle>
               </>
             )}
@@ -49,9 +76,7 @@ export function HealthPage(): ReactElement {
         }
         empty={
           <IfComplete>
-            <EmptyState icon="heart-pulse" title={t('health.none')} text={t('health.noneText')}>
-              <Button label={t('missing.home')} onPress={() => router.navigate('/')} />
-            </EmptyState>
+            <NoHives filtered={hasFilters} />
           </IfComplete>
         }
       />

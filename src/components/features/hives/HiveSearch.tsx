@@ -1,23 +1,19 @@
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { EmptyState, LinkRow, PageList, Pill, Row, OutlinedInput } from '@/components/ui'
+import { LinkRow, NothingYet, PageList, Pill, Row, OutlinedInput } from '@/components/ui'
 import { space } from '@/constants/theme'
 import { searchHives } from '@/domain/hives/hiveSearch'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
 
-interface HiveSearchProps {
-  onChoose: (hive: HiveRecord) => void
-  /** The hives to list first. */
-  isLikely?: (hive: HiveRecord) => boolean
-}
+type OnChoose = (hive: HiveRecord) => void
 
-export function HiveSearch({ onChoose, isLikely = isActive }: HiveSearchProps): ReactElement {
+/** Its results follow what is typed, and never hold up a keystroke. */
+export function SearchField(props: { children: (typed: string) => ReactElement }): ReactElement {
   const { t } = useTranslation()
-  const hiveIndex = useHiveIndex()
   const [typed, setTyped] = useState('')
-  const found = searchHives(hiveIndex, typed)
+  const settled = useDeferredValue(typed)
   return (
     <>
       <OutlinedInput
@@ -25,38 +21,59 @@ export function HiveSearch({ onChoose, isLikely = isActive }: HiveSearchProps): 
         value={typed}
         onChangeText={setTyped}
         autoCorrect={false}
+        returnKeyType="search"
         style={styles.search}
       />
-      <PageList
-        items={
-          typed.trim()
-            ? found
-            : [...found.filter(isLikely), ...found.filter(hive => !isLikely(hive))]
-        }
-        keyOf={({ id }) => id}
-        renderItem={hive => (
-          <LinkRow
-            title={hive.data.name}
-            detail={hiveIndex.apiaryById.get(hive.data.apiaryId)?.data.name}
-            onPress={() => onChoose(hive)}
-          >
-            {!isActive(hive) && (
-              <Row>
-                <Pill tone="neutral" label={t(`hive.status.${hive.data.status}`)} />
-              </Row>
-            )}
-          </LinkRow>
-        )}
-        empty={
-          <EmptyState
-            icon="magnify"
-            title={t('hiveChoice.noMatch')}
-            text={t('hiveChoice.noMatchText')}
-          />
-        }
-      />
+      {props.children(settled)}
     </>
   )
+}
+
+export function HiveMatch(props: { hive: HiveRecord; onChoose: OnChoose }): ReactElement {
+  const { hive, onChoose } = props
+  const { t } = useTranslation()
+  const apiary = useHiveIndex().apiaryById.get(hive.data.apiaryId)
+  return (
+    <LinkRow title={hive.data.name} detail={apiary?.data.name} onPress={() => onChoose(hive)}>
+      {!isActive(hive) && (
+        <Row>
+          <Pill tone="neutral" label={t(`hive.status.${hive.data.status}`)} />
+        </Row>
+      )}
+    </LinkRow>
+  )
+}
+
+interface HiveSearchProps {
+  onChoose: OnChoose
+  /** The hives to list first. */
+  isLikely?: (hive: HiveRecord) => boolean
+}
+
+function HiveMatches(props: HiveSearchProps & { typed: string }): ReactElement {
+  const { typed, onChoose, isLikely = isActive } = props
+  const { t } = useTranslation()
+  const found = searchHives(useHiveIndex(), typed)
+  return (
+    <PageList
+      items={
+        typed.trim() ? found : [...found.filter(isLikely), ...found.filter(hive => !isLikely(hive))]
+      }
+      keyOf={({ id }) => id}
+      renderItem={hive => <HiveMatch hive={hive} onChoose={onChoose} />}
+      empty={
+        <NothingYet
+          icon="magnify"
+          title={t('hiveChoice.noMatch')}
+          text={t('hiveChoice.noMatchText')}
+        />
+      }
+    />
+  )
+}
+
+export function HiveSearch(props: HiveSearchProps): ReactElement {
+  return <SearchField>{typed => <HiveMatches {...props} typed={typed} />}</SearchField>
 }
 
 const styles = StyleSheet.create({ search: { marginHorizontal: space.lg } })

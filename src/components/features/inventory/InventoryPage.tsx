@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Page, PageList, PartitionStatus } from '@/components/ui'
+import { Button, NothingYet, Page, PageList, PartitionStatus } from '@/components/ui'
 import { stockForListing } from '@/domain/inventory/stock'
 import { useTypePartition } from '@/hooks/usePartition'
 import { ItemRow } from './ItemRow'
@@ -28,7 +28,7 @@ export function InventoryPage(): ReactElement {
         renderItem={item => <ItemRow item={item} />}
         empty={
           <PartitionStatus partition={partition}>
-            <EmptyState
+            <NothingYet
               icon="package-variant-closed"
               title={t('inventory.none')}
               text={t('inventory.noneText')}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Page, PageList, PartitionStatus } from '@/components/ui'
+import { Button, NothingYet, Page, PageList, PartitionStatus } from '@/components/ui'
 import { purchasesNewestFirst } from '@/domain/treatments/purchaseForm'
 import { useTypePartition } from '@/hooks/usePartition'
 import { PurchaseRow } from './PurchaseRow'
@@ -27,7 +27,7 @@ export function MedicinesPage(): ReactElement {
         renderItem={record => <PurchaseRow record={record} />}
         empty={
           <PartitionStatus partition={partition}>
-            <EmptyState icon="pill" title={t('medicines.none')} text={t('medicines.noneText')} />
+            <NothingYet icon="pill" title={t('medicines.none')} text={t('medicines.noneText')} />
           </PartitionStatus>
         }
       />

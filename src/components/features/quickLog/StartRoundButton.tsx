@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { GloveButton, GloveRow } from '@/components/glove'
-import { roundUnderWay } from '@/domain/quickLog/round'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { goToQuickLog } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
+import { resumableRound } from '@/stores/quickLog/resumableRound'
 import { enterRound } from '@/stores/quickLog/roundActions'
 
 interface StartRoundButtonProps {
@@ -18,12 +18,7 @@ export function StartRoundButton({ apiaryId, inPlace }: StartRoundButtonProps): 
   const { t } = useTranslation()
   const { quickLog } = useSession()
   const { attempt } = useAttempt()
-  const underWay = useQuickLog(({ rounds, drafts }) => {
-    const round = roundUnderWay(rounds, apiaryId, Date.now())
-    return (
-      !!round && (round.done.length + round.skipped.length > 0 || !!drafts[round.current ?? ''])
-    )
-  })
+  const underWay = useQuickLog(state => !!resumableRound(state, apiaryId, Date.now()))
   async function start(): Promise<void> {
     await enterRound(quickLog, apiaryId)
     if (!inPlace) goToQuickLog({ apiaryId })

@@ -10,12 +10,18 @@ const MOST_ROWS = 3
 interface ReminderSectionProps {
   title: string
   reminders: readonly Reminder[]
+  /** Leaves out every other apiary's. */
+  apiaryId?: string
 }
 
 /** The first few rows, however many hives there are, and the way to the rest. */
-export function ReminderSection({ title, reminders }: ReminderSectionProps): ReactElement | null {
+export function ReminderSection({
+  title,
+  reminders,
+  apiaryId,
+}: ReminderSectionProps): ReactElement | null {
   const { t } = useTranslation()
-  const rows = toRows(reminders)
+  const rows = toRows(reminders.filter(({ apiary }) => !apiaryId || apiary.id === apiaryId))
   if (rows.length === 0) return null
   return (
     <>

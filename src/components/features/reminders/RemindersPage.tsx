@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState, Page, PageList } from '@/components/ui'
+import { NothingYet, Page, PageList } from '@/components/ui'
 import { listedReminders, rowKey, toRows } from '@/domain/reminders/reminders'
 import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
@@ -19,7 +19,7 @@ export function RemindersPage(): ReactElement {
         renderItem={row => <ReminderRow row={row} />}
         header={<NotificationAccess />}
         empty={
-          <EmptyState
+          <NothingYet
             icon="bell-outline"
             title={t('reminders.none')}
             text={t('reminders.noneText')}

@@ -5,10 +5,12 @@ import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { ReminderSection } from './ReminderSection'
 
-export function SwarmAlerts(): ReactElement {
+export function SwarmAlerts({ apiaryId }: { apiaryId?: string }): ReactElement {
   const { t } = useTranslation()
   const overview = useOverview()
   const today = useToday()
   const alerts = standingSwarmAlerts(overview, today)
-  return <ReminderSection title={t('reminders.swarmAlerts')} reminders={alerts} />
+  return (
+    <ReminderSection title={t('reminders.swarmAlerts')} reminders={alerts} apiaryId={apiaryId} />
+  )
 }

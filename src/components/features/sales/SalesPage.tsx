@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, Page, PageScroll, PartitionStatus } from '@/components/ui'
+import { Button, NothingYet, Page, PageScroll, PartitionStatus } from '@/components/ui'
 import { salesNewestFirst } from '@/domain/sales/periods'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useTypePartition } from '@/hooks/usePartition'
@@ -33,7 +33,7 @@ export function SalesPage(): ReactElement {
         ) : (
           <PageScroll>
             <ProGate feature="sales">
-              <EmptyState icon="cash-multiple" title={t('sales.none')} text={t('sales.noneText')} />
+              <NothingYet icon="cash-multiple" title={t('sales.none')} text={t('sales.noneText')} />
             </ProGate>
           </PageScroll>
         )}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { EmptyState, Page } from '@/components/ui'
+import { NothingYet, Page } from '@/components/ui'
 import { sortByName } from '@/domain/lists/naturalOrder'
 import { activeHives } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
@@ -13,7 +13,7 @@ export function TreatApiaryPage({ apiaryId }: { apiaryId: string }): ReactElemen
   if (hives.length > 0) return <NewTreatmentPage hives={hives} parent={parent} />
   return (
     <Page title={t('treatment.add')} parent={parent}>
-      <EmptyState icon="beehive-outline" title={t('treatment.noHives')} />
+      <NothingYet icon="beehive-outline" title={t('treatment.noHives')} />
     </Page>
   )
 }

@@ -5,10 +5,10 @@ import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { ReminderSection } from '../reminders/ReminderSection'
 
-export function TreatmentSchedule(): ReactElement {
+export function TreatmentSchedule({ apiaryId }: { apiaryId?: string }): ReactElement {
   const { t } = useTranslation()
   const overview = useOverview()
   const today = useToday()
   const steps = treatmentReminders(overview, today)
-  return <ReminderSection title={t('treatment.schedule')} reminders={steps} />
+  return <ReminderSection title={t('treatment.schedule')} reminders={steps} apiaryId={apiaryId} />
 }

@@ -7,7 +7,7 @@ import type { Weather } from '@/domain/records/attachments'
 import { skyOf, type Sky } from '@/domain/weather/sky'
 import { useFormats } from '@/hooks/useFormats'
 
-const ICONS: Record<Sky, IconName> = {
+export const SKY_ICONS: Record<Sky, IconName> = {
   clear: 'weather-sunny',
   partlyCloudy: 'weather-partly-cloudy',
   overcast: 'weather-cloudy',
@@ -38,7 +38,7 @@ export function WeatherLine({ weather, note, variant }: WeatherLineProps): React
   })
   return (
     <View style={styles.line}>
-      <Icon name={ICONS[sky]} color={colors.muted} />
+      <Icon name={SKY_ICONS[sky]} color={colors.muted} />
       <AppText variant={variant} style={styles.text}>
         {note ? `${text} · ${note}` : text}
       </AppText>

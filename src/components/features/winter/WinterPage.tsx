@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, EmptyState, LinkRow, Page, PageList } from '@/components/ui'
+import { Button, NothingYet, LinkRow, Page, PageList } from '@/components/ui'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useWinter } from '@/hooks/useWinter'
 import { WinterGate } from './WinterGate'
@@ -23,9 +23,9 @@ export function WinterPage(): ReactElement {
             </LinkRow>
           )}
           empty={
-            <EmptyState icon="snowflake" title={t('apiary.none')} text={t('winter.noApiary')}>
+            <NothingYet icon="snowflake" title={t('apiary.none')} text={t('winter.noApiary')}>
               <Button label={t('missing.home')} onPress={() => router.dismissTo('/')} />
-            </EmptyState>
+            </NothingYet>
           }
         />
       </WinterGate>

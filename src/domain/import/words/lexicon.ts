@@ -1,19 +1,11 @@
-const PLAIN_LETTERS: Record<string, string> = { ł: 'l', ı: 'i', œ: 'oe', ß: 'ss', ς: 'σ' }
+import { fold } from '../../typing/fold'
+
 const TOKEN = /\p{L}+|\d+|[#%?+✓✔✅☑√✗✘❌]/gu
 const LONGEST_PHRASE = 120
 const LONGEST_WORD = 40
 const LONGEST_ENDING = 3
 /** Any other piece this short would let almost anything pass for a compound. */
 const SHORT_PIECES = new Set('id nr no of fo kg lb at ei s'.split(' '))
-
-/** Without letter case, accents or full-width forms. */
-export function fold(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[łıœßς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
-}
 
 const tokensOf = (text: string): string[] => fold(text).match(TOKEN) ?? []
 

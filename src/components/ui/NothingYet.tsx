@@ -1,0 +1,17 @@
+import type { ComponentProps, ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useLogbook } from '@/hooks/useLogbook'
+import { EmptyState } from './EmptyState'
+
+/** An empty list of records. While some are still to be downloaded, it says that instead. */
+export function NothingYet(props: ComponentProps<typeof EmptyState>): ReactElement {
+  const { t } = useTranslation()
+  if (useLogbook(state => state.isComplete)) return <EmptyState {...props} />
+  return (
+    <EmptyState
+      icon="cloud-download-outline"
+      title={t('common.loading')}
+      text={t('sync.stillToCome')}
+    />
+  )
+}

@@ -1,0 +1,48 @@
+import { useFocusEffect } from 'expo-router'
+import { startTransition, useCallback, useState } from 'react'
+import { searchWords } from '@/domain/search/notes'
+import { indexNotes, searchNotes, type FoundNotes } from '@/services/search/searchNotes'
+import { useLogbook } from './useLogbook'
+import { useSession } from './useSession'
+
+const FEWEST_LETTERS = 2
+/** Lets the screen open before any history is read. */
+const INDEX_AFTER_MS = 300
+const SEARCHING: FoundNotes = { notes: [], status: 'searching' }
+
+/** Null while too little is typed. It searches again on coming back, as a note may have changed. */
+export function useNoteSearch(typed: string, limit: number): FoundNotes | null {
+  const { logbook } = useSession()
+  const isComplete = useLogbook(state => state.isComplete)
+  const joined = searchWords(typed).join(' ')
+  const query = joined.length < FEWEST_LETTERS ? '' : joined
+  // What was found before a download ended is not the answer after it.
+  const question = `${isComplete}/${query}`
+  const [answer, setAnswer] = useState({ question: '', ...SEARCHING })
+
+  useFocusEffect(
+    useCallback(() => {
+      const stop = new AbortController()
+      const index = (): Promise<void> => indexNotes(logbook, stop.signal)
+      function show({ notes, status }: FoundNotes): void {
+        startTransition(() =>
+          setAnswer(shown => {
+            // A list that shrank while the same search ran again would lose the reader's place.
+            const isRepeat = shown.question === question && status === 'searching'
+            const isShorter = notes.length < shown.notes.length
+            return { question, status, notes: isRepeat && isShorter ? shown.notes : notes }
+          }),
+        )
+      }
+      const words = query.split(' ')
+      if (query) void searchNotes(logbook, { words, limit }, stop.signal, show).then(index)
+      const timer = query ? undefined : setTimeout(index, INDEX_AFTER_MS)
+      return () => {
+        clearTimeout(timer)
+        stop.abort()
+      }
+    }, [logbook, query, question, limit]),
+  )
+  if (!query) return null
+  return answer.question === question ? answer : SEARCHING
+}
