@@ -89,6 +89,9 @@ export class Logbook {
     const parts = { state, meta, files, outbox, partitions, summaries, rejections }
     logbook = new Logbook(parts, storage)
     if (rejections.wereLost) await logbook.sync.saveCheckpoint({ resend: partitions.names() })
+    // After a wipe, the list of rejections is all that has come back of the records on it.
+    const rejected = rejections.pages.values().map(({ record }) => record)
+    if (rejected.length > 0 && (await partitionNames).length === 0) await logbook.commit(rejected)
     await logbook.applyLeftovers()
     void logbook.applier.rebuildSummaries()
     return logbook

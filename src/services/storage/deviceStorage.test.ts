@@ -12,6 +12,9 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
     return mockPhone
   },
 }))
+jest.mock('./fileStorage', () => ({
+  openFileStorage: () => jest.requireActual('./memoryStorage').createMemoryStorage(),
+}))
 
 const { records, hives } = anApiaryWithHives(1)
 const [hive] = hives
@@ -67,4 +70,17 @@ test.each(['meta', 'core/0'])('a read of %s that throws is not taken for empty',
   mockPhone.failsToRead = key => key === failing
   await expect(open()).rejects.toThrow('disk I/O error')
   expect(mockPhone.values).toEqual(before)
+})
+
+test('a value that iOS cannot decode is repaired like any damaged one', async () => {
+  const notText = new Error('Failed to read storage file.Error Domain=NSCocoaErrorDomain Code=264')
+  mockPhone.values.set('core/0', notText)
+  mockPhone.getItem = async key => {
+    const value = mockPhone.values.get(key) ?? null
+    if (value === notText) throw notText
+    return value
+  }
+  mockPhone.multiGet = keys =>
+    Promise.all(keys.map(async key => [key, await mockPhone.getItem(key)]))
+  expect((await open()).sync.checkpoint.cursor).toBeNull()
 })
