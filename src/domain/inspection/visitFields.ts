@@ -45,7 +45,7 @@ const formPhoto = photoSchema.pick({ width: true, height: true }).extend({ id: z
 export const photoFields = z.object({
   photos: z.array(formPhoto),
   photoWork: z
-    .enum(['idle', 'choosing', 'keeping'])
+    .enum(['idle', 'choosing', 'keeping', 'lost'])
     .refine(work => work !== 'keeping', problem('photoPending')),
 })
 

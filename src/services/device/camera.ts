@@ -31,10 +31,14 @@ export async function choosePhotos(): Promise<Shot[]> {
   return assets ?? []
 }
 
-/** Android may kill the app while the camera is open, and hands over the photo file at next start. */
+/**
+ * For a restart while the camera was open. Android hands over the photo file if it destroyed only
+ * the app's activity. If it killed the process, the photo is lost and this rejects.
+ */
 export async function recoverShot(): Promise<Shot> {
   const result = await ImagePicker.getPendingResultAsync()
-  return result && 'assets' in result ? firstShot(result) : 'cancelled'
+  if (result && 'assets' in result) return firstShot(result)
+  throw new Error('The app was killed while the camera was open')
 }
 
 /** Re-encoding turns the pixels upright and drops every tag, GPS included. */

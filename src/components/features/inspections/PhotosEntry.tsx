@@ -44,12 +44,13 @@ export function PhotosEntry({ form }: { form: FormWith<PhotosTyped> }): ReactEle
   const { field } = useController({ control, name: 'photos' })
   const work = useController({ control, name: 'photoWork' })
   const keeping = work.field.value === 'keeping'
+  const lost = work.field.value === 'lost'
   return (
     <>
       <GloveRow>
         <GloveButton
           icon="camera"
-          label={t('inspection.takePhoto')}
+          label={t(lost ? 'quickLog.retake' : 'inspection.takePhoto')}
           disabled={keeping}
           onPress={() => attachPhotos(form, files, takePhoto)}
         />
@@ -61,7 +62,7 @@ export function PhotosEntry({ form }: { form: FormWith<PhotosTyped> }): ReactEle
         />
       </GloveRow>
       <FieldMessage
-        error={work.fieldState.error?.message}
+        error={lost ? t('quickLog.failure.photo') : work.fieldState.error?.message}
         help={keeping ? t('invalid.photoPending') : undefined}
       />
       <Row>

@@ -39,7 +39,7 @@ export async function attachPhotos(
     }
   } catch (error) {
     logError('choosing photos', error)
-    tell(i18n.t('quickLog.failure.photo'))
+    return form.setValue('photoWork', 'lost')
   }
   form.setValue('photoWork', 'idle', { shouldValidate: true })
 }

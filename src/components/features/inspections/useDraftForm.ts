@@ -35,7 +35,8 @@ export function useDraftForm(opened: OpenDraft): DraftForm {
     [form, opened, step],
   )
   useEffect(() => {
-    if (typed.photoWork !== 'idle') void attachPhotos(form, photos, recoverShot)
+    const wasCutShort = typed.photoWork === 'choosing' || typed.photoWork === 'keeping'
+    if (wasCutShort) void attachPhotos(form, photos, recoverShot)
   }, [form, photos, typed])
 
   function goTo(next: Step): void {

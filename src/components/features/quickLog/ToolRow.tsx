@@ -17,6 +17,7 @@ export function ToolRow({ hive, show }: Pick<PanelProps, 'hive' | 'show'>): Reac
   const { answers, give, entry } = useQuickAnswers(hive.id)
   const latest = useHiveSummary(hive.id)?.latest
   const hasPhoto = useQuickLog(({ drafts }) => !!drafts[hive.id]?.photo)
+  const photoLost = useQuickLog(({ failure }) => failure === 'photo') && !hasPhoto
   const given = (label: string, has: boolean): Omit<GloveButtonProps, 'onPress'> => ({
     abreast: TOOLS,
     label,
@@ -48,7 +49,7 @@ export function ToolRow({ hive, show }: Pick<PanelProps, 'hive' | 'show'>): Reac
       />
       <GloveButton
         icon="camera"
-        {...given(t('quickLog.photo'), hasPhoto)}
+        {...given(t(photoLost ? 'quickLog.retake' : 'quickLog.photo'), hasPhoto)}
         onPress={() => (hasPhoto ? show('photo') : addPhoto(quickLog, hive.id))}
       />
       <GloveButton
