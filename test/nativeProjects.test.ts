@@ -91,3 +91,12 @@ test('both stores get a build number that rises with the clock', () => {
   expect(Math.abs(Date.now() - builtAt)).toBeLessThan(3_600_000)
   expect(plist()).toContain(`<key>CFBundleVersion</key><string>${code}</string>`)
 })
+
+test('a build for one server takes no cached code from a build for another', () => {
+  const cacheVersion = EXPO_PUBLIC_API_URL =>
+    execFileSync(process.execPath, ['-p', 'require("./metro.config").cacheVersion'], {
+      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL },
+      encoding: 'utf8',
+    })
+  expect(cacheVersion('https://a.test')).not.toBe(cacheVersion('https://b.test'))
+})
