@@ -5,19 +5,10 @@ import { printableHtml, type Printable } from '@/domain/documents/printable'
 
 const POINTS_PER_MM = 72 / 25.4
 
-// A file name holds 255 bytes, and a character takes up to four.
-const LONGEST_STEM = 60
 // What a file system rejects, and what expo-file-system leaves unescaped in a URI.
 const UNFIT_FOR_A_NAME = /[\0-\x1f/\\:*?"<>|#%[\]^]/g
 
-function cacheFile(name: string): File {
-  const { name: stem, ext } = Paths.parse(name.replace(UNFIT_FOR_A_NAME, '-'))
-  const letters = [...stem]
-  // The end tells one year's or one batch's file from another's.
-  if (letters.length > LONGEST_STEM)
-    letters.splice(LONGEST_STEM / 2, letters.length - LONGEST_STEM, '…')
-  return new File(Paths.cache, letters.join('') + ext)
-}
+const cacheFile = (name: string): File => new File(Paths.cache, name.replace(UNFIT_FOR_A_NAME, '-'))
 
 /** Opens the share sheet with a file; a browser downloads it. */
 export async function shareText(
