@@ -1,0 +1,12 @@
+import { defineConfig } from '@playwright/test'
+
+// Playwright is only the runner here: no browser starts.
+export default defineConfig({
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  outputDir: '../../.cache/bundle-results',
+  projects: [{ name: 'ios' }, { name: 'android' }],
+})
