@@ -84,6 +84,8 @@ test('a workbook’s doubts are asked about, and its scale can be turned round',
     (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
   ).toEqual([])
   await button(page, 'Import 1 row').click()
+  await button(page, 'Apiaries').click()
+  await expect(row(page, 'Orchard')).toBeVisible()
 
   await expect.poll(() => account.pull('inspection')).toHaveLength(1)
   expect((await account.pull('inspection'))[0].data).toMatchObject({

@@ -93,6 +93,8 @@ function suits(field: Field, { header, values }: Column): boolean {
     // "Brood" alone may be a rating or a tick.
     return figures.some(figure => figure > 5) && figures.every(figure => figure <= 60)
   }
+  // "Frames" alone is the size of the hive if it seldom changes.
+  if (fits(headerConcepts(header), [field, 'frames'])) return figures.length > 3
   return values.length > 0
 }
 
@@ -106,6 +108,11 @@ export function datePartOf(header: string): string | undefined {
 const isOneBox = ({ header }: Column): boolean =>
   ['box', 'figure'].some(concept => headerConcepts(header)?.has(concept))
 
+/** Hundreds of "Bees" are those that were washed for mites. */
+const isMiteSample = ({ header, values }: Column): boolean =>
+  fits(headerConcepts(header), [null, 'bees', 'number amount']) &&
+  mostly(values, value => Number(value) >= 100 && Number(value) < 1000)
+
 export function isOwnReport({ headers }: Table, own: OwnWords): boolean {
   const fields = headers.flatMap(header => own.headers.get(squash(header)) ?? [])
   return fields.includes('score') && fields.length >= OWN_HEADERS
@@ -118,6 +125,7 @@ function chooseFields(columns: readonly Column[], own: OwnWords): Map<Column, Fi
   const guesses = columns
     .flatMap((column): [Column, Guess][] => {
       const guess = guessField(column.header, own)
+      if (guess && isMiteSample(column)) return [[column, { ...guess, field: 'sampleBees' }]]
       return guess && suits(guess.field, column) ? [[column, guess]] : []
     })
     .sort(([a, x], [b, y]) => Number(isOneBox(a)) - Number(isOneBox(b)) || x.rank - y.rank)

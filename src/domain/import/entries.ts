@@ -24,7 +24,7 @@ function piecesOf(note: string): string[] {
 
 /** A row with no finding makes no inspection: it is work, a mite count or a note. */
 function contentsOf(visit: Visit, hiveId: string): Entry[] {
-  const when = { hiveId, at: new Date(visit.at).toISOString() }
+  const at = new Date(visit.at).toISOString()
   const { answers } = visit
   const [notes = '', ...more] = piecesOf(visit.note)
   const counted = answers.miteCount === undefined ? [] : ['miteCount', 'sampleBees']
@@ -37,9 +37,9 @@ function contentsOf(visit: Visit, hiveId: string): Entry[] {
   const entries = work.map((data): Entry => ({
     type: 'action',
     id: '',
-    data: { ...when, ...data },
+    data: { hiveId, at, ...data },
   }))
-  const data = { ...when, mode: 'full' as const, imported: true, ...answers, notes }
+  const data = { hiveId, at, mode: 'full' as const, imported: true, notes, ...answers }
   return inspected ? [{ type: 'inspection', id: '', data }, ...entries] : entries
 }
 

@@ -95,11 +95,15 @@ function queenOf(cellsOf: CellsOf): Answers {
 function mitesOf(cellsOf: CellsOf): Answers {
   const [count] = cellsOf('miteCount')
   const [rate] = cellsOf('mitesPer100')
-  if (!count && !rate) return { sampleBees: cellsOf('sampleBees')[0]?.figure }
+  const [washed] = cellsOf('sampleBees')
+  if (count?.figure === undefined && rate?.figure === undefined && !count?.text.endsWith('%')) {
+    if (washed) washed.kept = true
+    return {}
+  }
   const stated =
     COUNT_OF_SAMPLE.exec(count?.text ?? '')?.[2] ??
     /[1-9][05]0/.exec(count?.column.header ?? '')?.[0]
-  const sampleBees = cellsOf('sampleBees')[0]?.figure ?? (stated ? Number(stated) : undefined)
+  const sampleBees = washed?.figure ?? (stated ? Number(stated) : undefined)
   const per100 =
     rate?.figure ?? (count?.text.endsWith('%') ? figureIn(count.text.slice(0, -1)) : null)
   if (per100 === null) return { miteCount: count?.figure, sampleBees }
@@ -144,8 +148,6 @@ function answersOf(cellsOf: CellsOf): Answers {
   }
   const full = ticked('full')
   const answers: Answers = {
-    ...queenOf(cellsOf),
-    ...mitesOf(cellsOf),
     mode: full === undefined ? undefined : full ? 'full' : 'quick',
     eggsSeen: ticked('eggs'),
     framesBees: framesOf(cellsOf('framesBees')),
@@ -158,7 +160,11 @@ function answersOf(cellsOf: CellsOf): Answers {
   }
   for (const field of RATING_FIELDS)
     answers[field] = Number(cellsOf(field)[0]?.codes[0]) || undefined
-  return Object.fromEntries(Object.entries(answers).filter(([, value]) => value !== undefined))
+  const given: Record<string, unknown> = {}
+  for (const part of [queenOf(cellsOf), mitesOf(cellsOf), answers] as (typeof given)[]) {
+    for (const name in part) if (part[name] !== undefined) given[name] = part[name]
+  }
+  return given
 }
 
 function workOf(cellsOf: CellsOf): Work[] {

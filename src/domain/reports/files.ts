@@ -1,26 +1,9 @@
-import Papa from 'papaparse'
 import { markup, type Markup } from '../documents/html'
 import { PAPER, type Printable } from '../documents/printable'
 import type { Formats } from '../display/formats'
-import type { Amount, Cell, Table } from './table'
+import type { Cell, Table } from './table'
 
-type Header = (columnKey: string) => string
-
-const STARTS_LIKE_FORMULA = /^\s*[=+\-@]/
-// Spreadsheets may split at these as well as at commas.
-const OTHER_SEPARATORS = /[;\t]/
-
-function csvCell(cell: Cell): Exclude<Cell, Amount> {
-  if (cell && typeof cell === 'object') return cell.amount
-  // A zero-width space makes it text. The usual apostrophe would show in the cell.
-  return typeof cell === 'string' && STARTS_LIKE_FORMULA.test(cell) ? `\u200B${cell}` : cell
-}
-
-/** The byte-order mark tells spreadsheets that it is UTF-8. */
-export function toCsv({ columns, rows }: Table, header: Header): string {
-  const lines = [columns.map(({ key }) => header(key)), ...rows.map(row => row.map(csvCell))]
-  return `\uFEFF${Papa.unparse(lines, { quotes: cell => OTHER_SEPARATORS.test(cell) })}\r\n`
-}
+export type Header = (columnKey: string) => string
 
 export interface ReportPages {
   title: string

@@ -1,7 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js'
 import { detect } from 'chardet'
 import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate'
-import Papa from 'papaparse'
 import readWorkbook from 'read-excel-file/universal'
 import { downloadSchema, RECORDS_PATH } from '@/domain/import/download'
 import {
@@ -58,9 +57,10 @@ function encodingOf(bytes: Uint8Array): string {
 /** The app's own report puts a zero-width space before text that starts like a formula. */
 const cleaned = (cell: string): string => cell.replace(/^\u200B|\0/g, '')
 
-function csvSheet(name: string, saved: string, own: OwnWords): Sheet {
+async function csvSheet(name: string, saved: string, own: OwnWords): Promise<Sheet> {
+  const { parseCsv } = await import('@/domain/reports/csv')
   const text = saved.replace(/\r\n?/g, '\n').replace(/([,;]) +(?="[^",;\n])/g, '$1')
-  // Papa is shown the header alone: a title or decimal commas would mislead it.
+  // The library is shown the header alone: a title or decimal commas would mislead it.
   const lines = text.slice(0, SAMPLE_BYTES).split('\n', ROWS_ABOVE_HEADER)
   const header =
     lines[
@@ -71,8 +71,8 @@ function csvSheet(name: string, saved: string, own: OwnWords): Sheet {
     ]
   const rows: string[][] = []
   let filled = 0
-  Papa.parse<string[]>(text, {
-    delimiter: Papa.parse(header ?? '').meta.delimiter,
+  parseCsv<string[]>(text, {
+    delimiter: parseCsv(header ?? '').meta.delimiter,
     step({ data, errors }) {
       // After a stray quotation mark, there is no telling where a row ends.
       if (errors.length > 0) throw new RejectedFile('openQuote', rows.length + 1)
@@ -102,8 +102,10 @@ function cellText(cell: unknown): string {
 async function zippedSheets(files: Unzipped, own: OwnWords): Promise<Sheet[]> {
   const texts = Object.entries(files).filter(([path]) => /^(?!__MACOSX).*\.[ct]sv$/i.test(path))
   if (texts.length > 0) {
-    return texts.map(([path, bytes]) =>
-      csvSheet(path.replace(/.*\/|\.\w+$/g, ''), legacyHookDecode(bytes, encodingOf(bytes)), own),
+    return Promise.all(
+      texts.map(([path, bytes]) =>
+        csvSheet(path.replace(/.*\/|\.\w+$/g, ''), legacyHookDecode(bytes, encodingOf(bytes)), own),
+      ),
     )
   }
   // Handed over uncompressed: the library would inflate in a Worker, which Hermes lacks.
@@ -132,15 +134,15 @@ async function read(
   if (isZip(bytes)) {
     const files = unzip(bytes)
     const records = files[RECORDS_PATH]
-    if (records) return downloadIn(strFromU8(records), files)
+    if (records) return downloadIn(legacyHookDecode(records), files)
     return { ...chooseSheets(await zippedSheets(files, own), own), own }
   }
-  if (String.fromCharCode(bytes[0] ?? 0) === '{') return downloadIn(strFromU8(bytes))
+  if (String.fromCharCode(bytes[0] ?? 0) === '{') return downloadIn(legacyHookDecode(bytes))
   requireSize(bytes.length, SHEET_BYTES_LIMIT)
   const encoding = chosen ?? encodingOf(bytes)
   const text = legacyHookDecode(bytes, encoding)
   if (/^%PDF|[\x01-\x08]/.test(text.slice(0, 100))) throw new RejectedFile('unreadable')
-  return { ...chooseSheets([csvSheet('', text, own)], own), own, encoding }
+  return { ...chooseSheets([await csvSheet('', text, own)], own), own, encoding }
 }
 
 /** Tells a file's kind by its content. `encoding` is the keeper's, where the library's was wrong. */

@@ -1,5 +1,5 @@
 import { unitSymbol } from '@/domain/display/units'
-import { toCsv } from '@/domain/reports/files'
+import { toCsv } from '@/domain/reports/csv'
 import { inspectionsTable } from '@/domain/reports/inspections'
 import { findTag } from '@/domain/tags/findTag'
 import { LANGUAGES } from '@/locales/languages'
@@ -159,7 +159,8 @@ describe('"Download my data"', () => {
     const account = await createAccount(to.url)
     const http = createHttp(to.url, account.token)
     await exchange(device.logbook, createSyncApi(http))
-    await new Uploader(device.logbook, device.photos, http).run(
+    await new Uploader(device.logbook, device.photos).run(
+      http,
       () => false,
       () => {},
     )

@@ -159,6 +159,11 @@ test('adds up frames counted box by box, unless there is a total', async () => {
   expect(total.inspections).toMatchObject([{ framesBees: 10, notes: 'FOB top: 4\nFOB bottom: 6' }])
 })
 
+test('takes hundreds of "Bees" for the sample of a mite count', async () => {
+  const { actions } = await imported('Date,Hive,Mites,Bees\n2024-05-13,A,6,150\n2024-05-14,A,,280')
+  expect(actions).toMatchObject([{ miteCount: 6, sampleBees: 150 }, { notes: 'Bees: 280' }])
+})
+
 test('makes no inspection of a row with only work, a mite count or a note', async () => {
   const { inspections, actions, hives } =
     await imported(`Date,Hive,Work done,Super added,Mites,Notes

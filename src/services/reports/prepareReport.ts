@@ -1,6 +1,6 @@
 import type { Formats } from '@/domain/display/formats'
 import type { Settings } from '@/domain/records/settings'
-import { toCsv, toPrintable } from '@/domain/reports/files'
+import { toPrintable } from '@/domain/reports/files'
 import { REPORTS } from '@/domain/reports/kinds'
 import { registerGaps, type Gap } from '@/domain/reports/register'
 import type { ReportContext, ReportRequest } from '@/domain/reports/request'
@@ -88,6 +88,7 @@ export async function prepareReport(
         formats,
       }),
     )
+  const { toCsv } = await import('@/domain/reports/csv')
   const unnamed = Object.entries({ keeper: keeperName, keeperAddress })
     .filter(([, value]) => !value && format === 'pdf')
     .map(([column]) => ({ column, records: [words('more.settings')] }))

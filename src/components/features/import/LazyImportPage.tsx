@@ -13,7 +13,6 @@ export function LazyImportPage(): ReactElement {
   } = useQuery({
     queryKey: ['importPage'],
     queryFn: async () => (await import('./loaded')).ImportPage,
-    networkMode: 'always',
   })
   if (Loaded) return <Loaded />
   return (

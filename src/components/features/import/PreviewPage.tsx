@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, Banner, Button, Page, PageScroll, RoundButton } from '@/components/ui'
@@ -51,7 +52,10 @@ export function PreviewPage({
       plan,
       setSaved,
     )
-    notify({ text: t('import.done') })
+    notify({
+      text: t('import.done'),
+      action: { label: t('tabs.apiaries'), run: () => router.dismissTo('/') },
+    })
     raiseShield()
     source.onClose()
   }

@@ -57,19 +57,15 @@ export function SheetPreview({
     ),
   )
   const { result } = planning
+  const settled = isSettled(doubts, replies)
   const reply = (given: Replies): void => setReplies({ ...replies, ...given })
   const change = useCallback((column: Column) => setColumns(all => withColumn(all, column)), [])
 
   return (
-    <PreviewPage
-      source={source}
-      unit="rows"
-      planning={planning}
-      waiting={!isSettled(doubts, replies)}
-    >
+    <PreviewPage source={source} unit="rows" planning={planning} waiting={!settled}>
       {above}
       <Questions doubts={doubts} replies={replies} onReply={reply} onColumn={change} />
-      {result && <SheetSummary plan={result} />}
+      {result && <SheetSummary plan={result} settled={settled} />}
       {result && <NewHives hives={result.newHives} />}
       {result?.hasNamesakes && (
         <OptionRow

@@ -10,11 +10,19 @@ import { useCounted } from './useCounted'
 
 const LONGEST_QUOTE = 80
 
-export function SheetSummary({ plan }: { plan: SheetPlan }): ReactElement {
+/** The dates are shown only once they are `settled`. */
+export function SheetSummary({
+  plan,
+  settled,
+}: {
+  plan: SheetPlan
+  settled: boolean
+}): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
   const counted = useCounted()
   const { span, inspections, actions, known, unread } = plan
+  const days = new Set(span?.map(time => formats.day(dayOf(time))))
   const describe = ({ row, cause, text }: UnreadRow): string =>
     t('common.pair', {
       name: [row.heading.sheet, t('import.row', { number: row.number })]
@@ -25,7 +33,7 @@ export function SheetSummary({ plan }: { plan: SheetPlan }): ReactElement {
   return (
     <>
       {span && (
-        <Card title={[...new Set(span.map(time => formats.day(dayOf(time))))].join(' – ')}>
+        <Card title={settled ? [...days].join(' – ') : undefined}>
           {inspections > 0 && (
             <AppText>{counted(t('reports.kind.inspections'), inspections)}</AppText>
           )}

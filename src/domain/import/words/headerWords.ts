@@ -17,7 +17,7 @@ export const COMMON_WORDS: Words = {
 }
 
 const HEADER_WORDS: Words = {
-  '': 'n ?',
+  '': 'n ? did you was were is are there',
   date: `date dates datetime timestamp when datum fecha data ημερομηνία ημ νία tarih* дата`,
   time: 'time hour uhrzeit zeit uhr heure hora ora orario tijd tijdstip godzina godz czas ώρα saat* час',
   start: `open opened start* begin beginn début inicio inizio aanvang początek început έναρξη
@@ -45,7 +45,7 @@ const HEADER_WORDS: Words = {
   amount: `count* total amount qty estimate* est load anzahl zahl gesamt comptage comptés conteo
     recuento conta conteggio contagem aantal telling totaal liczba ilość μέτρηση sayısı кількість`,
   rating: `rating score scale level grade bewertung ocena βαθμός puan* оцінка`,
-  seen: `seen sighted spotted found saw present presence observed visible gesehen gesichtet vorhanden
+  seen: `seen see sighted spotted found saw present presence observed visible gesehen gesichtet vorhanden
     vu vue vus vues présente* vist* avistada presencia presenza presença gezien aanwezig* widzian*
     obecn* văzut* prezență είδα παρουσία görüldü var mı mu видно є наявність`,
   status: 'status state zustand état statut estado stato stan stare κατάσταση durum* стан',
@@ -55,6 +55,7 @@ const HEADER_WORDS: Words = {
     'queenless weisellos orpheline huérfana orfana órfã moerloos bezmatek ορφανό anasız',
   brood: `brood brut couvain cría covata criação broed czerw* puiet γόνο* yavru* розпл* розплодом
     розплоду розплід`,
+  larvae: 'larva* larve* larwy maden личинки',
   laying: 'laying ponte puesta postura deposizione',
   pattern: `pattern quality consistency bild qualität aspect qualité patrón calidad compattezza
     padrão qualidade patroon zwartość εικόνα düzeni якість`,
