@@ -60,7 +60,8 @@ function opensRemark(entry: Entry, cue: Span, before: Mention, back: Return): bo
   const isRating = holds(said, 'temperament', 'strength') && !holds(said, 'was')
   const isPresent = back === 'today' && holds(said, 'is')
   if (isRating || isPresent) return !!after || isA(next, 'subject', 'the')
-  const contrasts = !!after && allBefore(entry, cue).some(one => sameTopic(one, after))
+  const contrasts =
+    !!after && !after.work && allBefore(entry, cue).some(one => sameTopic(one, after))
   const isPast = holds([...leadIn(entry, before, CLAUSE_STARTS).slice(-2), ...said], 'was')
   return contrasts && !isPast && holds(entry.terms.slice(cue.end, after.end), 'was', 'me')
 }

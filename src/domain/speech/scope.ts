@@ -104,7 +104,11 @@ const day: ReachRule = (entry, cue) => {
   const nearest = overlapping(entry, cue)[0] ?? justBefore(entry, cue) ?? justAfter(entry, cue)
   const around = [...leadIn(entry, cue).slice(-8), ...entry.terms.slice(cue.end, cue.end + 2)]
   const liesAhead = nearest?.wording === 'toDo' || holds(around, 'will', 'needs')
-  return (liesAhead ? future : past)(entry, cue)
+  if (!liesAhead) return past(entry, cue)
+  // "Must feed in April there were swarm cells."
+  const opensRemark = isA(entry.terms[cue.end], 'subject', 'was', 'has')
+  const ahead = future(entry, cue)
+  return opensRemark ? { ...ahead, notToday: saidOfElsewhere(entry, cue, 'today') } : ahead
 }
 
 const intent: ReachRule = (entry, cue) => {

@@ -232,7 +232,7 @@ export default {
       scheint, scheinbar, angeblich, glaube, glaub, denke, dachte, vermute, hoffe, hoffentlich,
       befürchte, fürchte, verdacht[ auf], könnte[n], müsste[n], dürfte[n], hätte[n], wäre[n],
       würde[n], wollte, überlege, erwarte, erwartet, rechne, warte[n] auf, sagt, meint, bevor,
-      damit`,
+      damit, soll ich`,
     sought: `gesucht, suchen, kontrolliert, kontrollieren, geprüft, prüfen, geschaut, schauen,
       nachschauen, nachsehen, gucken, achten, nach, kontrolle auf`,
     sorry: `sorry, entschuldigung, ich meine, ich meinte, korrektur, korrigiere, quatsch,

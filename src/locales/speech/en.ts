@@ -47,7 +47,7 @@ export default {
       unfortunately, luckily, thankfully, happily, successfully, carefully, simply, mostly,
       generally, otherwise, overall, always, as (usual|ever|always), at last, in the end,
       went ahead and, did, do, does, altogether, in total, in all, which, basically, honestly,
-      completely, totally, hopelessly, straight`,
+      completely, totally, hopelessly, straight, doing (well|fine|great|nicely|okay|ok)`,
     /** Says that something was so before today. */
     still: 'still, already',
     very: `very, really, so, extremely, incredibly, super, nice and, lovely and, good and, too,
