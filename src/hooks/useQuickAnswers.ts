@@ -10,7 +10,7 @@ import { hivePartition } from '@/services/logbook/partitionNames'
 import { answer } from '@/stores/quickLog/draftActions'
 import { useLogbook } from './useLogbook'
 import { usePartitions } from './usePartition'
-import { useQuickLog, useVoiceReader } from './useQuickLog'
+import { useQuickLog, useSpeechReader } from './useQuickLog'
 import { useSession } from './useSession'
 import { useToday } from './useToday'
 
@@ -42,7 +42,7 @@ function useEntry(hiveId: string): Entry | null {
 
 export function useQuickAnswers(hiveId: string): QuickAnswersView {
   const { quickLog } = useSession()
-  const readSpeech = useVoiceReader()
+  const readSpeech = useSpeechReader(hiveId)
   const entry = useEntry(hiveId)
   const tapped = useQuickLog(({ drafts }) => drafts[hiveId]?.answers ?? NONE)
   const unsaved = withSpeech(tapped, readSpeech(tapped.notes ?? ''))

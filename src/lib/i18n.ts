@@ -3,7 +3,10 @@ import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import english from '@/locales/en.json'
 import { pickLanguage, tagOf } from '@/locales/languages'
+import { loadVocabulary } from '@/locales/speech'
 import { loadTexts } from '@/locales/texts'
+import { logged } from '@/services/diagnostics/errorLog'
+import { setVocabulary } from './speech'
 import { logged } from '@/services/diagnostics/errorLog'
 
 declare module 'i18next' {
@@ -32,7 +35,9 @@ export async function speak(locale: string): Promise<void> {
   wanted = language
   const texts = await loadTexts(language).catch(logged('loading a language', null))
   // A later choice may have loaded first.
-  if (!texts || wanted !== language) return
+  if (!loaded || wanted !== language) return
+  const [texts, vocabulary] = loaded
+  setVocabulary(vocabulary)
   const tag = tagOf(language)
   i18n.addResourceBundle(tag, 'translation', texts)
   if (i18n.language !== tag) await i18n.changeLanguage(tag)

@@ -23,5 +23,3 @@ export interface Heard {
   actions: Work[]
   jobs: ActionKind[]
 }
-
-export const NOTHING_HEARD: Heard = { findings: {}, actions: [], jobs: [] }

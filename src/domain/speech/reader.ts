@@ -10,9 +10,8 @@ import type { Vocabulary } from './vocabulary'
 export type Reader = (text: string, hiveName?: string) => Heard
 
 /** Builds the reader for one language. It is strict: a wrong fact is worse than a missed one. */
-export function createReader(vocabulary: Vocabulary): Reader {
+export function createReader(vocabulary: Vocabulary, lexicon = createLexicon(vocabulary)): Reader {
   const { verbLast = false } = vocabulary
-  const lexicon = createLexicon(vocabulary)
   const findMentions = createMentionFinder(lexicon, verbLast)
   const findCues = createCueFinder(lexicon)
   return (text, hiveName = '') => {

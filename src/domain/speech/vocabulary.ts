@@ -35,7 +35,9 @@ const ALL_CLASSES = new Set<string>([...WORD_CLASSES, ...BUILT_IN])
 
 export const isWordClass = (name: string): name is WordClass => ALL_CLASSES.has(name)
 
-export type CommandKind = 'save' | 'skip' | 'undo' | 'goTo'
+export const COMMAND_KINDS = ['save', 'skip', 'undo', 'goTo'] as const
+
+export type CommandKind = (typeof COMMAND_KINDS)[number]
 
 /** Phrases with commas between them. "(a|b)" is either, and "[a]" or "[a|b]" may be left out. */
 type Phrases = string

@@ -29,7 +29,7 @@ export default {
   soundalikes: { cette: 7, set: 7, troie: 3, dis: 10 },
   commands: {
     save: '(enregistrer|enregistre|enregistrez|enregistré|sauvegarder|sauvegarde) [la ]ruche',
-    skip: '(passer|passe|passez|sauter|saute) [cette ]ruche, (sauter|saute) la ruche',
+    skip: '(passer|passe|passez) [cette ]ruche, (sauter|saute|sautez|sauté) [la |cette ]ruche',
     undo: '(annuler|annule|annulez|annulé) (ça|cela|sa)',
     goTo: '(aller|allez|va|allé) à [la ]ruche',
   },

@@ -5,6 +5,7 @@ import { isFromEarlierVisit } from '@/domain/quickLog/staleness'
 import type { AnyRecord } from '@/domain/records/record'
 import type { Receipt } from '@/services/logbook/logbookState'
 import type { Visit } from '@/services/writes/visitWrites'
+import type { CommandOutcome, PendingSpeech } from './pendingSpeech'
 
 export interface Draft extends Pick<Visit, 'inspectionId' | 'photo' | 'undone'> {
   /** What was tapped, and the notes. */
@@ -42,6 +43,7 @@ export interface KeptQuickLog {
   screen: QuickLogScreen | null
   /** The hive that the camera was opened for. */
   cameraFor: string | null
+  pendingSpeech?: PendingSpeech | null
 }
 
 type QuickFailure = 'save' | 'readOnly' | 'undo' | 'photo' | 'cameraDenied' | 'draft'
@@ -52,11 +54,17 @@ export interface QuickLogState extends KeptQuickLog {
   /** Save has just pointed at the blanks of a part-answered hive, and another Save keeps them. */
   mayLeaveBlanks: boolean
   failure: QuickFailure | null
+  lastCommand: CommandOutcome | null
 }
 
 export const NO_PROBLEMS: readonly QuickProblem[] = []
 
-export const NO_TROUBLE = { problems: NO_PROBLEMS, mayLeaveBlanks: false, failure: null }
+export const NO_TROUBLE = {
+  problems: NO_PROBLEMS,
+  mayLeaveBlanks: false,
+  failure: null,
+  lastCommand: null,
+}
 
 export function holdsAnswers(draft: Draft | undefined): boolean {
   if (!draft) return false

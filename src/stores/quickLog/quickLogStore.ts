@@ -42,8 +42,9 @@ export async function openQuickLog(logbook: Logbook, photos: PhotoFiles): Promis
     photoWork: Promise.resolve(),
     change(changes) {
       state.setState(changes)
-      const { drafts, oldDrafts, rounds, lastSave, screen, cameraFor } = state.getState()
-      return keep({ drafts, oldDrafts, rounds, lastSave, screen, cameraFor })
+      const { drafts, oldDrafts, rounds, lastSave, screen, cameraFor, pendingSpeech } =
+        state.getState()
+      return keep({ drafts, oldDrafts, rounds, lastSave, screen, cameraFor, pendingSpeech })
     },
   }
   return quickLog

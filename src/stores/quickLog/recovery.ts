@@ -4,6 +4,7 @@ import { dayOf } from '@/domain/time/days'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import type { Logbook } from '@/services/logbook/logbook'
 import { savedFromDraft } from '../draftRecovery'
+import { withPendingSpeechKept } from './pendingSpeech'
 import {
   afterDayChange,
   afterSave,
@@ -102,5 +103,6 @@ export async function recovered(logbook: Logbook, stored: StoredQuickLog): Promi
   for (const [hiveId, draft] of [...old, ...Object.entries(kept.drafts)]) {
     kept = await withSaveFinished(logbook, kept, hiveId, draft)
   }
+  kept = { ...kept, ...withPendingSpeechKept(kept) }
   return { ...kept, ...afterDayChange(kept, Date.now()) }
 }

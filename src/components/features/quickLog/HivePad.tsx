@@ -5,7 +5,7 @@ import { GloveRow } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { QUESTIONS } from '@/domain/quickLog/answers'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
-import { useQuickLog, useVoiceReader } from '@/hooks/useQuickLog'
+import { useQuickLog, useSpeechReader } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
 import { haptics } from '@/services/device/haptics'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
@@ -49,7 +49,7 @@ interface HivePadProps {
 export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
-  const readSpeech = useVoiceReader()
+  const readSpeech = useSpeechReader(hive.id)
   const [open, setOpen] = useState<{ hiveId: string; panel: Panel } | null>(null)
   // The notes stay open from hive to hive, because remounting their field ends dictation.
   const stays = open?.hiveId === hive.id || open?.panel === 'notes'
@@ -86,7 +86,7 @@ export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement
 
   if (panel !== 'answers') {
     const OpenPanel = PANELS[panel]
-    return <OpenPanel hive={hive} panel={panel} show={show} save={save} />
+    return <OpenPanel hive={hive} panel={panel} show={show} save={save} onSaved={onSaved} />
   }
   if (oldDraft)
     return (

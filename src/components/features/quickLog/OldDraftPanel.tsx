@@ -8,7 +8,7 @@ import { inEffect, withSpeech } from '@/domain/quickLog/answers'
 import { dayOf } from '@/domain/time/days'
 import { useAnswerWords } from '@/hooks/useAnswerWords'
 import { useFormats } from '@/hooks/useFormats'
-import { useVoiceReader } from '@/hooks/useQuickLog'
+import { useSpeechReader } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
 import { haptics } from '@/services/device/haptics'
 import { discardOldDraft } from '@/stores/quickLog/draftActions'
@@ -30,7 +30,7 @@ interface OldDraftPanelProps {
 export function OldDraftPanel({ hive, draft, children }: OldDraftPanelProps): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
-  const readSpeech = useVoiceReader()
+  const readSpeech = useSpeechReader(hive.id)
   const wordsFor = useAnswerWords()
   const width = useGloveWidth() - 2 * space.md
   const day = useFormats().day(dayOf(draft.touchedAt))

@@ -14,6 +14,7 @@ import type { QuickSave } from '@/stores/quickLog/quickLogState'
 import { finishRound, followHives, jumpToHive, skipHive } from '@/stores/quickLog/roundActions'
 import { undoSave } from '@/stores/quickLog/saveActions'
 import { raiseShield } from '@/stores/shieldStore'
+import { useResumedDictation } from '../dictation/useDictation'
 import { HivePad } from './HivePad'
 import { JumpPanel } from './JumpPanel'
 import { QuickLogFrame } from './QuickLogFrame'
@@ -31,6 +32,7 @@ export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const [jumping, setJumping] = useState(false)
   const hive = hiveIndex.hiveById.get(round?.current ?? '')
   useQuickLogScreen('apiaryId', apiary.id)
+  useResumedDictation()
   const gone = hive && whyGone(hiveIndex, hive, apiary.id)
   // A hive that has gone stays in the round until the keeper leaves it.
   useEffect(() => followHives(quickLog, apiary.id), [quickLog, apiary.id, hiveIndex, gone])

@@ -9,6 +9,7 @@ import { useQuickLog } from '@/hooks/useQuickLog'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { syncStateOfSave } from '@/services/logbook/logbookState'
 import { offeredUndo, type QuickSave } from '@/stores/quickLog/quickLogState'
+import { useCommandNotice } from '../dictation/useCommandNotice'
 
 interface StatusRowProps {
   /** Shown until there is something to confirm. */
@@ -32,12 +33,14 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
     state => save && hiveIndexOf(state).hiveById.get(save.hiveId)?.data.name,
   )
 
+  const command = useCommandNotice()
   const failureText = failure && t(`quickLog.failure.${failure}`)
   const goneText = gone && `${t(`quickLog.gone.${gone}`)} ${t('quickLog.answersKept')}`
   const warning = pointing ? t('quickLog.saveAgain') : goneText
-  const message = failureText ?? warning
+  const message = failureText ?? command?.text ?? warning
   // Not the hint about blanks, which would talk over the name of the first blank row.
-  const spoken = failureText ?? goneText ?? (hiveName && `${t('saveState.local')}: ${hiveName}`)
+  const spoken =
+    failureText ?? command?.text ?? goneText ?? (hiveName && `${t('saveState.local')}: ${hiveName}`)
   useEffect(() => {
     if (spoken) AccessibilityInfo.announceForAccessibility(spoken)
   }, [spoken])
@@ -55,7 +58,8 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
           styles.status,
           confirming && styles.confirming,
           !!warning && styles.warning,
-          failure && styles.failed,
+          command && styles.obeyed,
+          (failure || command?.refused) && styles.failed,
         ]}
       >
         {confirming ? (
@@ -69,9 +73,9 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
           </>
         ) : (
           <GloveText
-            size={fittingSize(text, 16, { width, height: glove.target })}
+            size={fittingSize(text, command ? 22 : 16, { width, height: glove.target })}
             lines={4}
-            color={failure ? colors.white : undefined}
+            color={failure || command ? colors.white : undefined}
           >
             {text}
           </GloveText>
@@ -94,5 +98,6 @@ const styles = StyleSheet.create({
   },
   confirming: { backgroundColor: tones.good.text },
   warning: { backgroundColor: tones.warning.ground },
+  obeyed: { backgroundColor: colors.primaryDeep },
   failed: { backgroundColor: tones.bad.text },
 })

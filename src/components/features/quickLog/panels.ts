@@ -1,4 +1,5 @@
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import type { QuickSave } from '@/stores/quickLog/quickLogState'
 
 /** What is typed on the keypad. */
 export type Count = 'broodFrames' | 'framesBees' | 'miteCount' | 'miteDropPerDay'
@@ -10,4 +11,6 @@ export interface PanelProps {
   panel: Panel
   show: (panel: Panel) => void
   save: () => void
+  /** For a panel that saves by itself. */
+  onSaved?: (save: QuickSave | 'unchanged') => void
 }
