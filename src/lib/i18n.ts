@@ -7,7 +7,6 @@ import { loadVocabulary } from '@/locales/speech'
 import { loadTexts } from '@/locales/texts'
 import { logged } from '@/services/diagnostics/errorLog'
 import { setVocabulary } from './speech'
-import { logged } from '@/services/diagnostics/errorLog'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -33,7 +32,8 @@ let wanted = i18n.language
 export async function speak(locale: string): Promise<void> {
   const language = pickLanguage([locale])
   wanted = language
-  const texts = await loadTexts(language).catch(logged('loading a language', null))
+  const loading = Promise.all([loadTexts(language), loadVocabulary(language)])
+  const loaded = await loading.catch(logged('loading a language', null))
   // A later choice may have loaded first.
   if (!loaded || wanted !== language) return
   const [texts, vocabulary] = loaded

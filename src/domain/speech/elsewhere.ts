@@ -62,7 +62,7 @@ function opensRemark(entry: Entry, cue: Span, before: Mention, back: Return): bo
   if (isRating || isPresent) return !!after || isA(next, 'subject', 'the')
   const contrasts =
     !!after && !after.work && allBefore(entry, cue).some(one => sameTopic(one, after))
-  const isPast = holds([...leadIn(entry, before, CLAUSE_STARTS).slice(-2), ...said], 'was', 'me')
+  const isPast = holds([...leadIn(entry, before).slice(-2), ...said], 'was', 'me')
   return contrasts && !isPast && holds(entry.terms.slice(cue.end, after.end), 'was', 'me')
 }
 

@@ -202,6 +202,8 @@ const miteDrop: ReachRule = (entry, cue) => {
   const washes = entry.terms.flatMap((term, start) =>
     isA(term, 'wash') ? { start, end: start + 1 } : [],
   )
+  // Mites also "fall" out of a sugar roll.
+  if (washes[0] && isA(entry.terms[cue.start], 'got')) return {}
   const distance = (one: Span, other: Span): number => {
     const gap = [...between(entry, one, other), ...between(entry, other, one)]
     return gap.length + (holds(gap, 'stop') ? 10 : 0)

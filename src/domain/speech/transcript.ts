@@ -52,8 +52,8 @@ function editsToEachLength(old: string[], words: string[], band: number): Float3
   return row
 }
 
-/** Where the closed part ends in a text that has rewritten it. */
-function endOfClosed({ closed, open }: Transcript, text: string): number {
+/** Finds the closed part in a text that has rewritten it. */
+function realigned({ closed, open }: Transcript, text: string): Transcript {
   let same = 0
   while (same < closed.length && closed[same] === text[same]) same++
   const from = Math.max(0, closed.lastIndexOf(' ', same - 1))
@@ -69,26 +69,25 @@ function endOfClosed({ closed, open }: Transcript, text: string): number {
       count - (following[0] && words[length]?.text === following[0].text ? 0.5 : 0),
   )
   const length = edits.indexOf(edits.reduce((least, count) => Math.min(least, count)))
-  return from + (words[length - 1]?.end ?? 0)
+  const end = from + (words[length - 1]?.end ?? 0)
+  // A keyboard may take words away only to write them again, so they are not forgotten at once.
+  const isWhole = length >= old.length && words[length - 1]?.text === old.at(-1)?.text
+  return { closed: isWhole ? text.slice(0, end) : closed, open: text.slice(end) }
 }
 
 /** Follows a change to the field. */
 export function withText(transcript: Transcript, text: string): Transcript {
   const { closed } = transcript
   const isIntact = text.startsWith(closed) && !/^[\p{L}\d]{2}/u.test(text.slice(closed.length - 1))
-  const end = !closed || isIntact ? closed.length : endOfClosed(transcript, text)
-  const open = text.slice(end)
-  // A keyboard may take words away only to write them again, so they are not forgotten at once.
-  return { closed: wordsOf(open).length > 0 ? text.slice(0, end) : closed, open }
+  return !closed || isIntact
+    ? { closed, open: text.slice(closed.length) }
+    : realigned(transcript, text)
 }
 
-/** The text has stood still, so whatever is missing from it was really deleted. */
-export function atRest({ open }: Transcript, text: string): Transcript {
-  return { closed: text.slice(0, text.length - open.length), open }
-}
-
-export function closedUpTo({ closed, open }: Transcript, end: number): Transcript {
-  return { closed: closed + open.slice(0, end), open: open.slice(end) }
+/** Closes so many characters more. Whatever is missing from `text` by now was really deleted. */
+export function closedUpTo({ open }: Transcript, text: string, length: number): Transcript {
+  const end = text.length - open.length + length
+  return { closed: text.slice(0, end), open: text.slice(end) }
 }
 
 /** Whether there are more words than come before a command settles. */

@@ -142,7 +142,7 @@ export default {
     unsure: `incertain${E}, pas sûr${E}, pas certain${E}, peut-être`,
     dead: `mort${E}, cadavre, crevée, emballée`,
     gone: `disparu${E}, absent${E}, arrêtée, bloquée, stoppée, nulle`,
-    got: `compt${É}, trouv${É}, donne, donné, résultat, seulement`,
+    got: `compt${É}, trouv${É}, donne, donné, résultat, seulement, tombé[s]`,
     queenless: 'orpheline[s], orphelin, orphelinage, sans reine',
     checkNext: `[à ](vérifier|contrôler|revoir) [à la |la |au ](prochaine visite|prochaine fois|prochain passage),
       à revoir`,

@@ -203,9 +203,8 @@ test('however a keyboard rewrites and batches its words, each hive is saved once
       .match(/\w+/g)
       .map(word => ({ 4: 'four', to: 'two', scene: 'seen' })[word] ?? word)
 
-  async function holds(said, quirks) {
+  async function holds(spoken, quirks) {
     const phone = await startRound()
-    const spoken = said.map(words => ['temperament', 'two', ...words])
     const written = []
     for (const word of spoken.flatMap(words => [...words, 'save', 'hive'])) {
       const { move, where, rewrite, lateRewrite } = quirks[written.push(word) % quirks.length]
@@ -220,7 +219,10 @@ test('however a keyboard rewrites and batches its words, each hive is saved once
       if (move === 'pause') await phone.pause()
     }
     await phone.show(written.join(' '))
-    const notes = (await phone.visits()).map(visits => visits.map(visit => asSpoken(visit.notes)))
+    const [inspections, actions] = [await phone.visits(), await phone.visits('action')]
+    const notes = ids.map((_, index) =>
+      [...inspections[index], ...actions[index]].map(visit => asSpoken(visit.notes)),
+    )
     expect(notes).toEqual(ids.map((_, index) => (spoken[index] ? [spoken[index]] : [])))
     expect(phone.outcomes).toEqual(spoken.map(() => 'saved'))
   }

@@ -2,7 +2,6 @@ import type { QuickAnswers } from '@/domain/quickLog/answers'
 import type { Command } from '@/domain/speech/commands'
 import type { Speech } from '@/domain/speech/speech'
 import {
-  atRest,
   closedUpTo,
   hasSettled,
   noteWith,
@@ -64,7 +63,7 @@ export class Dictation {
   async settle(): Promise<void> {
     clearTimeout(this.restTimer)
     if (!this.commandUnderWay) this.followTaps()
-    this.transcript = atRest(this.transcript, this.text)
+    this.transcript = closedUpTo(this.transcript, this.text, 0)
     this.isAtRest = true
     this.advance()
     while (this.commandUnderWay) await this.commandUnderWay
@@ -102,7 +101,7 @@ export class Dictation {
   private followTaps(): void {
     const shown = hiveOnScreen(this.quickLog)
     if (!shown || shown === this.hiveId) return
-    this.transcript = closedUpTo(this.transcript, this.nextCommand()?.end ?? Infinity)
+    this.transcript = closedUpTo(this.transcript, this.text, this.nextCommand()?.end ?? Infinity)
     this.leftHiveId = undefined
     this.turnTo(shown)
   }
@@ -156,7 +155,7 @@ export class Dictation {
     else this.write(notes)
 
     if (command && hasSettled(command, this.transcript, this.isAtRest)) {
-      this.transcript = closedUpTo(this.transcript, command.end)
+      this.transcript = closedUpTo(this.transcript, this.text, command.end)
       this.commandUnderWay = this.obey(command)
     }
   }

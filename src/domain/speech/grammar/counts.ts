@@ -85,9 +85,12 @@ export function countRules(verbLast: boolean): Rule[] {
   const handledAfter = verbLast ? handled : `${handled} ${NO_OBJECT} (?![super supers number])`
   return [
     // Frames that came or went are not what the hive holds.
-    [`${handled} [them with on off at me]{0,3} ${DET} soundalike? ${contents}`, nothing],
     [
-      `[number a] ${contents} (${beforeVerb(verbLast)} (?!needs) ${handledAfter} | (?=from))`,
+      `${handled} [them with on off at me]{0,3} (${DET} queen [and with])? ${DET} soundalike? ${contents}`,
+      nothing,
+    ],
+    [
+      `[number a] ${contents} (${beforeVerb(verbLast)} (?!needs) ${handledAfter} | (?=from | to [a the colony]))`,
       nothing,
     ],
     [`number (?<=(made ${DET} nucleus | divided) [^stop]{0,9} .) ${contents}`, nothing],

@@ -79,7 +79,7 @@ function boxRules(kind: ActionKind, box: Pattern, verbLast: boolean): Rule[] {
     `(?!supers) ${box} ${NEWLY} ${ON}`,
     `(?=[added add placed place needs another]) (?<=${box} [^${NOUNS}]{0,12})
       ([added add needs] them? a? another number? on? | [placed place] a? another number? on
-        | another add) ${VERB_ALONE}`,
+        | another add | added number (?=today | ${END})) ${VERB_ALONE}`,
     wanted(box),
   ].map(pattern => [pattern, boxes(kind)])
 }
@@ -133,6 +133,7 @@ function queenRules(verbLast: boolean): Rule[] {
   const requeening = [
     eitherOrder('introduced introduce replaced replace', 'marked? queen newQueen?', verbLast),
     `[replaced replace] her`,
+    `[added placed] (?<=queen .{1,6}) [a the] newQueen number (on | ${END})`,
     `[introduced introduce] (?<=newQueen queen [^${NOUNS}]{0,10} . | queen [^${NOUNS}]{0,4} toBe .) ${VERB_ALONE}`,
     `[added add placed place] [them on]{0,2} ((a kind?)? queen | ${DET} ${fresh}) (?!back)`,
     `${fresh} (${gap} [added add placed] ${alone} | on (?=today) | on ${END})`,
@@ -158,6 +159,7 @@ function queenRules(verbLast: boolean): Rule[] {
 /** Work, whether done or still to do: the verb's form and its clause decide that later. */
 export function workRules(verbLast: boolean): Rule[] {
   const splitting = `${eitherOrder('made make', 'nucleus', verbLast)} | ${wanted('nucleus')}
+    | [moved placed] [^stop but so subject]{1,10} [to at] a kind? (?=colony) nucleus
     | [divided divide] ${NO_NOUN} (?<![from than] . | [thing comb frames] [is has was]? .)
       (?![is was has] | the? [thing brood comb unit broodBox supers])`
   return [
