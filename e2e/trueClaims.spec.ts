@@ -15,22 +15,13 @@ import {
 import { storedPhotoFiles, storedValues } from './support/deviceStore'
 import { downloadFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
+import { answerWithPhoto } from './support/photo'
 
 const isSync = url => url.pathname === '/sync'
 const block = (page, requests) => page.context().route(requests, route => route.abort())
 const sheet = page => page.getByRole('dialog')
 const leftOf = async (page, { userId }) =>
   Object.entries(await storedValues(page)).filter(entry => entry.join().includes(userId))
-
-async function answerWithPhoto(page) {
-  await answer(page, 'Yes', 4, 3)
-  const chooser = page.waitForEvent('filechooser')
-  await button(page, 'Photo').click()
-  const buffer = await (await comb(400, 300)).toBuffer()
-  await (await chooser).setFiles({ name: 'frame.jpg', mimeType: 'image/jpeg', buffer })
-  await button(page, 'Photo, added').waitFor()
-  await page.getByRole('button', { name: /^Save/ }).click()
-}
 
 test('a photo that cannot be uploaded is waiting, wherever the app says what is synced', async ({
   page,

@@ -5,6 +5,7 @@ import { batchRoutes } from './batches/routes'
 import { readConfig, type Environment } from './config'
 import type { Context, Routes } from './context'
 import { openDatabase } from './database/open'
+import { addHealthRoute } from './health'
 import { photoRoutes } from './photos/routes'
 import { planRoutes } from './plans/routes'
 import { syncRoutes } from './sync/routes'
@@ -31,7 +32,7 @@ export interface RunningServer extends Context {
 /** Adds the API to the app. Closing the app closes the database. */
 export async function addApi(app: FastifyInstance, context: Context): Promise<void> {
   app.addHook('onClose', () => context.db.destroy())
-  app.get('/health', async () => ({ status: 'ok' }))
+  await addHealthRoute(app, context)
   for (const routes of resources) await app.register(routes, context)
 }
 

@@ -29,6 +29,13 @@ const settingsSchema = z.object({
     .transform(list => list.split(/[\s,]+/).filter(Boolean))
     .pipe(z.array(proxyAddress))
     .optional(),
+  SIGN_UP: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['open', 'closed']))
+    .default('open'),
+  /** For each account's records, their older versions and its photo files together. */
+  STORAGE_LIMIT_MB: z.coerce.number().positive().default(10_000),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

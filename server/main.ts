@@ -43,7 +43,9 @@ Settings are environment variables. docs/server.md lists them all.
   PORT              3000
   HOST              127.0.0.1; 0.0.0.0 lets other devices connect
   DATA_DIR          ./data
-  DATABASE_URL      postgres://…, in place of SQLite in DATA_DIR`
+  DATABASE_URL      postgres://…, in place of SQLite in DATA_DIR
+  SIGN_UP           open; closed takes no new accounts
+  STORAGE_LIMIT_MB  10000, for each account`
 
 async function main(): Promise<string> {
   const { values, positionals } = parseArgs({

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { setImmediate as letRequestsIn } from 'node:timers/promises'
 import type { Database } from '../database/tables'
 
@@ -12,6 +13,27 @@ const BULKY_TABLES = [
   { table: 'heads', by: 'head', rows: 500 },
 ] as const
 
+export const isClosed = ({ email }: { email: string }): boolean => email.startsWith(CLOSED)
+
+export const hashOfId = (userId: string): string =>
+  createHash('sha256').update(userId).digest('hex')
+
+export async function noteDeletion(db: Database, idHash: string): Promise<void> {
+  await db
+    .insertInto('deleted_accounts')
+    .values({ id_hash: idHash })
+    .onConflict(conflict => conflict.doNothing())
+    .execute()
+}
+
+export async function wasDeleted(db: Database, userId: string): Promise<boolean> {
+  const noted = db
+    .selectFrom('deleted_accounts')
+    .selectAll()
+    .where('id_hash', '=', hashOfId(userId))
+  return !!(await noted.executeTakeFirst())
+}
+
 /** At once, the account and its public pages are out of reach, and its email and purchases free. */
 export function closeAccount(database: Database, userId: string): Promise<void> {
   return database.transaction().execute(async db => {
@@ -20,6 +42,7 @@ export function closeAccount(database: Database, userId: string): Promise<void> 
       .set({ email: CLOSED + userId })
       .where('id', '=', userId)
       .execute()
+    await noteDeletion(db, hashOfId(userId))
     for (const table of ['tokens', 'batch_tokens', 'purchases'] as const) {
       await db.deleteFrom(table).where('user_id', '=', userId).execute()
     }
@@ -32,7 +55,7 @@ export async function isOpenAccount(db: Database, userId: string): Promise<boole
     .select('email')
     .where('id', '=', userId)
     .executeTakeFirst()
-  return !!user && !user.email.startsWith(CLOSED)
+  return !!user && !isClosed(user)
 }
 
 /** In steps, because on SQLite one long statement would hold up every other user. */

@@ -15,7 +15,7 @@ import type { Database } from '../database/tables'
 import { HttpError } from '../errors'
 import { sendJsonText } from '../web/sendJsonText'
 import { accountData } from './accountData'
-import { closeAccount, eraseClosedAccounts, isOpenAccount } from './deletion'
+import { closeAccount, eraseClosedAccounts, isOpenAccount, wasDeleted } from './deletion'
 
 async function requirePassword(db: Database, userId: string, typed: string): Promise<void> {
   // Not 401, which would tell the app that its token is gone.
@@ -31,7 +31,10 @@ export const accountStatusRoutes: Routes = async (app, { db }) => {
     { schema: { params: z.object({ id: idField }), response: { 200: accountStatusSchema } } },
     async ({ params }, reply) => {
       reply.header('cache-control', 'no-store')
-      return { exists: await isOpenAccount(db, params.id) }
+      return {
+        exists: await isOpenAccount(db, params.id),
+        wasDeleted: await wasDeleted(db, params.id),
+      }
     },
   )
 }

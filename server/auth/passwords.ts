@@ -22,6 +22,10 @@ export async function isPasswordOf(db: Database, userId: string, typed: string):
 
 /** Also ends any reset code. Call it in the transaction that revokes the old password's tokens. */
 export async function storePassword(db: Database, userId: string, hashed: string): Promise<void> {
-  await db.updateTable('users').set({ password_hash: hashed }).where('id', '=', userId).execute()
+  await db
+    .updateTable('users')
+    .set({ password_hash: hashed, password_changed_at: new Date().toISOString() })
+    .where('id', '=', userId)
+    .execute()
   await db.deleteFrom('reset_codes').where('user_id', '=', userId).execute()
 }

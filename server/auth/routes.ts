@@ -19,7 +19,7 @@ import { openResetMail } from './resetMail'
 import { issueToken, requireUser, revokePresentedToken } from './tokens'
 import { checkCredentials, createUser, findUserId } from './users'
 
-export const authRoutes: Routes = async (app, { db, environment }) => {
+export const authRoutes: Routes = async (app, { db, config, environment }) => {
   const sendCode = openResetMail(environment)
   await limitByAddress(app)
 
@@ -33,7 +33,12 @@ export const authRoutes: Routes = async (app, { db, environment }) => {
   app.post(
     '/auth/sign-up',
     { schema: { body: signUpSchema, response: { 200: signedInSchema } } },
-    async ({ body }) => welcome(await createUser(db, body), body.email),
+    async ({ body }) => {
+      if (config.SIGN_UP === 'closed') {
+        throw new HttpError(403, 'sign_up_closed', 'This server takes no new accounts.')
+      }
+      return welcome(await createUser(db, body), body.email)
+    },
   )
 
   app.post(

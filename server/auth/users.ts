@@ -12,6 +12,8 @@ export async function createUser(db: Database, { email, password }: Credentials)
       id: randomUUID(),
       email,
       password_hash: await hashPassword(password),
+      password_changed_at: '',
+      stored_bytes: 0,
       head: FIRST_HEAD,
       created_at: new Date().toISOString(),
     })

@@ -5,6 +5,7 @@ import {
   type AnyRecord,
   type RecordOf,
 } from '@/domain/records/record'
+import { isOpenAccount } from '../account/deletion'
 import type { UserTransaction } from '../sync/userTransaction'
 import { isTokenOf, newToken } from './publicTokens'
 import { IssuedNumbers } from './issuedNumbers'
@@ -35,12 +36,15 @@ async function indexHarvests(
 /** Takes back a number that the server lost, and undoes any other change that a phone made. */
 async function takeBack(
   issued: IssuedNumbers,
-  userId: string,
+  { db, userId }: UserTransaction,
   { id, data }: RecordOf<'batchNumber'>,
 ): Promise<void> {
   const known = await issued.find(id)
   const issued_at = data.issuedAt ? new Date(data.issuedAt).toISOString() : now()
-  const genuine = isTokenOf(data.publicToken, userId, id)
+  // Jars keep their pages when the records of an account that is gone move to another.
+  const { issuedTo } = data
+  const owner = issuedTo && !(await isOpenAccount(db, issuedTo)) ? issuedTo : userId
+  const genuine = isTokenOf(data.publicToken, owner, id)
   if (known && !(genuine && issued_at < known.issued_at)) return issued.enter(known)
   await issued.enter({
     batch_id: id,
@@ -70,7 +74,7 @@ export async function numberBatches(
   await indexHarvests(transaction, written)
 
   const returned = allOfType(written, 'batchNumber')
-  for (const record of returned) await takeBack(issued, transaction.userId, record)
+  for (const record of returned) await takeBack(issued, transaction, record)
   for (const { data } of returned) await settleClashes(issued, data.number)
 
   for (const { id, data, updatedAt } of liveOfType(written, 'batch')) {

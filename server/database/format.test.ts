@@ -94,7 +94,8 @@ test('a database from a newer version is refused', async () => {
 test('a backup replaces a damaged database, which is kept aside', async () => {
   const folder = store.settings.DATA_DIR
   writeFileSync(sqliteFile(folder), 'What is left after a disk failure.'.repeat(100))
-  expect(existsSync(restoreSqlite(folder, path.join(FOLDER, fixtures.at(-1))))).toBe(true)
+  const { keptAs, carriedOver } = await restoreSqlite(folder, path.join(FOLDER, fixtures.at(-1)))
+  expect([existsSync(keptAs), carriedOver]).toEqual([true, null])
   server = await serveFolder()
   expect(await server.db.selectFrom('users').select('id').execute()).toHaveLength(1)
 })

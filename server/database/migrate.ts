@@ -1,8 +1,10 @@
 import { Migrator, sql, type Migration } from 'kysely'
+import { accountTables } from '../account/tables'
 import { authTables } from '../auth/tables'
 import { batchTables } from '../batches/tables'
 import { photoTables } from '../photos/tables'
 import { planTables } from '../plans/tables'
+import { storageColumns } from '../storage/tables'
 import { accountsAndRecords } from './accountsAndRecords'
 import type { Database } from './tables'
 
@@ -13,6 +15,8 @@ const migrations: Record<string, Migration> = {
   '003-batches': batchTables,
   '004-plans': planTables,
   '005-password-resets': authTables,
+  '006-storage-limit': storageColumns,
+  '007-carried-over': accountTables,
 }
 
 /** Refuses a database that has run a migration which this version does not know. */

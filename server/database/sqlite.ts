@@ -31,6 +31,8 @@ function reusingStatements(database: Sqlite.Database): SqliteDatabase {
   return {
     close: () => database.close(),
     prepare(query) {
+      // A commit that finds the disk full rolls back. A second rollback would fail, and hide why.
+      if (query === 'rollback' && !database.inTransaction) return database.prepare('select 1')
       if (statements.size > KEPT_STATEMENTS) statements.clear()
       const statement = statements.get(query) ?? database.prepare(query)
       statements.set(query, statement)

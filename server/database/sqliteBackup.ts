@@ -1,8 +1,13 @@
 import { chmodSync, existsSync, mkdirSync, renameSync, rmSync } from 'node:fs'
 import path from 'node:path'
 import Sqlite from 'better-sqlite3'
+import { Kysely } from 'kysely'
+import { carryOver, readAccounts, type Restored } from '../account/carryOver'
 import { requireKnownFormat } from './migrate'
-import { sqliteFile } from './sqlite'
+import { sqliteDialect, sqliteFile } from './sqlite'
+import type { Database, Tables } from './tables'
+
+const FILE_PARTS = ['', '-wal', '-shm']
 
 /** One consistent, flushed file, whatever is being written meanwhile. */
 function copyDatabase(source: Sqlite.Database, target: string): void {
@@ -44,8 +49,13 @@ function isInUse(file: string): boolean {
   }
 }
 
-/** Gives the new name of the database that the backup replaced, if there was one. */
-export function restoreSqlite(folder: string, source: string): string | null {
+async function inFile<T>(file: string, work: (db: Database) => Promise<T>): Promise<T> {
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(file) })
+  return work(db).finally(() => db.destroy())
+}
+
+/** The backup is made ready beside the database, and only then takes its place. */
+export async function restoreSqlite(folder: string, source: string): Promise<Restored> {
   const file = sqliteFile(folder)
   const incoming = `${file}.incoming`
   const backup = new Sqlite(source, { readonly: true })
@@ -55,16 +65,18 @@ export function restoreSqlite(folder: string, source: string): string | null {
     requireKnownFormat(formats)
     if (existsSync(file) && isInUse(file)) throw new Error('Stop the server before restoring.')
     mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 })
-    rmSync(incoming, { force: true })
+    for (const part of FILE_PARTS) rmSync(incoming + part, { force: true })
     copyDatabase(backup, incoming)
     chmodSync(incoming, 0o600)
   } finally {
     backup.close()
   }
+  const accounts = existsSync(file) ? await inFile(file, readAccounts).catch(() => null) : null
+  const carriedOver = await inFile(incoming, db => carryOver(db, [accounts]))
   const replaced = `${file}.replaced-${new Date().toISOString().replaceAll(':', '')}`
   // The old log must go with the old file, or SQLite would replay it into the new one.
-  const parts = ['', '-wal', '-shm'].filter(part => existsSync(file + part))
+  const parts = FILE_PARTS.filter(part => existsSync(file + part))
   for (const part of parts) renameSync(file + part, replaced + part)
   renameSync(incoming, file)
-  return parts.includes('') ? replaced : null
+  return { keptAs: parts.includes('') ? replaced : null, carriedOver }
 }

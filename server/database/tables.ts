@@ -1,4 +1,5 @@
 import type { Kysely } from 'kysely'
+import type { AccountTables } from '../account/tables'
 import type { AuthTables } from '../auth/tables'
 import type { BatchTables } from '../batches/tables'
 import type { PhotoTables } from '../photos/tables'
@@ -8,6 +9,10 @@ interface UserRow {
   id: string
   email: string
   password_hash: string
+  /** Blank until the first change. */
+  password_changed_at: string
+  /** What counts against the storage limit. Only a `UserTransaction` changes it. */
+  stored_bytes: number
   /** The newest entry of `heads`. Updating this row is the lock that orders a user's pushes. */
   head: string
   created_at: string
@@ -37,15 +42,17 @@ interface VersionRow {
   key: string
   write_id: string
   body: string
+  /** When it gave way, as a stamp; 0 if that was before format 6. */
+  kept_at: number
 }
 
-/** Every head ever issued. A phone that names another has synced with data since lost. */
+/** The heads issued, but for the very oldest. A phone that names another has synced with data since lost. */
 interface HeadRow {
   user_id: string
   head: string
 }
 
-export interface Tables extends AuthTables, PhotoTables, BatchTables, PlanTables {
+export interface Tables extends AccountTables, AuthTables, PhotoTables, BatchTables, PlanTables {
   users: UserRow
   tokens: TokenRow
   records: RecordRow

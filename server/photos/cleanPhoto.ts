@@ -9,8 +9,14 @@ const THUMBNAIL_SIDE = 256
 // JPEG, PNG and WebP. The decoder knows many more formats, SVG among them, and must not see those.
 const SIGNATURES = /^(ffd8ff|89504e47|52494646.{8}57454250)/
 
-// Decoding takes much memory, so uploads take turns.
-const serially = pLimit(2)
+// A progressive file is held whole while it is decoded, at up to 2 bytes a sample: 312 MB for this.
+const MOST_HELD_SAMPLES = 3 * MOST_PIXELS
+
+// Large files take turns, and hold up none of the size that the app sends.
+const largeLane = pLimit(1)
+const smallLane = pLimit(1)
+// No file is decoded twice, and the cache would keep a decoder's memory.
+sharp.cache(false)
 
 export interface CleanPhoto {
   picture: Buffer
@@ -28,8 +34,14 @@ async function reencode(upload: Buffer): Promise<CleanPhoto> {
   return { picture, thumbnail }
 }
 
+async function reencodeInTurn(upload: Buffer): Promise<CleanPhoto | null> {
+  const { width, height, channels, isProgressive } = await sharp(upload).metadata()
+  if (isProgressive && width * height * channels > MOST_HELD_SAMPLES) return null
+  return (width * height > STORED_SIDE ** 2 ? largeLane : smallLane)(reencode, upload)
+}
+
 /** Upright JPEGs with no metadata; null for anything but a whole photo file of bounded size. */
 export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto | null> {
   if (!SIGNATURES.test(upload.toString('hex', 0, 12))) return null
-  return serially(reencode, upload).catch(() => null)
+  return reencodeInTurn(upload).catch(() => null)
 }

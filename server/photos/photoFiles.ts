@@ -36,6 +36,7 @@ export async function receivePhotoFile(
     .onConflict(conflict => conflict.doNothing())
     .returning('photo_id')
     .executeTakeFirst()
+  if (stored) transaction.addedBytes += picture.picture.length + picture.thumbnail.length
   // After a restore from backup, a device brings back the findings and then the photo file.
   if (stored && analysis?.data.state !== 'done') await enqueue(transaction, photo)
 }

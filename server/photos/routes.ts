@@ -12,8 +12,10 @@ import { DAY_MS, runWhileServing } from '../chores'
 import type { Routes } from '../context'
 import type { Database } from '../database/tables'
 import { HttpError } from '../errors'
+import { isStorageFull, storageFull } from '../storage/accountLimit'
 import { withUserTransaction } from '../sync/userTransaction'
 import { findRecord } from '../sync/records'
+import { limitLargeBodies } from '../web/largeBodies'
 import { enqueue, queuedState, type PhotoRef } from './analyses'
 import { chooseAnalyser } from './chooseAnalyser'
 import { cleanPhoto, MOST_BYTES } from './cleanPhoto'
@@ -36,7 +38,8 @@ async function requirePhoto(db: Database, userId: string, photoId: string): Prom
 const noPhotoFile = (): HttpError =>
   new HttpError(404, 'no_picture', 'The picture is not uploaded yet.')
 
-export const photoRoutes: Routes = async (app, { db, environment }) => {
+export const photoRoutes: Routes = async (app, context) => {
+  const { db, environment } = context
   const wakeWorker = runWhileServing(app, analysisWorker(db, chooseAnalyser(environment), app.log))
   runWhileServing(app, {
     name: 'the sweep of deleted pictures',
@@ -44,6 +47,7 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
     run: stopping => sweepDeletedPhotos(db, stopping),
   })
   app.addHook('onRequest', requireUser(db))
+  limitLargeBodies(app, MOST_BYTES)
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store')
   })
@@ -69,6 +73,7 @@ export const photoRoutes: Routes = async (app, { db, environment }) => {
     },
     async ({ userId, body }) => {
       const photo = await requirePhoto(db, userId, body.id)
+      if (await isStorageFull(context, userId)) throw storageFull()
       const picture = await cleanPhoto(body.file)
       await withUserTransaction(db, userId, transaction =>
         receivePhotoFile(transaction, photo, picture),

@@ -1,70 +1,65 @@
-import { sql } from 'kysely'
+import { setImmediate as letRequestsIn } from 'node:timers/promises'
+import { sql, type SelectQueryBuilder } from 'kysely'
 import { DAY_MS } from '../chores'
-import { PAGE_ROWS, pagesOf } from '../database/pages'
-import type { Database } from '../database/tables'
+import type { Database, Tables } from '../database/tables'
+import { photoFileBytes, totalBytes } from '../storage/sizes'
 import { stampAt } from '../sync/heads'
 import { withUserTransaction } from '../sync/userTransaction'
-import { recordIn } from '../sync/records'
 
 // Undo, or an edit from a phone that had no signal, can bring a deleted photo back.
 const GRACE_MS = 30 * DAY_MS
-
-interface PhotoWithRecord {
-  user_id: string
-  photo_id: string
-  key: string
-  stamp: number
-  body: string
-}
-
-function pageAfter(db: Database, last?: PhotoWithRecord): Promise<PhotoWithRecord[]> {
-  return db
-    .selectFrom('pictures as p')
-    .innerJoin('records as r', join =>
-      join
-        .onRef('r.user_id', '=', 'p.user_id')
-        .on('r.key', '=', sql<string>`'photo/' || p.photo_id`),
-    )
-    .select(['p.user_id', 'p.photo_id', 'r.key', 'r.stamp', 'r.body'])
-    .where(({ eb, refTuple, tuple }) =>
-      eb(
-        refTuple('p.user_id', 'p.photo_id'),
-        '>',
-        tuple(last?.user_id ?? '', last?.photo_id ?? ''),
-      ),
-    )
-    .orderBy('p.user_id')
-    .orderBy('p.photo_id')
-    .limit(PAGE_ROWS)
-    .execute()
-}
-
-/** Under the user's lock, and only if the photo has not been written since it was read. */
-async function removePhotoFile(database: Database, row: PhotoWithRecord): Promise<void> {
-  await withUserTransaction(database, row.user_id, ({ db, userId }) =>
-    db
-      .deleteFrom('pictures')
-      .where('user_id', '=', userId)
-      .where('photo_id', '=', row.photo_id)
-      .where(({ exists, selectFrom }) =>
-        exists(
-          selectFrom('records')
-            .select('key')
-            .where('records.user_id', '=', userId)
-            .where('key', '=', row.key)
-            .where('stamp', '=', row.stamp),
-        ),
-      )
-      .execute(),
-  )
-}
+const FILES_PER_STEP = 20
 
 /** The grace runs from when the server received the deletion: a phone's clock may be wrong. */
+function expiredFiles(
+  db: Database,
+  userId: string,
+  graceMs: number,
+): SelectQueryBuilder<Tables, 'pictures', { photo_id: string }> {
+  return db
+    .selectFrom('pictures')
+    .select('photo_id')
+    .where('user_id', '=', userId)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('records')
+          .select('key')
+          .where('records.user_id', '=', userId)
+          .where('key', '=', sql<string>`'photo/' || photo_id`)
+          // The sum keeps the planner on the index by key.
+          .where(sql`stamp + 0`, '<', stampAt(Date.now() - graceMs))
+          .where('body', 'not like', '%"deletedAt":null%'),
+      ),
+    )
+    .limit(FILES_PER_STEP)
+}
+
+/** One step, which says whether it found any. They are chosen again under the user's lock. */
+export async function removeDeletedPhotoFiles(
+  database: Database,
+  userId: string,
+  graceMs: number,
+): Promise<boolean> {
+  await letRequestsIn()
+  if (!(await expiredFiles(database, userId, graceMs).executeTakeFirst())) return false
+  await withUserTransaction(database, userId, async transaction => {
+    const removed = await transaction.db
+      .deleteFrom('pictures')
+      .where('user_id', '=', userId)
+      .where('photo_id', 'in', expiredFiles(transaction.db, userId, graceMs))
+      .returning(photoFileBytes.as('bytes'))
+      .execute()
+    transaction.addedBytes -= totalBytes(removed)
+  })
+  return true
+}
+
 export async function sweepDeletedPhotos(db: Database, stopping: AbortSignal): Promise<void> {
-  const receivedBy = stampAt(Date.now() - GRACE_MS)
-  for await (const rows of pagesOf<PhotoWithRecord>(last => pageAfter(db, last))) {
-    if (stopping.aborted) return
-    const expired = rows.filter(row => row.stamp < receivedBy && recordIn(row).deletedAt)
-    for (const row of expired) await removePhotoFile(db, row)
+  for (const { user_id } of await db
+    .selectFrom('pictures')
+    .select('user_id')
+    .distinct()
+    .execute()) {
+    while (!stopping.aborted && (await removeDeletedPhotoFiles(db, user_id, GRACE_MS)));
   }
 }

@@ -5,13 +5,34 @@ import { HttpError, signedOut } from '../errors'
 // A head is `<stamp>.<random>`. The random part keeps a restored server from reissuing a lost one.
 export const FIRST_HEAD = '0.0'
 
+const KEPT_HEADS = 100_000
 const HEAD_SHAPE = /^\d+\.[0-9a-f]+$/
 
 /** A stamp is the time of receipt in microseconds, raised where needed to keep rising. */
 export const stampAt = (time: number): number => time * 1000
 
-export function newHead(stamp: number): string {
-  return `${stamp}.${randomBytes(6).toString('hex')}`
+/** A device that comes back with a dropped one only sends and pulls everything again. */
+export async function dropOldHeads(db: Database, userId: string, kept = KEPT_HEADS): Promise<void> {
+  const oldestKept = db
+    .selectFrom('heads')
+    .select('head')
+    .where('user_id', '=', userId)
+    .orderBy('head', 'desc')
+    .limit(1)
+    .offset(kept - 1)
+  await db
+    .deleteFrom('heads')
+    .where('user_id', '=', userId)
+    .where('head', '<', oldestKept)
+    .execute()
+}
+
+export async function issueHead(db: Database, userId: string, stamp: number): Promise<string> {
+  const head = `${stamp}.${randomBytes(6).toString('hex')}`
+  await db.insertInto('heads').values({ user_id: userId, head }).execute()
+  // One time in 4,096.
+  if (head.endsWith('000')) await dropOldHeads(db, userId)
+  return head
 }
 
 export function stampOfHead(head: string): number {

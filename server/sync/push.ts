@@ -8,13 +8,25 @@ import {
   type PushResult,
 } from '@/domain/sync/wire'
 import { numberBatches } from '../batches/numberBatches'
-import type { Database } from '../database/tables'
+import type { Context } from '../context'
+import { isStorageFull, storageFull } from '../storage/accountLimit'
+import { bytesOf } from '../storage/sizes'
 import { FastClockGuard } from './fastClocks'
 import { requireKnownHead } from './heads'
 import { withUserTransaction } from './userTransaction'
 import { findRecords } from './records'
 import { withValidData } from './rejectedTombstones'
 import { keepVersions, takeVersions } from './versions'
+
+// What a tombstone may add to its record: the stamps, and a last edit.
+const TOMBSTONE_BYTES = 1000
+
+/** A full account may still grow by this much: a deletion keeps the versions that it merges. */
+function roomToDelete(sent: readonly AnyRecord[], stored: ReadonlyMap<string, AnyRecord>): number {
+  if (!sent.every(({ deletedAt }) => deletedAt)) return 0
+  const live = [...stored.values()].filter(({ deletedAt }) => !deletedAt)
+  return live.reduce((room, record) => room + 2 * bytesOf(record) + TOMBSTONE_BYTES, 0)
+}
 
 function faultOf(record: AnyRecord, current: AnyRecord, merged: AnyRecord): string | null {
   const moved = hiveIdOf(current) !== hiveIdOf(record)
@@ -28,23 +40,25 @@ function faultOf(record: AnyRecord, current: AnyRecord, merged: AnyRecord): stri
  * Where there is none, it waits among the versions: after a restore, another phone may send some.
  */
 export async function push(
-  database: Database,
+  context: Context,
   userId: string,
   request: PushRequest,
 ): Promise<PushReply> {
   const records = request.records.map(sent => envelopeSchema.safeParse(sent).data)
   const wellFormed = records.filter(record => record !== undefined)
   const keys = wellFormed.map(recordKey)
+  const isFull = await isStorageFull(context, userId)
   const { result: results, head } = await withUserTransaction(
-    database,
+    context.db,
     userId,
     async transaction => {
       const { db } = transaction
       await requireKnownHead(db, userId, request.seen)
       const newest = await findRecords(db, userId, keys)
+      const room = isFull ? roomToDelete(wellFormed, newest) : Infinity
       const clocks = await FastClockGuard.open(db, userId, wellFormed)
       const unknownKeys = keys.filter(key => !newest.has(key))
-      const bareTombstones = await takeVersions(db, userId, unknownKeys)
+      const bareTombstones = await takeVersions(transaction, unknownKeys)
       const accepted: AnyRecord[] = []
 
       const clamped = new Map<number, string>()
@@ -71,8 +85,9 @@ export async function push(
         if (valid) accepted.push(withValidData(tombstone, valid))
         else waiting.push(tombstone)
       }
-      await keepVersions(db, userId, waiting)
+      await keepVersions(transaction, waiting)
       await numberBatches(transaction, await transaction.write(accepted))
+      if (transaction.addedBytes > room) throw storageFull()
       const stored = await findRecords(db, userId, [...clamped.values()])
       return verdicts.map((verdict, index) => {
         const record = stored.get(clamped.get(index) ?? '')

@@ -11,21 +11,27 @@ import { requireUser } from '../auth/tokens'
 import type { Routes } from '../context'
 import { usageOf } from '../photos/usage'
 import { entitlementOf } from '../plans/entitlement'
+import { isStorageFull } from '../storage/accountLimit'
+import { limitLargeBodies } from '../web/largeBodies'
 import { sendJsonText } from '../web/sendJsonText'
 import { pull } from './pull'
 import { push } from './push'
 
-export const syncRoutes: Routes = async (app, { db }) => {
+const PUSH_BYTES_LIMIT = (PUSH_LIMIT + 1) * RECORD_BYTES_LIMIT
+
+export const syncRoutes: Routes = async (app, context) => {
+  const { db } = context
   app.addHook('onRequest', requireUser(db))
+  limitLargeBodies(app, PUSH_BYTES_LIMIT)
   await app.register(compress, { global: false })
 
   app.post(
     '/sync',
     {
-      bodyLimit: (PUSH_LIMIT + 1) * RECORD_BYTES_LIMIT,
+      bodyLimit: PUSH_BYTES_LIMIT,
       schema: { body: pushRequestSchema, response: { 200: pushReplySchema } },
     },
-    ({ userId, body }) => push(db, userId, body),
+    ({ userId, body }) => push(context, userId, body),
   )
 
   app.get(
@@ -43,6 +49,7 @@ export const syncRoutes: Routes = async (app, { db }) => {
         serverTime: new Date().toISOString(),
         plan: await entitlementOf(db, userId),
         usage: await usageOf(db, userId),
+        isStorageFull: await isStorageFull(context, userId),
       }
       return sendJsonText(
         reply,

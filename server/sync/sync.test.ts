@@ -43,6 +43,7 @@ test('the wire format, with fields that only a newer app knows', async () => {
     records: [apiary],
     next: expect.any(String),
     more: false,
+    isStorageFull: false,
     head: pushed.body.head,
     total: 1,
     serverTime: expect.any(String),

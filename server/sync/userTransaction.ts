@@ -2,7 +2,8 @@ import { mergeRecords } from '@/domain/records/merge'
 import { hiveIdOf, isCoreType, recordKey, type AnyRecord } from '@/domain/records/record'
 import type { Database } from '../database/tables'
 import { signedOut } from '../errors'
-import { newHead, stampAt, stampOfHead } from './heads'
+import { bytesOf } from '../storage/sizes'
+import { issueHead, stampAt, stampOfHead } from './heads'
 import { findRecords } from './records'
 import { keepVersions } from './versions'
 
@@ -11,6 +12,8 @@ export interface UserTransaction {
   userId: string
   /** The transaction. Use no other connection while the transaction is open. */
   db: Database
+  /** Whatever stores or removes something of the user's counts it here, for the storage limit. */
+  addedBytes: number
   /** Merges each with the stored version, keeps those that gave way, and gives what changed. */
   write(records: readonly AnyRecord[]): Promise<AnyRecord[]>
 }
@@ -78,7 +81,7 @@ export function withUserTransaction<T>(
       .updateTable('users')
       .set(({ ref }) => ({ head: ref('head') }))
       .where('id', '=', userId)
-      .returning('head')
+      .returning(['head', 'stored_bytes'])
       .executeTakeFirst()
     if (!user) throw signedOut()
 
@@ -87,20 +90,25 @@ export function withUserTransaction<T>(
     const write: UserTransaction['write'] = async records => {
       const stored = await findRecords(db, userId, records.map(recordKey))
       const { winners, losers } = settle(records, stored)
-      await keepVersions(db, userId, losers)
+      await keepVersions(transaction, losers)
       if (winners.length === 0) return winners
       const firstStamp = Math.max(stamp + 1, stampAt(Date.now()))
       stamp = firstStamp + winners.length - 1
       changed = true
+      for (const winner of winners) {
+        const before = stored.get(recordKey(winner))
+        transaction.addedBytes += bytesOf(winner) - (before ? bytesOf(before) : 0)
+      }
       await storeWinners(db, userId, winners, firstStamp)
       return winners
     }
 
-    const result = await work({ userId, db, write })
-    if (!changed) return { result, head: user.head }
-    const head = newHead(stamp)
-    await db.insertInto('heads').values({ user_id: userId, head }).execute()
-    await db.updateTable('users').set({ head }).where('id', '=', userId).execute()
+    const transaction: UserTransaction = { userId, db, addedBytes: 0, write }
+    const result = await work(transaction)
+    if (!changed && transaction.addedBytes === 0) return { result, head: user.head }
+    const head = changed ? await issueHead(db, userId, stamp) : user.head
+    const stored_bytes = user.stored_bytes + transaction.addedBytes
+    await db.updateTable('users').set({ head, stored_bytes }).where('id', '=', userId).execute()
     return { result, head }
   })
 }

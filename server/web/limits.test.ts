@@ -47,6 +47,14 @@ test.each([
   expect(reply.body.message.length).toBeLessThanOrEqual(500)
 })
 
+test('a shape is judged before parsing, and text that only looks like one is taken', async () => {
+  // The parser would have said that this is not JSON.
+  const { body } = await client.post('/sync', '['.repeat(6_000_000))
+  expect(body.message).toContain('16 levels of nesting')
+  const lookalike = JSON.stringify(['\\', '"[{,'.repeat(2000), '\\"[{,'.repeat(2000)])
+  expect((await client.post('/sync', pushWith(lookalike))).body.results[0].status).toBe('ok')
+})
+
 test('the largest push allowed is taken, and larger bodies get 413', async () => {
   const records = Array.from({ length: 200 }, () => anApiary({ extra: 'x'.repeat(32_000) }))
   expect(

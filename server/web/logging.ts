@@ -24,5 +24,5 @@ const serializers = {
 }
 
 export function loggerOptions({ LOG_LEVEL }: Config): FastifyServerOptions['logger'] {
-  return { level: LOG_LEVEL, serializers }
+  return { level: LOG_LEVEL, serializers, stream: process.stdout }
 }

@@ -11,7 +11,7 @@ import { logError, logged } from '@/services/diagnostics/errorLog'
 import { eraseErrorLog, storeErrorLog } from '@/services/diagnostics/storedErrorLog'
 import { closable, type ClosableStorage } from '@/services/storage/closableStorage'
 import { claimStorage, deviceStorage } from '@/services/storage/deviceStorage'
-import { withPrefix, type KeyValue } from '@/services/storage/keyValue'
+import { withPrefix, writeJson, type KeyValue } from '@/services/storage/keyValue'
 import { Logbook } from '@/services/logbook/logbook'
 import { openPhotoFiles, type PhotoFiles } from '@/services/storage/photoFiles'
 import { dropToken, keepToken, readToken } from '@/services/storage/token'
@@ -49,7 +49,10 @@ export const useSessionStore = create<SessionState>(() => ({
   account: null,
 }))
 
-const prefixOf = (userId: string): string => `${userId}/`
+/** Under a user's prefix: whose records these are, once they are signed out. */
+export const OWNER_KEY = 'owner-email'
+
+export const prefixOf = (userId: string): string => `${userId}/`
 
 export async function openSession(userId: string, storage: KeyValue, http: Http): Promise<Session> {
   const logbook = await Logbook.open(withPrefix(storage, prefixOf(userId)))
@@ -70,7 +73,7 @@ function noteAccount({ plan, usage }: PullReply): void {
 // One logbook for each user for as long as the app runs: two would overwrite each other's pages.
 const opened = new Map<string, { session: Session; storage: ClosableStorage }>()
 
-async function sessionOf(userId: string, http: Http): Promise<Session> {
+export async function sessionOf(userId: string, http: Http): Promise<Session> {
   const known = opened.get(userId)
   if (known) return { ...known.session, http }
   const storage = closable(deviceStorage)
@@ -142,7 +145,7 @@ export function resumeSession(): Promise<void> {
   return (resuming ??= openStoredSession().finally(() => (resuming = undefined)))
 }
 
-async function admit({ token, user }: SignedIn, isNew = false): Promise<void> {
+export async function admit({ token, user }: SignedIn, isNew = false): Promise<void> {
   const account = { user, usage: null }
   stopSyncing()
   // In this order, a kill can never leave one user's records beside another's token.
@@ -168,8 +171,13 @@ export async function signInWithCode(reset: PasswordReset): Promise<void> {
  * From the demo it calls no server, and returns to the account that was open before, if any.
  */
 export async function signOut(): Promise<void> {
-  const { session } = useSessionStore.getState()
+  const { session, account } = useSessionStore.getState()
   if (session?.logbook.readOnly) return enterStoredAccount()
+  if (account) {
+    await writeJson(deviceStorage, prefixOf(account.user.id) + OWNER_KEY, account.user.email).catch(
+      logged('signing out'),
+    )
+  }
   await forgetSignIn()
   leave()
   // Signing out must work with no signal.

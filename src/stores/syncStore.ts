@@ -12,7 +12,7 @@ import { backoff, RetryScheduler } from '@/services/sync/retryScheduler'
 import { startSyncLoop, type SyncLoop, type SyncOutcome } from '@/services/sync/syncLoop'
 import { tickClock } from './clockStore'
 
-const LAST_SYNCED_KEY = 'last-synced'
+export const LAST_SYNCED_KEY = 'last-synced'
 const LONGEST_CHECK_PAUSE_MS = 60_000
 
 interface SyncedSession {

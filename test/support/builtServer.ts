@@ -1,14 +1,12 @@
-import { spawn } from 'node:child_process'
+import { execFileSync, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
-/** `dist/server.js` with the web build, as its own process. Only `environment` configures it. */
-export async function startBuiltServer(environment = {}) {
-  const folder = mkdtempSync(path.join(tmpdir(), 'beekeeping-log-'))
+async function launch(env) {
   const child = spawn(process.execPath, ['dist/server.js'], {
-    env: { PORT: '0', DATA_DIR: folder, ...environment },
+    env,
     stdio: ['ignore', 'pipe', 'inherit'],
   })
   const exited = once(child, 'exit')
@@ -19,10 +17,38 @@ export async function startBuiltServer(environment = {}) {
     })
     exited.then(() => reject(new Error('The server stopped before it was ready')))
   })
-  async function stop() {
+  async function kill() {
     child.kill('SIGKILL')
     await exited
+  }
+  return { url, pid: child.pid, kill }
+}
+
+/** `dist/server.js` with the web build, as its own process. Only `environment` configures it. */
+export async function startBuiltServer(environment = {}) {
+  const folder = mkdtempSync(path.join(tmpdir(), 'beekeeping-log-'))
+  const env = { PORT: '0', DATA_DIR: folder, ...environment }
+  const run = (...words) => execFileSync(process.execPath, ['dist/server.js', ...words], { env })
+  let running = await launch(env)
+  const { url, pid } = running
+
+  /** At the same address, with these settings added. */
+  async function restart(settings = {}, meanwhile = () => {}) {
+    await running.kill()
+    meanwhile()
+    running = await launch({ ...env, ...settings, PORT: new URL(url).port })
+  }
+
+  /** Gives the function that restores the backup. */
+  function backUp() {
+    const file = path.join(folder, 'backup')
+    run('backup', file)
+    return () => restart({}, () => run('restore', file))
+  }
+
+  async function stop() {
+    await running.kill()
     rmSync(folder, { recursive: true })
   }
-  return { url, pid: child.pid, dataFolder: folder, stop }
+  return { url, pid, dataFolder: folder, restart, backUp, stop }
 }

@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
+import { sql } from 'kysely'
 import { Client } from 'pg'
 import { startServer } from '../../server/app'
+import { photoFileBytes, rowBytes } from '../../server/storage/sizes'
 
 const CLUSTER = process.env.TEST_DATABASE_URL
 
@@ -18,7 +20,7 @@ async function inCluster(statement) {
 /** Settings for a data folder of its own and, with `TEST_DATABASE_URL`, a database of its own. */
 export async function createTestStore() {
   const folder = mkdtempSync(path.join(tmpdir(), 'beekeeping-log-'))
-  const settings = { PORT: '0', DATA_DIR: folder }
+  const settings = { PORT: '0', DATA_DIR: folder, LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent' }
   const name = `test_${randomUUID().replaceAll('-', '')}`
   if (CLUSTER) {
     await inCluster(`create database ${name}`)
@@ -43,4 +45,18 @@ export async function startTestServer(environment = {}) {
     await store.remove()
   }
   return { ...server, stop }
+}
+
+/** What counts against an account's limit: as the server has counted it, and as its rows add up. */
+export async function storedBytes(db, userId) {
+  const sumOf = (table, bytes) =>
+    sql`(select coalesce(sum(${bytes}), 0) from ${sql.table(table)} where user_id = ${userId})`
+  const parts = [
+    sumOf('records', rowBytes),
+    sumOf('versions', rowBytes),
+    sumOf('pictures', photoFileBytes),
+  ]
+  const { rows } = await sql`select stored_bytes as counted, ${sql.join(parts, sql` + `)} as held
+    from users where id = ${userId}`.execute(db)
+  return rows[0]
 }

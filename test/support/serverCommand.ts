@@ -47,7 +47,7 @@ export async function buildCommand() {
       })
       closed.then(() => reject(new Error(`The server did not start: ${output}`)))
     })
-    return { url, stop }
+    return { url, stop, pid: child.pid }
   }
 
   const stopServers = () => Promise.all(servers.splice(0).map(stop => stop('SIGKILL')))

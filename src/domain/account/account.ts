@@ -23,7 +23,7 @@ export const passwordChangeSchema = z.object({
   newPassword: newPasswordField,
 })
 export const accountDeletionSchema = z.object({ password: passwordField })
-export const accountStatusSchema = z.object({ exists: z.boolean() })
+export const accountStatusSchema = z.object({ exists: z.boolean(), wasDeleted: z.boolean() })
 export const codeRequestSchema = z.object({ email: emailField })
 export const passwordResetSchema = z.object({
   email: emailField,
@@ -58,6 +58,7 @@ export const accountDataSchema = z.object({
 })
 
 export type AccountData = z.infer<typeof accountDataSchema>
+export type AccountStatus = z.infer<typeof accountStatusSchema>
 export type CodeDelivery = z.infer<typeof codeDeliverySchema>
 export type PasswordChange = z.infer<typeof passwordChangeSchema>
 export type PasswordReset = z.infer<typeof passwordResetSchema>

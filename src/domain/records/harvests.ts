@@ -47,6 +47,8 @@ const batchNumberSchema = z.object({
   issuedAt: instantField.nullish(),
   /** Set if the batch had to give up a number that a restored server gave out twice. */
   formerNumber: textField(20).nullish(),
+  /** The account that the token was made for, if the batch has moved to another. */
+  issuedTo: idField.nullish(),
 })
 
 /** A batch's jar label, under its batch's id. A null name or address follows the honey or keeper. */

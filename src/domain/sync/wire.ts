@@ -58,6 +58,8 @@ export const pullReplySchema = z.object({
   serverTime: instantField.optional(),
   plan: entitlementSchema,
   usage: usageSchema,
+  /** The account is at its storage limit, and the server takes only deletions. */
+  isStorageFull: z.boolean().optional(),
 })
 
 export type PushRequest = z.infer<typeof pushRequestSchema>

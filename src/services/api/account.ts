@@ -2,6 +2,7 @@ import {
   accountDataSchema,
   accountStatusSchema,
   type AccountData,
+  type AccountStatus,
   type PasswordChange,
 } from '@/domain/account/account'
 import { command, request, type Http } from './http'
@@ -24,6 +25,10 @@ export function eraseAccount(http: Http, password: string): Promise<void> {
   return command(http, { method: 'DELETE', url: '/account', data: { password } })
 }
 
+export function accountStatus(http: Http, userId: string): Promise<AccountStatus> {
+  return request(http, accountStatusSchema, { url: `/accounts/${userId}` })
+}
+
 export async function accountExists(http: Http, userId: string): Promise<boolean> {
-  return (await request(http, accountStatusSchema, { url: `/accounts/${userId}` })).exists
+  return (await accountStatus(http, userId)).exists
 }

@@ -30,6 +30,11 @@ export class Uploader {
     })
   }
 
+  /** For photos that were sent to another account. */
+  sendAgain(photoIds: readonly string[]): Promise<void> {
+    return this.outbox.addMissing(photoIds)
+  }
+
   /** Call after a sync. Rejects at the first failure, and the next pass carries on. */
   run(http: Http, isStopped: () => boolean, onSent: () => void): Promise<void> {
     this.running ??= this.sendAll(http, isStopped, onSent).finally(() => (this.running = undefined))

@@ -10,6 +10,8 @@ export interface PhotoFiles {
   write(photoId: string, bytes: ArrayBuffer): Promise<void>
   /** The photo file as this platform's `FormData` takes it; null if this device does not hold it. */
   formPartOf(photoId: string): Promise<Blob | null>
+  /** What every file is kept under, thumbnails and drafts' photos included. */
+  names(): Promise<string[]>
   remove(photoId: string): Promise<void>
   removeAll(): Promise<void>
 }
@@ -38,6 +40,13 @@ export function openPhotoFiles(userId: string): PhotoFiles {
       const { exists, uri } = fileOf(photoId)
       // React Native streams a file part from its address.
       return exists ? ({ uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob) : null
+    },
+    async names() {
+      return folder().exists
+        ? folder()
+            .list()
+            .map(({ name }) => name.replace(/\.jpg$/, ''))
+        : []
     },
     async remove(photoId) {
       const file = fileOf(photoId)

@@ -32,6 +32,7 @@ export function openPhotoFiles(userId: string): PhotoFiles {
     },
     write: (photoId, bytes) => put(photoId, new Blob([bytes], { type: 'image/jpeg' })),
     formPartOf: get,
+    names: async () => (await (await database()).getAllKeys(PHOTO_FILES)).map(String),
     remove: async photoId => (await database()).delete(PHOTO_FILES, photoId),
     removeAll: async () => (await database()).clear(PHOTO_FILES),
   }

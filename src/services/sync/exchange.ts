@@ -37,7 +37,8 @@ async function pushThenPull(logbook: Logbook, api: SyncApi, pusher: Pusher): Pro
   await logbook.applyLeftovers()
   try {
     await pusher.sendAll(api)
-    return await pullPage(logbook, api)
+    const page = await pullPage(logbook, api)
+    return !page.isStorageFull && pusher.resume() ? { ...page, more: true } : page
   } catch (error) {
     const serverLostData = error instanceof ApiFailure && error.code === 'unknown_head'
     if (!serverLostData) throw error

@@ -9,12 +9,16 @@ import { toWire, type StoredRecord } from '../logbook/logbookState'
 import type { Op } from '../logbook/outbox'
 import type { Replica } from '../logbook/replica'
 import { paced, paceOf } from './pace'
+import { WaitingDeletions } from './waitingDeletions'
 
 const PARTITIONS_PER_STEP = 20
 // Our server's verdicts on what a push holds: sending the same again would never help.
 const REJECTED_CONTENT = [400, 413, 422]
 
 const writeKey = (record: AnyRecord): string => `${recordKey(record)} ${record.writeId}`
+
+const isStorageFull = (error: unknown): boolean =>
+  error instanceof ApiFailure && error.code === 'storage_full'
 
 /** Stored before anything that rests on it, so that a server restored later is always noticed. */
 export async function noteHead(replica: Replica, head: string): Promise<void> {
@@ -25,6 +29,8 @@ export async function noteHead(replica: Replica, head: string): Promise<void> {
 export class Pusher {
   /** The answers so far to an op that takes several pushes, so that a lost signal repeats one. */
   private readonly answers = new Map<string, PushResult>()
+  /** Set while the account is at its storage limit, when only deletions are sent. */
+  private deletions: WaitingDeletions | null = null
 
   constructor(private readonly logbook: Logbook) {}
 
@@ -34,8 +40,32 @@ export class Pusher {
     return this.logbook.sync.startOver()
   }
 
-  /** Each step is noted, so a lost signal repeats little. An unreadable partition waits for next time. */
   async sendAll(api: SyncApi): Promise<void> {
+    if (!this.deletions) {
+      try {
+        return await this.sendInOrder(api)
+      } catch (error) {
+        if (!isStorageFull(error)) throw error
+        this.deletions = new WaitingDeletions(this.logbook.sync)
+      }
+    }
+    await this.deletions.sendNew(async ({ tombstones, ops }) => {
+      await this.pushUnanswered(api, tombstones)
+      const answered = ops.filter(op => op.records.every(it => this.answers.has(writeKey(it))))
+      const records = answered.flatMap(op => op.records)
+      if (answered.length > 0) await this.send(api, records, answered)
+    })
+  }
+
+  /** For when the account has room. Says whether anything was held back. */
+  resume(): boolean {
+    const wasHeldBack = this.deletions !== null
+    this.deletions = null
+    return wasHeldBack
+  }
+
+  /** Each step is noted, so a lost signal repeats little. An unreadable partition waits for next time. */
+  private async sendInOrder(api: SyncApi): Promise<void> {
     const { sync } = this.logbook
     await this.sendOutbox(api)
     const ahead = [...sync.checkpoint.resend]
@@ -69,13 +99,18 @@ export class Pusher {
     }
   }
 
-  private async send(api: SyncApi, records: AnyRecord[], ops: Op[]): Promise<void> {
+  private async pushUnanswered(api: SyncApi, records: AnyRecord[]): Promise<void> {
     const { sync } = this.logbook
     const ahead = records.filter(record => !this.answers.has(writeKey(record)))
     while (ahead.length > 0) {
       const [chunk = []] = toChunks(ahead.slice(0, paceOf(sync, 'pushSize')))
       await this.push(api, ahead.splice(0, chunk.length))
     }
+  }
+
+  private async send(api: SyncApi, records: AnyRecord[], ops: Op[]): Promise<void> {
+    const { sync } = this.logbook
+    await this.pushUnanswered(api, records)
     const sent = new Map<AnyRecord, PushResult>()
     for (const record of records) {
       const answer = this.answers.get(writeKey(record))
@@ -97,12 +132,15 @@ export class Pusher {
       results = reply.results
     } catch (error) {
       const isRejected = error instanceof ApiFailure && REJECTED_CONTENT.includes(error.status ?? 0)
-      if (!isRejected) throw error
+      // A deletion that brings a large edit with it waits, and must not hold up the others.
+      const mustWait = this.deletions !== null && isStorageFull(error)
+      if (!isRejected && !mustWait) throw error
       if (records.length > 1) {
         const half = Math.ceil(records.length / 2)
         await this.push(api, records.slice(0, half))
         return this.push(api, records.slice(half))
       }
+      if (!isRejected) return
       results = records.map(({ writeId }) => ({ writeId, status: 'rejected', reason: error.code }))
     }
     records.forEach((record, index) => {

@@ -10,7 +10,7 @@ const LONGEST_BACKOFF_MS = 15_000
 // Keeps the network's work off the save's frames, and lets "Saved locally" be read.
 const AFTER_SAVE_MS = 1200
 
-export type SyncOutcome = 'synced' | 'unreachable' | 'failed' | 'signedOut'
+export type SyncOutcome = 'synced' | 'storageFull' | 'unreachable' | 'failed' | 'signedOut'
 
 interface SyncListener {
   onPage(page: PulledPage): void
@@ -43,6 +43,7 @@ export function startSyncLoop(logbook: Logbook, api: SyncApi, listener: SyncList
       const page = await exchange(logbook, api)
       if (!scheduler.isStopped) listener.onPage(page)
       more = page.more
+      if (!more && page.isStorageFull) return 'storageFull'
     }
     return 'synced'
   }
@@ -54,7 +55,7 @@ export function startSyncLoop(logbook: Logbook, api: SyncApi, listener: SyncList
     })
     if (!scheduler.isStopped) listener.onOutcome(outcome)
     if (outcome === 'signedOut') stop()
-    return outcome === 'synced'
+    return outcome === 'synced' || outcome === 'storageFull'
   }
 
   const stopWatching = logbook.state.subscribe((state, before) => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Banner, DeleteButton } from '@/components/ui'
 import { findLeftoverAccount } from '@/stores/leftoverAccounts'
 import { eraseRecordsOf } from '@/stores/sessionStore'
+import { SendToNewAccountButton } from './SendToNewAccountButton'
 
 export function LeftoverNotice(): ReactElement | null {
   const { t } = useTranslation()
@@ -16,6 +17,9 @@ export function LeftoverNotice(): ReactElement | null {
   const list = t('unsynced.records', { count: leftover.unsentRecords })
   return (
     <Banner tone="info" text={t('erase.leftover')}>
+      {!leftover.wasDeleted && (
+        <SendToNewAccountButton goneId={leftover.userId} requiredEmail={leftover.email} />
+      )}
       <DeleteButton
         label={t('erase.open')}
         title={t('erase.open')}

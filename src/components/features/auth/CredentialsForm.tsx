@@ -11,6 +11,8 @@ import { EmailEntry, PasswordEntry } from './credentialEntries'
 interface CredentialsFormProps {
   entrance: Entrance
   email?: string
+  /** In place of a plain sign-in. */
+  enter?: typeof signIn
   onDone?: () => void
   /** Gets the email as typed so far. */
   onForgot?: (email: string) => void
@@ -19,6 +21,7 @@ interface CredentialsFormProps {
 export function CredentialsForm({
   entrance,
   email,
+  enter = signIn,
   onDone,
   onForgot,
 }: CredentialsFormProps): ReactElement {
@@ -30,7 +33,7 @@ export function CredentialsForm({
     password: '',
   })
   const submit = (): Promise<void> =>
-    attempt(handleSubmit(credentials => signIn(entrance, credentials).then(onDone)))
+    attempt(handleSubmit(credentials => enter(entrance, credentials).then(onDone)))
   return (
     <>
       <EmailEntry control={control} name="email" />

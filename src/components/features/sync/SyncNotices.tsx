@@ -21,6 +21,7 @@ function WrongClockNotice({ errorMs }: { errorMs: number }): ReactElement {
 export function SyncNotices(): ReactElement {
   const { t } = useTranslation()
   const signedOut = useSyncStore(({ outcome }) => outcome === 'signedOut')
+  const isFull = useSyncStore(({ outcome }) => outcome === 'storageFull')
   const isGone = useSyncStore(({ isAccountGone }) => isAccountGone)
   const clockErrorMs = useSyncStore(status => status.clockErrorMs)
   const stuck = useLogbook(state => state.stuck > 0)
@@ -32,6 +33,7 @@ export function SyncNotices(): ReactElement {
           <Button label={t('auth.signIn')} onPress={() => router.push('/sign-in-again')} />
         </Banner>
       )}
+      {isFull && <Banner tone="warning" text={t('sync.storageFull')} />}
       {stuck && <Banner tone="warning" text={t('sync.stuck')} />}
       {clockErrorMs !== 0 && <WrongClockNotice errorMs={clockErrorMs} />}
       <RepairNotice />
