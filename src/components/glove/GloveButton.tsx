@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react'
 import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
 import { Icon, type IconName } from '@/components/ui'
 import { colors, glove, radii, tones } from '@/constants/theme'
@@ -47,8 +47,7 @@ export interface GloveButtonProps {
   style?: StyleProp<ViewStyle>
 }
 
-/** The one control for gloved hands: 64 pt each way wherever five fit abreast, and always 7:1. */
-export function GloveButton(props: GloveButtonProps): ReactElement {
+const Face = memo(function Face(props: GloveButtonProps): ReactElement {
   const { label, name, role = 'button', checked, caption, share = 1, disabled, listed } = props
   const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline'
   const icon = listed ? box : props.icon
@@ -115,6 +114,17 @@ export function GloveButton(props: GloveButtonProps): ReactElement {
       )}
     </Pressable>
   )
+})
+
+/** The one control for gloved hands: 64 pt each way wherever five fit abreast, and always 7:1. */
+export function GloveButton({ onPress, ...look }: GloveButtonProps): ReactElement {
+  // Every handler changes with the hive, but only the few buttons that look different are redrawn.
+  const handler = useRef(onPress)
+  useLayoutEffect(() => {
+    handler.current = onPress
+  })
+  const press = useCallback(() => handler.current(), [])
+  return <Face {...look} onPress={press} />
 }
 
 const styles = StyleSheet.create({

@@ -121,7 +121,7 @@ export function HiveBrief({
 
 const styles = StyleSheet.create({
   // Its height comes from the screen and not from the text, so no control moves between hives.
-  brief: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_HEIGHT },
+  brief: { flexGrow: 2, flexShrink: 1, flexBasis: LEAST_HEIGHT },
   card: { flex: 1 },
   opener: { borderRadius: radii.card, backgroundColor: colors.fill },
   pressed: { backgroundColor: tones.info.ground },
