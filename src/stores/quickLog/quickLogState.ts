@@ -57,7 +57,7 @@ export interface QuickLogState extends KeptQuickLog {
   lastCommand: CommandOutcome | null
 }
 
-export const NO_PROBLEMS: readonly QuickProblem[] = []
+const NO_PROBLEMS: readonly QuickProblem[] = []
 
 export const NO_TROUBLE = {
   problems: NO_PROBLEMS,

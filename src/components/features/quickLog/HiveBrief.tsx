@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, Text, View } from 'react-native'
+import { create } from 'zustand'
 import { GloveButton, GloveRow, GloveText, useGloveWidth } from '@/components/glove'
 import { Icon } from '@/components/ui'
 import { colors, fonts, glove, radii, space, tones } from '@/constants/theme'
@@ -17,6 +18,9 @@ const LONGEST_TICK = 36
 // The ticks give way before the warnings get smaller than this.
 const SMALLEST_BESIDE_TICKS = 13
 const SHOWN_IN_ROWS = { queen: null, eggsSeen: null, temperament: null, strength: null }
+
+// Kept between showings, so that the brief is not drawn twice each time a panel closes.
+const useBriefRoom = create<number>(() => LEAST_HEIGHT)
 
 const listed = (parts: readonly (string | null)[]): string =>
   parts.map(part => (part ? `\u00A0· ${part}` : '')).join('')
@@ -42,7 +46,7 @@ export function HiveBrief({
   const { visited, warnings, colony, note, ticks } = useBrief(hive)
   const { answers } = useQuickAnswers(hive.id)
   const wordsFor = useAnswerWords()
-  const [height, setHeight] = useState(LEAST_HEIGHT)
+  const height = useBriefRoom()
   const fullWidth = useGloveWidth() - 2 * space.sm
   const tickWidth = useGloveWidth(TICKS_ABREAST)
   // What the panels hold is said here, so that nothing is saved unseen.
@@ -67,7 +71,7 @@ export function HiveBrief({
   return (
     <GloveRow
       style={styles.brief}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => useBriefRoom.setState(nativeEvent.layout.height || height)}
     >
       <View style={styles.card}>
         <Pressable
