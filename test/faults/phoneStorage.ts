@@ -4,7 +4,7 @@ const IOS_INLINE_LENGTH = 1024
 /**
  * AsyncStorage 2.2.0 with the worst of both platforms. Android caps the store, and writes a large
  * value that it cannot read back. iOS writes `multiSet` one value at a time, and keeps short values
- * in one file. The disk can fill, and a read can throw.
+ * in one file. The disk can fill, and a read can throw. iOS forgets a file that it cannot read.
  */
 export function createPhoneStorage() {
   const values = new Map()
@@ -16,6 +16,7 @@ export function createPhoneStorage() {
     /** In bytes: Android's default, until the app's config raises it. */
     capacity: 6 * 1024 * 1024,
     failsToRead: _key => false,
+    cutInMidCharacter: new Set(),
     mostKeysInOneRead: 0,
     usedBytes: () => used,
     valuesInSharedFile: () => [...values.values()].filter(it => it.length <= IOS_INLINE_LENGTH),
@@ -31,7 +32,16 @@ export function createPhoneStorage() {
     async multiSet(entries) {
       for (const [key, value] of entries) await phone.setItem(key, value)
     },
-    async multiGet(keys) {
+    async multiGet(keys, callback) {
+      const cut = keys.filter(key => phone.cutInMidCharacter.delete(key))
+      if (cut.length > 0) {
+        await phone.multiRemove(cut)
+        const errors = cut.map(key =>
+          Object.assign(new Error('Failed to read storage file.'), { key }),
+        )
+        callback?.(errors)
+        throw errors[0]
+      }
       phone.mostKeysInOneRead = Math.max(phone.mostKeysInOneRead, keys.length)
       if (keys.some(key => phone.failsToRead(key))) throw new Error('disk I/O error')
       if (keys.some(key => sizes.get(key) > ANDROID_ROW_BYTES)) {

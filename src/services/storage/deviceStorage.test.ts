@@ -72,15 +72,20 @@ test.each(['meta', 'core/0'])('a read of %s that throws is not taken for empty',
   expect(mockPhone.values).toEqual(before)
 })
 
-test('a value that iOS cannot decode is repaired like any damaged one', async () => {
-  const notText = new Error('Failed to read storage file.Error Domain=NSCocoaErrorDomain Code=264')
-  mockPhone.values.set('core/0', notText)
-  mockPhone.getItem = async key => {
-    const value = mockPhone.values.get(key) ?? null
-    if (value === notText) throw notText
-    return value
-  }
-  mockPhone.multiGet = keys =>
-    Promise.all(keys.map(async key => [key, await mockPhone.getItem(key)]))
-  expect((await open()).sync.checkpoint.cursor).toBeNull()
-})
+test.each(['meta', 'core/0', `hive/${hive.id}/0`])(
+  'a file that iOS cannot read and then forgets is repaired, and not taken for absent (%#)',
+  async key => {
+    const unsent = anInspection(hive)
+    await (await open()).save([unsent])
+    mockPhone.cutInMidCharacter.add(key)
+    await history()
+
+    const logbook = await open()
+    expect(logbook.state.getState()).toMatchObject({
+      isComplete: false,
+      repair: { hasLoss: false },
+    })
+    expect(logbook.sync.checkpoint.cursor).toBeNull()
+    expect(await history()).toMatchObject([unsent])
+  },
+)

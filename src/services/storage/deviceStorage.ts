@@ -7,22 +7,24 @@ import { withSecondCopy } from './secondCopy'
 const OWN_FILE_LENGTH = 1025
 // multiGet's cost grows with the square of its key count.
 const KEYS_PER_READ = 200
-// How iOS fails on a file cut in mid-character. The codes are Cocoa's two for text encodings.
-const NOT_TEXT = /Incorrect encoding|Code=26[14]\b/
+const UNREADABLE_FILE = /^(Failed to read|Incorrect encoding of) storage file/
 
-/** Such a value would fail for ever. As empty text it is found damaged, and repaired. */
-function emptyIfNotText(error: unknown): string {
-  if (NOT_TEXT.test(String(error))) return ''
-  throw error
-}
-
-async function read(keys: string[]): Promise<(string | null)[]> {
-  try {
-    return (await AsyncStorage.multiGet(keys)).map(([, value]) => value ?? null)
-  } catch (error) {
-    if (!NOT_TEXT.test(String(error))) throw error
-    return Promise.all(keys.map(key => AsyncStorage.getItem(key).catch(emptyIfNotText)))
-  }
+/**
+ * On iOS, AsyncStorage forgets a key whose file it could not read, as when it is cut in
+ * mid-character. It would then pass for absent, so it is put back empty: that counts as damaged.
+ */
+async function read(keys: readonly string[]): Promise<(string | null)[]> {
+  let forgotten: unknown[] = []
+  const pairs = await AsyncStorage.multiGet(keys, errors => {
+    forgotten = (errors ?? []).flatMap(error =>
+      error && 'key' in error && UNREADABLE_FILE.test(error.message) ? [error.key] : [],
+    )
+  }).catch(async (error: unknown) => {
+    if (forgotten.length === 0) throw error
+    await asyncStorage.set(keys.filter(key => forgotten.includes(key)).map(key => [key, '']))
+    return AsyncStorage.multiGet(keys)
+  })
+  return pairs.map(([, value]) => value ?? null)
 }
 
 const asyncStorage: KeyValue = {
@@ -33,7 +35,7 @@ const asyncStorage: KeyValue = {
     }
     return values
   },
-  // Not multiSet: iOS lists a batch's new keys only at its end, which breaks the write order.
+  // Not multiSet: iOS lists its new keys only at the end, which breaks the write order.
   async set(entries) {
     for (const [key, value] of entries) {
       await AsyncStorage.setItem(key, value.padEnd(OWN_FILE_LENGTH))

@@ -96,3 +96,11 @@ test('what is erased, or an account that another has replaced, does not come bac
   await device.set([['account', '"bob"']])
   expect(await copies.keys('')).toEqual([])
 })
+
+test('a save that is damaged before it was applied comes back from its copy', async () => {
+  await device.set([['ann/op/1-1', JSON.stringify([anInspection(hive, { notes: 'unsent' })])]])
+  await aMomentLater()
+  await storage.set([['ann/op/1-1', '[{"type":']])
+  await restart()
+  expect([await notes(), logbook.state.getState().repair]).toEqual([['unsent'], null])
+})

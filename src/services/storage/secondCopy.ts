@@ -4,6 +4,8 @@ import { parseJson, writeJson, type KeyValue } from './keyValue'
 
 /** What the server cannot give back: who is signed in, unsent ops and rejected records. */
 const IRREPLACEABLE = /^account$|^[^/]+\/(op|rejected)\//
+/** An op never changes, so its copy is never out of date. */
+const OP = /^[^/]+\/op\//
 /** The rest of a user's logbook, less what stays on the device. */
 const DOWNLOADABLE = /^[^/]+\/(?!(op|rejected|device)\/)/
 /** Stored before the first copy is made, so copies without it mean that the storage was wiped. */
@@ -78,6 +80,16 @@ export function withSecondCopy(storage: KeyValue, copies: KeyValue): KeyValue {
     }, AFTER_WRITE_MS)
   }
 
+  async function get(keys: readonly string[]): Promise<(string | null)[]> {
+    const texts = await storage.get(keys)
+    for (const [index, key] of keys.entries()) {
+      if (!OP.test(key) || Array.isArray(parseJson(texts[index] ?? ''))) continue
+      const [copied] = await copies.get([key]).catch(logged('reading a copy', []))
+      if (copied && parseJson(copied)) texts[index] = copied
+    }
+    return texts
+  }
+
   const dropCopies = (keys: string[]): Promise<void> =>
     serially(() => copies.remove(keys)).catch(logged('removing a copy'))
 
@@ -88,7 +100,7 @@ export function withSecondCopy(storage: KeyValue, copies: KeyValue): KeyValue {
     }))
 
   return {
-    get: keys => ready().then(() => storage.get(keys)),
+    get: keys => ready().then(() => get(keys)),
     keys: prefix => ready().then(() => storage.keys(prefix)),
     async set(entries) {
       await ready()
