@@ -2,9 +2,8 @@ import type { AnyRecord } from '@/domain/records/record'
 import { REPORTS } from '@/domain/reports/kinds'
 import type { ReportRequest } from '@/domain/reports/request'
 import type { Logbook } from '../logbook/logbook'
-import { hiveOfPartition, hivePartition, typePartition } from '../logbook/partitionNames'
-
-const HIVES_PER_READ = 50
+import { hivePartition, typePartition } from '../logbook/partitionNames'
+import { readHistories } from '../logbook/readHistories'
 
 /** The records that a report needs. It rejects if any partition cannot be read, so none is left out. */
 export async function collectRecords(
@@ -13,16 +12,10 @@ export async function collectRecords(
   onProgress: (share: number) => void,
 ): Promise<AnyRecord[]> {
   const { ofHives, others } = REPORTS[kind]
-  const wanted = new Set<string>(ofHives)
+  const wanted: readonly string[] = ofHives
+  const ofNoHive = await logbook.read(others.map(typePartition))
   const histories = hiveId
-    ? [hivePartition(hiveId)]
-    : logbook.partitionNames().filter(hiveOfPartition)
-  const partitions = wanted.size > 0 ? histories : []
-  const parts: AnyRecord[][] = [await logbook.read(others.map(typePartition))]
-  for (let done = 0; done < partitions.length; done += HIVES_PER_READ) {
-    onProgress(done / partitions.length)
-    const records = await logbook.read(partitions.slice(done, done + HIVES_PER_READ))
-    parts.push(records.filter(({ type }) => wanted.has(type)))
-  }
-  return parts.flat()
+    ? (await logbook.read([hivePartition(hiveId)])).filter(({ type }) => wanted.includes(type))
+    : await readHistories(logbook, wanted, onProgress)
+  return [...ofNoHive, ...histories]
 }

@@ -4,12 +4,15 @@ import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { CheckEntry, DayEntry, FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
-import type { RecordOf } from '@/domain/records/record'
+import type { AnyRecord, RecordOf } from '@/domain/records/record'
+import type { MedicinePurchase } from '@/domain/records/treatments'
 import { purchaseFormSchema, typedPurchase } from '@/domain/treatments/purchaseForm'
 import { useSave } from '@/hooks/useSave'
+import { useSession } from '@/hooks/useSession'
 import { useToday } from '@/hooks/useToday'
 import { goBack } from '@/lib/navigation'
-import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
+import { editedPurchase } from '@/services/writes/purchaseWrites'
+import { deletedRecord, newRecord } from '@/services/writes/recordWrites'
 import { ProductEntry } from '../treatments/ProductEntry'
 
 export function PurchaseFormPage({
@@ -18,6 +21,7 @@ export function PurchaseFormPage({
   record?: RecordOf<'medicinePurchase'>
 }): ReactElement {
   const { t } = useTranslation()
+  const { logbook } = useSession()
   const save = useSave()
   const today = useToday()
   // A treatment's form passes on what has been typed there.
@@ -32,9 +36,17 @@ export function PurchaseFormPage({
   const { control } = form
   const disposed = useWatch({ control, name: 'disposed' })
 
-  async function store(purchase: RecordOf<'medicinePurchase'>): Promise<void> {
-    await save([purchase])
+  async function store(records: AnyRecord[]): Promise<void> {
+    await save(records)
     goBack('/medicines')
+  }
+
+  async function submit(values: MedicinePurchase): Promise<void> {
+    if (!record) return store([newRecord('medicinePurchase', values)])
+    const changes = changesIn(values)
+    return store(
+      await editedPurchase(logbook, record, changes, it => t(`treatment.ingredient.${it}`)),
+    )
   }
 
   return (
@@ -42,11 +54,7 @@ export function PurchaseFormPage({
       title={t(record ? 'medicines.edit' : 'medicines.add')}
       parent="/medicines"
       form={form}
-      onSubmit={values =>
-        store(
-          record ? editedRecord(record, changesIn(values)) : newRecord('medicinePurchase', values),
-        )
-      }
+      onSubmit={submit}
     >
       <ProductEntry control={control} name="product" />
       <TextEntry
@@ -77,7 +85,7 @@ export function PurchaseFormPage({
           label={t('medicines.delete')}
           title={t('medicines.delete')}
           text={t('medicines.deleteWarning')}
-          onConfirm={() => store(deletedRecord(record))}
+          onConfirm={() => store([deletedRecord(record)])}
         />
       )}
     </FormPage>
