@@ -102,7 +102,7 @@ test('an apiary’s report lists only the packs that were used there', async () 
 
 test('text with a semicolon is quoted in a CSV', async () => {
   const { report } = await aSeason()
-  expect((await report('inspections')).csv).toContain(',"ok;=3+3;x"')
+  expect((await report('inspections')).csv).toContain(',"ok;\u200B=3+3;x"')
 })
 
 test('a planned treatment that is edited on its start day is still reminded of', () => {

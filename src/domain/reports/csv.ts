@@ -6,14 +6,15 @@ import type { Amount, Cell, Table } from './table'
 
 export const parseCsv = Papa.parse
 
-const STARTS_LIKE_FORMULA = /^\s*[=+\-@]/
 // Spreadsheets may split at these as well as at commas.
 const OTHER_SEPARATORS = /[;\t]/
+// One that does may take no notice of a quote in mid-line, so any piece can become a cell.
+const BEFORE_FORMULA = /^(?=\s*[=+\-@])|[;\t\r\n](?=[ "]*[=+\-@])/g
 
 function csvCell(cell: Cell): Exclude<Cell, Amount> {
   if (cell && typeof cell === 'object') return cell.amount
   // A zero-width space makes it text. The usual apostrophe would show in the cell.
-  return typeof cell === 'string' && STARTS_LIKE_FORMULA.test(cell) ? `\u200B${cell}` : cell
+  return typeof cell === 'string' ? cell.replace(BEFORE_FORMULA, '$&\u200B') : cell
 }
 
 /** The byte-order mark tells spreadsheets that it is UTF-8. */

@@ -55,7 +55,7 @@ function encodingOf(bytes: Uint8Array): string {
 }
 
 /** The app's own report puts a zero-width space before text that starts like a formula. */
-const cleaned = (cell: string): string => cell.replace(/^\u200B|\0/g, '')
+const cleaned = (cell: string): string => cell.replace(/\u200B|\0/g, '')
 
 async function csvSheet(name: string, saved: string, own: OwnWords): Promise<Sheet> {
   const { parseCsv } = await import('@/domain/reports/csv')
