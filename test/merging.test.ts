@@ -210,3 +210,16 @@ test('a restored hive leaves its name with the hive that took it meanwhile', asy
   const nameOf = ({ id }) => findLiveHive(indexOf(a), id).data.name
   expect([successor, hive].map(nameOf)).toEqual(['Hive 1', 'Hive 1 (2)'])
 })
+
+test('nothing counts as all synced until a restored server has been sent what it lost', async () => {
+  const restore = await backUp(server)
+  await edit(a, hive, { type: 'Dadant' })
+  await a.sync()
+  await restore()
+  const cutOff = (request, pass) =>
+    request.payload ? Promise.reject(new Error('No signal')) : pass(request)
+  await a.sync(cutOff).catch(String)
+  expect([stateOf(a).waiting.size, stateOf(a).isResending]).toEqual([0, true])
+  await a.sync()
+  expect(stateOf(a).isResending).toBe(false)
+})

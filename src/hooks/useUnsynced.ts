@@ -4,6 +4,8 @@ import { useUnsyncedCount } from './useUnsyncedCount'
 interface Unsynced {
   records: number
   photos: number
+  /** The server may lack more than those, and how much is not known. */
+  isResending: boolean
   /** The device could be lost now with nothing gone. False while photos are still being counted. */
   isAllSynced: boolean
 }
@@ -12,5 +14,7 @@ interface Unsynced {
 export function useUnsynced(): Unsynced {
   const records = useUnsyncedCount()
   const photos = useLogbook(({ waitingPhotos }) => waitingPhotos?.size)
-  return { records, photos: photos ?? 0, isAllSynced: records === 0 && photos === 0 }
+  const isResending = useLogbook(state => state.isResending)
+  const isAllSynced = records === 0 && photos === 0 && !isResending
+  return { records, photos: photos ?? 0, isResending, isAllSynced }
 }

@@ -6,7 +6,7 @@ import { toChunks } from '@/domain/sync/chunks'
 import { OpApplier, type Parts } from './opApplier'
 import { withPrefix, type KeyValue } from '../storage/keyValue'
 import type { LogbookState, StoredRecord } from './logbookState'
-import { MetaFile } from './meta'
+import { MetaFile, type Meta } from './meta'
 import { Outbox, type Op } from './outbox'
 import { PageFiles } from './pageFiles'
 import { Rejections } from './rejections'
@@ -18,10 +18,10 @@ import { Replica } from './replica'
 
 export class ReadOnlyError extends Error {}
 
-type ShownMeta = Pick<LogbookState, 'isComplete' | 'download' | 'repair'>
+type ShownMeta = Pick<LogbookState, 'isComplete' | 'download' | 'repair' | 'isResending'>
 
-function shownOf({ isComplete, download, repair }: ShownMeta): ShownMeta {
-  return { isComplete, download, repair }
+function shownOf({ isComplete, download, repair, resend }: Meta): ShownMeta {
+  return { isComplete, download, repair, isResending: resend.length > 0 }
 }
 
 /**
@@ -67,7 +67,9 @@ export class Logbook {
       ...shownOf(meta.value),
     }))
     meta.onChange = now => {
-      if (!shallow(shownOf(now), shownOf(state.getState()))) state.setState(shownOf(now))
+      const before = state.getState()
+      const after = { ...before, ...shownOf(now) }
+      if (!shallow(before, after)) state.setState(after)
     }
     const partitions = new Partitions(files, state)
     let logbook: Logbook | null = null

@@ -37,6 +37,8 @@ export interface LogbookState {
   /** False while records are still to come from the server, so that what is held is not all. */
   isComplete: boolean
   download: Download | null
+  /** All that is held is being sent again, because the server may lack some of it. */
+  isResending: boolean
   /** Damage that was found, until the keeper has been told. */
   repair: Repair | null
   /** By id, the photos whose files only this device has. Null while they are being counted. */

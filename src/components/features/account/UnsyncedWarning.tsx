@@ -11,5 +11,8 @@ export function UnsyncedWarning(): ReactElement | null {
     .filter(kind => unsynced[kind] > 0)
     .map(kind => t(`unsynced.${kind}`, { count: unsynced[kind] }))
     .join(', ')
-  return list ? <Banner tone="warning" text={t('unsynced.lost', { list })} /> : null
+  const text = [list && t('unsynced.lost', { list }), unsynced.isResending && t('sync.resending')]
+    .filter(Boolean)
+    .join(' ')
+  return text ? <Banner tone="warning" text={text} /> : null
 }

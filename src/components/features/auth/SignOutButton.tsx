@@ -8,11 +8,12 @@ import { EraseSheet } from '../account/EraseSheet'
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation()
   const [question, setQuestion] = useState<'signOut' | 'erase' | null>(null)
-  const { records, photos, isAllSynced } = useUnsynced()
+  const { records, photos, isResending, isAllSynced } = useUnsynced()
   const sentences = [
     isAllSynced && t('auth.signOutSynced'),
     records > 0 && t('auth.signOutWaiting', { count: records }),
     photos > 0 && t('auth.signOutPhotos', { count: photos }),
+    isResending && t('sync.resending'),
   ]
   const close = (): void => setQuestion(null)
   return (

@@ -18,10 +18,12 @@ export function SyncSummary(): ReactElement {
   const count = useLogbook(countWaiting)
   const photos = useLogbook(({ waitingPhotos }) => waitingPhotos?.size)
   const rejected = useLogbook(({ rejections }) => rejections.size)
+  const isResending = useLogbook(state => state.isResending)
   const [title, ...others] = [
     count && t('sync.waiting', { count }),
     photos && t('sync.photosWaiting', { count: photos }),
     rejected && t('sync.refused', { count: rejected }),
+    isResending && t('sync.resending'),
   ].filter(line => typeof line === 'string')
   return (
     <Card title={title ?? t(photos === 0 ? 'sync.nothingWaiting' : 'common.loading')}>
