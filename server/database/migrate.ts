@@ -5,6 +5,7 @@ import { batchTables } from '../batches/tables'
 import { photoTables } from '../photos/tables'
 import { planTables } from '../plans/tables'
 import { storageColumns } from '../storage/tables'
+import { futureTimes } from '../sync/futureTimes'
 import { accountsAndRecords } from './accountsAndRecords'
 import type { Database } from './tables'
 
@@ -17,6 +18,7 @@ const migrations: Record<string, Migration> = {
   '005-password-resets': authTables,
   '006-storage-limit': storageColumns,
   '007-carried-over': accountTables,
+  '008-future-times': futureTimes,
 }
 
 /** Refuses a database that has run a migration which this version does not know. */

@@ -6,6 +6,8 @@ import { NETWORK_FAULTS } from '@test/faults/network'
 import { createAccount } from '@test/support/account'
 import { anAction, anApiaryWithHives, anInspection } from '@test/support/records'
 import { startTestServer } from '@test/support/server'
+import { futureTimes } from './futureTimes'
+import { withUserTransaction } from './userTransaction'
 
 const HOUR = 3_600_000
 const AHEAD = { 'an hour': HOUR, 'a day': 24 * HOUR, 'a year': 365 * 24 * HOUR }
@@ -139,4 +141,54 @@ test('taking the server’s version loses nothing that a restored server lacks',
   await restore()
   wait()
   expect((await agreed(hive)).data).toMatchObject({ name: 'Renamed', type: 'Warré' })
+})
+
+test('what a fast clock logged out of signal hides nothing that was found since', async () => {
+  fast.clockOffset = AHEAD['a day']
+  const madeAt = clock()
+  const fine = await save(fast, fast.clockOffset, () => visit({}))
+  wait(2 * HOUR)
+  await save(right, 0, () => visit({ queenStatus: 'queenless' }))
+  wait(6 * HOUR)
+  expect((await agreed(fine)).data.at).toBe(madeAt)
+  expect(fast.logbook.state.getState().summaries.get(hive.id).flags).toContain('queenless')
+})
+
+test.each(['fast', 'right'])(
+  'a write whose reply was lost beats no later edit after a restore, when the %s clock syncs first',
+  async first => {
+    fast.clockOffset = AHEAD['a day']
+    const restore = await backUp(server)
+    await save(fast, fast.clockOffset, () => editedRecord(hive, { name: 'First' }))
+    await fast.sync(NETWORK_FAULTS.lostReply).catch(String)
+    wait(HOUR)
+    await right.sync()
+    const seen = await heldBy(right, hive)
+    await save(right, 0, () => editedRecord(seen, { name: 'Second' }))
+    await right.sync()
+    await restore()
+    wait(HOUR)
+    await { fast, right }[first].sync()
+    expect((await agreed(hive)).data.name).toBe('Second')
+  },
+)
+
+test('a future time that the first release stored is corrected on the phones that hold it', async () => {
+  const [receivedAt, future] = [clock(), clock(AHEAD['a year'])]
+  const fine = { ...visit({ at: future }), updatedAt: future }
+  const { id } = (await account.call('GET', '/account/data')).body.user
+  await withUserTransaction(server.db, id, ({ write }) => write([fine]))
+  wait()
+  await save(right, 0, () => visit({ queenStatus: 'queenless' }))
+  expect((await agreed(fine)).data.at).toBe(future)
+
+  await futureTimes.up(server.db)
+  expect((await agreed(fine)).data.at).toBe(receivedAt)
+  expect(fast.logbook.state.getState().summaries.get(hive.id).flags).toContain('queenless')
+
+  for (const [index, phone] of [right, fast, right].entries()) {
+    const held = await heldBy(phone, fine)
+    await save(phone, 0, () => editedRecord(held, { notes: `Note ${index}` }))
+    expect((await agreed(fine)).data).toMatchObject({ at: receivedAt, notes: `Note ${index}` })
+  }
 })

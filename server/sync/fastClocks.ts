@@ -6,6 +6,10 @@ import { findVersions } from './versions'
 
 // Clocks that are set by the network differ by less.
 const TOLERANCE_MS = 5000
+// A push travels for no longer, so a time that is worked out from `sentAt` is at most this late.
+const TRAVEL_MS = 2 * 60_000
+// A longer wait more likely means that the clock was changed in between.
+const LONGEST_WAIT_MS = 30 * 86_400_000
 
 /** The fields of `data` that say when something was done, whatever the record's type. */
 const PAST_INSTANTS = ['at', 'createdAt', 'addedAt', 'movedAt', 'doneAt', 'earnedAt', 'issuedAt']
@@ -37,6 +41,24 @@ function timesAfter(limit: number, record: AnyRecord): number[] {
   return [...stamps.filter(time => time > limit), ...factsAfter(limit, record).map(fact => fact[1])]
 }
 
+/** What in the record's data must change, if the server had already received it at that time. */
+export function factsPulledBack(record: AnyRecord, receivedAt: number): Record<string, string> {
+  const ahead = factsAfter(receivedAt + TOLERANCE_MS, record)
+  return Object.fromEntries(ahead.map(([field]) => [field, instantAt(receivedAt)]))
+}
+
+/** Each time is as long before `now` as it was before `sentAt`. They keep their order. */
+function pulledBack(claims: Iterable<number>, now: number, sentAt: number): Map<number, number> {
+  const times = new Map<number, number>()
+  let time = now + 1
+  for (const claimed of [...claims].sort((a, b) => b - a)) {
+    const waited = sentAt - claimed
+    time = Math.min(time - 1, waited <= LONGEST_WAIT_MS ? now - waited : now)
+    times.set(claimed, time)
+  }
+  return times
+}
+
 function restamped(record: AnyRecord, times: ReadonlyMap<string, number>): AnyRecord {
   const moved = (write: Version): Version => ({
     updatedAt: instantAt(times.get(write.writeId) ?? timeOf(write)),
@@ -62,7 +84,7 @@ function restamped(record: AnyRecord, times: ReadonlyMap<string, number>): AnyRe
  */
 export class FastClockGuard {
   private readonly limit: number
-  /** By hive: what each time still to come is pulled back to. They keep their order. */
+  /** By hive: what each time still to come is pulled back to. */
   private readonly receipts = new Map<string | null, Map<number, number>>()
   private readonly earlyKeys: string[] = []
   private readonly olderVersions = new Map<string, AnyRecord[]>()
@@ -70,6 +92,7 @@ export class FastClockGuard {
   private constructor(
     records: readonly AnyRecord[],
     private readonly now: number,
+    sentAt: number,
   ) {
     this.limit = now + TOLERANCE_MS
     const claimsByHive = new Map<string | null, Set<number>>()
@@ -82,8 +105,7 @@ export class FastClockGuard {
       this.earlyKeys.push(recordKey(record))
     }
     for (const [hiveId, claims] of claimsByHive) {
-      const latestFirst = [...claims].sort((a, b) => b - a)
-      this.receipts.set(hiveId, new Map(latestFirst.map((time, rank) => [time, now - rank])))
+      this.receipts.set(hiveId, pulledBack(claims, now, sentAt))
     }
   }
 
@@ -91,8 +113,10 @@ export class FastClockGuard {
     db: Database,
     userId: string,
     records: readonly AnyRecord[],
+    sentAt?: string | null,
   ): Promise<FastClockGuard> {
-    const guard = new FastClockGuard(records, Date.now())
+    const now = Date.now()
+    const guard = new FastClockGuard(records, now, sentAt ? Date.parse(sentAt) : now)
     for (const version of await findVersions(db, userId, guard.earlyKeys)) guard.remember(version)
     return guard
   }
@@ -116,17 +140,27 @@ export class FastClockGuard {
     return this.receipts.get(hiveIdOf(record))?.get(claimed) ?? this.now
   }
 
+  /** An edit outranks all that it may have seen, even within one millisecond. */
+  private afterAllSeen(madeAt: number, others: Iterable<number>): number {
+    const cameLater = (time: number): boolean => time > madeAt + TRAVEL_MS && time <= this.limit
+    return [...others].reduce(
+      (time, other) => (cameLater(other) ? time : Math.max(time, other + 1)),
+      madeAt,
+    )
+  }
+
   private clampStamps(record: AnyRecord, seen: readonly AnyRecord[]): AnyRecord {
     const given = new Map<string, number>()
     for (const write of seen.flatMap(writesIn).reverse()) given.set(write.writeId, timeOf(write))
     const writes = writesIn(record)
     const times = new Map<string, number>()
-    // An edit outranks all that it may have seen, even within one millisecond.
-    let latest = seen.reduce((time, version) => Math.max(time, timeOf(version)), 0)
+    let latest = 0
     for (const write of writes) {
       const claimed = timeOf(write)
       const fresh = (): number =>
-        claimed > this.limit ? Math.max(this.receiptOf(record, claimed), latest + 1) : claimed
+        claimed > this.limit
+          ? this.afterAllSeen(Math.max(this.receiptOf(record, claimed), latest + 1), given.values())
+          : claimed
       const time = Math.min(claimed, given.get(write.writeId) ?? fresh())
       if (time < claimed) times.set(write.writeId, time)
       latest = Math.max(latest, time)

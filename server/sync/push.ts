@@ -1,4 +1,5 @@
-import { mergeRecords } from '@/domain/records/merge'
+import { randomUUID } from 'node:crypto'
+import { mergeRecords, withBothAmounts } from '@/domain/records/merge'
 import { hiveIdOf, recordKey, type AnyRecord } from '@/domain/records/record'
 import { rejectionReason } from '@/domain/records/validate'
 import {
@@ -28,7 +29,7 @@ function roomToDelete(sent: readonly AnyRecord[], stored: ReadonlyMap<string, An
   return live.reduce((room, record) => room + 2 * bytesOf(record) + TOMBSTONE_BYTES, 0)
 }
 
-function faultOf(record: AnyRecord, current: AnyRecord, merged: AnyRecord): string | null {
+function reasonToReject(record: AnyRecord, current: AnyRecord, merged: AnyRecord): string | null {
   const moved = hiveIdOf(current) !== hiveIdOf(record)
   const reason = rejectionReason(record) ?? (moved ? 'hive_changed' : null)
   // Fields that no schema bounds can make two versions too large together.
@@ -56,7 +57,7 @@ export async function push(
       await requireKnownHead(db, userId, request.seen)
       const newest = await findRecords(db, userId, keys)
       const room = isFull ? roomToDelete(wellFormed, newest) : Infinity
-      const clocks = await FastClockGuard.open(db, userId, wellFormed)
+      const clocks = await FastClockGuard.open(db, userId, wellFormed, request.sentAt)
       const unknownKeys = keys.filter(key => !newest.has(key))
       const bareTombstones = await takeVersions(transaction, unknownKeys)
       const accepted: AnyRecord[] = []
@@ -68,12 +69,14 @@ export async function push(
         const record = clocks.clamp(sent, newest.get(recordKey(sent)))
         const current = newest.get(recordKey(record)) ?? record
         const merged = mergeRecords(current, record)
-        const reason = faultOf(record, current, merged)
+        const reason = reasonToReject(record, current, merged)
         if (reason && !record.deletedAt) return { writeId, status: 'rejected', reason }
         if (reason) bareTombstones.push({ ...record, data: {} })
         else {
+          const settled = withBothAmounts(merged, [current, record], randomUUID)
           accepted.push(record)
-          newest.set(recordKey(record), merged)
+          if (settled !== merged) accepted.push(settled)
+          newest.set(recordKey(record), settled)
         }
         if (record !== sent) clamped.set(index, recordKey(record))
         return { writeId, status: 'ok' }

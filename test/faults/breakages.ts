@@ -39,6 +39,12 @@ export const BREAKAGES = [
     to: 'sent',
   },
   {
+    rule: 'A fast clock’s write counts from when it was made, however long it waited',
+    file: 'server/sync/fastClocks.ts',
+    from: 'const waited = sentAt - claimed',
+    to: 'const waited = 0',
+  },
+  {
     rule: 'A phone with a fast clock takes the server’s version in place of its own',
     file: 'src/services/logbook/replica.ts',
     from: 'partition.put(verdict.record)',
@@ -60,7 +66,7 @@ export const BREAKAGES = [
     to: '',
   },
   {
-    rule: 'A restored server refuses a head that it does not know',
+    rule: 'A restored server rejects a head that it does not know',
     file: 'server/sync/heads.ts',
     from: 'if (!known)',
     to: 'if (false)',

@@ -30,6 +30,6 @@ export async function damageValue(device, { pick, kept }) {
   for (const write of device.confirmed) {
     if (!key.startsWith(`${partitionOf(write.record)}/`)) continue
     write.wasDamaged = true
-    write.restsOnServer ||= ![...device.values.keys()].some(it => it.startsWith(`op/${write.op}-`))
+    write.restsOnServer ||= !device.holdsOp(write.op)
   }
 }

@@ -38,10 +38,19 @@ export class Device {
     return true
   }
 
+  holdsOp(number) {
+    return [...this.values.keys()].some(key => key.startsWith(`op/${number}-`))
+  }
+
+  byOwnClock({ payload, ...request }) {
+    const sentAt = new Date(Date.now() + this.clockOffset).toISOString()
+    return { ...request, payload: payload && JSON.stringify({ ...JSON.parse(payload), sentAt }) }
+  }
+
   /** One exchange. `meddle(request, pass)` stands between the phone and the server. */
   sync(meddle = (request, pass) => pass(request)) {
     const { life } = this
-    const pass = request => deliver(this.server, request)
+    const pass = request => deliver(this.server, this.byOwnClock(request))
     const carry = request => (life.over ? Promise.reject(new Error('Dead')) : meddle(request, pass))
     return exchange(this.logbook, apiOver(carry, this.token))
   }

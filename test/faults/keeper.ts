@@ -7,6 +7,8 @@ import {
 } from '@/services/writes/recordWrites'
 import { aHive, anInspection } from '../support/records'
 
+const STEP_MS = 3 * 60_000
+
 export const isSpoilt = record => record.data.temperament === 9
 
 /** What a keeper can change in a record. A mite count means nothing without its sample. */
@@ -47,6 +49,16 @@ export class Keeper {
   now = Date.now()
   hasServerLostData = false
 
+  /** The server forgets when it received the writes that a phone will still send it. */
+  noteRestore(devices) {
+    this.hasServerLostData = true
+    for (const device of devices) {
+      const unanswered = device.confirmed.filter(({ op }) => device.holdsOp(op))
+      const ids = new Set(unanswered.map(({ record }) => record.id))
+      for (const write of device.confirmed) write.comesAgain ||= ids.has(write.record.id)
+    }
+  }
+
   edited(record, field = 0) {
     const edits = EDITS[record.type]
     const changes = edits[field % edits.length](this.count)
@@ -77,20 +89,17 @@ export class Keeper {
 
   async write(device, salt, build) {
     this.count++
-    this.now += 1000
+    this.now += STEP_MS
     const time = this.now + device.clockOffset
     const writes = atTime(time, build).map(([built, previous], index) => {
       const writeId = `${salt}-${this.count}-${index}`
       const record = JSON.parse(JSON.stringify(built).replaceAll(built.writeId, writeId))
       const before = previous ? factsOf(previous) : {}
       const changed = Object.entries(factsOf(record)).filter(([it, value]) => value !== before[it])
-      // The server pulls a write from the future back, to no earlier than when it was truly made.
-      const isAhead = Date.parse(record.updatedAt) > this.now
-      const earliest = isAhead ? { updatedAt: new Date(this.now - 999).toISOString() } : record
-      return { record, before, changed: Object.fromEntries(changed), isAhead, earliest }
+      return { record, before, changed: Object.fromEntries(changed), madeAt: this.now }
     })
     const op = await device.logbook.commit(writes.map(({ record }) => record))
-    device.confirmed.push(...writes.map(write => ({ ...write, op })))
+    device.confirmed.push(...writes.map(write => Object.assign(write, { op })))
     this.writes.push(...writes)
   }
 

@@ -13,7 +13,7 @@ export function apiOver(carry, token = '') {
       payload: config.data,
     })
     const response = { status, data: body, headers: {}, config }
-    if (status >= 300) throw new AxiosError('Refused', undefined, config, undefined, response)
+    if (status >= 300) throw new AxiosError('Rejected', undefined, config, undefined, response)
     return response
   }
   return createSyncApi(http)

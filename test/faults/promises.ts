@@ -5,6 +5,8 @@ import { factsOf, isSpoilt } from './keeper'
 
 // What must hold, whatever happened. The order of versions is written again here, not imported.
 const rank = ({ updatedAt, writeId }) => `${updatedAt} ${writeId}`
+const isAhead = ({ record, madeAt }, time = madeAt) => Date.parse(record.updatedAt) > time + 5000
+const near = ({ madeAt }, ms) => new Date(madeAt + ms).toISOString()
 const plain = value => JSON.parse(JSON.stringify(value))
 const inOrder = records => plain(records.map(toWire)).sort((a, b) => a.id.localeCompare(b.id))
 
@@ -12,23 +14,27 @@ const inOrder = records => plain(records.map(toWire)).sort((a, b) => a.id.locale
 const RECURRING = ['deleted', 'temperament']
 
 /** A confirmed value of a field stands unless a later write changed that field. */
-export function assertValuesStand(held, confirmed, { writes, hasServerLostData }, where) {
+export function assertValuesStand(held, confirmed, { writes, now }, where) {
+  // A fast clock's write counts from when it was truly made, unless its time has come on arrival.
+  const earliest = write => (isAhead(write) ? near(write, -999) : rank(write.record))
+  const latest = write => (isAhead(write, now) ? near(write, 999) : rank(write.record))
   const byId = new Map(held.map(record => [record.id, factsOf(record)]))
-  for (const { record, before, changed, earliest } of confirmed) {
+  for (const write of confirmed) {
+    const { record, before, changed } = write
     const kept = byId.get(record.id)
     assert(kept, `A confirmed record is missing from ${where}`)
     const others = writes.filter(it => it.record.id === record.id && it.record !== record)
-    const later = others.filter(it => rank(it.record) > rank(earliest))
-    // A restored server has forgotten when it first received a fast clock's write.
-    const mayComeAgain = hasServerLostData && later.some(({ isAhead }) => isAhead)
+    const later = others.filter(it => latest(it) > earliest(write))
     for (const [fact, value] of Object.entries(changed)) {
+      const gaveKept = it => fact in it.changed && it.changed[fact] === kept[fact]
+      // A restored server cannot tell that an edit with almost the same time was laid on this one.
+      const cameAgain = later.some(it => gaveKept(it) && isAhead(it) && it.comesAgain)
       assert(
-        kept[fact] === value ||
-          later.some(it => fact in it.changed && it.changed[fact] === kept[fact]),
+        kept[fact] === value || later.some(gaveKept),
         `A confirmed value is missing from ${where}\n${record.id}: ${fact} is not ${value}`,
       )
       assert(
-        RECURRING.includes(fact) || mayComeAgain || kept[fact] !== before[fact],
+        RECURRING.includes(fact) || cameAgain || kept[fact] !== before[fact],
         'An edit lost to the version that it edited',
       )
     }

@@ -29,7 +29,9 @@ async function restart(device, keeper) {
   // Before any sync could make up for a loss.
   const held = await device.records().catch(() => null)
   const undamaged = device.confirmed.filter(({ wasDamaged }) => !wasDamaged)
-  if (!device.life.over) assertValuesStand(held, undamaged, keeper, 'its own phone')
+  // Until the server has answered, a fast clock's writes count as dated.
+  if (!device.life.over)
+    assertValuesStand(held, undamaged, { ...keeper, now: Infinity }, 'its own phone')
 }
 
 function sync(device, keeper, { fault, atRequest, inFlight }) {
@@ -94,8 +96,7 @@ async function play({ clockOffsets, steps }, server, token, restoreEmpty) {
     if (step.kind === 'storageFault') device.fault = { kind: step.fault, after: step.after }
     if (step.kind === 'damage') await damageValue(device, step)
     if (step.kind === 'backUp') restore = await backUp(server)
-    if (step.kind === 'restore') await restore()
-    keeper.hasServerLostData ||= step.kind === 'restore'
+    if (step.kind === 'restore') await restore().then(() => keeper.noteRestore(devices))
   }
   await settleAndCheck(server, devices, keeper)
 }

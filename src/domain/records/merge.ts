@@ -1,5 +1,5 @@
-import { mergeGroupOf } from './mergeGroups'
-import type { AnyRecord, Stamps, Version } from './record'
+import { amountsOf, mergeGroupOf } from './mergeGroups'
+import { stampAfter, type AnyRecord, type Stamps, type Version } from './record'
 
 /** Positive if `a` is the later write: the greater (updatedAt, writeId). */
 function compare(a: Version, b: Version): number {
@@ -18,12 +18,17 @@ function deletionStamp(record: AnyRecord): Version {
   return later(base, record.stamps?.deletion ?? base)
 }
 
+function ownStamp(record: AnyRecord, field: string): Version {
+  const base = baseStamp(record)
+  const stamps = record.stamps?.fields ?? {}
+  return later(base, (Object.hasOwn(stamps, field) && stamps[field]) || base)
+}
+
 /** The write that last changed this field or one of its group. */
 export function fieldStamp(record: AnyRecord, field: string): Version {
-  const stamps = record.stamps?.fields ?? {}
   return mergeGroupOf(record.type, field)
-    .flatMap(name => (Object.hasOwn(stamps, name) && stamps[name]) || [])
-    .reduce(later, baseStamp(record))
+    .map(name => ownStamp(record, name))
+    .reduce(later)
 }
 
 /** When one of these fields was last written, or the record was last deleted or restored. */
@@ -62,7 +67,7 @@ export function mergeRecords(a: AnyRecord, b: AnyRecord): AnyRecord {
   const fields: [string, Version][] = []
   for (const name of fieldsOf(a, b)) {
     const source = compare(fieldStamp(a, name), fieldStamp(b, name)) < 0 ? b : a
-    const stamp = fieldStamp(source, name)
+    const stamp = ownStamp(source, name)
     if (Object.hasOwn(source.data, name)) values.push([name, source.data[name]])
     if (compare(stamp, base) > 0) fields.push([name, stamp])
   }
@@ -80,7 +85,7 @@ export function mergeRecords(a: AnyRecord, b: AnyRecord): AnyRecord {
 }
 
 interface Patch {
-  /** Each of these is stamped, with the rest of its group. */
+  /** Each of these is stamped. */
   changes?: Record<string, unknown>
   /** True deletes and false restores. */
   deleted?: boolean
@@ -93,13 +98,12 @@ export function patchRecord<R extends AnyRecord & { storedData?: object }>(
   version: Version,
 ): R {
   const { type, id, storedData = record.data } = record
-  const written = Object.keys(changes).flatMap(name => mergeGroupOf(type, name))
   const stamps: Stamps = {
     ...record.stamps,
     base: baseStamp(record),
     fields: {
       ...record.stamps?.fields,
-      ...Object.fromEntries(written.map(name => [name, version])),
+      ...Object.fromEntries(Object.keys(changes).map(name => [name, version])),
     },
   }
   let { deletedAt } = record
@@ -108,6 +112,32 @@ export function patchRecord<R extends AnyRecord & { storedData?: object }>(
     deletedAt = deleted ? version.updatedAt : null
   }
   return { type, id, ...version, deletedAt, data: { ...storedData, ...changes }, stamps } as R
+}
+
+/**
+ * Amounts merge as one with their unit, so an edit of one can undo an edit of the other. Where the
+ * unit is the same, this writes the undone edit again. A merge that did so would depend on order.
+ */
+export function withBothAmounts(
+  merged: AnyRecord,
+  sources: readonly AnyRecord[],
+  newWriteId: () => string,
+): AnyRecord {
+  const { unit = '', amounts = [] } = amountsOf(merged.type) ?? {}
+  const undone = amounts.flatMap(name =>
+    sources
+      .filter(({ data }) => data[unit] === merged.data[unit] && data[name] !== merged.data[name])
+      .map(source => ({ name, value: source.data[name], stamp: ownStamp(source, name) }))
+      .filter(({ stamp }) => compare(stamp, ownStamp(merged, name)) > 0),
+  )
+  if (undone.length === 0) return merged
+  // Each keeps its own stamp, to be weighed against edits still to come. The unit's carries them.
+  const redone = undone.reduce(
+    (record, { name, value, stamp }) => patchRecord(record, { changes: { [name]: value } }, stamp),
+    merged,
+  )
+  const version = { updatedAt: stampAfter(merged, 0), writeId: newWriteId() }
+  return patchRecord(redone, { changes: { [unit]: merged.data[unit] } }, version)
 }
 
 /** A stamp later than its record's own would outrank the next edit. */

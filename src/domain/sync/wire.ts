@@ -25,6 +25,8 @@ export const envelopeSchema = z.object({
 export const pushRequestSchema = z.object({
   records: z.array(z.looseObject({ writeId: z.string().max(100) })).max(PUSH_LIMIT),
   seen: marker.nullish(),
+  /** By the sender's clock. If that is fast, it tells how long ago each record was made. */
+  sentAt: instantField.nullish(),
 })
 
 export const pushReplySchema = z.object({

@@ -19,7 +19,8 @@ export interface SyncApi {
 
 export function createSyncApi(http: Http): SyncApi {
   return {
-    push(data) {
+    push(body) {
+      const data = { ...body, sentAt: new Date(Date.now()).toISOString() }
       const bytes = data.records.length === 1 ? JSON.stringify(data).length * 3 : 0
       const timeout = DEADLINE_MS + bytes * MS_PER_BYTE
       return request(http, pushReplySchema, { method: 'POST', url: '/sync', data, timeout })
