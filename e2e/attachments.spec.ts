@@ -7,8 +7,8 @@ import { anInspection, aSettings, anApiaryWithHives, daysAgo } from '@test/suppo
 import { answer, button, goOffline, heading, row, screenshot, shown, signIn } from './support/app'
 import { expect, test } from './support/fixtures'
 
-const picture = page => page.getByRole('img', { name: 'Inspection photo' })
-const imageWidth = async page => (await picture(page).boundingBox())?.width
+const photo = page => page.getByRole('img', { name: 'Inspection photo' })
+const imageWidth = async page => (await photo(page).boundingBox())?.width
 
 async function openHive(page) {
   await row(page, 'Orchard').click()
@@ -63,7 +63,7 @@ test('check 11: a photo saved offline is pending, and online its findings appear
 
   await page.reload()
   await expect(shown(page, 'Analysis pending')).toBeVisible()
-  await expect(picture(page)).toBeVisible()
+  await expect(photo(page)).toBeVisible()
   await screenshot(page, 'viewer-pending')
   await page.context().setOffline(false)
   await expect(shown(page, 'The photo looks blurred')).toBeVisible({ timeout: 40_000 })
@@ -74,17 +74,20 @@ test('check 11: a photo saved offline is pending, and online its findings appear
   await openHive(other)
   await expect(button(other, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 256)
   await button(other, 'Photo 1 of 1').click()
-  await expect(picture(other)).toHaveJSProperty('naturalWidth', 1600)
+  await expect(photo(other)).toHaveJSProperty('naturalWidth', 1600)
   await expect(shown(other, 'The photo looks blurred')).toBeVisible()
 })
 
-test('a server restored from an older backup gets its picture back', async ({ page, server }) => {
+test('a server restored from an older backup gets its photo file back', async ({
+  page,
+  server,
+}) => {
   const account = await accountWithPhotos(server, 1)
   const [{ id }] = await account.pull('photo')
   await signIn(page, account)
   await openHive(page)
   await button(page, 'Photo 1 of 1').click()
-  await expect(picture(page)).toBeVisible()
+  await expect(photo(page)).toBeVisible()
   await expect(shown(page, 'No blur, darkness or glare found.')).toBeVisible()
 
   const database = new Sqlite(path.join(server.dataFolder, 'beekeeping-log.sqlite'))

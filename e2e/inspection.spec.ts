@@ -216,7 +216,7 @@ test('a Quick Log is corrected and back-dated, and what was not touched stays ex
   await expect(score(page, 73)).toHaveCount(2)
 })
 
-test('a discarded edit frees the pictures it added and keeps the saved one', async ({
+test('a discarded edit frees the photo files it added and keeps the saved one', async ({
   page,
   keeper,
 }) => {

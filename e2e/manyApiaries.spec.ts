@@ -65,7 +65,7 @@ test('hives are moved together, found by search, and one tag is printed again', 
   expect(text.replace(/\W/g, '')).toContain(hives[1].data.qrCode)
 })
 
-test('a yard goes into one batch with no retyping', async ({ page, server }) => {
+test('an apiary goes into one batch with no retyping', async ({ page, server }) => {
   const [home, moor] = [anApiary({ name: 'Acre' }), anApiary({ name: 'Moor' })]
   const hives = [1, 2, 3].map(n => aHive(moor, { name: `M${n}` }))
   const batch = aBatch({ honeyType: 'Wildflower' })
@@ -89,14 +89,14 @@ test('a yard goes into one batch with no retyping', async ({ page, server }) => 
     await button(page, 'Save').click()
   }
   await expect(shown(page, /^20.0 kg$/)).toBeVisible()
-  await screenshot(page, 'batch-of-a-yard')
+  await screenshot(page, 'batch-of-an-apiary')
   await page.context().setOffline(false)
   await pulled(account, 'harvest', ({ data }) =>
     [data.batchId, data.at, data.honeyType].join(),
   ).toEqual(Array(3).fill(`${batch.id},2025-06-10,Wildflower`))
 })
 
-test('a yard’s treatment shows on its hives, and is corrected for all at once', async ({
+test('an apiary’s treatment shows on its hives, and is corrected for all at once', async ({
   page,
   keeper,
 }) => {
@@ -109,7 +109,7 @@ test('a yard’s treatment shows on its hives, and is corrected for all at once'
   ])
   await row(page, 'Orchard').click()
   await expect(shown(page, 'In treatment')).toHaveCount(2)
-  await screenshot(page, 'treated-yard')
+  await screenshot(page, 'treated-apiary')
   await row(page, 'Hive 1').click()
   await row(page, 'Apivar').click()
   await dayField(page, 'End date').fill('')

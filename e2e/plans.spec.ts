@@ -50,7 +50,7 @@ test('check 2: with 5 hives on the free plan, Add hive opens the upgrade sheet',
   await expect(shown(page, '6 of 5')).toBeVisible()
 })
 
-test('hives that the cap refused still count as unsaved', async ({ page, keeper }) => {
+test('hives that the cap rejected still count as unsaved', async ({ page, keeper }) => {
   await keeper(anApiaryWithHives(2).records)
   await row(page, 'Orchard').click()
   await button(page, 'Add hive').click()

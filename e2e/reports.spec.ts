@@ -146,6 +146,6 @@ test('an account without Pro and with 40 hives prints every report', async ({ pa
     expect(pdfText(pdf)).toContain(text)
     const pages = pdfPageImages(pdf, 60)
     expect(pages.length).toBeGreaterThan(1)
-    pages.forEach((picture, n) => keep(`report-${name}-${n}.png`, picture))
+    pages.forEach((image, n) => keep(`report-${name}-${n}.png`, image))
   }
 })

@@ -84,7 +84,7 @@ test('check 7: a printed tag opens its hive offline, and a foreign code shows th
   expect(elsewhere).toEqual([])
 })
 
-test('with the camera refused, a typed code opens the hive', async ({ page, keeper }) => {
+test('with the camera denied, a typed code opens the hive', async ({ page, keeper }) => {
   const { apiary, records } = anApiaryWithHives(1)
   await keeper([...records, aHive(apiary, { name: 'Blue', qrCode: '7KQ4MXC9HT' })])
   await tab(page, 'Scan').click()
@@ -92,7 +92,7 @@ test('with the camera refused, a typed code opens the hive', async ({ page, keep
   await field(page, 'Enter code').fill('7KQ4M-XC9HX')
   await button(page, 'Open hive').click()
   await expect(page.getByRole('alert')).toHaveText('Not a hive in your account')
-  await screenshot(page, 'scan-refused')
+  await screenshot(page, 'scan-denied')
   await field(page, 'Enter code').fill(' 7kq4m - xc9ht ')
   await field(page, 'Enter code').press('Enter')
   await expect(heading(page, 'Blue')).toBeVisible()

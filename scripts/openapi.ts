@@ -13,7 +13,7 @@ import { createApp } from '../server/web/createApp'
 type Paths = Record<string, Record<string, { security?: object[]; responses: object }>>
 
 const FAILURE = {
-  description: 'A refusal or failure. api.md lists the codes.',
+  description: 'A rejection or failure. api.md lists the codes.',
   content: {
     'application/json': { schema: z.toJSONSchema(errorReplySchema, { target: 'openapi-3.0' }) },
   },

@@ -107,7 +107,7 @@ test.each([
   },
 )
 
-test('a store written by a newer release is refused, not overwritten', async () => {
+test('a store written by a newer release is rejected, not overwritten', async () => {
   const newer = storageOf({ ...formatOne, meta: { ...formatOne.meta, format: 99 } })
   await expect(Logbook.open(newer)).rejects.toThrow('newer release')
 })

@@ -161,7 +161,7 @@ test('an Android phone with no calendar gets one', async () => {
   expect(events()).toMatchObject([{ calendarId: Platform.OS === 'android' ? 'made' : 'own' }])
 })
 
-test('a refused or withdrawn permission turns the toggle off and writes nothing', async () => {
+test('a denied or withdrawn permission turns the toggle off and writes nothing', async () => {
   const { logbook } = await treated()
   phone.reply = 'denied'
   await chooseCalendarSync(logbook, true)

@@ -26,7 +26,7 @@ test('of a burst of scans only the first counts, and the camera then stops', asy
   expect(screen.queryByTestId('native-camera', { includeHiddenElements: true })).toBeNull()
 })
 
-test('a refused camera leads to the settings, and starts once it is allowed', async () => {
+test('a denied camera leads to the settings, and starts once it is allowed', async () => {
   allowCamera(false)
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
   await openApp(anApiaryWithHives(1).records, '/scan')

@@ -47,7 +47,7 @@ export async function answer(page, queen, temperament, strength) {
   await option(page, 'Strength', strength).click()
 }
 
-/** Saves a picture of the screen when `SCREENSHOTS` names a folder. */
+/** Saves an image of the screen when `SCREENSHOTS` names a folder. */
 export async function screenshot(page, name) {
   if (process.env.SCREENSHOTS)
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` })

@@ -33,16 +33,16 @@ export function pdfPageImages(pdf, dpi = 150) {
   execFileSync('pdftoppm', ['-png', '-r', String(dpi), '-', path.join(folder, 'page')], {
     input: pdf,
   })
-  const pictures = readdirSync(folder)
+  const images = readdirSync(folder)
     .sort()
     .map(name => readFileSync(path.join(folder, name)))
   rmSync(folder, { recursive: true })
-  return pictures
+  return images
 }
 
-/** The text of the one QR code in a picture. */
-export async function readQr(picture) {
-  const { data, info } = await sharp(picture)
+/** The text of the one QR code in an image. */
+export async function readQr(image) {
+  const { data, info } = await sharp(image)
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true })

@@ -7,9 +7,9 @@ import { test as base } from './fixtures'
 
 const [WIDTH, HEIGHT] = [640, 480]
 
-async function writeVideo(file, picture) {
-  const brightness = picture
-    ? await sharp(picture)
+async function writeVideo(file, image) {
+  const brightness = image
+    ? await sharp(image)
         .resize(WIDTH, HEIGHT, { fit: 'contain', background: '#fff' })
         .removeAlpha()
         .greyscale()
@@ -47,9 +47,9 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  /** Allows the camera, and sets the picture that it sees when it is next opened. */
+  /** Allows the camera, and sets the image that it sees when it is next opened. */
   pointCameraAt: async ({ videoFile, context }, provide) => {
     await context.grantPermissions(['camera'])
-    await provide(picture => writeVideo(videoFile, picture))
+    await provide(image => writeVideo(videoFile, image))
   },
 })

@@ -121,7 +121,7 @@ describe('rate limits', () => {
     expect(statuses(local).at(-1)).toBe(401)
   })
 
-  test('a proxy setting that would believe everyone is refused', async () => {
+  test('a proxy setting that would believe everyone is rejected', async () => {
     await expect(startTestServer({ TRUST_PROXY: 'true' })).rejects.toThrow(/TRUST_PROXY/)
   })
 })
@@ -143,7 +143,7 @@ describe('a forgotten password', () => {
     expect((await signIn(account.email, NEW_PASSWORD)).body.user.id).toBe(account.userId)
   })
 
-  test('a replaced code, an expired one and another account’s are refused', async () => {
+  test('a replaced code, an expired one and another account’s are rejected', async () => {
     const [ann, bob] = await times(2, () => createAccount(server.url))
     const replaced = await issueResetCode(server.db, ann.userId)
     const code = await issueResetCode(server.db, ann.userId)

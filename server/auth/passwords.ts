@@ -7,7 +7,7 @@ const normalized = (password: string): string => password.normalize('NFKC')
 
 export const hashPassword = (password: string): Promise<string> => hash(normalized(password))
 
-/** Refuses with 429 after too many wrong ones in a row. */
+/** Rejects with 429 after too many wrong ones in a row. */
 export async function isPasswordOf(db: Database, userId: string, typed: string): Promise<boolean> {
   await countAttempt(db, userId, 'password')
   const user = await db

@@ -130,7 +130,7 @@ test('another account cannot take a token, even one that the server has lost', a
 })
 
 test('the buyers’ page shows the public facts as text, and follows edits', async () => {
-  const { hives, records } = anApiaryWithHives(1, { name: 'Secret yard', lat: 51.987 })
+  const { hives, records } = anApiaryWithHives(1, { name: 'Secret apiary', lat: 51.987 })
   const batch = aBatch()
   const july = aHarvest(hives[0], batch, { at: '2025-07-02', honeyType: 'Lime' })
   const sale = { at: '2025-08-01', qty: 1, unitPrice: 1, cost: 0, currency: 'GBP' }
@@ -152,7 +152,7 @@ test('the buyers’ page shows the public facts as text, and follows edits', asy
     '&lt;script&gt;',
   ])
     expect(html).toContain(fact)
-  expect(html).not.toMatch(/<script|Secret yard|51\.987|Corner shop|Mill Lane|Hive 1/)
+  expect(html).not.toMatch(/<script|Secret apiary|51\.987|Corner shop|Mill Lane|Hive 1/)
 
   await ann.push([later(july, { deletedAt: new Date().toISOString() })])
   expect(await (await pageOf(issued)).text()).not.toMatch(/Lime|July/)

@@ -51,10 +51,10 @@ test.each(fixtures)('%s opens whole', async name => {
   expect(await keeper.download()).toEqual(records)
 
   const first = type => records.find(record => record.type === type)
-  const picture = await fetch(`${server.url}/photos/${first('photo').id}`, {
+  const photoFile = await fetch(`${server.url}/photos/${first('photo').id}`, {
     headers: { authorization: `Bearer ${token}` },
   })
-  expect(picture.headers.get('content-type')).toBe('image/jpeg')
+  expect(photoFile.headers.get('content-type')).toBe('image/jpeg')
   const { number, publicToken } = first('batchNumber').data
   expect(await (await fetch(`${server.url}/honey/${publicToken}`)).text()).toContain(number)
   expect((await keeper.post('/sync', { records: [anApiary()] })).body.results[0].status).toBe('ok')
@@ -81,7 +81,7 @@ test('deleting the only account leaves nothing of it in a table or in the file',
   expect(readFileSync(copy).includes(data.user.id)).toBe(false)
 })
 
-test('a database from a newer version is refused', async () => {
+test('a database from a newer version is rejected', async () => {
   const config = readConfig(store.settings)
   const db = await openDatabase(config)
   await sql`insert into kysely_migration values ('999-future', '2999-01-01T00:00:00.000Z')`.execute(

@@ -21,7 +21,7 @@ const migrations: Record<string, Migration> = {
   '008-future-times': futureTimes,
 }
 
-/** Refuses a database that has run a migration which this version does not know. */
+/** Rejects a database that has run a migration which this version does not know. */
 export function requireKnownFormat(executed: readonly string[]): void {
   const unknown = executed.find(name => !Object.hasOwn(migrations, name))
   if (unknown) {

@@ -4,7 +4,7 @@ export type Result = Omit<Analysis, 'hiveId' | 'state'>
 
 export interface Subject {
   /** An upright JPEG. */
-  picture: Buffer
+  photoFile: Buffer
   /** The keeper's, such as "de". */
   language: string
   signal: AbortSignal

@@ -22,7 +22,7 @@ export function chooseAnalyser(environment: Environment): Analyser {
   return {
     timeoutMs: url ? settings.VISION_TIMEOUT_MS : MEASURING_TIMEOUT_MS,
     async analyse(subject) {
-      const quality = judgeQuality(await measure(subject.picture))
+      const quality = judgeQuality(await measure(subject.photoFile))
       if (!url) return quality
       try {
         return { ...quality, suggestions: await askVisionModel({ url, model, key }, subject) }

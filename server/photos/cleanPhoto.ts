@@ -19,19 +19,19 @@ const smallLane = pLimit(1)
 sharp.cache(false)
 
 export interface CleanPhoto {
-  picture: Buffer
+  full: Buffer
   thumbnail: Buffer
 }
 
 async function reencode(upload: Buffer): Promise<CleanPhoto> {
-  const picture = await sharp(upload, { limitInputPixels: MOST_PIXELS, failOn: 'error' })
+  const full = await sharp(upload, { limitInputPixels: MOST_PIXELS, failOn: 'error' })
     .rotate()
     .resize(STORED_SIDE, STORED_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
     .toBuffer()
-  const thumbnail = await sharp(picture).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).toBuffer()
-  return { picture, thumbnail }
+  const thumbnail = await sharp(full).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).toBuffer()
+  return { full, thumbnail }
 }
 
 async function reencodeInTurn(upload: Buffer): Promise<CleanPhoto | null> {

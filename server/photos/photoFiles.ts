@@ -25,18 +25,23 @@ export async function readPhotoFile(
 export async function receivePhotoFile(
   transaction: UserTransaction,
   photo: PhotoRef,
-  picture: CleanPhoto | null,
+  photoFile: CleanPhoto | null,
 ): Promise<void> {
   const { db, userId } = transaction
   const analysis = await findRecord(db, userId, 'analysis', photo.photoId)
-  if (!picture) return analysis ? undefined : publish(transaction, photo, 'refused')
+  if (!photoFile) return analysis ? undefined : publish(transaction, photo, 'refused')
   const stored = await db
     .insertInto('pictures')
-    .values({ user_id: userId, photo_id: photo.photoId, ...picture })
+    .values({
+      user_id: userId,
+      photo_id: photo.photoId,
+      picture: photoFile.full,
+      thumbnail: photoFile.thumbnail,
+    })
     .onConflict(conflict => conflict.doNothing())
     .returning('photo_id')
     .executeTakeFirst()
-  if (stored) transaction.addedBytes += picture.picture.length + picture.thumbnail.length
+  if (stored) transaction.addedBytes += photoFile.full.length + photoFile.thumbnail.length
   // After a restore from backup, a device brings back the findings and then the photo file.
   if (stored && analysis?.data.state !== 'done') await enqueue(transaction, photo)
 }

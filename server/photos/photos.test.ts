@@ -103,13 +103,13 @@ test('only its owner reaches a photo, and only until it is deleted', async () =>
   expect((await download(server.url, account, id)).status).toBe(404)
 })
 
-test('what is not a whole picture of bounded size is refused', async () => {
+test('what is not a whole photo file of bounded size is rejected', async () => {
   const server = await start()
   const { account, id } = await keeperWithPhotos(server)
   const vast = { width: 8000, height: 7000, channels: 3 as const, background: 'white' }
   for (const bytes of [
     Buffer.alloc(0),
-    Buffer.from('not a picture'),
+    Buffer.from('not a photo file'),
     Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
     jpeg.subarray(0, jpeg.length / 2),
     await sharp({ create: vast }).jpeg().toBuffer(),
@@ -204,17 +204,20 @@ test.each([
   ['prose', () => completion('I see bees.')],
   ['the wrong shape', () => completion('{"observations": [{"score": 5}]}')],
   ['nothing in time', neverAnswers],
-])('a model that gives %s leaves the quality findings, uncounted, for a retry', async (_name, answer) => {
-  vision.answer = answer
-  const server = await start({ VISION_URL: vision.url, VISION_TIMEOUT_MS: '3000' })
-  const { account, id } = await keeperWithPhotos(server)
-  await upload(server.url, account, id, jpeg)
-  expect(await outcomeOf(account, id)).toMatchObject({ state: 'failed', findings: ['clear'] })
-  expect(await usedBy(account)).toBe(0)
-  vision.answer = vision.usual
-  await account.call('POST', `/photos/${id}/analysis`)
-  expect((await outcomeOf(account, id)).suggestions).toEqual(['Capped brood fills the centre.'])
-})
+])(
+  'a model that gives %s leaves the quality findings, uncounted, for a retry',
+  async (_name, answer) => {
+    vision.answer = answer
+    const server = await start({ VISION_URL: vision.url, VISION_TIMEOUT_MS: '3000' })
+    const { account, id } = await keeperWithPhotos(server)
+    await upload(server.url, account, id, jpeg)
+    expect(await outcomeOf(account, id)).toMatchObject({ state: 'failed', findings: ['clear'] })
+    expect(await usedBy(account)).toBe(0)
+    vision.answer = vision.usual
+    await account.call('POST', `/photos/${id}/analysis`)
+    expect((await outcomeOf(account, id)).suggestions).toEqual(['Capped brood fills the centre.'])
+  },
+)
 
 test('an analysis cut short by a shutdown is finished after the restart', async () => {
   vision.answer = neverAnswers

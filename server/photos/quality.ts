@@ -36,8 +36,8 @@ function detailOf(grey: Uint8Array, width: number, height: number): number {
   return details.sort((a, b) => a - b)[Math.floor(details.length * 0.75)] ?? 0
 }
 
-export async function measure(picture: Buffer): Promise<Measures> {
-  const { data, info } = await sharp(picture)
+export async function measure(photoFile: Buffer): Promise<Measures> {
+  const { data, info } = await sharp(photoFile)
     .resize(MEASURED_SIDE, MEASURED_SIDE, { fit: 'inside', withoutEnlargement: true })
     .greyscale()
     .raw()

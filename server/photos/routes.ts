@@ -36,13 +36,13 @@ async function requirePhoto(db: Database, userId: string, photoId: string): Prom
 }
 
 const noPhotoFile = (): HttpError =>
-  new HttpError(404, 'no_picture', 'The picture is not uploaded yet.')
+  new HttpError(404, 'no_picture', 'The photo file is not uploaded yet.')
 
 export const photoRoutes: Routes = async (app, context) => {
   const { db, environment } = context
   const wakeWorker = runWhileServing(app, analysisWorker(db, chooseAnalyser(environment), app.log))
   runWhileServing(app, {
-    name: 'the sweep of deleted pictures',
+    name: 'the sweep of deleted photo files',
     pauseMs: DAY_MS,
     run: stopping => sweepDeletedPhotos(db, stopping),
   })
@@ -74,11 +74,11 @@ export const photoRoutes: Routes = async (app, context) => {
     async ({ userId, body }) => {
       const photo = await requirePhoto(db, userId, body.id)
       if (await isStorageFull(context, userId)) throw storageFull()
-      const picture = await cleanPhoto(body.file)
+      const photoFile = await cleanPhoto(body.file)
       await withUserTransaction(db, userId, transaction =>
-        receivePhotoFile(transaction, photo, picture),
+        receivePhotoFile(transaction, photo, photoFile),
       )
-      if (!picture) {
+      if (!photoFile) {
         throw new HttpError(
           422,
           'not_a_picture',

@@ -10,11 +10,11 @@ let jpeg, server, ann, apiary, hive, photo
 beforeAll(async () => (jpeg = await (await comb(160, 120)).toBuffer()))
 beforeEach(async () => {
   server = await startTestServer()
-  const yard = anApiaryWithHives(1)
-  apiary = yard.apiary
-  hive = yard.hives[0]
+  const made = anApiaryWithHives(1)
+  apiary = made.apiary
+  hive = made.hives[0]
   photo = { ...aPhoto(anInspection(hive)), updatedAt: daysAgo(400) }
-  ann = await createAccount(server.url, [...yard.records, photo])
+  ann = await createAccount(server.url, [...made.records, photo])
   await upload(server.url, ann, photo.id, jpeg)
 })
 afterEach(() => server.stop())
@@ -30,7 +30,7 @@ const passDays = days =>
     .set(eb => ({ stamp: eb('stamp', '-', days * 86_400e6) }))
     .execute()
 
-test('a picture goes 30 days after the server hears of its deletion, whatever the phone’s clock', async () => {
+test('a photo file goes 30 days after the server hears of its deletion, whatever the phone’s clock', async () => {
   const bob = await createAccount(server.url, [photo])
   await upload(server.url, bob, photo.id, jpeg)
   await ann.push([deleted(photo, 365)])
@@ -42,7 +42,7 @@ test('a picture goes 30 days after the server hears of its deletion, whatever th
   expect(await stored()).toEqual([{ user_id: bob.userId, photo_id: photo.id }])
 })
 
-test('a photo that comes back in time keeps its picture', async () => {
+test('a photo that comes back in time keeps its photo file', async () => {
   await ann.push([deleted(photo)])
   await passDays(29)
   await ann.push([rewritten(photo, -2)])
@@ -51,7 +51,7 @@ test('a photo that comes back in time keeps its picture', async () => {
   expect((await download(server.url, ann, photo.id)).status).toBe(200)
 })
 
-test('a deleted hive and apiary keep their pictures, since they can be restored', async () => {
+test('a deleted hive and apiary keep their photo files, since they can be restored', async () => {
   await ann.push([deleted(hive), deleted(apiary)])
   await passDays(400)
   await sweep()

@@ -30,9 +30,9 @@ function instructions(language: string): string {
 /** Speaks the chat-completions protocol of llama.cpp and Ollama. */
 export async function askVisionModel(
   { url, model, key }: VisionServer,
-  { picture, language, signal }: Subject,
+  { photoFile, language, signal }: Subject,
 ): Promise<string[]> {
-  const jpeg = await sharp(picture)
+  const jpeg = await sharp(photoFile)
     .resize(SENT_SIDE, SENT_SIDE, { fit: 'inside', withoutEnlargement: true })
     .toBuffer()
   const content = [

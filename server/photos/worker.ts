@@ -51,22 +51,24 @@ async function takeJob(db: Database, leaseMs: number): Promise<AnalysisRow | und
 export function analysisWorker(db: Database, analyser: Analyser, log: FastifyBaseLogger): Chore {
   async function analyse(job: AnalysisRow, stopping: AbortSignal): Promise<Outcome> {
     // Deleted while it waited. If that is undone, the keeper can ask again.
-    if ((await findRecord(db, job.user_id, 'photo', job.photo_id))?.deletedAt) return { state: 'failed' }
+    if ((await findRecord(db, job.user_id, 'photo', job.photo_id))?.deletedAt)
+      return { state: 'failed' }
     if (!(await monthWithRoom(db, job.user_id))) return { state: 'limited' }
-    const picture = await readPhotoFile(db, job.user_id, job.photo_id, 'full')
+    const photoFile = await readPhotoFile(db, job.user_id, job.photo_id, 'full')
     const language = (await keeperLanguage(db, job.user_id)) ?? 'en'
-    if (!picture || job.attempts > MOST_ATTEMPTS || stopping.aborted) return { state: 'failed' }
+    if (!photoFile || job.attempts > MOST_ATTEMPTS || stopping.aborted) return { state: 'failed' }
     // Not `AbortSignal.any`: on Node 20 it lets a timeout be garbage-collected before it fires.
     const cutShort = new AbortController()
     const abort = (): void => cutShort.abort()
     const deadline = setTimeout(abort, analyser.timeoutMs)
     stopping.addEventListener('abort', abort)
     try {
-      const result = await analyser.analyse({ picture, language, signal: cutShort.signal })
+      const result = await analyser.analyse({ photoFile, language, signal: cutShort.signal })
       return { state: 'done', result }
     } catch (error) {
       const unfinished = error instanceof UnfinishedAnalysis ? error : undefined
-      if (!stopping.aborted) log.warn({ err: unfinished?.cause ?? error }, 'a photo analysis failed')
+      if (!stopping.aborted)
+        log.warn({ err: unfinished?.cause ?? error }, 'a photo analysis failed')
       return { state: 'failed', result: unfinished?.measured }
     } finally {
       clearTimeout(deadline)

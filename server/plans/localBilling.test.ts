@@ -29,7 +29,7 @@ test('a local trial flips one account’s plan, and back', async () => {
   expect(await planOf(ann)).toEqual(FREE)
 })
 
-test('a public server refuses it, and nothing changes', async () => {
+test('a public server rejects it, and nothing changes', async () => {
   server = await startTestServer({ PUBLIC_URL: 'https://bees.example.org' })
   const ann = await createAccount(server.url)
   const rejected = await ann.call('POST', '/billing/local', { productId: 'lifetime' })

@@ -179,7 +179,7 @@ test('before the app’s release Apple answers 401, and App Review’s purchase 
   expect(states).toEqual(['active', 'store_unreachable'])
 })
 
-test('a store address without TLS, or a wrong key, is refused at start-up', async () => {
+test('a store address without TLS, or a wrong key, is rejected at start-up', async () => {
   expect(() => readBillingSettings({ APPLE_API_URL: 'http://store.example' })).toThrow('https')
   const swapped = { ...doubles.environment, APPLE_KEY_FILE: doubles.environment.GOOGLE_KEY_FILE }
   await expect(openStores(readBillingSettings(swapped))).rejects.toThrow('not a readable store key')

@@ -8,13 +8,13 @@ const PAGE_CHARACTERS = 1_000_000
 type Page = Pick<PullReply, 'next' | 'more' | 'head' | 'total'> & { bodies: string[] }
 
 /**
- * `<stamp>` asks for what arrived after it. `<stamp>~<place>` is a first download under way: it
- * goes on after that place, then takes what has arrived since the stamp at which it began.
+ * `<stamp>` asks for what arrived after it. `<stamp>~<position>` is a first download under way: it
+ * goes on after that position, then takes what has arrived since the stamp at which it began.
  */
-function readCursor(since: string): { stamp: number; place?: string } {
-  const [, stamp, place] = /^(\d{1,16})(?:~([\w:./-]+))?$/.exec(since) ?? []
+function readCursor(since: string): { stamp: number; position?: string } {
+  const [, stamp, position] = /^(\d{1,16})(?:~([\w:./-]+))?$/.exec(since) ?? []
   if (!stamp) throw new HttpError(400, 'invalid_request', '`since` must be the last pull’s `next`.')
-  return { stamp: Number(stamp), place }
+  return { stamp: Number(stamp), position }
 }
 
 function countThatFits(rows: readonly { body: string }[], limit: number): number {
@@ -34,11 +34,11 @@ async function countRecords(db: Database, userId: string): Promise<number> {
 
 export async function pull(db: Database, userId: string, query: PullQuery): Promise<Page> {
   await requireKnownHead(db, userId, query.seen)
-  const { stamp, place } = query.since
+  const { stamp, position } = query.since
     ? readCursor(query.since)
-    : { stamp: stampOfHead(await currentHead(db, userId)), place: '' }
+    : { stamp: stampOfHead(await currentHead(db, userId)), position: '' }
   const { limit = PAGE_LIMIT } = query
-  const downloading = place !== undefined
+  const downloading = position !== undefined
 
   const mine = db
     .selectFrom('records')
@@ -47,7 +47,7 @@ export async function pull(db: Database, userId: string, query: PullQuery): Prom
     .limit(limit + 1)
   const found = await (
     downloading
-      ? mine.where('place', '>', place).orderBy('place')
+      ? mine.where('place', '>', position).orderBy('place')
       : mine.where('stamp', '>', stamp).orderBy('stamp')
   ).execute()
   const rows = found.slice(0, countThatFits(found, limit))

@@ -44,7 +44,7 @@ export function openMeteo({ url, key, timeoutMs }: Options): WeatherProvider {
       if (response.status !== 400) throw new Error(`The provider answered ${response.status}`)
       // 400 means no coverage, but also a wrong key, and devices remember "no data".
       if (/api.?key/i.test(errorSchema.parse(JSON.parse(text)).reason)) {
-        throw new Error('The provider refused WEATHER_KEY')
+        throw new Error('The provider rejected WEATHER_KEY')
       }
       return emptyForecast(OPEN_METEO, Date.now())
     })

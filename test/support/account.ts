@@ -24,7 +24,7 @@ export async function createAccount(url, records = []) {
     for (const batch of toChunks(sent)) {
       const { status, body } = await call('POST', '/sync', { records: batch })
       const rejected = status === 200 ? body.results.find(result => result.status !== 'ok') : body
-      if (rejected) throw new Error(`Push refused: ${JSON.stringify(rejected)}`)
+      if (rejected) throw new Error(`Push rejected: ${JSON.stringify(rejected)}`)
     }
   }
 

@@ -16,7 +16,7 @@ export function callerOf(url, token = undefined, headers = {}) {
   /** Every page of a pull, to the end. */
   async function pages(since = undefined) {
     const { status, body } = await call('GET', since ? `/sync?since=${since}` : '/sync')
-    if (status !== 200) throw new Error(`Pull refused: ${JSON.stringify(body)}`)
+    if (status !== 200) throw new Error(`Pull rejected: ${JSON.stringify(body)}`)
     return body.more ? [body, ...(await pages(body.next))] : [body]
   }
 

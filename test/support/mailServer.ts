@@ -22,7 +22,7 @@ export async function startMailServer() {
         say('354 go on')
       } else if (line.startsWith('RCPT')) {
         to = /<(.*)>/.exec(line)[1]
-        say(mailbox.rejecting ? '550 refused' : '250 ok')
+        say(mailbox.rejecting ? '550 rejected' : '250 ok')
       } else say('250 ok')
     })
   })

@@ -83,7 +83,7 @@ export async function openPlayStore(settings: BillingSettings): Promise<StoreCli
       .sign(account.key)
     const body = new URLSearchParams({ grant_type: GRANT, assertion })
     const granted = await callStore(account.token_uri, { method: 'POST', body })
-    if (!granted) throw new Error('Google refused GOOGLE_KEY_FILE')
+    if (!granted) throw new Error('Google rejected GOOGLE_KEY_FILE')
     const reply = tokenReply.parse(granted)
     access = { token: reply.access_token, until: Date.now() + (reply.expires_in - 60) * 1000 }
     return access.token

@@ -17,7 +17,7 @@ function open(stored = {}) {
     await act(() =>
       form.handleSubmit(
         values => (outcome = changesIn(values)),
-        errors => (outcome = { refused: Object.keys(errors) }),
+        errors => (outcome = { rejected: Object.keys(errors) }),
       )(),
     )
     return outcome
@@ -41,10 +41,10 @@ test('what was typed is checked against the record as it is now', async () => {
   const { type, submit, syncIn } = open()
   type('endAt', '2025-05-01')
   syncIn({ startAt: '2025-05-20' })
-  expect(await submit()).toEqual({ refused: ['endAt'] })
+  expect(await submit()).toEqual({ rejected: ['endAt'] })
 })
 
-test('correcting a record that the form would refuse changes only that field', async () => {
+test('correcting a record that the form would reject changes only that field', async () => {
   const { type, submit } = open({ endAt: '2205-06-01' })
   type('endAt', '2025-06-01')
   expect(await submit()).toEqual({ endAt: '2025-06-01' })

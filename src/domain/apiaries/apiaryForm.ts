@@ -14,7 +14,7 @@ const fields = z.object({
 export type ApiaryTyped = z.input<typeof fields>
 export type ApiaryValues = z.output<typeof fields>
 
-/** Maps copy a place as "51.61, -1.33", which gets pasted into the first field. */
+/** Maps copy coordinates as "51.61, -1.33", which gets pasted into the first field. */
 function withPairSplit<T extends Pick<ApiaryTyped, 'lat' | 'lon'>>(typed: T): T {
   return { ...typed, ...splitCoordinates(typed.lat) }
 }

@@ -11,9 +11,9 @@ const visits = count => Array.from({ length: count }, () => anInspection(hive))
 const perfect = { broodPattern: 5, strength: 5, temperament: 5 }
 const day = '2027-06-01'
 
-function earned(history, { yard = core, kept = [] } = {}) {
+function earned(history, { hives = core, kept = [] } = {}) {
   const summaries = new Map([[hive.id, summarizeHive(history)]])
-  return badgeStandings(indexHives(yard), summaries, kept)
+  return badgeStandings(indexHives(hives), summaries, kept)
     .filter(badge => badge.earned)
     .map(({ code }) => code)
 }
@@ -43,7 +43,7 @@ test.each([
 })
 
 test('a badge with a record outlasts what earned it', () => {
-  expect(earned([], { yard: anApiaryWithHives(3).records })).toEqual(['growing'])
+  expect(earned([], { hives: anApiaryWithHives(3).records })).toEqual(['growing'])
   const kept = [record('badge', { code: 'growing', earnedAt: daysAgo(30) })]
   expect(earned([], { kept })).toEqual(['growing'])
 })

@@ -48,12 +48,12 @@ export function onSheets(
 ): Printable {
   const { paper, columns, rows, width, height, left, top, pitch } = SHEETS[name]
   const perSheet = columns * rows
-  const place = (label: Markup, slot: number): Markup =>
+  const inSlot = (label: Markup, slot: number): Markup =>
     markup`<div class="slot" style="left:${left + (slot % columns) * pitch}mm;top:${top + Math.floor(slot / columns) * height}mm">${label}</div>`
   const sheets = Array.from(
     { length: Math.ceil(labels.length / perSheet) },
     (_, sheet) =>
-      markup`<div class="sheet">${labels.slice(sheet * perSheet, (sheet + 1) * perSheet).map(place)}</div>`,
+      markup`<div class="sheet">${labels.slice(sheet * perSheet, (sheet + 1) * perSheet).map(inSlot)}</div>`,
   )
   const css = `
     .sheet { position: relative; width: ${paper.widthMm}mm; height: ${top + rows * height}mm }

@@ -24,7 +24,7 @@ test('a name that is taken gets a number, within the limit', () => {
   expect(freeHiveName('x'.repeat(40), ['x'.repeat(40)])).toBe(`${'x'.repeat(36)} (2)`)
 })
 
-test('a queen of 2099 is refused when typed, and still valid where she is stored', () => {
+test('a queen of 2099 is rejected when typed, and still valid where she is stored', () => {
   const apiary = anApiary()
   const hive = aHive(apiary, { queenYear: 2099 })
   const { error } = hiveEditSchema(indexHives([apiary, hive]), hive.id).safeParse(

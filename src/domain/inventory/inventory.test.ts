@@ -19,7 +19,7 @@ test('low stock comes first, and a blank threshold is not 0', () => {
   ])
 })
 
-test('quantities are read as typed, and a doubt is refused', () => {
+test('quantities are read as typed, and a doubt is rejected', () => {
   const read = qty => itemFormSchema.safeParse({ ...typedItem(), name: 'Sugar', qty }).data?.qty
   expect([' 2,5 ', '2.5', '1 250', '0'].map(read)).toEqual([2.5, 2.5, 1250, 0])
   expect(['1,250', '', '-1', 'lots'].map(read)).toEqual(Array(4).fill(undefined))

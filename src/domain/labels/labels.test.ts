@@ -101,7 +101,7 @@ test.each(designs)('$template on $sheet keeps its margins, and its text off the 
   }
 })
 
-test('text that does not fit is refused, not shrunk', () => {
+test('text that does not fit is rejected, not shrunk', () => {
   const producerAddress = 'The Old Rectory, Church Lane, '.repeat(7)
   const { fits, lines } = layoutOf({ producerAddress })
   expect(fits).toBe(false)

@@ -6,7 +6,7 @@ export const longitudeField = z.number().min(-180).max(180)
 
 export const apiarySchema = z.object({
   name: nameField(60),
-  // Optional, so that a rejected permission or a missing GPS fix never blocks a new apiary.
+  // Optional, so that a denied permission or a missing GPS fix never blocks a new apiary.
   lat: latitudeField.nullish(),
   lon: longitudeField.nullish(),
   notes: notesField,

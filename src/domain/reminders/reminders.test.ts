@@ -29,7 +29,7 @@ function overviewOf(core, history = [], settings = {}) {
 const steps = reminders => reminders.map(({ day, topic }) => `${day} ${topic}`)
 
 describe('swarm alerts', () => {
-  function yard({ lat = 51, visit = null, hive: hiveData = {}, settings = {} }) {
+  function apiaryWith({ lat = 51, visit = null, hive: hiveData = {}, settings = {} }) {
     const apiary = anApiary({ lat })
     const hive = aHive(apiary, { createdAt, ...hiveData })
     return {
@@ -38,7 +38,7 @@ describe('swarm alerts', () => {
     }
   }
   const alerts = (setUp, day) =>
-    standingSwarmAlerts(yard(setUp).overview, day).map(({ topic }) => topic)
+    standingSwarmAlerts(apiaryWith(setUp).overview, day).map(({ topic }) => topic)
 
   test.each(['00:01', '23:59'])('day 9 is quiet and day 10 alerts, after a visit at %s', time => {
     const visit = { at: new Date(`2024-05-01T${time}`).toISOString() }
@@ -79,14 +79,14 @@ describe('swarm alerts', () => {
   })
 
   test('a gap that opens after the season waits for the next', () => {
-    const { overview } = yard({ lat: -37, visit: { at: noon('2024-12-22') } })
+    const { overview } = apiaryWith({ lat: -37, visit: { at: noon('2024-12-22') } })
     expect(steps(upcomingReminders(overview, '2024-12-23').filter(isSwarmAlert))).toEqual([
       '2025-10-01 swarmCheck',
     ])
   })
 
   test('rescheduled every day, a hive is notified once in 7 days', () => {
-    const { hive, overview } = yard({ visit: { at: noon('2024-05-01'), swarmCells: true } })
+    const { hive, overview } = apiaryWith({ visit: { at: noon('2024-05-01'), swarmCells: true } })
     let alertLog = { alerted: {}, scheduled: {} }
     const fired = []
     for (let day = '2024-05-02'; day <= '2024-05-22'; day = addDays(day, 1)) {

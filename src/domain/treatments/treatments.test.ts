@@ -89,7 +89,7 @@ describe('the form', () => {
     [{ startAt: '0024-05-01' }, 'startAt'],
     [{ applications: [{ at: '2024-06-02', quantity: '' }] }, 'applications.0.at'],
     [{ hiveIds: [] }, 'hiveIds'],
-  ])('refuses %j', (change, path) => {
+  ])('rejects %j', (change, path) => {
     expect(faults(treatmentFormSchema.safeParse({ ...filled, ...change }))).toEqual([path])
   })
 })

@@ -1,7 +1,7 @@
 import { closable } from './closableStorage'
 import { createMemoryStorage } from './memoryStorage'
 
-test('closing waits for a write under way, and refuses the next', async () => {
+test('closing waits for a write under way, and rejects the next', async () => {
   const memory = createMemoryStorage()
   const slow = {
     ...memory,

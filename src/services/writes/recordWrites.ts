@@ -11,8 +11,8 @@ export class InvalidRecordError extends Error {}
 const BEFORE_ANY_WRITE = new Date(0).toISOString()
 
 function checked<T extends RecordType>(record: RecordOf<T>): RecordOf<T> {
-  const fault = rejectionReason(record)
-  if (fault) throw new InvalidRecordError(fault)
+  const reason = rejectionReason(record)
+  if (reason) throw new InvalidRecordError(reason)
   return record
 }
 

@@ -58,7 +58,7 @@ test('Save tapped three times makes one record', async () => {
   expect(await saved()).toHaveLength(1)
 })
 
-test('answers and picture come back when Android kills the app behind the camera', async () => {
+test('answers and photo file come back when Android kills the app behind the camera', async () => {
   const { quickLog, kills } = await atFirstHive()
   takePhoto.mockReturnValue(new Promise(() => {}))
   void addPhoto(quickLog, first)

@@ -17,7 +17,7 @@ export function nameOfHive({ logbook }: QuickLog, hiveId: string): string {
   return hiveIndexOf(logbook.state.getState()).hiveById.get(hiveId)?.data.name ?? ''
 }
 
-export const wasRefused = ({ kind }: CommandOutcome): boolean =>
+export const wasRejected = ({ kind }: CommandOutcome): boolean =>
   kind === 'notSaved' || kind === 'nothingToUndo' || kind === 'noSuchHive'
 
 async function undo(quickLog: QuickLog, leftHiveId?: string): Promise<CommandResult> {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { wasRefused } from '@/stores/quickLog/spokenCommands'
+import { wasRejected } from '@/stores/quickLog/spokenCommands'
 
 /** The banner's words for the last spoken command. A save has the usual confirmation. */
-export function useCommandNotice(): { text: string; refused: boolean } | null {
+export function useCommandNotice(): { text: string; rejected: boolean } | null {
   const { t } = useTranslation()
   const outcome = useQuickLog(state => (state.mayLeaveBlanks ? null : state.lastCommand))
   if (!outcome || outcome.kind === 'saved') return null
   const text = t(`dictation.${outcome.kind}`, { hive: outcome.hiveName })
-  return { text, refused: wasRefused(outcome) }
+  return { text, rejected: wasRejected(outcome) }
 }

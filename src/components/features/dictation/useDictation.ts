@@ -5,7 +5,7 @@ import { currentSpeech } from '@/lib/speech'
 import { haptics } from '@/services/device/haptics'
 import { Dictation, hiveOnScreen, notesOf } from '@/stores/quickLog/dictation'
 import { openRound, type QuickSave } from '@/stores/quickLog/quickLogState'
-import { wasRefused } from '@/stores/quickLog/spokenCommands'
+import { wasRejected } from '@/stores/quickLog/spokenCommands'
 
 /** Lasts as long as the notes field does, whichever hives come and go under it. */
 export function useDictation(
@@ -16,7 +16,7 @@ export function useDictation(
   const [dictation] = useState(
     () =>
       new Dictation(quickLog, currentSpeech(), firstHiveId, result => {
-        haptics[wasRefused(result) ? 'failure' : 'success']()
+        haptics[wasRejected(result) ? 'failure' : 'success']()
         if (result.save) onSaved?.(result.save)
       }),
   )

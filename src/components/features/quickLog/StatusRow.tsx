@@ -59,7 +59,7 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
           confirming && styles.confirming,
           !!warning && styles.warning,
           command && styles.obeyed,
-          (failure || command?.refused) && styles.failed,
+          (failure || command?.rejected) && styles.failed,
         ]}
       >
         {confirming ? (
