@@ -13,7 +13,8 @@ function lookUp(key: string, fallback: ParseKeys, values?: Record<string, unknow
 /** Logs a failed save or call, and gives its words. A server code reads `rejection.<code>`. */
 export function describeError(error: unknown): string {
   logError('shown to the keeper', error)
-  if (error instanceof ApiFailure) return lookUp(`refusal.${error.code}`, 'refusal.server_error')
+  if (error instanceof ApiFailure)
+    return lookUp(`rejection.${error.code}`, 'rejection.server_error')
   if (error instanceof ReadOnlyError) return i18n.t('failure.readOnly')
   if (error instanceof InvalidRecordError) return i18n.t('failure.invalidRecord')
   return i18n.t('failure.storage')

@@ -40,7 +40,7 @@ export function PhotoStage(props: PhotoStageProps): ReactElement {
   const image: ZoomablePhotoProps | null = uri
     ? {
         uri,
-        label: t('photoViewer.picture'),
+        label: t('photoViewer.image'),
         shape: photo.data.width / photo.data.height,
         zoom,
         onZoom: setZoom,

@@ -27,7 +27,7 @@ export function Offers(): ReactElement {
   if (!data && isFetching) return <ActivityIndicator aria-label={t('common.loading')} />
   if (!data?.offers.length) {
     return (
-      <Banner tone="bad" text={error ? describeError(error) : t('refusal.store_unreachable')}>
+      <Banner tone="bad" text={error ? describeError(error) : t('rejection.store_unreachable')}>
         <Button look="secondary" label={t('common.retry')} onPress={() => void refetch()} />
       </Banner>
     )

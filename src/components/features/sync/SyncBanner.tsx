@@ -13,7 +13,7 @@ export function SyncBanner(): ReactElement {
     <>
       <SyncNotices />
       {rejected > 0 && (
-        <Banner tone="warning" text={t('sync.refused', { count: rejected })}>
+        <Banner tone="warning" text={t('sync.rejected', { count: rejected })}>
           <Button label={t('sync.review')} onPress={() => router.push('/sync-status')} />
         </Banner>
       )}

@@ -22,7 +22,7 @@ export function SyncSummary(): ReactElement {
   const [title, ...others] = [
     count && t('sync.waiting', { count }),
     photos && t('sync.photosWaiting', { count: photos }),
-    rejected && t('sync.refused', { count: rejected }),
+    rejected && t('sync.rejected', { count: rejected }),
     isResending && t('sync.resending'),
   ].filter(line => typeof line === 'string')
   return (
