@@ -14,6 +14,8 @@ export interface WorkText {
   details: (action: Work) => string[]
   /** "Add a super · drawn comb". */
   job: (job: Pick<Job, 'kind' | 'text'>) => string
+  /** The same with its due date, if it has one. */
+  dueJob: (job: Pick<Job, 'kind' | 'text' | 'dueOn'>) => string
   /** "Queen 2026, white". */
   queen: (year: number) => string
   feed: (feed: Feed, amount?: number | null) => string
@@ -31,6 +33,8 @@ export function workText({ t, formats }: Wording): WorkText {
     t('work.queen', { year, colour: t(`work.colour.${queenColour(year)}`) })
   const feed: WorkText['feed'] = (given, amount) =>
     `${t(`work.feed.${given}`)} ${amountOf({ kind: 'fed', feed: given, amount })}`.trim()
+  const job: WorkText['job'] = ({ kind, text }) =>
+    [isJobKind(kind) && t(`job.kind.${kind}`), text].filter(Boolean).join(' · ') || t('job.name')
 
   function details(work: Work): string[] {
     const mites = mitesPer100(work)
@@ -47,8 +51,9 @@ export function workText({ t, formats }: Wording): WorkText {
   return {
     action: work => [t(`work.kind.${work.kind}`), ...details(work)].join(' · '),
     details,
-    job: ({ kind, text }) =>
-      [isJobKind(kind) && t(`job.kind.${kind}`), text].filter(Boolean).join(' · ') || t('job.name'),
+    job,
+    dueJob: due =>
+      job(due) + (due.dueOn ? ` · ${t('job.due', { day: formats.day(due.dueOn) })}` : ''),
     queen,
     feed,
   }

@@ -33,19 +33,29 @@ function miteShare(per100: number | null): number | null {
   return Math.min(1, Math.max(0, share))
 }
 
+interface ScorePart {
+  part: 'queen' | 'broodPattern' | 'strength' | 'temperament' | 'mites'
+  weight: number
+  /** How much of its weight it earned, from 0 to 1. Null if it was not recorded. */
+  share: number | null
+}
+
+export function scoreParts(inspection: Scored): ScorePart[] {
+  const queen = queenEvidence(inspection)
+  return [
+    { part: 'queen', weight: 25, share: queen && QUEEN_SHARE[queen] },
+    { part: 'broodPattern', weight: 20, share: ratingShare(inspection.broodPattern) },
+    { part: 'strength', weight: 20, share: ratingShare(inspection.strength) },
+    { part: 'temperament', weight: 10, share: ratingShare(inspection.temperament) },
+    { part: 'mites', weight: 25, share: miteShare(mitesPer100(inspection)) },
+  ]
+}
+
 /** 0–100. Parts that were not recorded are left out and the rest rescaled; null if none was. */
 export function healthScore(inspection: Scored): number | null {
-  const queen = queenEvidence(inspection)
-  const parts: [weight: number, share: number | null][] = [
-    [25, queen && QUEEN_SHARE[queen]],
-    [20, ratingShare(inspection.broodPattern)],
-    [20, ratingShare(inspection.strength)],
-    [10, ratingShare(inspection.temperament)],
-    [25, miteShare(mitesPer100(inspection))],
-  ]
   let earned = 0
   let possible = 0
-  for (const [weight, share] of parts) {
+  for (const { weight, share } of scoreParts(inspection)) {
     if (share === null) continue
     earned += weight * share
     possible += weight

@@ -22,3 +22,11 @@ export const STEPS = Object.keys(STEP_FIELDS) as Step[]
 export function firstStepAsking(fields: readonly string[]): Step | undefined {
   return STEPS.find(step => STEP_FIELDS[step].some(field => fields.includes(field)))
 }
+
+// These hold something before the keeper has said anything.
+const PREFILLED: readonly string[] = ['sampleBees', 'photoWork', 'day', 'time']
+
+export function isAnswered(step: Step, typed: InspectionTyped): boolean {
+  const said = { ...typed, photos: typed.photos[0], checkNextVisit: typed.checkNextVisit || null }
+  return STEP_FIELDS[step].some(field => !PREFILLED.includes(field) && (said[field] ?? '') !== '')
+}

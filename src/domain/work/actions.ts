@@ -14,3 +14,13 @@ export function quantityOf({ kind, feed }: Pick<Action, 'kind' | 'feed'>): Quant
   if (kind === 'fed' && feed) return feed === 'syrup' ? 'volume' : 'weight'
   return kind === 'weighed' ? 'weight' : null
 }
+
+/** A move or a death is no visit. */
+export function isVisit({ kind }: Action): boolean {
+  return kind !== 'moved' && kind !== 'died'
+}
+
+/** The action's other hive as seen from `hiveId`, which can be either of the two; "" if none. */
+export function otherHiveIdOf(action: Action, hiveId: string): string {
+  return (action.hiveId === hiveId ? action.otherHiveId : action.hiveId) ?? ''
+}

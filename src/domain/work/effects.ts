@@ -1,9 +1,12 @@
-import { isActive, type HiveIndex, type HiveRecord } from '../hives/hiveIndex'
+import { findLiveHive, isActive, type HiveIndex, type HiveRecord } from '../hives/hiveIndex'
 import type { Hive } from '../records/hive'
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { Action } from '../records/work'
 import type { ActionRecord } from './actions'
-import { movesOldestFirst } from './place'
+import { movesOldestFirst, type Places } from './place'
+
+// Two devices can each record one death. No box is restocked and lost again as soon as this.
+const SAME_END_MS = 14 * 86_400_000
 
 /** One action before and after a write. A new one has no `before`, and a deleted one no `after`. */
 export interface ActionChange {
@@ -41,7 +44,7 @@ function statusEffects({ before, after }: ActionChange, story: Story): Effects['
       ({ id, data }) =>
         id !== before.id &&
         ending(data)?.hiveId === was.hiveId &&
-        Date.parse(data.at) >= Date.parse(before.data.at),
+        Date.parse(data.at) >= Date.parse(before.data.at) - SAME_END_MS,
     )
     if (!endedAgain) hives.set(was.hiveId, { status: 'active' })
   }
@@ -81,6 +84,21 @@ export function effectsOf(change: ActionChange, story: Story): Effects {
     effects.hives.set(hive.id, { ...effects.hives.get(hive.id), apiaryId })
   }
   return effects
+}
+
+/**
+ * By hive, the apiary that its latest move names, where the hive is stored in another. Two devices
+ * that move one hive leave it where the later write said, which need not be the later move.
+ */
+export function misplacedHives({ hiveIndex, summaries }: Places): Effects['hives'] {
+  const hives: Effects['hives'] = new Map()
+  for (const [hiveId, { itinerary }] of summaries) {
+    const [since = 0, apiaryId] = itinerary.moves?.at(-1) ?? []
+    const hive = apiaryId && findLiveHive(hiveIndex, hiveId)?.data
+    if (!hive || hive.apiaryId === apiaryId || since < Date.parse(hive.movedAt ?? '')) continue
+    if (hiveIndex.apiaryById.get(apiaryId)?.deletedAt === null) hives.set(hiveId, { apiaryId })
+  }
+  return hives
 }
 
 /** How many more hives are active once these records are saved, to count against the plan's cap. */

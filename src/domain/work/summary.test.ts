@@ -46,7 +46,9 @@ test('a mite count with no inspection raises and clears the flag, and is charted
   expect(summarizeHive([...high, did('mite_count', 4)]).flags).toEqual(['mites'])
   const low = [...high, did('mite_count', 1, { miteCount: 0 })]
   expect(summarizeHive(low).flags).toEqual([])
-  expect(trendsOf(low)[2].points.map(({ value }) => value)).toEqual([1, 4, 0])
+  expect(
+    trendsOf(low, { from: '2000-01-01', to: '2100-01-01' })[3].points.map(({ value }) => value),
+  ).toEqual([1, 4, 0])
 })
 
 test('removing cells leaves their flag, and a second look that day leaves "check next visit"', () => {
@@ -113,7 +115,10 @@ test('a job stands until it is ticked, or work of its kind is done after it', ()
   expect(standing(job, { ...did('fed', 1), deletedAt: at })).toBe(1)
   expect(standing(aJob(hive, { text: 'Roof', doneAt: at }))).toBe(0)
   expect(timelineOf([job])).toEqual([])
-  expect(timelineOf([job, did('fed', 1)]).map(({ type }) => type)).toEqual(['action', 'job'])
+  expect(timelineOf([job, did('fed', 1)]).map(({ record }) => record.type)).toEqual([
+    'action',
+    'job',
+  ])
 })
 
 test('a dated job is a reminder, is notified once, and stays due until it is done', () => {

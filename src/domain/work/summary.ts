@@ -1,7 +1,7 @@
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { Action } from '../records/work'
 import { latestOf } from '../time/newestFirst'
-import { actionsNewestFirst } from './actions'
+import { actionsNewestFirst, isVisit } from './actions'
 import { summarizeFeed, type FeedSummary } from './feed'
 import { standingJobs, type StandingJob } from './jobs'
 import { settlesQueenYear } from './queen'
@@ -35,7 +35,7 @@ function supersOn(actions: readonly Action[]): number | undefined {
 
 function lastWorked(history: readonly AnyRecord[], actions: readonly Action[]): string | undefined {
   return latestOf([
-    actions.find(({ kind }) => kind !== 'moved' && kind !== 'died')?.at,
+    actions.find(isVisit)?.at,
     ...liveOfType(history, 'job').flatMap(({ data }) => [data.createdAt, data.doneAt]),
   ])
 }

@@ -1,13 +1,15 @@
 import { photosOf } from '@/domain/attachments/photos'
 import { freeHiveName } from '@/domain/hives/hiveNames'
-import { activeHives } from '@/domain/hives/hiveIndex'
+import { activeHives, isActive, type HiveIndex, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { groupedBy } from '@/domain/lists/grouping'
+import type { Hive } from '@/domain/records/hive'
 import { liveOfType, type AnyRecord } from '@/domain/records/record'
 import { isJobKind, type Action, type Job } from '@/domain/records/work'
 import type { ActionRecord } from '@/domain/work/actions'
-import { effectsOf, type ActionChange, type Story } from '@/domain/work/effects'
+import { effectsOf, misplacedHives, type ActionChange, type Story } from '@/domain/work/effects'
 import type { JobValues } from '@/domain/work/jobForm'
 import { notedAt, type JobRecord } from '@/domain/work/jobs'
+import type { Places } from '@/domain/work/place'
 import { deletedRecord, editedRecord, newRecord } from './recordWrites'
 
 type Identity = Parameters<typeof newRecord>[2]
@@ -15,22 +17,37 @@ type Identity = Parameters<typeof newRecord>[2]
 /** The action comes first, then the hives and other moves that it changes. */
 type ActionWrite = [ActionRecord, ...AnyRecord[]]
 
-/** The records that follow from a change, and what it settles of the action itself. */
-function consequences(change: ActionChange, story: Story): [Partial<Action>, AnyRecord[]] {
-  const { hives, moveStarts } = effectsOf(change, story)
-  const ownId = change.after?.id ?? ''
-  const records: AnyRecord[] = []
-  for (const [hiveId, changes] of hives) {
-    const hive = story.hiveIndex.hiveById.get(hiveId)
+/** Each hive that is to be active gets a name that is free in its apiary. */
+function editedHives(
+  edits: ReadonlyMap<string, Partial<Hive>>,
+  hiveIndex: HiveIndex,
+): HiveRecord[] {
+  const records: HiveRecord[] = []
+  for (const [hiveId, changes] of edits) {
+    const hive = hiveIndex.hiveById.get(hiveId)
     if (!hive) continue
     const { name, status, apiaryId } = { ...hive.data, ...changes }
-    const neighbours = status === 'active' ? activeHives(story.hiveIndex, apiaryId) : []
+    const arrived = records.filter(other => isActive(other) && other.data.apiaryId === apiaryId)
+    const neighbours = status === 'active' ? [...activeHives(hiveIndex, apiaryId), ...arrived] : []
     const free = freeHiveName(
       name,
       neighbours.map(({ data }) => data.name),
     )
     records.push(editedRecord(hive, free === name ? changes : { ...changes, name: free }))
   }
+  return records
+}
+
+/** The hives that are not where their latest move took them, put there. */
+export function hivesSettled(places: Places): HiveRecord[] {
+  return editedHives(misplacedHives(places), places.hiveIndex)
+}
+
+/** The records that follow from a change, and what it settles of the action itself. */
+function consequences(change: ActionChange, story: Story): [Partial<Action>, AnyRecord[]] {
+  const { hives, moveStarts } = effectsOf(change, story)
+  const ownId = change.after?.id ?? ''
+  const records: AnyRecord[] = editedHives(hives, story.hiveIndex)
   for (const move of liveOfType(story.history, 'action')) {
     const fromApiaryId = moveStarts.get(move.id)
     if (fromApiaryId && move.id !== ownId) records.push(editedRecord(move, { fromApiaryId }))

@@ -1,15 +1,43 @@
-import type { ReactElement } from 'react'
-import { trendsOf } from '@/domain/inspection/trends'
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Choice, EmptyState } from '@/components/ui'
+import { trendPeriods, trendsOf } from '@/domain/inspection/trends'
 import type { AnyRecord } from '@/domain/records/record'
+import type { Hemisphere } from '@/domain/time/seasons'
+import { useToday } from '@/hooks/useToday'
 import { ProGate } from '../plans/ProGate'
 import { TrendChart } from './TrendChart'
 
-export function HiveTrends({ history }: { history: readonly AnyRecord[] }): ReactElement {
+interface HiveTrendsProps {
+  history: readonly AnyRecord[]
+  hemisphere: Hemisphere
+}
+
+export function HiveTrends({ history, hemisphere }: HiveTrendsProps): ReactElement {
+  const { t } = useTranslation()
+  const [chosen, choose] = useState('')
+  const periods = trendPeriods(history, useToday(), hemisphere)
+  const period = periods.find(({ season }) => season === chosen) ?? periods[0]
   return (
     <ProGate feature="trends">
-      {trendsOf(history).map(trend => (
-        <TrendChart key={trend.measure} trend={trend} />
-      ))}
+      {period ? (
+        <>
+          <Choice
+            label={t('yields.season')}
+            options={periods.map(({ season = '' }) => ({
+              value: season,
+              label: season || t('trend.lastYear'),
+            }))}
+            value={period.season ?? ''}
+            onChange={choose}
+          />
+          {trendsOf(history, period).map(trend => (
+            <TrendChart key={trend.measure} trend={trend} />
+          ))}
+        </>
+      ) : (
+        <EmptyState icon="chart-line" title={t('age.never')} text={t('hive.noHistoryText')} />
+      )}
     </ProGate>
   )
 }

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Circle, G, Line, Polyline, Rect, Text } from 'react-native-svg'
 import { AppText, Card, Row } from '@/components/ui'
-import { colors, fonts, space } from '@/constants/theme'
+import { colors, fonts, space, tones } from '@/constants/theme'
 import { dayOf } from '@/domain/time/days'
 import type { Trend } from '@/domain/inspection/trends'
 import { useFormats } from '@/hooks/useFormats'
@@ -11,30 +11,30 @@ import { useFormats } from '@/hooks/useFormats'
 const HEIGHT = 110
 const AXIS_WIDTH = 34
 const INSET = space.sm
+const THINNEST_BAND = 3
 
 export function TrendChart({ trend }: { trend: Trend }): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
   const [width, setWidth] = useState(0)
-  const { points, low, high, alertAt } = trend
-  const title = t(`trend.${trend.measure}`)
+  const { measure, points, start, end, low, high, alertAt, treatments } = trend
+  const title = t(measure === 'broodFrames' ? 'inspection.step.broodFrames' : `trend.${measure}`)
   const first = points[0]
   const last = points.at(-1)
   if (!first || !last) {
     return (
       <Card title={title}>
-        <AppText variant="caption">{t('trend.none')}</AppText>
+        <AppText variant="caption">{t('trend.noneInPeriod')}</AppText>
       </Card>
     )
   }
 
-  const span = last.time - first.time
+  const span = end - start
   const x = (time: number): number =>
-    AXIS_WIDTH + (span ? (time - first.time) / span : 1) * (width - AXIS_WIDTH - INSET)
+    AXIS_WIDTH + (span ? (time - start) / span : 1) * (width - AXIS_WIDTH - INSET)
   const y = (value: number): number =>
     INSET + ((high - value) / (high - low)) * (HEIGHT - 2 * INSET)
-  const from = formats.day(dayOf(first.time))
-  const to = formats.day(dayOf(last.time))
+  const date = (time: number): string => formats.day(dayOf(time))
   const ends = { first: formats.number(first.value, 2), last: formats.number(last.value, 2) }
   return (
     <Card>
@@ -45,12 +45,28 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
       <View
         accessible
         role="img"
-        aria-label={t('trend.spoken', { title, from, to, ...ends })}
+        aria-label={t('trend.spoken', {
+          title,
+          from: date(first.time),
+          to: date(last.time),
+          ...ends,
+        })}
         style={{ height: HEIGHT }}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         {width > 0 && (
           <Svg width={width} height={HEIGHT}>
+            {treatments?.map(band => (
+              <Rect
+                key={band.id}
+                x={x(band.start)}
+                y={y(high)}
+                width={Math.max(THINNEST_BAND, x(band.end) - x(band.start))}
+                height={y(low) - y(high)}
+                fill={tones.warning.ground}
+                stroke={colors.amber}
+              />
+            ))}
             {[low, alertAt ?? (low + high) / 2, high].map(level => (
               <G key={level}>
                 <Line
@@ -87,9 +103,30 @@ export function TrendChart({ trend }: { trend: Trend }): ReactElement {
         )}
       </View>
       <Row spread>
-        <AppText variant="caption">{from === to ? '' : from}</AppText>
-        <AppText variant="caption">{to}</AppText>
+        <AppText variant="caption">{date(start) === date(end) ? '' : date(start)}</AppText>
+        <AppText variant="caption">{date(end)}</AppText>
       </Row>
+      {treatments?.map(({ id, product, startAt, endAt }) => (
+        <View key={id} style={styles.key}>
+          <View style={styles.swatch} />
+          <AppText variant="caption" style={styles.product}>
+            {product} · {[...new Set([startAt, endAt])].map(day => formats.day(day)).join(' – ')}
+          </AppText>
+        </View>
+      ))}
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  key: { flexDirection: 'row', gap: space.sm },
+  swatch: {
+    width: 12,
+    height: 12,
+    marginTop: 3,
+    borderWidth: 1,
+    borderColor: colors.amber,
+    backgroundColor: tones.warning.ground,
+  },
+  product: { flex: 1 },
+})

@@ -8,11 +8,13 @@ import { useBatchTitle } from '@/hooks/useBatchNames'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveHistory, useTypePartition } from '@/hooks/usePartition'
 import { usePlace } from '@/hooks/usePlace'
+import { listed } from '@/lib/timelineText'
+import { TimelineLine } from '../hives/TimelineLine'
 import { SyncBadge } from '../sync/SyncBadge'
 
 interface HarvestRowProps {
   record: RecordOf<'harvest'>
-  /** Shown in place of the batch's number, in a list that is one batch's. */
+  /** For a batch's list. Without it, this is a line of its hive's timeline. */
   hiveName?: string
 }
 
@@ -28,21 +30,24 @@ export function HarvestRow({ record, hiveName }: HarvestRowProps): ReactElement 
   const facts = [
     hiveName ?? (numbers.status === 'ready' && titleOf(issued?.data.number)),
     hiveName && place.name,
-    formats.day(at),
+    hiveName && formats.day(at),
     sharedAmong && t('harvest.share', { total: sharedAmong }),
     honeyType,
     moisturePct != null && t('harvest.moistureValue', { value: formats.number(moisturePct) }),
   ]
-  return (
-    <LinkRow
-      title={t('harvest.row', { weight: formats.measure('weight', weightKg) })}
-      detail={facts.filter(Boolean).join(' · ')}
-      onPress={() => router.push(`/hive/${hiveId}/harvest/${record.id}`)}
-    >
+  const title = t('harvest.row', { weight: formats.measure('weight', weightKg) })
+  const open = (): void => router.push(`/hive/${hiveId}/harvest/${record.id}`)
+  const warning = warned && <Pill tone="warning" icon="alert-outline" label={t('batch.warned')} />
+  return hiveName ? (
+    <LinkRow title={title} detail={listed(facts)} onPress={open}>
       <Row>
-        {warned && <Pill tone="warning" icon="alert-outline" label={t('batch.warned')} />}
+        {warning}
         <SyncBadge record={record} />
       </Row>
     </LinkRow>
+  ) : (
+    <TimelineLine record={record} day={at} head={title} details={listed(facts)} onPress={open}>
+      {warning && <Row>{warning}</Row>}
+    </TimelineLine>
   )
 }

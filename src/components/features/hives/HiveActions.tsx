@@ -1,51 +1,52 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActionRow, Banner, Button } from '@/components/ui'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { AppText, Icon, type IconName } from '@/components/ui'
+import { colors, fonts, radii, space } from '@/constants/theme'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
-import { useHiveSummary } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
+
+function tile(icon: IconName, label: string, onPress: () => void): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      style={({ pressed }) => [styles.tile, pressed && styles.pressed]}
+    >
+      <Icon name={icon} color={colors.primary} />
+      <AppText variant="pill" style={styles.label}>
+        {label}
+      </AppText>
+    </Pressable>
+  )
+}
 
 export function HiveActions({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const { mayUsePro } = usePlanGate()
-  const inspected = !!useHiveSummary(hive.id)?.inspectedAt
-  function addHarvest(): void {
-    if (mayUsePro('harvests')) router.push(`/hive/${hive.id}/harvest/new`)
+  const add = (kind: 'work' | 'job' | 'treatment' | 'harvest') => (): void => {
+    if (kind !== 'harvest' || mayUsePro('harvests')) router.push(`/hive/${hive.id}/${kind}/new`)
   }
   return (
-    <>
-      {isActive(hive) && !inspected && (
-        <Banner tone="hint" text={t('hive.firstVisit', { inspect: t('hiveDetail.inspect') })} />
-      )}
-      {isActive(hive) && (
-        <Button
-          look="secondary"
-          icon="clipboard-text-outline"
-          label={t('hiveDetail.inspect')}
-          onPress={() => router.push(`/hive/${hive.id}/inspect`)}
-        />
-      )}
-      <ActionRow>
-        <Button
-          look="secondary"
-          label={t('work.record')}
-          onPress={() => router.push(`/hive/${hive.id}/work/new`)}
-        />
-        {isActive(hive) && (
-          <Button
-            look="secondary"
-            label={t('job.add')}
-            onPress={() => router.push(`/hive/${hive.id}/job/new`)}
-          />
-        )}
-        <Button
-          look="secondary"
-          label={t('hiveDetail.addTreatment')}
-          onPress={() => router.push(`/hive/${hive.id}/treatment/new`)}
-        />
-        <Button look="secondary" label={t('hiveDetail.addHarvest')} onPress={addHarvest} />
-      </ActionRow>
-    </>
+    <View style={styles.tiles}>
+      {tile('tools', t('work.record'), add('work'))}
+      {isActive(hive) && tile('playlist-plus', t('job.add'), add('job'))}
+      {tile('pill', t('hiveDetail.addTreatment'), add('treatment'))}
+      {tile('beehive-outline', t('hiveDetail.addHarvest'), add('harvest'))}
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    borderRadius: radii.card,
+    backgroundColor: colors.white,
+    overflow: 'hidden',
+  },
+  tile: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: 10, paddingHorizontal: 2 },
+  pressed: { backgroundColor: colors.fill },
+  label: { fontFamily: fonts.medium, textAlign: 'center' },
+})

@@ -1,34 +1,32 @@
-import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText, Card, RoundButton, Row, Sheet } from '@/components/ui'
-import { space } from '@/constants/theme'
-import type { HiveRecord } from '@/domain/hives/hiveIndex'
-import { HiveStanding } from '../scores/HiveStanding'
+import { colors, radii } from '@/constants/theme'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { visitsNewestFirst } from '@/domain/inspection/summary'
+import type { AnyRecord } from '@/domain/records/record'
+import { ScoreHead } from '../scores/ScoreHead'
+import { JobList } from '../work/JobList'
 import { HiveFacts } from './HiveFacts'
+import { LastVisit } from './LastVisit'
 
-export function HiveCard({ hive }: { hive: HiveRecord }): ReactElement {
-  const { t } = useTranslation()
-  const [explaining, setExplaining] = useState(false)
+interface HiveCardProps {
+  hive: HiveRecord
+  history: readonly AnyRecord[]
+}
+
+/** The head of the record card: what to know before lifting the lid. */
+export function HiveCard({ hive, history }: HiveCardProps): ReactElement {
+  const visits = visitsNewestFirst(history)
   return (
-    <Card>
-      <Row spread>
-        <AppText variant="title">{t('score.title')}</AppText>
-        <View style={styles.help}>
-          <RoundButton icon="help" label={t('score.about')} onPress={() => setExplaining(true)} />
-        </View>
-      </Row>
-      <HiveStanding hive={hive} />
+    <View style={styles.card}>
+      <ScoreHead hive={hive} visits={visits} />
       <HiveFacts hive={hive} />
-      {explaining && (
-        <Sheet title={t('score.about')} onClose={() => setExplaining(false)}>
-          <AppText>{t('score.aboutParts')}</AppText>
-          <AppText>{t('score.aboutFlags')}</AppText>
-        </Sheet>
-      )}
-    </Card>
+      <LastVisit hiveId={hive.id} visits={visits} />
+      {isActive(hive) && <JobList hiveId={hive.id} history={history} />}
+    </View>
   )
 }
 
-// The button is taller than the title beside it.
-const styles = StyleSheet.create({ help: { margin: -space.sm } })
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, backgroundColor: colors.white, overflow: 'hidden' },
+})

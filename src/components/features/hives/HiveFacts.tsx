@@ -1,38 +1,52 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/ui'
+import { StyleSheet, View } from 'react-native'
+import { AppText, Icon } from '@/components/ui'
+import { colors, radii, space } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
-import { FEEDS } from '@/domain/records/work'
-import { hemisphereOf } from '@/domain/time/seasons'
-import { seasonFeed } from '@/domain/work/feed'
-import { queenYearOf } from '@/domain/work/queen'
-import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
-import { useSettings } from '@/hooks/useSettings'
-import { useToday } from '@/hooks/useToday'
+import { queenColour, queenYearOf } from '@/domain/work/queen'
+import { useHiveSummary } from '@/hooks/useLogbook'
 import { useWorkText } from '@/hooks/useWorkText'
+import { cardStyles } from './cardStyles'
 
-/** Where the hive stands, its queen and supers, and what it was fed this season. */
+/** The queen, with the colour of her mark, and the supers. */
 export function HiveFacts({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const text = useWorkText()
   const work = useHiveSummary(hive.id)?.work
-  const apiary = useHiveIndex().apiaryById.get(hive.data.apiaryId)?.data
-  const fed = seasonFeed(work?.feed, useToday(), hemisphereOf(apiary, useSettings()))
   const year = queenYearOf(hive.data, work)
-  const facts = [
-    apiary?.name,
-    hive.data.type,
-    year && text.queen(year),
-    work?.supers && t('work.supersOn', { count: work.supers }),
-  ]
-  const feeds = fed && [
-    t('common.pair', { name: t('work.seasonFeed'), value: fed.times }),
-    ...FEEDS.filter(feed => fed[feed]).map(feed => text.feed(feed, fed[feed])),
-  ]
   return (
-    <>
-      <AppText variant="caption">{facts.filter(Boolean).join(' · ')}</AppText>
-      {feeds && <AppText variant="caption">{feeds.join(' · ')}</AppText>}
-    </>
+    <View style={[cardStyles.part, styles.facts]}>
+      {year ? (
+        <View style={styles.fact}>
+          <View style={[styles.mark, { backgroundColor: queenColour(year) }]} />
+          <AppText>{text.queen(year)}</AppText>
+        </View>
+      ) : (
+        <View style={styles.fact}>
+          <Icon name="crown-outline" size={18} color={colors.muted} />
+          <AppText variant="caption">{t('hiveCard.noQueenYear')}</AppText>
+        </View>
+      )}
+      {work?.supers !== undefined && (
+        <View style={styles.fact}>
+          <Icon name="layers-outline" size={18} color={colors.muted} />
+          <AppText>{t('work.supersOn', { count: work.supers })}</AppText>
+        </View>
+      )}
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  mark: {
+    width: 14,
+    height: 14,
+    margin: 2,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+})

@@ -1,36 +1,64 @@
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { GloveButton, GloveRow } from '@/components/glove'
 import {
+  Banner,
   EmptyState,
   Page,
   PageList,
   RoundButton,
+  Row,
   PartitionStatus,
   ViewSwitch,
 } from '@/components/ui'
-import { timelineOf } from '@/domain/inspection/timeline'
+import { bySeason, timelineOf } from '@/domain/inspection/timeline'
 import { recordKey } from '@/domain/records/record'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { hemisphereOf } from '@/domain/time/seasons'
 import { useLinkedActions } from '@/hooks/useLinkedActions'
+import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
 import { useHiveHistory } from '@/hooks/usePartition'
+import { useSettings } from '@/hooks/useSettings'
 import { HiveTrends } from '../charts/HiveTrends'
-import { LifetimeYield } from '../harvests/LifetimeYield'
 import { OpenQuickLogButton } from '../quickLog/OpenQuickLogButton'
 import { TreatmentBanner } from '../treatments/TreatmentBanner'
-import { JobList } from '../work/JobList'
 import { DeleteHiveButton } from './DeleteHiveButton'
 import { HiveActions } from './HiveActions'
 import { HiveCard } from './HiveCard'
+import { HiveTotals } from './HiveTotals'
 import { InactiveBanner } from './InactiveBanner'
+import { PrintCardButton } from './PrintCardButton'
 import { TimelineRow } from './TimelineRow'
 import { IfComplete } from '../sync/IfComplete'
 import { IncompleteNotice } from '../sync/IncompleteNotice'
+
+function InspectButtons({ hive }: { hive: HiveRecord }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <GloveRow>
+      <GloveButton
+        abreast={2.6}
+        size={18}
+        label={t('hiveDetail.inspect')}
+        onPress={() => router.push(`/hive/${hive.id}/inspect`)}
+      />
+      <View style={styles.quickLog}>
+        <OpenQuickLogButton hive={hive} />
+      </View>
+    </GloveRow>
+  )
+}
 
 export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
   const linked = useLinkedActions(hive.id)
+  const inspected = !!useHiveSummary(hive.id)?.inspectedAt
+  const apiary = useHiveIndex().apiaryById.get(hive.data.apiaryId)
+  const hemisphere = hemisphereOf(apiary?.data, useSettings())
+  const timeline = timelineOf(history.records, linked)
   const [trends, setTrends] = useState(false)
   const views = [
     { value: false, label: t('hive.timeline') },
@@ -51,25 +79,33 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
           />
         </>
       }
-      footer={isActive(hive) && <OpenQuickLogButton hive={hive} />}
+      footer={isActive(hive) && <InspectButtons hive={hive} />}
     >
       <PageList
-        items={charted ? [] : timelineOf(history.records, linked)}
-        keyOf={recordKey}
-        renderItem={entry => (
-          <TimelineRow entry={entry} hiveId={hive.id} history={history.records} />
-        )}
+        items={charted ? [] : bySeason(timeline, hemisphere)}
+        keyOf={({ record }) => recordKey(record)}
+        renderItem={line => <TimelineRow line={line} hiveId={hive.id} history={history.records} />}
         header={
           <>
             <IncompleteNotice />
             <InactiveBanner hive={hive} />
-            <TreatmentBanner hiveId={hive.id} />
-            <HiveCard hive={hive} />
-            {isActive(hive) && <JobList hiveId={hive.id} history={history.records} />}
+            <HiveCard hive={hive} history={history.records} />
+            {isActive(hive) && !inspected && (
+              <Banner
+                tone="hint"
+                text={t('hive.firstVisit', { inspect: t('hiveDetail.inspect') })}
+              />
+            )}
             <HiveActions hive={hive} />
-            <LifetimeYield hiveId={hive.id} />
-            <ViewSwitch options={views} value={trends} onChange={setTrends} />
-            {charted && <HiveTrends history={history.records} />}
+            <TreatmentBanner hiveId={hive.id} />
+            <HiveTotals hiveId={hive.id} hemisphere={hemisphere} />
+            <Row spread>
+              <View style={styles.views}>
+                <ViewSwitch options={views} value={trends} onChange={setTrends} />
+              </View>
+              {history.status === 'ready' && <PrintCardButton hive={hive} timeline={timeline} />}
+            </Row>
+            {charted && <HiveTrends history={history.records} hemisphere={hemisphere} />}
           </>
         }
         empty={
@@ -89,3 +125,5 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
     </Page>
   )
 }
+
+const styles = StyleSheet.create({ views: { flex: 1 }, quickLog: { flex: 1.4 } })

@@ -5,7 +5,7 @@ import { glove, space } from '@/constants/theme'
 
 interface GlovePairsProps {
   label: string
-  role: 'radio' | 'checkbox'
+  role: 'radio' | 'checkbox' | 'button'
   buttons: ComponentProps<typeof GloveButton>[]
 }
 

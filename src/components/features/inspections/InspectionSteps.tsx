@@ -6,8 +6,10 @@ import { AppText, Banner, Page, PageScroll, RoundButton, Row } from '@/component
 import { space } from '@/constants/theme'
 import { unanswered, type InspectionValues } from '@/domain/inspection/form'
 import { firstStepAsking, STEP_FIELDS, STEPS, type Step } from '@/domain/inspection/steps'
+import { inspectionsNewestFirst } from '@/domain/inspection/summary'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useAttempt } from '@/hooks/useAttempt'
+import { useHiveHistory } from '@/hooks/usePartition'
 import { useSave } from '@/hooks/useSave'
 import { goBack } from '@/lib/navigation'
 import { newInspection } from '@/services/writes/inspectionWrites'
@@ -15,10 +17,13 @@ import type { OpenDraft } from '@/stores/inspectionDraft'
 import { dismissNotice, notify } from '@/stores/noticeStore'
 import { raiseShield } from '@/stores/shieldStore'
 import { BlankNotice } from './BlankNotice'
+import { CheckNext } from './CheckNext'
 import { DraftNotice } from './DraftNotice'
 import { GloveGutters } from './GloveGutters'
 import { StepButtons } from './StepButtons'
 import { StepFields } from './StepFields'
+import { StepHint } from './StepHint'
+import { StepsSheet } from './StepsSheet'
 import { useAddedPhotos } from './useAddedPhotos'
 import { useDraftForm } from './useDraftForm'
 
@@ -35,6 +40,8 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
   const { form, step, goTo } = useDraftForm(opened)
   const freePhotos = useAddedPhotos(form)
   const [hints, setHints] = useState(opened.firstTime)
+  const [jumping, setJumping] = useState(false)
+  const earlier = inspectionsNewestFirst(useHiveHistory(hive.id).records).map(({ data }) => data)
   // Save points at the first blank answer. A second Save with that still blank keeps the blanks.
   const [pointedAt, setPointedAt] = useState<Step>()
   const index = STEPS.indexOf(step)
@@ -74,6 +81,11 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
     goTo(firstStepAsking(Object.keys(errors)) ?? step),
   )
 
+  function jump(to: Step): void {
+    setJumping(false)
+    goTo(to)
+  }
+
   async function discard(): Promise<void> {
     await opened.close('discarded')
     await freePhotos()
@@ -99,6 +111,7 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
             <StepButtons
               onPrevious={previous && (() => goTo(previous))}
               onNext={next && (() => check())}
+              onSteps={() => setJumping(true)}
               onSave={() => attempt(submit)}
             />
           </>
@@ -116,10 +129,17 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
               </AppText>
             </Row>
             {step === pointedAt && <BlankNotice form={form} step={step} />}
-            <StepFields form={form} step={step} units={opened.draft.units} />
-            {hints && <Banner tone="hint" text={t(`inspection.hint.${step}`)} />}
+            <StepFields
+              form={form}
+              step={step}
+              units={opened.draft.units}
+              atHive={{ earlier, opensKeypad: !hints }}
+            />
+            <CheckNext form={form} step={step} units={opened.draft.units} />
+            {hints && <StepHint step={step} />}
           </GloveGutters>
         </PageScroll>
+        {jumping && <StepsSheet form={form} current={step} onChoose={jump} />}
       </Page>
     </KeyboardAvoidingView>
   )

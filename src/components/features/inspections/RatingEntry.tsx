@@ -6,13 +6,14 @@ import { NotCheckedButton } from './NotCheckedButton'
 
 interface RatingEntryProps extends InspectionEntryProps {
   scale: 'temperament' | 'strength' | 'broodPattern'
+  previous?: number
 }
 
-export function RatingEntry({ form, scale }: RatingEntryProps): ReactElement {
+export function RatingEntry({ form, scale, previous }: RatingEntryProps): ReactElement {
   const { value, onChange } = useController({ control: form.control, name: scale }).field
   return (
     <>
-      <RatingChoice scale={scale} value={value} onChange={onChange} />
+      <RatingChoice scale={scale} previous={previous} value={value} onChange={onChange} />
       <NotCheckedButton value={value} onChange={onChange} />
     </>
   )

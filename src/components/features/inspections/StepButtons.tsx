@@ -8,23 +8,47 @@ interface StepButtonsProps {
   /** Absent on the last step. */
   onNext?: () => void
   onSave: () => void
+  onSteps: () => void
 }
 
+// Four, inside a page's gutters.
+const ABREAST = 4.3
 const stay = (): void => {}
 
-export function StepButtons({ onPrevious, onNext, onSave }: StepButtonsProps): ReactElement {
+export function StepButtons({
+  onPrevious,
+  onNext,
+  onSave,
+  onSteps,
+}: StepButtonsProps): ReactElement {
   const { t } = useTranslation()
   return (
     <GloveRow>
       <GloveButton
         icon="chevron-left"
-        label={t('common.previous')}
+        abreast={ABREAST}
+        lines={1}
+        label={t('glove.previous')}
+        name={t('common.previous')}
         disabled={!onPrevious}
         onPress={onPrevious ?? stay}
       />
-      <GloveButton icon="check" label={t('common.save')} filled={!onNext} onPress={onSave} />
+      <GloveButton
+        icon="format-list-numbered"
+        abreast={ABREAST}
+        label={t('inspection.steps')}
+        onPress={onSteps}
+      />
+      <GloveButton
+        icon="check"
+        abreast={ABREAST}
+        label={t('common.save')}
+        filled={!onNext}
+        onPress={onSave}
+      />
       <GloveButton
         icon="chevron-right"
+        abreast={ABREAST}
         label={t('common.next')}
         filled={!!onNext}
         disabled={!onNext}

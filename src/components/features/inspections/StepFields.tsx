@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native'
 import { CheckEntry, DecimalEntry, NotesEntry } from '@/components/forms'
 import { space } from '@/constants/theme'
 import type { Step } from '@/domain/inspection/steps'
+import type { Inspection } from '@/domain/records/inspection'
 import type { Units } from '@/domain/records/settings'
 import { unitSymbol } from '@/domain/display/units'
+import { CountsEntry, type Count } from './CountsEntry'
 import { DiseaseEntry } from './DiseaseEntry'
 import { EggsEntry } from './EggsEntry'
 import type { InspectionEntryProps } from './inspectionForm'
+import { LastTime, type Earlier } from './LastTime'
 import { MitesEntry } from './MitesEntry'
 import { MomentEntry } from './MomentEntry'
 import { PhotosEntry } from './PhotosEntry'
@@ -18,56 +21,84 @@ import { RatingEntry } from './RatingEntry'
 interface StepFieldsProps extends InspectionEntryProps {
   step: Step
   units: Units
+  /** Given at the hive, where numbers go in by keypad. An edit is made indoors. */
+  atHive?: { earlier: Earlier; opensKeypad: boolean }
 }
 
 /** One step's fields, for the stepped form and the edit form alike. */
-export function StepFields({ form, step, units }: StepFieldsProps): ReactElement {
+export function StepFields({ form, step, units, atHive }: StepFieldsProps): ReactElement {
   const { t } = useTranslation()
   const { control } = form
-  const help = t('inspection.optional')
+  const lastTime = (...asked: (keyof Inspection)[]): ReactElement | undefined =>
+    atHive && <LastTime earlier={atHive.earlier} fields={asked} bare={asked.length === 1} />
+  const rating = (scale: 'broodPattern' | 'temperament' | 'strength'): ReactElement => (
+    <RatingEntry
+      form={form}
+      scale={scale}
+      previous={atHive?.earlier.find(data => data[scale])?.[scale] ?? undefined}
+    />
+  )
+  const numbers = (...counts: [Count, ...Count[]]): ReactElement =>
+    atHive ? (
+      <CountsEntry
+        form={form}
+        counts={counts}
+        earlier={atHive.earlier}
+        startsOpen={atHive.opensKeypad && step !== 'bees'}
+      />
+    ) : (
+      <DecimalEntry control={control} {...counts[0]} help={t('inspection.optional')} />
+    )
+  const drop = { name: 'miteDropPerDay', label: t('mites.drop') } as const
   const fields: Record<Step, ReactElement> = {
-    queen: <QueenEntry form={form} />,
+    queen: (
+      <>
+        <QueenEntry form={form} />
+        {lastTime('queenStatus', 'swarmCells')}
+      </>
+    ),
     broodPattern: (
       <>
-        <RatingEntry form={form} scale="broodPattern" />
+        {rating('broodPattern')}
         <EggsEntry form={form} />
+        {lastTime('broodPattern', 'eggsSeen')}
       </>
     ),
-    temperament: <RatingEntry form={form} scale="temperament" />,
+    temperament: (
+      <>
+        {rating('temperament')}
+        {lastTime('temperament')}
+      </>
+    ),
     bees: (
       <>
-        <RatingEntry form={form} scale="strength" />
-        <DecimalEntry
-          control={control}
-          name="framesBees"
-          label={t('inspection.framesBees')}
-          help={help}
-        />
+        {rating('strength')}
+        {numbers({ name: 'framesBees', label: t('inspection.framesBees') })}
       </>
     ),
-    broodFrames: (
-      <DecimalEntry
-        control={control}
-        name="broodFrames"
-        label={t('inspection.step.broodFrames')}
-        help={help}
-      />
-    ),
-    stores: (
-      <DecimalEntry
-        control={control}
-        name="storesKg"
-        label={t('inspection.storesIn', { unit: unitSymbol('weight', units) })}
-        help={help}
-      />
-    ),
-    mites: (
+    broodFrames: numbers({ name: 'broodFrames', label: t('inspection.step.broodFrames') }),
+    stores: numbers({
+      name: 'storesKg',
+      label: t('inspection.storesIn', { unit: unitSymbol('weight', units) }),
+    }),
+    mites: atHive ? (
+      numbers(
+        { name: 'miteCount', label: t('mites.count') },
+        { name: 'sampleBees', label: t('mites.sample') },
+        drop,
+      )
+    ) : (
       <>
         <MitesEntry form={form} />
-        <DecimalEntry control={control} name="miteDropPerDay" label={t('mites.drop')} />
+        {numbers(drop)}
       </>
     ),
-    disease: <DiseaseEntry form={form} />,
+    disease: (
+      <>
+        <DiseaseEntry form={form} />
+        {lastTime('diseaseSigns')}
+      </>
+    ),
     notes: (
       <>
         <NotesEntry

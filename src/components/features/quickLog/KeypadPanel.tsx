@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { GloveButton, GloveChoice, GloveRow, GloveText } from '@/components/glove'
+import { GloveButton, GloveChoice, GloveRow, GloveText, Keypad } from '@/components/glove'
 import { tones } from '@/constants/theme'
 import { MITE_ALERT_PER_100, mitesPer100 } from '@/domain/inspection/score'
 import { hasTooManyMites } from '@/domain/quickLog/answers'
@@ -14,11 +14,6 @@ import type { Count, PanelProps } from './panels'
 import { PanelTitle } from './PanelTitle'
 
 const SAMPLE_SIZES = [100, 200, 300, 400, 500]
-const KEY_ROWS = [
-  [1, 2, 3],
-  [4, 5, 6],
-  [7, 8, 9],
-]
 
 export function KeypadPanel({ hive, panel, show }: PanelProps): ReactElement {
   const { t } = useTranslation()
@@ -37,15 +32,6 @@ export function KeypadPanel({ hive, panel, show }: PanelProps): ReactElement {
     if (!inspectionSchema.shape[count].safeParse(typed).success) return
     give({ [count]: typed, ...(sampled && { sampleBees }) })
   }
-  const digitKey = (digit: number): ReactElement => (
-    <GloveButton
-      debounced
-      key={digit}
-      size={28}
-      label={String(digit)}
-      onPress={() => press(digit)}
-    />
-  )
   const done = (
     <GloveButton filled abreast={3} label={t('common.done')} onPress={() => show('exceptions')} />
   )
@@ -84,31 +70,7 @@ export function KeypadPanel({ hive, panel, show }: PanelProps): ReactElement {
           onChange={size => give({ sampleBees: size })}
         />
       )}
-      {KEY_ROWS.map(digits => (
-        <GloveRow key={digits[0]} style={styles.keys}>
-          {digits.map(digitKey)}
-        </GloveRow>
-      ))}
-      <GloveRow style={styles.keys}>
-        <GloveButton
-          debounced
-          icon="backspace-outline"
-          label={t('mites.erase')}
-          onPress={() => press('erase')}
-        />
-        {digitKey(0)}
-        {sampled ? (
-          done
-        ) : (
-          <GloveButton
-            debounced
-            size={28}
-            label="½"
-            name={t('quickLog.half')}
-            onPress={() => press('half')}
-          />
-        )}
-      </GloveRow>
+      <Keypad onKey={press} inPlaceOfHalf={sampled && done} />
       {!sampled && <GloveRow>{done}</GloveRow>}
     </>
   )
@@ -117,5 +79,4 @@ export function KeypadPanel({ hive, panel, show }: PanelProps): ReactElement {
 const styles = StyleSheet.create({
   reading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   centred: { textAlign: 'center' },
-  keys: { flexGrow: 1 },
 })

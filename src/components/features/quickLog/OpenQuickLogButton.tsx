@@ -17,6 +17,7 @@ export function OpenQuickLogButton({ hive, compact }: OpenQuickLogButtonProps): 
     <GloveRow style={compact && styles.compact}>
       <GloveButton
         filled={!compact}
+        lines={2}
         icon={compact ? 'lightning-bolt' : undefined}
         label={t('quickLog.title')}
         name={t('quickLog.open', { hive: hive.data.name })}

@@ -6,6 +6,7 @@ import { startAttachmentWork } from '@/background/attachmentWork'
 import { keepEarnedBadges } from '@/background/badgeKeeper'
 import { followPurchases } from '@/background/followPurchases'
 import { followReminders } from '@/background/reminders/followReminders'
+import { settleMoves } from '@/background/settleMoves'
 import { UpgradeHost } from '../plans/UpgradeHost'
 import { openDestination } from '../reminders/openDestination'
 
@@ -16,6 +17,7 @@ export function BackgroundWork(): ReactElement {
   useQuickLogRecovery()
   useEffect(() => startAttachmentWork(session), [session])
   useEffect(() => keepEarnedBadges(session), [session])
+  useEffect(() => settleMoves(session), [session])
   useEffect(() => followPurchases(session), [session])
   useEffect(() => followReminders({ logbook, quickLog }), [logbook, quickLog])
   useEffect(

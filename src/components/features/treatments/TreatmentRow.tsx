@@ -1,13 +1,13 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, Card, Pill, Row } from '@/components/ui'
+import { Pill, Row } from '@/components/ui'
 import type { RecordOf } from '@/domain/records/record'
 import { phaseOn } from '@/domain/treatments/summary'
-import { withdrawalEndsAt } from '@/domain/treatments/withdrawal'
 import { useFormats } from '@/hooks/useFormats'
 import { useToday } from '@/hooks/useToday'
-import { SyncBadge } from '../sync/SyncBadge'
+import { treatmentDetails } from '@/lib/timelineText'
+import { TimelineLine } from '../hives/TimelineLine'
 
 const TONES = {
   planned: 'info',
@@ -21,22 +21,18 @@ export function TreatmentRow({ record }: { record: RecordOf<'treatment'> }): Rea
   const formats = useFormats()
   const { data } = record
   const phase = phaseOn(data, useToday())
-  const facts = [
-    [...new Set([data.startAt, data.endAt])].map(day => formats.day(day)).join(' – '),
-    data.dose,
-    t('treatment.withdrawalThrough', { day: formats.day(withdrawalEndsAt(data)) }),
-  ]
   return (
-    <Card
-      title={data.product}
+    <TimelineLine
+      record={record}
+      day={data.startAt}
+      head={data.product}
+      details={treatmentDetails(data, { t, formats })}
+      notes={data.notes}
       onPress={() => router.push(`/hive/${data.hiveId}/treatment/${record.id}`)}
     >
       <Row>
         <Pill icon="pill" tone={TONES[phase]} label={t(`treatment.phase.${phase}`)} />
-        <SyncBadge record={record} />
       </Row>
-      <AppText variant="caption">{facts.filter(Boolean).join(' · ')}</AppText>
-      {data.notes ? <AppText>{data.notes}</AppText> : null}
-    </Card>
+    </TimelineLine>
   )
 }

@@ -1,16 +1,17 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Banner, Card, OptionRow, RoundButton, Row } from '@/components/ui'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { AppText, Banner, Icon } from '@/components/ui'
+import { colors, radii, sizes, space } from '@/constants/theme'
 import { liveOfType, type AnyRecord } from '@/domain/records/record'
 import { useAttempt } from '@/hooks/useAttempt'
-import { useFormats } from '@/hooks/useFormats'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
 import { useWorkText } from '@/hooks/useWorkText'
 import { tickedJob } from '@/services/writes/workWrites'
 import { raiseShield } from '@/stores/shieldStore'
+import { cardStyles } from '../hives/cardStyles'
 
 interface JobListProps {
   hiveId: string
@@ -22,7 +23,6 @@ export function JobList({ hiveId, history }: JobListProps): ReactElement | null 
   const { t } = useTranslation()
   const save = useSave()
   const text = useWorkText()
-  const formats = useFormats()
   const { attempt, failure } = useAttempt()
   const jobs = useHiveSummary(hiveId)?.work.jobs
   if (!jobs) return null
@@ -35,30 +35,48 @@ export function JobList({ hiveId, history }: JobListProps): ReactElement | null 
   }
 
   return (
-    <Card title={t('job.title')}>
+    <View style={[cardStyles.part, styles.jobs]}>
+      <AppText variant="caption" style={cardStyles.label}>
+        {t('job.title')}
+      </AppText>
       {jobs.map(job => (
-        <Row key={job.id} spread>
-          <View style={styles.job}>
-            <OptionRow
-              role="checkbox"
-              label={
-                text.job(job) +
-                (job.dueOn ? ` · ${t('job.due', { day: formats.day(job.dueOn) })}` : '')
-              }
-              checked={false}
-              onPress={() => attempt(() => tick(job.id))}
-            />
-          </View>
-          <RoundButton
-            icon="pencil-outline"
-            label={t('common.pair', { name: t('job.edit'), value: text.job(job) })}
+        <View key={job.id} style={styles.row}>
+          <Pressable
+            role="checkbox"
+            aria-label={text.dueJob(job)}
+            aria-checked={false}
+            onPress={() => attempt(() => tick(job.id))}
+            style={({ pressed }) => [styles.target, styles.job, pressed && cardStyles.pressed]}
+          >
+            <Icon name="checkbox-blank-outline" color={colors.outline} />
+            <AppText style={styles.text}>{text.dueJob(job)}</AppText>
+          </Pressable>
+          <Pressable
+            role="button"
+            aria-label={t('common.pair', { name: t('job.edit'), value: text.job(job) })}
             onPress={() => router.push(`/hive/${hiveId}/job/${job.id}`)}
-          />
-        </Row>
+            style={({ pressed }) => [styles.target, pressed && cardStyles.pressed]}
+          >
+            <Icon name="pencil-outline" size={20} color={colors.muted} />
+          </Pressable>
+        </View>
       ))}
       {failure && <Banner tone="bad" text={failure} />}
-    </Card>
+    </View>
   )
 }
 
-const styles = StyleSheet.create({ job: { flex: 1 } })
+const styles = StyleSheet.create({
+  jobs: { paddingRight: 0, paddingBottom: 0 },
+  row: { flexDirection: 'row' },
+  target: {
+    minWidth: sizes.touch,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+  },
+  job: { flex: 1, gap: space.sm },
+  text: { flex: 1 },
+})

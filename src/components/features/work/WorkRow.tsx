@@ -1,16 +1,18 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText, Button, Row } from '@/components/ui'
+import { StyleSheet } from 'react-native'
+import { Button } from '@/components/ui'
+import { photosOf } from '@/domain/attachments/photos'
 import { findLiveHive } from '@/domain/hives/hiveIndex'
 import type { AnyRecord } from '@/domain/records/record'
-import type { ActionRecord } from '@/domain/work/actions'
+import { dayOf } from '@/domain/time/days'
+import { otherHiveIdOf, type ActionRecord } from '@/domain/work/actions'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex } from '@/hooks/useLogbook'
-import { useWorkText } from '@/hooks/useWorkText'
-import { TimelineCard } from '../hives/TimelineCard'
+import { actionLine } from '@/lib/timelineText'
+import { TimelineLine } from '../hives/TimelineLine'
 import { PhotoStrip } from '../photos/PhotoStrip'
-import { SyncBadge } from '../sync/SyncBadge'
 
 interface WorkRowProps {
   record: ActionRecord
@@ -22,48 +24,36 @@ interface WorkRowProps {
 export function WorkRow({ record, hiveId, history }: WorkRowProps): ReactElement {
   const { t } = useTranslation()
   const formats = useFormats()
-  const text = useWorkText()
   const hiveIndex = useHiveIndex()
   const { data } = record
-  const { kind, fromApiaryId, toApiaryId, archivedHiveId } = data
-  const hiveName = (id: string): string | undefined => hiveIndex.hiveById.get(id)?.data.name
-  const isOwn = data.hiveId === hiveId
-  const otherId = (isOwn ? data.otherHiveId : data.hiveId) ?? ''
-  const other = findLiveHive(hiveIndex, otherId)
-  const link = kind === 'split' || kind === 'united' || kind === 'swarmed' ? kind : 'queen'
-  const details = [
-    ...text.details(data),
-    [fromApiaryId, toApiaryId]
-      .flatMap(id => hiveIndex.apiaryById.get(id ?? '')?.data.name ?? [])
-      .join(' → '),
-    isOwn && !other && hiveName(otherId),
-    archivedHiveId &&
-      t('common.pair', { name: t('work.emptied'), value: hiveName(archivedHiveId) }),
-  ].filter(Boolean)
+  const other = findLiveHive(hiveIndex, otherHiveIdOf(data, hiveId))
+  const { title, details } = actionLine(data, hiveId, hiveIndex, { t, formats })
   return (
-    <TimelineCard
-      title={isOwn ? t(`work.kind.${kind}`) : t(`work.there.${link}`, { hive: hiveName(otherId) })}
+    <TimelineLine
+      record={record}
+      day={dayOf(data.at)}
+      head={title}
+      details={details}
+      notes={data.notes}
       onPress={() => router.push(`/hive/${data.hiveId}/work/${record.id}`)}
       attached={
-        <>
-          <PhotoStrip ownerId={record.id} history={history} />
-          {other && (
-            <Button
-              look="secondary"
-              icon="link-variant"
-              label={t('work.openHive', { hive: other.data.name })}
-              onPress={() => router.push(`/hive/${other.id}`)}
-            />
-          )}
-        </>
+        (other || photosOf(record.id, history).length > 0) && (
+          <>
+            <PhotoStrip ownerId={record.id} history={history} />
+            {other && (
+              <Button
+                look="link"
+                icon="link-variant"
+                label={t('work.openHive', { hive: other.data.name })}
+                onPress={() => router.push(`/hive/${other.id}`)}
+                style={styles.link}
+              />
+            )}
+          </>
+        )
       }
-    >
-      <Row>
-        <AppText variant="caption">{formats.moment(data.at)}</AppText>
-        <SyncBadge record={record} />
-      </Row>
-      {details.length > 0 && <AppText>{details.join(' · ')}</AppText>}
-      {data.notes ? <AppText numberOfLines={6}>{data.notes}</AppText> : null}
-    </TimelineCard>
+    />
   )
 }
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', paddingHorizontal: 0 } })
