@@ -159,6 +159,9 @@ test('a full inspection takes numbers by keypad, in any order, beside last timeâ
   await expect(shown(page, 'Mites per 100 bees: 4')).toBeInViewport({ ratio: 1 })
   await expect(shown(page, 'look for deformed wings')).toBeInViewport({ ratio: 1 })
 
+  await tap('Steps', 'Colony size')
+  await field(page, 'Frames of bees').click()
+  await expect(button(page, 'Half')).toBeInViewport({ ratio: 0.9 })
   await tap('Steps', 'Brood frames', '5', 'Half')
   await expect(shown(page, 'Last time (30 days ago): 6.5')).toBeInViewport()
   await tap('Back', 'Inspect', 'Steps')

@@ -110,7 +110,7 @@ test('the brief ticks off a job, answers swarm cells and opens, and Undo outlast
   ])
   await startRound(page)
   await expect(brief(page)).toHaveText(
-    /^1 day ago\s· Swarm cells\s· 1\ssuper on\s· Note \((89|90|91) days ago\): Old comb/,
+    /^1 day ago\s· Swarm cells\s· 1\ssuper on\s· Note \(\d+ \w+ \d{4}\): Old comb/,
   )
   await screenshot(page, 'visit-brief')
   await button(page, 'Last visits').click()

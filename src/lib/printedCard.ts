@@ -16,6 +16,10 @@ import { warningText } from './warningText'
 import { workText } from './workText'
 
 const LINES_FOR_A_PEN = 4
+// The third column is the queen's.
+const CSS = `
+  td:nth-child(3) { white-space: nowrap; width: 1px }
+  tbody tr:nth-last-child(-n + ${LINES_FOR_A_PEN}) { height: 10mm }`
 
 interface Card extends Wording {
   hive: HiveRecord
@@ -108,7 +112,7 @@ function visitsTable(card: Card): Table {
     ],
     timeline.slice(0, PDF_ROW_LIMIT).reverse(),
   )
-  const blanks = Array.from({ length: LINES_FOR_A_PEN }, () => columns.map(() => '\n\n'))
+  const blanks = Array.from({ length: LINES_FOR_A_PEN }, () => columns.map(() => null))
   return { columns, rows: [...rows, ...blanks] }
 }
 
@@ -119,7 +123,7 @@ export function printedCard(card: Card): Printable {
     .filter(Boolean)
     .join(' – ')
   const leftOut = timeline.length - PDF_ROW_LIMIT
-  return toPrintable({
+  const page = toPrintable({
     title,
     language: formats.locale,
     intro: [
@@ -130,4 +134,5 @@ export function printedCard(card: Card): Printable {
     header: name => name,
     formats,
   })
+  return { ...page, css: page.css + CSS }
 }

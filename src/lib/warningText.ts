@@ -29,7 +29,7 @@ export function warningText(warning: Warning, today: string, { t, formats }: Wor
       t('warning.recountMites', { value, day: formats.day(warning.endedOn) }),
     )
   }
-  const [from, to] = [formats.number(warning.from, 2), formats.number(warning.to, 2)]
+  const [from, to] = [formats.number(warning.from), formats.number(warning.to)]
   return worded(
     `${from}\u00A0→\u00A0${to}${kind === 'mitesRising' ? '%' : ''}`,
     t(`warning.${kind}`, { from, to, day: formats.day(warning.since) }),

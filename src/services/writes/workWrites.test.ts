@@ -4,11 +4,11 @@ import { liveOfType } from '@/domain/records/record'
 import { apiaryNameOf, apiaryNote, knownApiaryId } from '@/domain/work/place'
 import { queenYearOf } from '@/domain/work/queen'
 import { NEW_HIVE, typedWork, workFormSchema } from '@/domain/work/workForm'
-import { aHive, anApiary, anInspection } from '@test/support/records'
+import { aHive, anAction, anApiary, anInspection } from '@test/support/records'
 import { editedHive } from './hiveWrites'
 import { deletedRecord, editedRecord } from './recordWrites'
 import { savedWork } from './workFormWrites'
-import { deletedAction, editedJob, newActions, newJob, tickedJob } from './workWrites'
+import { deletedAction, editedJob, hivesSettled, newActions, newJob, tickedJob } from './workWrites'
 
 const [orchard, heath, moor] = ['Orchard', 'Heath', 'Moor'].map(name => anApiary({ name }))
 const noon = day => new Date(`2025-${day}T12:00`).toISOString()
@@ -243,5 +243,54 @@ describe('place', () => {
       day: '2025-06-01',
     })
     expect(route(keeper)).toBe('Orchard,Orchard,Moor,Moor')
+  })
+})
+
+describe('what another device recorded meanwhile', () => {
+  function movedElsewhere(keeper, to, day) {
+    const route = { fromApiaryId: orchard.id, toApiaryId: to.id }
+    keeper.save([
+      anAction(keeper, 'moved', { ...route, at: noon(day) }),
+      editedRecord(keeper.hive(), { apiaryId: to.id }),
+    ])
+  }
+
+  test('the later date decides the apiary, whichever was written last, and a death stands', () => {
+    const keeper = aKeeper()
+    keeper.move(heath, '08-10')
+    keeper.record({ kind: 'died', day: '2025-09-01' })
+    movedElsewhere(keeper, moor, '08-01')
+    keeper.save(hivesSettled(keeper.story()))
+    expect(keeper.hive().data).toMatchObject({ apiaryId: heath.id, status: 'dead' })
+    expect(['07-01', '08-05', '08-20'].map(day => keeper.placeOn(day))).toEqual([
+      'Orchard',
+      'Moor',
+      'Heath',
+    ])
+    expect(hivesSettled(keeper.story())).toEqual([])
+  })
+
+  test.each([
+    ['into a deleted apiary', () => deletedRecord(heath)],
+    [
+      'against a later move of the first release',
+      hive => editedRecord(hive, { movedAt: noon('08-20') }),
+    ],
+  ])('no hive is put %s', (_, change) => {
+    const keeper = aKeeper()
+    keeper.move(heath, '08-10')
+    movedElsewhere(keeper, moor, '08-01')
+    keeper.save([change(keeper.hive())])
+    expect(hivesSettled(keeper.story())).toEqual([])
+  })
+
+  test.each([
+    ['08-25', 'dead'],
+    ['02-01', 'active'],
+  ])('with another death on %s, deleting that of 09-01 leaves the hive %s', (day, status) => {
+    const keeper = aKeeper()
+    keeper.save([anAction(keeper, 'died', { at: noon(day) })])
+    keeper.remove(keeper.record({ kind: 'died', day: '2025-09-01' }))
+    expect(keeper.hive().data.status).toBe(status)
   })
 })

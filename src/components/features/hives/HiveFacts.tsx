@@ -20,7 +20,9 @@ export function HiveFacts({ hive }: { hive: HiveRecord }): ReactElement {
       {year ? (
         <View style={styles.fact}>
           <View style={[styles.mark, { backgroundColor: queenColour(year) }]} />
-          <AppText>{text.queen(year)}</AppText>
+          <AppText variant="caption" color={colors.ink}>
+            {text.queen(year)}
+          </AppText>
         </View>
       ) : (
         <View style={styles.fact}>
@@ -31,7 +33,9 @@ export function HiveFacts({ hive }: { hive: HiveRecord }): ReactElement {
       {work?.supers !== undefined && (
         <View style={styles.fact}>
           <Icon name="layers-outline" size={18} color={colors.muted} />
-          <AppText>{t('work.supersOn', { count: work.supers })}</AppText>
+          <AppText variant="caption" color={colors.ink}>
+            {t('work.supersOn', { count: work.supers })}
+          </AppText>
         </View>
       )}
     </View>
@@ -39,7 +43,7 @@ export function HiveFacts({ hive }: { hive: HiveRecord }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, paddingVertical: 10 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   mark: {
     width: 14,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import { useController, useFormState, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, View } from 'react-native'
@@ -16,6 +16,7 @@ import { typedMitesPer100 } from '@/domain/inspection/visitFields'
 import { afterKey, type Key } from '@/domain/quickLog/keypad'
 import { readNumber, typedNumber } from '@/domain/typing/numbers'
 import { useFormats } from '@/hooks/useFormats'
+import { raiseShield } from '@/stores/shieldStore'
 import type { InspectionEntryProps } from './inspectionForm'
 import { LastTime, type Earlier } from './LastTime'
 
@@ -44,9 +45,9 @@ function CountBox({ form, name, label, abreast, isOpen, onOpen }: CountBoxProps)
     <View style={[styles.box, isOpen && styles.open, error && styles.invalid]}>
       <GloveText
         aria-hidden
-        size={fittingSize(label, abreast > 1 ? 12 : 16, room)}
+        size={fittingSize(label, abreast > 1 ? 12 : 15, room)}
         lines={2}
-        style={styles.label}
+        style={[styles.label, abreast === 1 && styles.lone]}
       >
         {label}
       </GloveText>
@@ -60,7 +61,7 @@ function CountBox({ form, name, label, abreast, isOpen, onOpen }: CountBoxProps)
         value={value.replace('.', mark)}
         onChangeText={onChange}
         onFocus={onOpen}
-        onPressIn={onOpen}
+        onPress={onOpen}
         style={styles.value}
       />
     </View>
@@ -70,11 +71,14 @@ function CountBox({ form, name, label, abreast, isOpen, onOpen }: CountBoxProps)
 interface CountsEntryProps extends InspectionEntryProps {
   counts: [Count, ...Count[]]
   earlier: Earlier
-  startsOpen: boolean
+  startsOpen?: boolean
+  /** Shown above the numbers, until the keypad needs its room. */
+  children?: ReactNode
 }
 
 /** A step's numbers, and one keypad for whichever of them was tapped last. */
-export function CountsEntry({ form, counts, earlier, startsOpen }: CountsEntryProps): ReactElement {
+export function CountsEntry(props: CountsEntryProps): ReactElement {
+  const { form, counts, earlier, startsOpen, children } = props
   const { t } = useTranslation()
   const formats = useFormats()
   const { control } = form
@@ -89,6 +93,8 @@ export function CountsEntry({ form, counts, earlier, startsOpen }: CountsEntryPr
   const isSample = shown === 'miteCount' || shown === 'sampleBees'
 
   function choose(name: Count['name']): void {
+    // Keys are about to appear under the finger.
+    if (!open && children) raiseShield()
     setOpen(name)
     setReplaces(true)
   }
@@ -103,6 +109,7 @@ export function CountsEntry({ form, counts, earlier, startsOpen }: CountsEntryPr
 
   return (
     <View style={styles.entry}>
+      {!open && children}
       <GloveRow>
         {counts.map(count => (
           <CountBox
@@ -146,7 +153,10 @@ const styles = StyleSheet.create({
   open: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   invalid: { borderColor: tones.bad.text, backgroundColor: tones.bad.ground },
   label: { textAlign: 'center', paddingHorizontal: space.xs, paddingTop: 1 },
+  lone: { paddingTop: 6 },
   value: {
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     position: 'absolute',
     width: '100%',
     height: '100%',

@@ -4,8 +4,10 @@ import { RatingChoice } from '@/components/glove'
 import type { InspectionEntryProps } from './inspectionForm'
 import { NotCheckedButton } from './NotCheckedButton'
 
+export type Scale = 'temperament' | 'strength' | 'broodPattern'
+
 interface RatingEntryProps extends InspectionEntryProps {
-  scale: 'temperament' | 'strength' | 'broodPattern'
+  scale: Scale
   previous?: number
 }
 

@@ -7,6 +7,7 @@ import type { Step } from '@/domain/inspection/steps'
 import type { Inspection } from '@/domain/records/inspection'
 import type { Units } from '@/domain/records/settings'
 import { unitSymbol } from '@/domain/display/units'
+import { ColonySizeEntry } from './ColonySizeEntry'
 import { CountsEntry, type Count } from './CountsEntry'
 import { DiseaseEntry } from './DiseaseEntry'
 import { EggsEntry } from './EggsEntry'
@@ -16,7 +17,7 @@ import { MitesEntry } from './MitesEntry'
 import { MomentEntry } from './MomentEntry'
 import { PhotosEntry } from './PhotosEntry'
 import { QueenEntry } from './QueenEntry'
-import { RatingEntry } from './RatingEntry'
+import { RatingEntry, type Scale } from './RatingEntry'
 
 interface StepFieldsProps extends InspectionEntryProps {
   step: Step
@@ -31,12 +32,10 @@ export function StepFields({ form, step, units, atHive }: StepFieldsProps): Reac
   const { control } = form
   const lastTime = (...asked: (keyof Inspection)[]): ReactElement | undefined =>
     atHive && <LastTime earlier={atHive.earlier} fields={asked} bare={asked.length === 1} />
-  const rating = (scale: 'broodPattern' | 'temperament' | 'strength'): ReactElement => (
-    <RatingEntry
-      form={form}
-      scale={scale}
-      previous={atHive?.earlier.find(data => data[scale])?.[scale] ?? undefined}
-    />
+  const lastRating = (scale: Scale): number | undefined =>
+    atHive?.earlier.find(data => data[scale])?.[scale] ?? undefined
+  const rating = (scale: Scale): ReactElement => (
+    <RatingEntry form={form} scale={scale} previous={lastRating(scale)} />
   )
   const numbers = (...counts: [Count, ...Count[]]): ReactElement =>
     atHive ? (
@@ -44,11 +43,12 @@ export function StepFields({ form, step, units, atHive }: StepFieldsProps): Reac
         form={form}
         counts={counts}
         earlier={atHive.earlier}
-        startsOpen={atHive.opensKeypad && step !== 'bees'}
+        startsOpen={atHive.opensKeypad}
       />
     ) : (
       <DecimalEntry control={control} {...counts[0]} help={t('inspection.optional')} />
     )
+  const frames = { name: 'framesBees', label: t('inspection.framesBees') } as const
   const drop = { name: 'miteDropPerDay', label: t('mites.drop') } as const
   const fields: Record<Step, ReactElement> = {
     queen: (
@@ -70,10 +70,17 @@ export function StepFields({ form, step, units, atHive }: StepFieldsProps): Reac
         {lastTime('temperament')}
       </>
     ),
-    bees: (
+    bees: atHive ? (
+      <ColonySizeEntry
+        form={form}
+        frames={frames}
+        earlier={atHive.earlier}
+        previous={lastRating('strength')}
+      />
+    ) : (
       <>
         {rating('strength')}
-        {numbers({ name: 'framesBees', label: t('inspection.framesBees') })}
+        {numbers(frames)}
       </>
     ),
     broodFrames: numbers({ name: 'broodFrames', label: t('inspection.step.broodFrames') }),

@@ -27,4 +27,4 @@ export function OpenQuickLogButton({ hive, compact }: OpenQuickLogButtonProps): 
   )
 }
 
-const styles = StyleSheet.create({ compact: { width: 84 } })
+const styles = StyleSheet.create({ compact: { width: 92 } })

@@ -7,6 +7,7 @@ import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { healthScore } from '@/domain/inspection/score'
 import type { VisitRecord } from '@/domain/inspection/summary'
 import { liveOfType } from '@/domain/records/record'
+import { dayOf } from '@/domain/time/days'
 import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { listed } from '@/lib/timelineText'
@@ -50,6 +51,8 @@ export function ScoreHead({ hive, visits }: ScoreHeadProps): ReactElement {
   const active = isActive(hive)
   const latest = hive.data.status === 'dead' ? null : summary?.latest
   const seenAt = latest?.at ?? summary?.inspectedAt
+  // The card gives that visit's age already.
+  const isOfLastVisit = seenAt && dayOf(seenAt) === dayOf(summary?.lastVisitAt ?? seenAt)
   const [scored, before] = liveOfType(latest ? visits : [], 'inspection').filter(
     ({ data }) => healthScore(data) !== null,
   )
@@ -69,7 +72,9 @@ export function ScoreHead({ hive, visits }: ScoreHeadProps): ReactElement {
             <AppText variant="title">{t('score.title')}</AppText>
             <View style={styles.since}>
               {latest && previous != null && <Direction from={previous} to={latest.score} />}
-              <AppText variant="caption">{seenAt ? age(seenAt) : t('age.never')}</AppText>
+              {!isOfLastVisit && (
+                <AppText variant="caption">{seenAt ? age(seenAt) : t('age.never')}</AppText>
+              )}
             </View>
             <AppText variant="caption">{listed([apiary?.data.name, hive.data.type])}</AppText>
           </View>
