@@ -114,9 +114,14 @@ test('what was heard is shown for gloves, and a kill just after "save hive" lose
     .poll(() => account.pull('inspection'))
     .toMatchObject([{ data: { strength: 4, broodFrames: 6 } }])
 
-  await button(page, 'Notes').click()
+  await page.getByRole('button', { name: /^Notes/ }).click()
   await page.keyboard.type(' skip hive')
   await expect(shown(page, 'Skipped: Hive 2')).toBeVisible()
   await expect(field(page, 'Notes')).toHaveValue('strength two skip hive')
+
+  // A glove brushes the earlier hive's words.
+  await field(page, 'Notes').click({ position: { x: 40, y: 20 } })
+  await page.keyboard.type(' queenless')
+  await expect(button(page, 'Queenless, drop')).toBeVisible()
   await screenshot(page, 'dictation-skipped')
 })

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactElement, type Ref } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { colors, typeScale } from '@/constants/theme'
 
 interface DictationInputProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'> {
   label: string
   initialText: string
+  ref?: Ref<TextInput>
 }
 
 /**

@@ -1,4 +1,4 @@
-import { TO_DO } from './grammar/parts'
+import { DONE, TO_DO } from './grammar/parts'
 import { createMatcher, type Matcher, type Pattern } from './patterns'
 import type { Lexicon } from './terms'
 
@@ -8,7 +8,9 @@ export type CueKind =
   | 'future'
   /** A weekday or a month, which may lie behind or ahead. */
   | 'day'
-  /** "From last week" dates only the noun before it. */
+  /** "From last week" and "since Friday" date only what stands just before them. */
+  | 'since'
+  /** A hive that gave or took something. */
   | 'origin'
   | 'otherHive'
   | 'hiveNumber'
@@ -27,19 +29,20 @@ export type CueKind =
 const DESCRIBED = '[strong strongish strongBees weak weakish weakBees fierce testy colour]'
 const HIVE_NUMBER = `(colony numbered? | numbered) number
   (?![kind half]? [frames broodFrames beeFrames mites supers measure period outOf swarmCells queenCells])`
-const OTHER_HIVE = `((the | a)? ${DESCRIBED}? colony? otherHive | the ${DESCRIBED} colony)`
+const OTHER_HIVE = `((the | a)? ${DESCRIBED}? colony? otherHive | (?<!is) the ${DESCRIBED} colony)`
 const SOME_TIME = '[a some number about of]{0,3} period'
 const PAST = `(past | ${SOME_TIME} ago | ago ${SOME_TIME})`
 
 const CUES: [Pattern, CueKind | null][] = [
-  // A comparison, or a hive that gave or took something, leaves the talk on this one.
+  [`[from of since] the? (${PAST} | day) (?!(?<=of .) subject was) | since ${SOME_TIME}`, 'since'],
+  // A comparison leaves the talk on this hive today.
   [`than [at the of]{0,2} (${PAST} | day | ${OTHER_HIVE} | ${HIVE_NUMBER})`, null],
   [`[with from] (${OTHER_HIVE} | a ${DESCRIBED} colony | the? ${HIVE_NUMBER})`, 'origin'],
-  [`[from of] the? (${PAST} | day)`, 'origin'],
   [PAST, 'past'],
   // "At the spring inspection they were weak."
   ['(?<![^stop question]) at the [kind another of]{0,2} unknown (?=pause? subject? was)', 'past'],
-  ['than (?=me)', 'doubt'],
+  // "Since I split them", "I had fed them".
+  [`than (?=me) | (?<=me) was (?=filler? [${DONE}])`, 'doubt'],
   ['themselves', 'byTheBees'],
   [`future | needed | within ${SOME_TIME}`, 'future'],
   ['day', 'day'],

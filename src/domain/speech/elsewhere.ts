@@ -90,7 +90,9 @@ export function saidOfElsewhere(entry: Entry, cue: Span, back: Return): Mention[
   const from = inside[0] ?? cue
   const first = justAfter(entry, from, [...SENTENCE_ENDS, 'but'])
   const gap = first ? between(entry, from, first) : []
-  const follows = holds(gap, 'so', 'and')
+  // "They were weak last time, three frames of brood."
+  const goesOn = holds(gap, 'so', 'and') || (holds(lead, 'was') && first?.wording === 'bare')
+  const follows = goesOn
     ? !!first && !holds([...gap, ...termsOf(entry, first)], 'is')
     : !inside[0] && !holds(gap, 'pause')
   return [...behind, ...(follows ? listFrom(entry, first).filter(one => ahead.includes(one)) : [])]

@@ -19,7 +19,7 @@ export interface Mention extends Span, Claim {
 }
 
 const classesIn = (list: string): WordClass[] => list.split(/\s+/).filter(isWordClass)
-const DONE_VERBS = classesIn(DONE)
+export const DONE_VERBS = classesIn(DONE)
 const TO_DO_VERBS = classesIn(TO_DO)
 const STATING = classesIn('saw seen sawHer missedHer not is was temperament strength checkNext')
 

@@ -1,6 +1,6 @@
 import type { CueKind } from './cues'
 import { saidOfElsewhere } from './elsewhere'
-import type { Mention } from './mentions'
+import { DONE_VERBS, type Mention } from './mentions'
 import type { Span } from './patterns'
 import {
   allAfter,
@@ -44,7 +44,8 @@ function governed(entry: Entry, cue: Span, barriers = CLAUSE_STARTS): Mention[] 
   const odd = gap.filter(term => !onlySmallWords([term]))
   const reaches =
     odd.length === 0 || (odd.length === 1 && isA(odd[0], 'unknown', 'soundalike', 'able'))
-  return first?.wording !== 'stated' || reaches ? listFrom(entry, first) : []
+  const isOwnClause = odd.length > 0 && holds(gap, 'has', 'was')
+  return first?.wording !== 'stated' || (reaches && !isOwnClause) ? listFrom(entry, first) : []
 }
 
 const past: ReachRule = (entry, cue) => ({ notToday: saidOfElsewhere(entry, cue, 'today') })
@@ -166,12 +167,14 @@ const question: ReachRule = (entry, cue) => {
 /** A denial that is itself a finding, such as "no eggs", lies inside its mention. */
 const denial: ReachRule = (entry, cue) => {
   if (overlapping(entry, cue)[0]) return {}
+  const isOwnDenial = ({ start }: Mention): boolean => isA(entry.terms[start], 'none', 'not')
   const deniesVerb = isA(entry.terms[cue.start], 'not')
   const [first, ...listed] = governed(entry, cue, [...CLAUSE_STARTS, 'and'])
   const gap = first ? between(entry, cue, first) : []
   const reaches =
     !!first &&
-    !holds(termsOf(entry, first).slice(0, 1), 'temperament', 'strength', 'none', 'not') &&
+    !isOwnDenial(first) &&
+    !isA(entry.terms[first.start], 'temperament', 'strength') &&
     (first.wording !== 'stated' || (onlySmallWords(gap) && !holds(gap, 'marked'))) &&
     (first.wording === 'toDo'
       ? !holds([...gap, ...termsOf(entry, first)], 'will', 'needs') || onlySmallWords(gap)
@@ -183,8 +186,20 @@ const denial: ReachRule = (entry, cue) => {
   const closes =
     endsClause(entry, cue) || isA(entry.terms[cue.end], 'needed', 'temperament', 'strength')
   const isInverted = entry.verbLast && holds(link, 'me', 'they')
-  const trails = onlySmallWords(link) && (closes || isInverted)
-  return { voided: [...(reaches ? [first, ...listed] : []), ...listOf(trails && before)] }
+  // "Swarm cells none added a super", "eight mites no nine one was stuck".
+  const next = entry.terms[cue.end]
+  const answers =
+    before?.wording === 'bare' &&
+    link.length === 0 &&
+    !deniesVerb &&
+    isA(next, 'subject', 'the', 'number', ...DONE_VERBS)
+  const trails = onlySmallWords(link) && (closes || isInverted || answers)
+  return {
+    voided: [
+      ...(reaches ? [first, ...listed.filter(one => !isOwnDenial(one))] : []),
+      ...listOf(trails && before),
+    ],
+  }
 }
 
 /** Takes back what is then said anew. Failing that, "sorry" takes back the last thing said. */
@@ -225,6 +240,7 @@ const REACH: Record<CueKind, ReachRule> = {
   past,
   future,
   day,
+  since: (entry, cue) => ({ voided: allBefore(entry, cue).filter(({ end }) => end === cue.start) }),
   origin,
   otherHive,
   hiveNumber,

@@ -5,12 +5,12 @@ export const WORD_CLASSES = [
   'the', 'a', 'another', 'some', 'kind', 'colour', 'filler', 'still', 'very', 'slightly', 'is',
   'has', 'was', 'able', 'subject', 'me', 'they', 'it', 'them', 'her', 'of', 'at', 'to', 'with',
   'from', 'than', 'on', 'off', 'back', 'and', 'or', 'but', 'so', 'yes', 'no', 'not', 'none', 'half',
-  'outOf', 'about', 'unit', 'period', 'measure', 'aside', 'neither', 'nor', 'asks', 'themselves',
+  'outOf', 'about', 'unit', 'period', 'measure', 'aside', 'neither', 'nor', 'asks', 'themselves', 'since', 'bound',
   // What is spoken of
   'queen', 'newQueen', 'eggs', 'brood', 'swarmCells', 'queenCells', 'otherCells', 'cells', 'cups',
   'notSwarming', 'spent', 'frames', 'broodFrames', 'beeFrames', 'comb', 'storey', 'covering', 'bees',
   'colony', 'mites', 'wash', 'clean', 'drop', 'super', 'supers', 'broodBox', 'syrup', 'fondant',
-  'pollenFeed', 'food', 'feeder', 'thing',
+  'pollenFeed', 'food', 'feeder', 'thing', 'person',
   // What is said of it
   'saw', 'see', 'seen', 'present', 'unseen', 'sawHer', 'missedHer', 'unsure', 'dead', 'gone', 'got',
   'queenless', 'checkNext', 'temperament', 'strength', 'good', 'middling', 'bad', 'calm', 'calmish',
@@ -18,7 +18,7 @@ export const WORD_CLASSES = [
   'weakBees',
   // Work, as done and as yet to do
   'added', 'add', 'placed', 'place', 'removed', 'remove', 'took', 'take', 'moved', 'filled', 'fill',
-  'fed', 'feed', 'destroyed', 'destroy', 'marked', 'mark', 'introduced', 'introduce', 'replaced',
+  'fed', 'feed', 'destroyed', 'destroy', 'marked', 'markedHer', 'mark', 'introduced', 'introduce', 'replaced',
   'replace', 'requeened', 'requeen', 'divided', 'divide', 'made', 'make', 'nucleus', 'united',
   'unite', 'supered', 'toSuper', 'swarmed',
   // When, where and whether

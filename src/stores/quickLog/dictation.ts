@@ -49,6 +49,15 @@ export class Dictation {
     this.transcript = { closed: '', open: this.text }
   }
 
+  get length(): number {
+    return this.text.length
+  }
+
+  /** How much of the field is earlier hives' words. */
+  get closedLength(): number {
+    return this.text.length - this.transcript.open.length
+  }
+
   /** Takes the field's whole text, at every change. */
   hear(text: string): void {
     if (!this.commandUnderWay) this.followTaps()

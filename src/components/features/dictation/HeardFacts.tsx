@@ -1,8 +1,8 @@
 import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { GloveButton, useGloveWidth } from '@/components/glove'
-import { glove, tones } from '@/constants/theme'
+import { GloveButton } from '@/components/glove'
+import { glove, space, tones } from '@/constants/theme'
 import type { QuickAnswers } from '@/domain/quickLog/answers'
 import { useAnswerWords } from '@/hooks/useAnswerWords'
 import { raiseShield } from '@/stores/shieldStore'
@@ -12,16 +12,11 @@ interface HeardFactsProps {
   onDrop: (undo: QuickAnswers) => void
 }
 
-/** Up to this many have half a row each, and more have a third. */
-const FEW = 4
-
 /** Everything that Save would keep, as it is spoken. A tap drops a fact. */
 export function HeardFacts({ answers, onDrop }: HeardFactsProps): ReactElement | null {
   const { t } = useTranslation()
   const list = useRef<ScrollView>(null)
   const facts = useAnswerWords()(answers)
-  const abreast = facts.length > FEW ? 3 : 2
-  const width = Math.floor(useGloveWidth(abreast))
   if (facts.length === 0) return null
 
   function drop(undo: QuickAnswers): void {
@@ -45,13 +40,12 @@ export function HeardFacts({ answers, onDrop }: HeardFactsProps): ReactElement |
         <GloveButton
           key={JSON.stringify(undo)}
           share={0}
-          lines={abreast}
-          size={abreast > 2 ? 16 : 20}
-          abreast={abreast}
+          lines={2}
+          size={18}
           label={text}
           name={t('dictation.drop', { fact: text })}
           onPress={() => drop(undo)}
-          style={[styles.fact, { width }]}
+          style={styles.fact}
         />
       ))}
     </ScrollView>
@@ -61,5 +55,12 @@ export function HeardFacts({ answers, onDrop }: HeardFactsProps): ReactElement |
 const styles = StyleSheet.create({
   list: { flexGrow: 0, flexShrink: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: glove.gap },
-  fact: { borderColor: tones.info.text },
+  fact: {
+    width: 'auto',
+    minWidth: glove.target,
+    maxWidth: '100%',
+    flexGrow: 1,
+    paddingHorizontal: space.xs,
+    borderColor: tones.info.text,
+  },
 })

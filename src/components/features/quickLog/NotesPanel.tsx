@@ -13,6 +13,7 @@ import { useSession } from '@/hooks/useSession'
 import { hiveOnScreen } from '@/stores/quickLog/dictation'
 import { openRound } from '@/stores/quickLog/quickLogState'
 import { HeardFacts } from '../dictation/HeardFacts'
+import { useCaretGuard } from '../dictation/useCaretGuard'
 import { useDictation } from '../dictation/useDictation'
 import type { PanelProps } from './panels'
 import { SaveButton } from './SaveButton'
@@ -24,6 +25,7 @@ export function NotesPanel({ hive, show, save, onSaved }: PanelProps): ReactElem
   const { answers, unsaved, takeBack } = useQuickAnswers(hive.id)
   const inRound = useQuickLog(state => !!openRound(state))
   const dictation = useDictation(hive.id, onSaved)
+  const caretGuard = useCaretGuard(dictation)
   const excess = notesOverflow(unsaved.notes)
   const missing = unanswered(answers).map(question =>
     t(question === 'queen' ? 'quickLog.queenSeen' : `rating.${question}.name`),
@@ -54,6 +56,7 @@ export function NotesPanel({ hive, show, save, onSaved }: PanelProps): ReactElem
         )}
       </GloveRow>
       <DictationInput
+        {...caretGuard}
         autoFocus
         label={t('common.notes')}
         placeholder={t('quickLog.dictate') + (inRound ? ` ${t('dictation.commands')}` : '')}

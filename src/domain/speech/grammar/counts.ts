@@ -18,7 +18,7 @@ const MOST_MITES = 999
 
 /** Not the end of a range ("five or six"), though it may follow a number that is spoken for. */
 const NO_RANGE = `(?<!(?<![temperament strength comb colony numbered outOf] [is pause]?) number)
-  (?<!number [or to outOf of] | from)`
+  (?<!number [or to outOf of] | [from bound])`
 const COUNT = `(?=[number soundalike]) ${NO_RANGE}
   ((number ${FIX}){0,2} number | (?<![unknown moved]) soundalike) half?`
 const CORRECTED = `(${FIX} number half? (frames (?![of kind brood thing bees]) | ${ALONE}))?`
@@ -39,7 +39,7 @@ function frameRules(key: 'broodFrames' | 'framesBees', noun: string, compound: s
   return [
     `${COUNT} (${FRAMES} ${of} ${noun} | [kind covering]{0,2} ${compound}) ${CORRECTED}`,
     `(?=number) (?<=[frames beeFrames broodFrames] .{0,6}) ${COUNT} [of with]{1,2} kind? ${noun}`,
-    `${noun} ${LINK} [at covering]{1,2} ${ROUGHLY} ${COUNT}
+    `${noun} kind? ${LINK} [at covering]{1,2} ${ROUGHLY} ${COUNT}
       ((${FRAMES} | ${compound}) (?!of kind? [thing brood]) ${CORRECTED} | (?<=number) (of them | ${ALONE}))`,
     `(${compound} | frames of ${noun}) pause? ${LINK} (?=number) ${COUNT} ${ALONE}`,
     `${noun} pause? ${ROUGHLY} ${COUNT} ${FRAMES} (?![of with covering thing brood bees unknown kind])`,
@@ -90,7 +90,7 @@ export function countRules(verbLast: boolean): Rule[] {
       nothing,
     ],
     [
-      `[number a] ${contents} (${beforeVerb(verbLast)} (?!needs) ${handledAfter} | (?=from | to [a the colony]))`,
+      `[number a] ${contents} (${beforeVerb(verbLast)} (?!needs) ${handledAfter} | (?=from | to [a the colony] | another than))`,
       nothing,
     ],
     [`number (?<=(made ${DET} nucleus | divided) [^stop]{0,9} .) ${contents}`, nothing],

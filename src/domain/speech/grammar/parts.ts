@@ -29,7 +29,7 @@ export const FOODS = 'syrup fondant pollenFeed food'
 export const TOPICS = `queen eggs brood ${CELLS} cups mites super supers broodBox ${FOODS} feeder
   nucleus temperament strength broodFrames beeFrames`
 export const NOUNS = `${TOPICS} thing frames comb bees colony`
-export const DONE = `added placed removed took moved filled fed destroyed marked introduced replaced
+export const DONE = `added placed removed took moved filled fed destroyed marked markedHer introduced replaced
   requeened divided made united supered swarmed`
 export const TO_DO = `add place remove take fill feed destroy mark introduce replace requeen divide
   make unite toSuper`
@@ -38,7 +38,7 @@ export const VERBS = `${DONE} ${TO_DO} saw see seen`
 export const END = '(?=[pause stop but so and] | $)'
 export const LINK = '[filler still is has was today]{0,4}'
 /** What may stand before a noun. */
-export const DET = '[the a some another kind colour newQueen number of very filler today]{0,5}'
+export const DET = '[the a some another kind colour newQueen number of filler today]{0,5}'
 export const NOT = 'not [filler still is has was me able today to]{0,4}'
 export const FIX = '[pause stop]? ([no sorry actually] [pause stop]?){1,4} [a is it about]{0,2}'
 /** After a number: it counts nothing that follows it. */

@@ -47,6 +47,12 @@ function scaleRules(scale: Scale, sure: string, likely: string, vague: string): 
   const closed = `(?=$ | number [${NOUNS}] | [${BREAKS} and none not needs saw will ${TOPICS} ${DONE}
     queenless checkNext today past future some very calm calmish])`
   const any = `[${sure} ${likely} ${vague}]`
+  // "Packed with stores", "calm at the entrance", "hardly any bees flying".
+  const qualified =
+    scale === 'strength'
+      ? `(colony (of bees)?)? (with [thing unknown] | unknown? at the? [thing unknown super storey comb])
+        | (?<=weak) unknown`
+      : 'bees? at the? thing'
   const numeric = (terms: Term[]): Claim => inNumbers(scale, terms)
   const worded = (terms: Term[]): Claim => inWords(scale, terms)
   return [
@@ -60,13 +66,16 @@ function scaleRules(scale: Scale, sure: string, likely: string, vague: string): 
     [`${scale} pause? ${BEING} [good middling bad ${sure} ${likely} ${vague}]`, worded],
     [`slightly? [good middling bad] ${scale} (?!pause? [number soundalike])`, worded],
     // "The super is full of bees" and "the wasps are aggressive" are not about the colony.
-    [`(?=${any}) (?<=[${NOT_BEES}] [is was] ${BEING}) ${any}`, nothing],
-    [`${COLONY} ${BEING} ${any} (?![thing brood] | at ${DEGREE} the? thing)`, worded],
+    [`slightly? ${any} (?<=[${NOT_BEES} me unknown feeder] [is was] ${BEING} .)`, nothing],
+    [`slightly? ${any} (?=${qualified})`, nothing],
+    [`${COLONY} ${BEING} ${any} (?![thing brood] | ${qualified})`, worded],
     [`slightly? ${any} (?=[kind and calm calmish strongish pause]{0,2} colony)`, worded],
     [`slightly? [${sure}] (?![thing comb])`, worded],
-    [`slightly? [${likely}] (?=kind? bees)`, worded],
+    [`slightly? [${likely} ${scale === 'temperament' ? vague : ''}] (?=kind? bees)`, worded],
+    // "Horrible today, …" and "Packed, …" have no other subject.
+    [`(?<![^stop]) very? [${vague}] (?=today? pause)`, worded],
     [
-      `slightly? [${likely}] (?<![unknown thing ${FOODS} it her] ${BEING} . | (?<!of) brood .)
+      `slightly? [${likely}] (?<![unknown thing ${FOODS} it her] ${BEING} . | (?<!of) brood . | [a the] .)
         (?![unknown thing brood ${FOODS} cells comb] | queen (?![seen not is was]))`,
       worded,
     ],

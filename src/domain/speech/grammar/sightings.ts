@@ -16,14 +16,16 @@ import {
 } from './parts'
 
 const ITEM = `${DET} [${NOUNS} her unknown]`
-const DENIAL = `(none | ${NOT} [see saw got])`
+/** "No", as against "none", which has no noun after it. */
+const NO = '(?!them) none'
+const DENIAL = `(${NO} | ${NOT} [see saw got])`
 /** "No larvae or …", "no larvae, … or brood". */
 const inDeniedList = (noun: Pattern): Pattern =>
   `(?=${noun}) ((?<=${DENIAL} (${ITEM} pause?){1,4} or ${DET}) ${noun}
     | (?<=${DENIAL} (${ITEM} pause?){1,2}) ${noun} (?=(pause? ${ITEM})? pause? or)
     | (?<=neither .{1,6} nor ${DET}) ${noun})`
 const ALIVE = `(?![^bees thing brood colony ${CELLS} mites]{0,9} dead (?![bees thing brood mites]))`
-const AFTER_QUEEN = `(?<=queen [^${CELLS} super broodBox]{0,16})`
+const AFTER_QUEEN = `(?<=[queen queenless her] [^${CELLS} super broodBox]{0,16})`
 
 function queenRules(verbLast: boolean): Rule[] {
   const gap = beforeVerb(verbLast)
@@ -34,6 +36,7 @@ function queenRules(verbLast: boolean): Rule[] {
   const saw = `((?<![unknown ${NOUNS}]) saw | (?!seen) saw | saw (?=[the a her] | queen ${END}))`
   const [yes, no] = [finds({ queen: 'yes' }), finds({ queen: 'no' })]
   return [
+    [`(${NOT})? [see saw] her (?<=person [^queen]{0,12})`, nothing],
     [`dead ${DET} queen (${gap} seen)?`, nothing],
     [
       `${reply} unsure (seen | ${END} | (?=[temperament strength]))
@@ -45,11 +48,11 @@ function queenRules(verbLast: boolean): Rule[] {
     [`${NOT} [see saw] ${DET} [queen her] (?!kind? unknown ${END})`, no],
     [`${NOT} [see saw] ${DET} marked? queen | (?<=but) not the queen ${END}`, no],
     [
-      `(none ${DET} marked? queen | ${inDeniedList('queen')}) (${gap} seen | (?!${gap} [${DONE}]))`,
+      `(${NO} ${DET} marked? queen | ${inDeniedList('queen')}) (${gap} seen | (?!${gap} [${DONE}]))`,
       no,
     ],
     [`none her | (?=missedHer) ${AFTER_QUEEN} missedHer`, no],
-    [`queen (${gap} [not none] ${gap} [seen present] | ${LINK} unseen)`, no],
+    [`queen (${gap} [not none] ${gap} [seen present] | ${LINK} unseen | not (?=stop))`, no],
     [`queen (?=${others} ${LINK} not seen)`, no],
     [`${saw} ${DET} marked? queen (?!${LINK} (not seen | unseen)) ${ALIVE}`, yes],
     [`${saw} her (?![eggs brood thing]) ${ALIVE}`, yes],
@@ -61,11 +64,11 @@ function queenRules(verbLast: boolean): Rule[] {
     [`queen [marked colour]{0,2} ${gap} seen ([pause question]? yes)? ${ALIVE}`, yes],
     [`(${reply} yes | queen ${LINK} present) ${ALIVE}`, yes],
     [
-      `queen ${verbLast ? '' : `(?<![${DONE}] ${DET} queen)`} ${LINK} at ${DET} unknown? comb (?!${gap} not) ${ALIVE}`,
+      `queen ${verbLast ? '' : `(?<![${DONE}] ${DET} queen)`} ${LINK} at ${DET} unknown? [comb broodFrames] (?!${gap} not) ${ALIVE}`,
       yes,
     ],
     [`queen (?=${others} [filler is was some]{0,2} [seen present])`, yes],
-    ['queenless', finds({ queenless: true })],
+    ['queenless (?<!was .) (?!or | unknown? gone)', finds({ queenless: true })],
   ]
 }
 
@@ -92,7 +95,10 @@ function presenceRules(noun: Pattern, key: 'eggsSeen' | 'swarmCells', verbLast: 
     [`none (?<=${noun} [^${NOUNS}]{1,10} .) (seen | (?<=[saw is was] .) ${END})`, absent],
     [`saw ${DET} ${noun} (${gap} ${seen})? | ${noun} (question yes | ${gap} ${seen})`, there],
     // "Swarm cells are my worry", "room for eggs".
-    [`${noun} (?=${predicate} | to unknown | (?<=[soundalike about] the? .))`, nothing],
+    [
+      `${noun} (?=${predicate} | (?=unit) drop | to unknown | (?<=[soundalike about] the? .))`,
+      nothing,
+    ],
     [noun, there],
   ]
 }

@@ -55,7 +55,11 @@ const AMOUNT = `([about a number soundalike half measure of with kind some] | un
 const NEWLY = `(?<![has is was with still the at from got unknown] [a number kind some of measure]{0,4} .)`
 /** After a verb: it is no noun, as in "the split". In "la diviser", "la" is no article. */
 const NO_NOUN = '(?<!(?!them) [the a] kind? . | of the .)'
-const ON = `filler? on (?![is was has still the a comb past] | from)`
+/** After a verb: a form of "to be" or "to have" leads it, and the keeper is not its subject. */
+const STATE = '(?<=[they it bees colony thisHive brood than] [is was has]{1,2} [filler still]? .)'
+/** "Put the super on the roof" only sets it down. */
+const NOT_ELSEWHERE = `(?!(?<=the ${DET} .) ([at on] the kind? [unknown thing] | a unknown))`
+const ON = `filler? on (?![is was has still the a comb past] | from | thisHive [is was has])`
 const VERB_ALONE = `(?!${DET} [${NOUNS} unknown] (?![seen not is was number]))`
 
 /** "Added a super" and "super added". */
@@ -63,20 +67,20 @@ function eitherOrder(verbs: string, object: Pattern, verbLast: boolean): Pattern
   const after = `${object} ${beforeVerb(verbLast)} [${verbs}] ${verbLast ? '' : NO_OBJECT}`
   // Where the verb comes last, one that follows a noun is that noun's.
   const free = verbLast ? `(?<![unknown ${NOUNS}] .)` : ''
-  return `[${verbs}] ${free} ${THEN} ${object} | ${after}`
+  return `[${verbs}] ${NO_NOUN} ${free} ${THEN} ${object} (?!seen) | ${after}`
 }
 
 /** "Needs a super" and "super next time". */
 const wanted = (object: Pattern): Pattern =>
-  `needs ${THEN} ${object} (?![off removed remove take took] | unknown ${END})
+  `needs (?!the) ${THEN} ${object} (?![off removed remove take took] | unknown ${END})
     | (?=${object}) (?<![the at of from unknown] ${DET}) ${object} (?=is? needed | future)
     | (?=${object}) (?<=future pause? [a another kind filler]{0,3}) ${object} ${END}`
 
 function boxRules(kind: ActionKind, box: Pattern, verbLast: boolean): Rule[] {
   return [
-    `(${eitherOrder('added add', box, verbLast)}) (?!back)`,
-    `[placed place] ${THEN} ${box} (filler? on | (?<!the ${DET} .) (?!off)) (?!back)`,
-    `(?!supers) ${box} ${NEWLY} ${ON}`,
+    `(${eitherOrder('added add', box, verbLast)}) ${NOT_ELSEWHERE} (?!back)`,
+    `[placed place] ${THEN} ${box} ${NOT_ELSEWHERE} (filler? on | (?<!the ${DET} .) (?!off)) (?!back)`,
+    `(?!supers (?!on today)) ${box} ${NEWLY} ${ON}`,
     `(?=[added add placed place needs another]) (?<=${box} [^${NOUNS}]{0,12})
       ([added add needs] them? a? another number? on? | [placed place] a? another number? on
         | another add | added number (?=today | ${END})) ${VERB_ALONE}`,
@@ -93,19 +97,22 @@ function harvestRules(verbLast: boolean): Rule[] {
     `${box} [is filler will needs today]{0,3} off`,
     `[took take removed remove] ${afterBox} [them it] some? (off | ${END})`,
     `off (?<=will [future day filler]{0,2} .) ${afterBox}`,
-  ].map(pattern => [`(${pattern}) (?!off? back)`, boxes('super_removed')])
+  ].map(pattern => [
+    `(${pattern}) (?!off? back | [^stop super supers]{0,8} ([them it] | and) back)`,
+    boxes('super_removed'),
+  ])
 }
 
 function feedRules(verbLast: boolean): Rule[] {
   const food = `[${FOODS}]`
   const given = `[added add placed place filled fill fed feed]`
   return [
-    `${given} ${THEN} ${AMOUNT} ${food} (?!back${verbLast ? '| is | was' : ''}) on?`,
-    eitherOrder('added add placed filled fill fed feed', food, verbLast),
+    `${given} ${THEN} ${AMOUNT} ${food} ${NOT_ELSEWHERE} (?!back${verbLast ? '| is | was' : ''}) on?`,
+    `(${eitherOrder('added add placed filled fill fed feed', food, verbLast)}) ${NOT_ELSEWHERE}`,
     eitherOrder('added add filled fill', 'feeder', verbLast),
     `[placed place] ${THEN} feeder on | [${FOODS} feeder] ${NEWLY} ${ON}`,
     `needs ${THEN} ${AMOUNT} ${food} | ${wanted(food)}`,
-    `[fed feed] ${NO_NOUN}`,
+    `[fed feed] ${NO_NOUN} (?![the a] unknown | able | back) (?<!the unknown .)`,
   ].map(pattern => [pattern, feeding])
 }
 
@@ -119,7 +126,7 @@ function cellRules(verbLast: boolean): Rule[] {
     [eitherOrder(verbs, `[${CELLS}] kind?`, verbLast), cutting],
     [`[took take] ${THEN} [${CELLS}] off`, cutting],
     [
-      `[${verbs}] ${afterCells} (?<![thing frames comb] filler? .) ([them it] | ${VERB_ALONE})`,
+      `[${verbs}] ${afterCells} (?<![thing frames comb number] [filler me is]? .) ([them it] | ${VERB_ALONE})`,
       cutting,
     ],
     [`[took take] ${afterCells} [them it] some? off`, cutting],
@@ -143,11 +150,12 @@ function queenRules(verbLast: boolean): Rule[] {
   // "Queen seen, marked blue" tells how she looks, and "queen seen and marked" what was done.
   const markings = [
     `[marked mark] (?<![the a is was] .) [filler me future]{0,3} (her | the ${DET} queen)`,
-    `[marked mark] (?<![the a is was saw] .) queen (colour | (?=today | future) | ${END})`,
-    `her [has filler]{0,3} [marked mark]`,
+    `[marked mark] (?<![the a is was saw] .) queen (colour | (?<=mark .) | (?=today | future) | ${END})`,
+    `her [has filler]{0,3} [marked mark] | markedHer`,
     `queen (?<!saw ${DET} .) (?!is) [today filler colour has me will needs toBe]{0,4} (marked | (?<=[will needs toBe]) mark)
-      (?![colour at]{0,2} (${gap} seen | number))`,
+      (?![colour at]{0,2} (${gap} seen | number) | colour (?!today))`,
     `marked (?<=queen [^stop ${CELLS}]{0,8} and [^${BREAKS} is was still]{0,5} .) ${alone}`,
+    `[marked mark] (?<=[queen her] [^${CELLS} stop]{0,10} [will needs] filler? .) ${alone}`,
     `mark (?<=[queen her] [^${CELLS} frames comb]{0,14} .) ${NO_NOUN} (?<![her colour] .) ${alone}`,
   ]
   return [
@@ -159,14 +167,18 @@ function queenRules(verbLast: boolean): Rule[] {
 /** Work, whether done or still to do: the verb's form and its clause decide that later. */
 export function workRules(verbLast: boolean): Rule[] {
   const splitting = `${eitherOrder('made make', 'nucleus', verbLast)} | ${wanted('nucleus')}
-    | [moved placed] [^stop but so subject]{1,10} [to at] a kind? (?=colony) nucleus
     | [divided divide] ${NO_NOUN} (?<![from than] . | [thing comb frames] [is has was]? .)
-      (?![is was has] | the? [thing brood comb unit broodBox supers])`
+      (?![is was has numbered] | me made | [the a]? [thing brood comb unit broodBox supers] | [the a] unknown)`
   return [
     // What the bees did is no work of the keeper's.
     [
       `((?!them) they [has filler]{0,3} (?!swarmed) [${DONE}] | [bees colony] has filler? [requeened replaced destroyed])
         (${DET} [${CELLS} ${FOODS} queen])?`,
+      nothing,
+    ],
+    // "They are united" and "it had been fed" tell how things stand.
+    [
+      `[fed united requeened divided supered] ${verbLast ? '(?<=[is was] still? .)' : STATE} (?!today | will)`,
       nothing,
     ],
     ...harvestRules(verbLast),
