@@ -5,7 +5,7 @@ import type { Language } from '@/locales/languages'
 import { loadVocabulary } from '@/locales/speech'
 
 /** One line of a file of labelled entries. docs/speech.md describes the format. */
-export interface LabelledEntry {
+interface LabelledEntry {
   lang: Language
   text: string
   facts: Record<string, unknown>

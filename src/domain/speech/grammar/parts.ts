@@ -33,7 +33,7 @@ export const DONE = `added placed removed took moved filled fed destroyed marked
   requeened divided made united supered swarmed`
 export const TO_DO = `add place remove take fill feed destroy mark introduce replace requeen divide
   make unite toSuper`
-export const VERBS = `${DONE} ${TO_DO} saw see seen`
+const VERBS = `${DONE} ${TO_DO} saw see seen`
 
 export const END = '(?=[pause stop but so and] | $)'
 export const LINK = '[filler still is has was today]{0,4}'

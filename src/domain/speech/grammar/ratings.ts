@@ -34,7 +34,6 @@ function inWords(scale: Scale, terms: Term[]): Claim {
   return { implied: { [scale]: classes.includes('slightly') ? softened : rating } }
 }
 
-const DEGREE = '[very slightly filler still today a]{0,4}'
 const BEING = '[is was has very slightly filler still today a]{0,6}'
 const COLONY = '[bees colony they thisHive]'
 const NOT_BEES = `thing queen brood cells mites super supers frames comb ${FOODS}`
