@@ -35,10 +35,13 @@ const DRIFT = 30
  * one hive's words are much like the next one's, and it could pair them with each other.
  */
 function editsToEachLength(old: string[], words: string[], band: number): Float32Array {
-  let row = Float32Array.from({ length: words.length + 1 }, (_, length) => length)
-  let above = new Float32Array(row.length)
+  let row = Float32Array.from({ length: words.length + 1 }, (_, length) =>
+    length < band ? length : Infinity,
+  )
+  let above = new Float32Array(row.length).fill(Infinity)
   for (const [index, oldWord] of old.entries()) {
-    ;[above, row] = [row, above.fill(Infinity)]
+    // Only lengths within the band are worked out, and the two rows take turns.
+    ;[above, row] = [row, above.fill(Infinity, Math.max(0, index - band - 2), index + band)]
     row[0] = index + 1
     const nearEnd = old.length - index <= SETTLING_WORDS
     const last = Math.min(words.length, index + band)

@@ -1,19 +1,22 @@
-import { useRef, type ReactElement } from 'react'
+import { memo, useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { GloveButton } from '@/components/glove'
+import { GloveButton, GloveText } from '@/components/glove'
 import { glove, space, tones } from '@/constants/theme'
-import type { QuickAnswers } from '@/domain/quickLog/answers'
+import { notesOverflow, type QuickAnswers } from '@/domain/quickLog/answers'
+import { NOTES_LIMIT } from '@/domain/records/fields'
 import { useAnswerWords } from '@/hooks/useAnswerWords'
+import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { raiseShield } from '@/stores/shieldStore'
 
-interface HeardFactsProps {
+interface FactListProps {
+  /** Changes whenever the list or what a tap does has changed. */
+  version: string
   answers: QuickAnswers
   onDrop: (undo: QuickAnswers) => void
 }
 
-/** Everything that Save would keep, as it is spoken. A tap drops a fact. */
-export function HeardFacts({ answers, onDrop }: HeardFactsProps): ReactElement | null {
+function FactList({ answers, onDrop }: FactListProps): ReactElement | null {
   const { t } = useTranslation()
   const list = useRef<ScrollView>(null)
   const facts = useAnswerWords()(answers)
@@ -50,6 +53,26 @@ export function HeardFacts({ answers, onDrop }: HeardFactsProps): ReactElement |
       ))}
     </ScrollView>
   )
+}
+
+// Most words change no fact.
+const SteadyFactList = memo(FactList, (before, after) => before.version === after.version)
+
+/** Everything that Save would keep, as it is spoken. A tap drops a fact. */
+export function HeardFacts({ hiveId }: { hiveId: string }): ReactElement {
+  const { t } = useTranslation()
+  const { unsaved, saved, takeBack } = useQuickAnswers(hiveId)
+  const { notes, ...facts } = unsaved
+  const excess = notesOverflow(notes)
+  if (excess > 0) {
+    return (
+      <GloveText role="alert" size={16} lines={2} color={tones.bad.text}>
+        {t('quickLog.notesTooLong', { excess, limit: NOTES_LIMIT })}
+      </GloveText>
+    )
+  }
+  const version = JSON.stringify([hiveId, facts, saved])
+  return <SteadyFactList version={version} answers={facts} onDrop={takeBack} />
 }
 
 const styles = StyleSheet.create({

@@ -2,17 +2,15 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from '@/lib/keyboard'
-import { GloveButton, GloveRow, GloveText } from '@/components/glove'
+import { GloveButton, GloveRow } from '@/components/glove'
 import { DictationInput } from '@/components/ui'
-import { colors, fonts, glove, radii, space, tones } from '@/constants/theme'
-import { notesOverflow, QUESTIONS, unanswered } from '@/domain/quickLog/answers'
-import { NOTES_LIMIT } from '@/domain/records/fields'
-import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { colors, fonts, glove, radii, space } from '@/constants/theme'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
-import { hiveOnScreen } from '@/stores/quickLog/dictation'
+import { hiveOnScreen, notesOf } from '@/stores/quickLog/dictation'
 import { openRound } from '@/stores/quickLog/quickLogState'
 import { HeardFacts } from '../dictation/HeardFacts'
+import { HeardHint } from '../dictation/HeardHint'
 import { useCaretGuard } from '../dictation/useCaretGuard'
 import { useDictation } from '../dictation/useDictation'
 import type { PanelProps } from './panels'
@@ -22,15 +20,9 @@ import { PanelTitle } from './PanelTitle'
 export function NotesPanel({ hive, show, save, onSaved }: PanelProps): ReactElement {
   const { t } = useTranslation()
   const { quickLog } = useSession()
-  const { answers, unsaved, takeBack } = useQuickAnswers(hive.id)
   const inRound = useQuickLog(state => !!openRound(state))
   const dictation = useDictation(hive.id, onSaved)
   const caretGuard = useCaretGuard(dictation)
-  const excess = notesOverflow(unsaved.notes)
-  const missing = unanswered(answers).map(question =>
-    t(question === 'queen' ? 'quickLog.queenSeen' : `rating.${question}.name`),
-  )
-  const notSaid = t('common.pair', { name: t('dictation.notSaid'), value: missing.join(', ') })
 
   async function saveOnce(): Promise<void> {
     // "Save hive" may just have been said too, and the tap must not then save the next hive.
@@ -49,28 +41,18 @@ export function NotesPanel({ hive, show, save, onSaved }: PanelProps): ReactElem
         <View style={styles.title}>
           <PanelTitle>{hive.data.name}</PanelTitle>
         </View>
-        {missing.length < QUESTIONS.length && (
-          <GloveText size={14} lines={2} style={styles.hint}>
-            {missing.length > 0 ? notSaid : t('dictation.tapToDrop')}
-          </GloveText>
-        )}
+        <HeardHint hiveId={hive.id} />
       </GloveRow>
       <DictationInput
         {...caretGuard}
         autoFocus
         label={t('common.notes')}
         placeholder={t('quickLog.dictate') + (inRound ? ` ${t('dictation.commands')}` : '')}
-        initialText={unsaved.notes ?? ''}
+        initialText={notesOf(quickLog, hive.id)}
         onChangeText={text => dictation.hear(text)}
         style={styles.input}
       />
-      {excess > 0 ? (
-        <GloveText role="alert" size={16} lines={2} color={tones.bad.text}>
-          {t('quickLog.notesTooLong', { excess, limit: NOTES_LIMIT })}
-        </GloveText>
-      ) : (
-        <HeardFacts answers={unsaved} onDrop={takeBack} />
-      )}
+      <HeardFacts hiveId={hive.id} />
       <GloveRow>
         <GloveButton label={t('common.done')} onPress={() => show('answers')} />
         <SaveButton onPress={saveOnce} />

@@ -46,7 +46,8 @@ export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowPr
   }, [spoken])
 
   const confirming = !message && syncState
-  const undoable = save && onUndo && (!failure || failure === 'undo')
+  // Beside "Skipped", Undo would seem to take back the skip.
+  const undoable = save && onUndo && !command && (!failure || failure === 'undo')
   const width = useGloveWidth() - (undoable ? 2 : 1) * (glove.target + glove.gap) - 2 * space.sm
   const text = message ?? (syncState ? t(`glove.saveState.${syncState}`) : title)
   return (
