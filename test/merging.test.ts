@@ -223,3 +223,17 @@ test('nothing counts as all synced until a restored server has been sent what it
   await a.sync()
   expect(stateOf(a).isResending).toBe(false)
 })
+
+test('a rejected edit of what another device deleted leaves no error and no difference', async () => {
+  await save(a, deletedRecord(await heldBy(a, inspection)))
+  await a.sync()
+  const edited = editedRecord(await heldBy(b, inspection), { temperament: 1 })
+  await save(b, { ...edited, data: { ...edited.data, temperament: 9 } })
+  await syncBoth(b, a)
+  await syncBoth(b, a)
+  expect(stateOf(b).rejections.size).toBe(0)
+  expect(await agreed(inspection)).toMatchObject({
+    deletedAt: expect.any(String),
+    data: inspection.data,
+  })
+})

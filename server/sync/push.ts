@@ -70,8 +70,10 @@ export async function push(
         const current = newest.get(recordKey(record)) ?? record
         const merged = mergeRecords(current, record)
         const reason = reasonToReject(record, current, merged)
-        if (reason && !record.deletedAt) return { writeId, status: 'rejected', reason }
-        if (reason) bareTombstones.push({ ...record, data: {} })
+        // An edit of what another device has deleted could never be corrected.
+        const outcome = record.stamps && !record.deletedAt ? merged : record
+        if (reason && !outcome.deletedAt) return { writeId, status: 'rejected', reason }
+        if (reason) bareTombstones.push({ ...outcome, data: {} })
         else {
           const settled = withBothAmounts(merged, [current, record], randomUUID)
           accepted.push(record)

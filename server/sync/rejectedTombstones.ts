@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto'
 import { fieldStamp, mergeRecords, patchRecord } from '@/domain/records/merge'
-import type { AnyRecord } from '@/domain/records/record'
+import { stampAfter, type AnyRecord } from '@/domain/records/record'
 
 /**
  * The deletion of a rejected record, laid on its newest valid version. The fields that were never
@@ -15,5 +16,9 @@ export function withValidData(tombstone: AnyRecord, valid: AnyRecord): AnyRecord
     name => fieldStamp(merged, name).writeId !== fieldStamp(valid, name).writeId,
   )
   const changes = Object.fromEntries(unaccepted.map(name => [name, valid.data[name]]))
-  return patchRecord({ ...tombstone, data: valid.data }, { changes }, { updatedAt, writeId })
+  // If another device did the deleting, the rejected edit may be the last write, and must be outranked.
+  const version = unaccepted.some(name => fieldStamp(tombstone, name).writeId === writeId)
+    ? { updatedAt: stampAfter(tombstone, 0), writeId: randomUUID() }
+    : { updatedAt, writeId }
+  return patchRecord({ ...tombstone, data: valid.data }, { changes }, version)
 }
