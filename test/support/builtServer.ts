@@ -4,8 +4,8 @@ import { mkdtempSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 
-async function launch(env) {
-  const child = spawn(process.execPath, ['dist/server.js'], {
+async function launch(program, env) {
+  const child = spawn(process.execPath, [program], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   })
@@ -25,18 +25,19 @@ async function launch(env) {
 }
 
 /** `dist/server.js` with the web build, as its own process. Only `environment` configures it. */
-export async function startBuiltServer(environment = {}) {
+export async function startBuiltServer(environment = {}, checkout = '.') {
+  const program = path.join(checkout, 'dist/server.js')
   const folder = mkdtempSync(path.join(tmpdir(), 'beekeeping-log-'))
   const env = { PORT: '0', DATA_DIR: folder, ...environment }
-  const run = (...words) => execFileSync(process.execPath, ['dist/server.js', ...words], { env })
-  let running = await launch(env)
+  const run = (...words) => execFileSync(process.execPath, [program, ...words], { env })
+  let running = await launch(program, env)
   const { url, pid } = running
 
   /** At the same address, with these settings added. */
   async function restart(settings = {}, meanwhile = () => {}) {
     await running.kill()
     meanwhile()
-    running = await launch({ ...env, ...settings, PORT: new URL(url).port })
+    running = await launch(program, { ...env, ...settings, PORT: new URL(url).port })
   }
 
   /** Gives the function that restores the backup. */
