@@ -11,7 +11,7 @@ export interface Sheet {
 }
 
 /** What a sheet says of all its rows, in its name or above its header. */
-export interface Heading {
+interface Heading {
   sheet: string
   hive?: string
   apiary?: string

@@ -11,14 +11,14 @@ const UNFIT_FOR_A_NAME = /[\0-\x1f/\\:*?"<>|#%[\]^]/g
 const cacheFile = (name: string): File => new File(Paths.cache, name.replace(UNFIT_FOR_A_NAME, '-'))
 
 /** Opens the share sheet with a file; a browser downloads it. */
-export async function shareText(
+export async function shareFile(
   name: string,
   mimeType: string,
-  text: string | Uint8Array,
+  content: string | Uint8Array,
 ): Promise<void> {
   const file = cacheFile(name)
   file.create({ overwrite: true })
-  file.write(text)
+  file.write(content)
   await Sharing.shareAsync(file.uri, { mimeType })
 }
 

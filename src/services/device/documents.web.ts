@@ -3,8 +3,8 @@ import { printableHtml, type Printable } from '@/domain/documents/printable'
 const FRAME_ID = 'print-frame'
 const DOWNLOAD_START_MS = 60_000
 
-export async function shareText(name: string, mimeType: string, text: BlobPart): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
+export async function shareFile(name: string, mimeType: string, content: BlobPart): Promise<void> {
+  const href = URL.createObjectURL(new Blob([content], { type: mimeType }))
   Object.assign(document.createElement('a'), { href, download: name }).click()
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_START_MS)
 }

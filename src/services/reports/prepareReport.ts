@@ -6,7 +6,7 @@ import { registerGaps, type Gap } from '@/domain/reports/register'
 import type { ReportContext, ReportRequest } from '@/domain/reports/request'
 import { unitSymbol } from '@/domain/display/units'
 import { i18n } from '@/lib/i18n'
-import { sharePdf, shareText } from '../device/documents'
+import { sharePdf, shareFile } from '../device/documents'
 import type { Logbook } from '../logbook/logbook'
 import { placesOf } from '../logbook/places'
 import { collectRecords } from './collectRecords'
@@ -96,6 +96,6 @@ export async function prepareReport(
   return {
     rowCount: main.rows.length,
     gaps: isRegister ? [...unnamed, ...registerGaps(records, context, formats)] : [],
-    share: format === 'pdf' ? pdf : () => shareText(`${name}.csv`, 'text/csv', toCsv(main, header)),
+    share: format === 'pdf' ? pdf : () => shareFile(`${name}.csv`, 'text/csv', toCsv(main, header)),
   }
 }

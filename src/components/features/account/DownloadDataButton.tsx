@@ -5,7 +5,7 @@ import { useAttempt } from '@/hooks/useAttempt'
 import { useSession } from '@/hooks/useSession'
 import { useToday } from '@/hooks/useToday'
 import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
-import { shareText } from '@/services/device/documents'
+import { shareFile } from '@/services/device/documents'
 import { logged } from '@/services/diagnostics/errorLog'
 
 interface Outcome {
@@ -28,7 +28,7 @@ export function DownloadDataButton(): ReactElement {
     let shared = true
     const photosLeftOut = await packDownload(http, async (zip, part) => {
       const name = `beekeeping-log-${today}${part > 1 ? `-${part}` : ''}.zip`
-      const sharing = shareText(name, 'application/zip', zip).then(() => true)
+      const sharing = shareFile(name, 'application/zip', zip).then(() => true)
       shared = (await sharing.catch(logged('sharing a download', false))) && shared
     })
     setOutcome({ shared, leftOut: unsynced, photosLeftOut })

@@ -8,7 +8,7 @@ import { useSession } from '@/hooks/useSession'
 import type { PickedFile } from '@/services/device/pickFile'
 import type { ImportPlan } from '@/services/import/importPlan'
 import { runImport } from '@/services/import/runImport'
-import { notify } from '@/stores/noticeStore'
+import { dismissNotice, notify } from '@/stores/noticeStore'
 import { raiseShield } from '@/stores/shieldStore'
 import { Progress } from './Progress'
 import type { LongWork } from './useLongWork'
@@ -27,6 +27,11 @@ interface PreviewPageProps {
   /** A question is still open. */
   waiting?: boolean
   children: ReactNode
+}
+
+function showApiaries(): void {
+  dismissNotice()
+  router.dismissTo('/')
 }
 
 /** The frame of a preview, with the button that imports it. */
@@ -52,9 +57,11 @@ export function PreviewPage({
       plan,
       setSaved,
     )
+    // A later part of a download brings files for photos that were passed over as having none.
+    if (plan.photoFiles?.size) session.uploader.recheckUploads()
     notify({
       text: t('import.done'),
-      action: { label: t('tabs.apiaries'), run: () => router.dismissTo('/') },
+      action: { label: t('tabs.apiaries'), run: showApiaries },
     })
     raiseShield()
     source.onClose()

@@ -8,7 +8,7 @@ import { useSession } from '@/hooks/useSession'
 import { useToday } from '@/hooks/useToday'
 import { withdrawalEvent } from '@/lib/reminderText'
 import { deviceCalendar } from '@/services/device/calendar'
-import { shareText } from '@/services/device/documents'
+import { shareFile } from '@/services/device/documents'
 import { notify, notifyFailure } from '@/stores/noticeStore'
 import { overviewOf } from '@/services/logbook/overview'
 import { CalendarToggle } from './CalendarToggle'
@@ -29,7 +29,7 @@ export function CalendarOffer({ hiveId }: { hiveId?: string }): ReactElement {
       .filter(ends => !hiveId || ends.some(({ hive }) => hive.id === hiveId))
       .map(ends => withdrawalEvent(ends, { t, formats }))
     if (events.length === 0) return notify({ text: t('calendar.nothingAhead') })
-    await shareText('withdrawal-dates.ics', 'text/calendar', toIcs(events, Date.now()))
+    await shareFile('withdrawal-dates.ics', 'text/calendar', toIcs(events, Date.now()))
     notify({ text: t('calendar.fileNote') })
   }
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { Banner, Button } from '@/components/ui'
-import { shareText } from '@/services/device/documents'
+import { shareFile } from '@/services/device/documents'
 import { errorLogText, logged } from '@/services/diagnostics/errorLog'
 
 export function ShareErrorLogButton(): ReactElement {
@@ -13,7 +13,7 @@ export function ShareErrorLogButton(): ReactElement {
   async function share(): Promise<void> {
     const app = `Beekeeping Log ${Constants.expoConfig?.version ?? ''} on ${Platform.OS}`
     const text = `${app}\n\n${errorLogText() || 'Nothing has failed.\n'}`
-    const sharing = shareText('beekeeping-log-errors.txt', 'text/plain', text)
+    const sharing = shareFile('beekeeping-log-errors.txt', 'text/plain', text)
     setFailed(await sharing.then(() => false, logged('sharing this log', true)))
   }
 
