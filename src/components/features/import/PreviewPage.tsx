@@ -58,7 +58,7 @@ export function PreviewPage({
       setSaved,
     )
     // A later part of a download brings files for photos that were passed over as having none.
-    if (plan.photoFiles?.size) session.uploader.recheckUploads()
+    await session.uploader.sendAgain([...(plan.photoFiles?.keys() ?? [])])
     notify({
       text: t('import.done'),
       action: { label: t('tabs.apiaries'), run: showApiaries },
