@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router'
 import { startTransition, useCallback, useState } from 'react'
-import { searchWords } from '@/domain/search/notes'
+import { notesWith, searchWords } from '@/domain/search/notes'
 import { indexNotes, searchNotes, type FoundNotes } from '@/services/search/searchNotes'
 import { useLogbook } from './useLogbook'
 import { useSession } from './useSession'
@@ -44,5 +44,7 @@ export function useNoteSearch(typed: string, limit: number): FoundNotes | null {
     }, [logbook, query, question, limit]),
   )
   if (!query) return null
-  return answer.question === question ? answer : SEARCHING
+  if (answer.question === question) return answer
+  // What still matches stays in view from one keystroke to the next.
+  return { ...SEARCHING, notes: notesWith(query.split(' '), answer.notes) }
 }

@@ -14,7 +14,7 @@ export type ChoiceProps<T> = OptionsProps<T> &
   FieldNote & {
     afterOptions?: ReactNode
     /** Draws it small, for outside a form. */
-    chip?: Pick<ComponentProps<typeof Chip>, 'icon' | 'active' | 'style'>
+    chip?: Pick<ComponentProps<typeof Chip>, 'icon' | 'active'>
   }
 
 /** A field whose options open in a sheet. */

@@ -10,7 +10,7 @@ export function NothingYet(props: ComponentProps<typeof EmptyState>): ReactEleme
   return (
     <EmptyState
       icon="cloud-download-outline"
-      title={t('common.loading')}
+      title={t('sync.notDownloaded')}
       text={t('sync.stillToCome')}
     />
   )

@@ -50,6 +50,10 @@ export function hasEvery(searched: string, words: readonly string[]): boolean {
   return words.every(word => searched.includes(word))
 }
 
+export function notesWith(words: readonly string[], notes: readonly Note[]): Note[] {
+  return notes.filter(({ text }) => hasEvery(searchable(text), words))
+}
+
 /** A few lines of a text, beginning shortly before the first of `words` in it. */
 export function excerptAround(text: string, words: readonly string[] = []): string {
   const all = text.trim().split(/\s+/)

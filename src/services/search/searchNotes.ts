@@ -1,6 +1,6 @@
 import type { HiveSummary } from '@/domain/hives/summary'
 import { groupedBy } from '@/domain/lists/grouping'
-import { hasEvery, notesIn, searchable, type Note } from '@/domain/search/notes'
+import { hasEvery, notesIn, notesWith, type Note } from '@/domain/search/notes'
 import { latestOf } from '@/domain/time/newestFirst'
 import { logged } from '../diagnostics/errorLog'
 import { hiveIndexOf } from '../logbook/coreRecords'
@@ -90,7 +90,7 @@ export async function searchNotes(
   while (!signal.aborted && hives[0] && hives[0].time > (kept[limit]?.time ?? -Infinity)) {
     const read = await readNotes(logbook, index, hives.splice(0, HIVES_PER_READ))
     failed ||= !read
-    const hits = (read ?? []).filter(({ text }) => hasEvery(searchable(text), words))
+    const hits = notesWith(words, read ?? [])
     if (hits.length === 0 || signal.aborted) continue
     kept = [...kept, ...hits].sort((a, b) => b.time - a.time).slice(0, limit + 1)
     onFound({ notes: kept.slice(0, limit), status: 'searching' })

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import {
-  ActionRow,
   AppText,
   Button,
   Chip,
+  ChipRow,
   EmptyState,
   Page,
   PageList,
@@ -29,7 +29,7 @@ function ApiaryActions({ apiaryId }: { apiaryId: string }): ReactElement {
   const { t } = useTranslation()
   return (
     <>
-      <ActionRow>
+      <ChipRow>
         <Chip
           icon="hammer-wrench"
           label={t('work.record')}
@@ -40,7 +40,7 @@ function ApiaryActions({ apiaryId }: { apiaryId: string }): ReactElement {
           label={t('apiaryDetail.treat')}
           onPress={() => router.push(`/apiary/${apiaryId}/treat`)}
         />
-      </ActionRow>
+      </ChipRow>
       <StartRoundButton apiaryId={apiaryId} />
     </>
   )

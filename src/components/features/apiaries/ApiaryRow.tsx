@@ -17,7 +17,7 @@ export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { t } = useTranslation()
   const age = useAge()
   const outlook = useOutlook()
-  const { bring, lastVisit } = useVisitTexts(apiary.id)
+  const { bring, lastVisit, when } = useVisitTexts(apiary.id)
   const hives = activeHives(outlook.hiveIndex, apiary.id)
   const worst = worstVisit(hives, outlook.summaries)
   const concerns = new Set(hives.flatMap(hive => concernsOf(hive, outlook)))
@@ -35,7 +35,7 @@ export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
             <>
               <AppText variant="caption">{t('score.worst')}</AppText>
               <ScoreChip score={worst.score} />
-              <AppText variant="caption">{age(worst.at)}</AppText>
+              {age(worst.at) !== when && <AppText variant="caption">{age(worst.at)}</AppText>}
             </>
           )}
           <FlagPills flags={FLAGS.filter(flag => concerns.has(flag))} />

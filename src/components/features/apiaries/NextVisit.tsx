@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { AppText, Card } from '@/components/ui'
+import { StyleSheet, View } from 'react-native'
+import { AppText, Card, Icon } from '@/components/ui'
 import { colors, space } from '@/constants/theme'
 import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useVisitTexts } from './useVisitTexts'
@@ -12,13 +12,25 @@ export function NextVisit({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   const { bring, lastVisit } = useVisitTexts(apiary.id)
   return (
     <Card tinted onPress={() => router.push(`/apiary/${apiary.id}`)} style={styles.card}>
-      <AppText variant="sheetTitle" color={colors.primaryDeep} numberOfLines={3}>
-        {t('today.next', { name: apiary.data.name })}
-      </AppText>
-      {bring ? <AppText>{bring}</AppText> : null}
-      <AppText variant="caption">{lastVisit}</AppText>
+      <View style={styles.text}>
+        <AppText variant="sheetTitle" color={colors.primaryDeep} numberOfLines={3}>
+          {t('today.next', { name: apiary.data.name })}
+        </AppText>
+        {bring ? <AppText>{bring}</AppText> : null}
+        <AppText variant="caption">{lastVisit}</AppText>
+      </View>
+      <Icon name="chevron-right" color={colors.primaryDeep} />
     </Card>
   )
 }
 
-const styles = StyleSheet.create({ card: { padding: space.md, gap: 2 } })
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: space.md,
+    paddingRight: space.xs,
+  },
+  text: { flex: 1, gap: 2 },
+})

@@ -35,7 +35,13 @@ export function TodayLine({ icon, tone, title, detail, onPress }: TodayLineProps
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: {
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingRight: space.xs,
+  },
   pressed: { opacity: 0.6 },
   square: { padding: space.sm, borderRadius: radii.card },
   text: { flex: 1 },

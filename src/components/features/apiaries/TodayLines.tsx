@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Chip, Row } from '@/components/ui'
+import { Chip, ChipRow } from '@/components/ui'
 import type { DayPlan } from '@/domain/apiaries/dayPlan'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { concernsOf } from '@/domain/search/concerns'
@@ -38,14 +38,15 @@ function DueLine({ row }: { row: Group<Reminder> }): ReactElement {
 function AttentionLine({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const outlook = useOutlook()
-  const concerns = concernsOf(hive, outlook).map(concern => concernName(concern, t))
+  const [first, ...others] = concernsOf(hive, outlook)
   const score = outlook.summaries.get(hive.id)?.latest?.score
+  const reason = first ? concernName(first, t) : t('score.value', { score })
   const name = outlook.hiveIndex.apiaryById.get(hive.data.apiaryId)?.data.name
   return (
     <TodayLine
       icon="heart-pulse"
       tone="bad"
-      title={concerns.join(' · ') || t('score.value', { score })}
+      title={others.length > 0 ? `${reason} +${others.length}` : reason}
       detail={t('common.pair', { name, value: hive.data.name })}
       onPress={() => router.push(`/hive/${hive.id}`)}
     />
@@ -72,7 +73,7 @@ export function TodayLines({ plan: { due, attention } }: { plan: DayPlan }): Rea
         <AttentionLine key={hive.id} hive={hive} />
       ))}
       {moreRows + moreHives > 0 && (
-        <Row>
+        <ChipRow>
           {moreRows > 0 && (
             <Chip
               label={t('reminders.more', { total: moreRows })}
@@ -85,7 +86,7 @@ export function TodayLines({ plan: { due, attention } }: { plan: DayPlan }): Rea
               onPress={openAttention}
             />
           )}
-        </Row>
+        </ChipRow>
       )}
     </>
   )

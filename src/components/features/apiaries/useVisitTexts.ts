@@ -6,14 +6,28 @@ import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { useSummaries } from '@/hooks/useSummaries'
 import { useAge } from '@/hooks/useToday'
 
-/** "Bring: 3 supers, feed for 5" and "Last visit: 9 days ago". Each is empty if there is nothing to say. */
-export function useVisitTexts(apiaryId: string): { bring: string; lastVisit: string } {
+/** Each is empty if there is nothing to say. */
+interface VisitTexts {
+  /** "Bring: 3 supers, feed for 5". */
+  bring: string
+  /** "Last visit: 9 days ago". */
+  lastVisit: string
+  /** "9 days ago". */
+  when: string
+}
+
+export function useVisitTexts(apiaryId: string): VisitTexts {
   const { t } = useTranslation()
   const age = useAge()
   const hiveIndex = useHiveIndex()
   const isComplete = useLogbook(state => state.isComplete)
   const things = useBringText(activeHives(hiveIndex, apiaryId).map(({ id }) => id))
   const at = lastVisitTo(hiveIndex.hivesByApiary.get(apiaryId), useSummaries())
-  const lastVisit = at ? t('today.lastVisit', { when: age(at) }) : t('today.noVisit')
-  return { bring: things && t('today.bring', { things }), lastVisit: isComplete ? lastVisit : '' }
+  const when = at && isComplete ? age(at) : ''
+  const lastVisit = at ? t('today.lastVisit', { when }) : t('today.noVisit')
+  return {
+    bring: things && t('today.bring', { things }),
+    lastVisit: isComplete ? lastVisit : '',
+    when,
+  }
 }

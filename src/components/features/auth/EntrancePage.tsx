@@ -73,10 +73,10 @@ const styles = StyleSheet.create({
     maxWidth: 440,
     alignSelf: 'center',
     justifyContent: 'center',
-    gap: space.sm,
+    gap: space.md,
     paddingHorizontal: space.xl,
   },
-  brand: { alignItems: 'center', gap: space.sm, marginBottom: space.sm },
+  brand: { alignItems: 'center', gap: space.sm },
   mark: { width: MARK, height: MARK, borderRadius: radii.notice },
   centred: { textAlign: 'center' },
 })

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Choice } from '@/components/ui'
+import { ChipRow, Choice } from '@/components/ui'
 import { space } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { CONCERNS } from '@/domain/search/concerns'
@@ -26,30 +26,26 @@ export function HealthFilters({ apiaryId, flag, byFlag }: HealthFiltersProps): R
   })
   return (
     <View style={styles.filters}>
-      <Choice
-        chip={{ active: !!apiaryId, style: styles.filter }}
-        label={t('health.apiary')}
-        options={[{ value: '', label: t('reports.allApiaries') }, ...apiaries]}
-        value={apiaryId}
-        onChange={apiary => router.setParams({ apiary })}
-      />
-      <Choice
-        chip={{ active: !!flag, style: styles.filter }}
-        label={t('health.flag')}
-        options={[{ value: '', label: t('hiveChoice.all') }, ...flags]}
-        value={flag}
-        onChange={chosen => router.setParams({ flag: chosen })}
-      />
+      <ChipRow>
+        <Choice
+          chip={{ active: !!apiaryId }}
+          label={t('health.apiary')}
+          options={[{ value: '', label: t('reports.allApiaries') }, ...apiaries]}
+          value={apiaryId}
+          onChange={apiary => router.setParams({ apiary })}
+        />
+        <Choice
+          chip={{ active: !!flag }}
+          label={t('health.flag')}
+          options={[{ value: '', label: t('hiveChoice.all') }, ...flags]}
+          value={flag}
+          onChange={chosen => router.setParams({ flag: chosen })}
+        />
+      </ChipRow>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingBottom: space.xs,
-  },
-  filter: { flexGrow: 1, flexShrink: 1, minWidth: '40%', justifyContent: 'space-between' },
+  filters: { paddingHorizontal: space.lg, paddingBottom: space.xs },
 })
