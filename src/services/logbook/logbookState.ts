@@ -36,6 +36,8 @@ export interface LogbookState {
   rejections: ReadonlyMap<string, Rejection>
   /** False while records are still to come from the server, so that what is held is not all. */
   isComplete: boolean
+  /** While summaries are being made again, as after an update. */
+  isSummarizing?: boolean
   download: Download | null
   /** All that is held is being sent again, because the server may lack some of it. */
   isResending: boolean
@@ -79,6 +81,11 @@ export interface Receipt {
 export function syncStateOfSave(state: LogbookState, { op, records }: Receipt): SyncState {
   const states = records.map(record => syncStateOf(state, { ...record, op }))
   return states.includes('error') ? 'error' : (states[0] ?? 'synced')
+}
+
+/** Whether the summaries tell of the whole account. */
+export function knowsEveryHive({ isComplete, isSummarizing }: LogbookState): boolean {
+  return isComplete && !isSummarizing
 }
 
 export function countWaiting({ waiting }: LogbookState): number {

@@ -111,11 +111,14 @@ export class OpApplier {
       const hiveId = hiveOfPartition(name)
       return hiveId && !summaries.has(hiveId)
     })
+    if (stale.length === 0) return
+    state.setState({ isSummarizing: true })
     while (stale.length > 0) {
       const step = stale.splice(0, HIVES_PER_REBUILD_STEP)
       await this.serially(async () => this.flush(await partitions.openReadable(step))).catch(
         logged('rebuilding summaries'),
       )
     }
+    state.setState({ isSummarizing: false })
   }
 }

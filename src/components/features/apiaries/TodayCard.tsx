@@ -5,6 +5,7 @@ import { AppText, Card, Icon } from '@/components/ui'
 import { space, tones } from '@/constants/theme'
 import type { DayPlan } from '@/domain/apiaries/dayPlan'
 import { useLogbook } from '@/hooks/useLogbook'
+import { knowsEveryHive } from '@/services/logbook/logbookState'
 import { NextVisit } from './NextVisit'
 import { ResumeRound, useLeftRound } from './ResumeRound'
 import { TodayLines } from './TodayLines'
@@ -13,7 +14,7 @@ export function TodayCard({ plan }: { plan: DayPlan }): ReactElement | null {
   const { t } = useTranslation()
   const round = useLeftRound()
   // Half an account would name the wrong apiary.
-  const isComplete = useLogbook(state => state.isComplete)
+  const isComplete = useLogbook(knowsEveryHive)
   if (!round && !isComplete) return null
   if (!round && !plan.next && plan.due.length + plan.attention.length === 0) {
     return (

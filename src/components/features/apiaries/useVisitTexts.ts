@@ -5,6 +5,7 @@ import { useBringText } from '@/hooks/useBringText'
 import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { useSummaries } from '@/hooks/useSummaries'
 import { useAge } from '@/hooks/useToday'
+import { knowsEveryHive } from '@/services/logbook/logbookState'
 
 /** Each is empty if there is nothing to say. */
 interface VisitTexts {
@@ -20,7 +21,7 @@ export function useVisitTexts(apiaryId: string): VisitTexts {
   const { t } = useTranslation()
   const age = useAge()
   const hiveIndex = useHiveIndex()
-  const isComplete = useLogbook(state => state.isComplete)
+  const isComplete = useLogbook(knowsEveryHive)
   const things = useBringText(activeHives(hiveIndex, apiaryId).map(({ id }) => id))
   const at = lastVisitTo(hiveIndex.hivesByApiary.get(apiaryId), useSummaries())
   const when = at && isComplete ? age(at) : ''
