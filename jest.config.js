@@ -1,6 +1,7 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' }
 const shared = { moduleNameMapper, modulePathIgnorePatterns: ['<rootDir>/(dist|.cache)/'] }
 
+const APP_TIMERS = '<rootDir>/test/support/appTimers.ts'
 const UNTRANSPILED =
   '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|uuid|@exodus/bytes'
 
@@ -10,7 +11,7 @@ const onPhone = platform => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
+  setupFilesAfterEnv: [APP_TIMERS, '<rootDir>/test/support/phoneSetup.ts'],
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED}))`],
 })
 
@@ -22,6 +23,7 @@ module.exports = {
       ...shared,
       displayName: 'node',
       testEnvironment: 'node',
+      setupFilesAfterEnv: [APP_TIMERS],
       transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
       testMatch: ['<rootDir>/{src,server,test}/**/*.test.ts'],
       moduleNameMapper: {

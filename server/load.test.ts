@@ -77,6 +77,14 @@ test('six progressive JPEGs of 52 megapixels take turns', async () => {
   expectPeakUnder(600)
 })
 
+test('such files of 12 MB each, from six accounts, are taken or told to retry', async () => {
+  const file = Buffer.concat([await hardestJpeg()], 12_000_000)
+  const accounts = []
+  while (accounts.length < 6) accounts.push(await photographer())
+  expectTakenOrBusy(await times(6, n => accounts[n].send(file)))
+  expectPeakUnder(600)
+})
+
 test.each(['/sync', '/photos'])(
   'stalled requests to %s hold up no other account, and free their room when they end',
   async path => {

@@ -11,7 +11,7 @@ import {
 import { tmpdir } from 'node:os'
 import path from 'node:path'
 import sharp from 'sharp'
-import { dependencies } from '../package.json'
+import { devDependencies } from '../package.json'
 import { EXPO_CLI, EXPO_ENVIRONMENT } from '../scripts/expo'
 
 // The Xcode and Gradle projects of a release, as Expo generates them. That needs neither SDK.
@@ -44,7 +44,7 @@ function purposeKeysNamedBy(name) {
 }
 
 test('iOS has a translated purpose string for every protected API that a linked module names', () => {
-  const keys = [...new Set(Object.keys(dependencies).flatMap(purposeKeysNamedBy))]
+  const keys = [...new Set(Object.keys(devDependencies).flatMap(purposeKeysNamedBy))]
   expect(keys).toContain('NSMotionUsageDescription')
   for (const text of [plist(), read('ios/BeekeepingLog/Supporting/pl.lproj/InfoPlist.strings')]) {
     expect(keys.filter(key => !text.includes(key))).toEqual([])

@@ -23,12 +23,13 @@ export interface CleanPhoto {
   thumbnail: Buffer
 }
 
-async function reencode(upload: Buffer): Promise<CleanPhoto> {
+async function reencode(upload: Buffer, isLarge: boolean): Promise<CleanPhoto> {
   const full = await sharp(upload, { limitInputPixels: MOST_PIXELS, failOn: 'error' })
     .rotate()
     .resize(STORED_SIDE, STORED_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
+    // Optimising saves a few percent of the file, for 60 MB more beside a large decoder.
+    .jpeg({ quality: 85, optimiseCoding: !isLarge })
     .toBuffer()
   const thumbnail = await sharp(full).resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).toBuffer()
   return { full, thumbnail }
@@ -37,7 +38,8 @@ async function reencode(upload: Buffer): Promise<CleanPhoto> {
 async function reencodeInTurn(upload: Buffer): Promise<CleanPhoto | null> {
   const { width, height, channels, isProgressive } = await sharp(upload).metadata()
   if (isProgressive && width * height * channels > MOST_HELD_SAMPLES) return null
-  return (width * height > STORED_SIDE ** 2 ? largeLane : smallLane)(reencode, upload)
+  const isLarge = width * height > STORED_SIDE ** 2
+  return (isLarge ? largeLane : smallLane)(reencode, upload, isLarge)
 }
 
 /** Upright JPEGs with no metadata; null for anything but a whole photo file of bounded size. */

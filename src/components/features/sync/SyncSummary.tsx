@@ -14,11 +14,13 @@ export function SyncSummary(): ReactElement {
   const { moment } = useFormats()
   const { logbook } = useSession()
   const { attempt, busy } = useAttempt()
-  const { outcome, lastSyncedAt } = useSyncStore()
+  const { outcome, lastSyncedAt, isAccountGone } = useSyncStore()
   const count = useLogbook(countWaiting)
   const photos = useLogbook(({ waitingPhotos }) => waitingPhotos?.size)
   const rejected = useLogbook(({ rejections }) => rejections.size)
   const isResending = useLogbook(state => state.isResending)
+  // "Nothing is waiting" would say that the records are safe on the server.
+  if (isAccountGone) return <ShareErrorLogButton />
   const [title, ...others] = [
     count && t('sync.waiting', { count }),
     photos && t('sync.photosWaiting', { count: photos }),
