@@ -3,7 +3,7 @@ const shared = { moduleNameMapper, modulePathIgnorePatterns: ['<rootDir>/(dist|.
 
 const APP_TIMERS = '<rootDir>/test/support/appTimers.ts'
 const UNTRANSPILED =
-  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|uuid|@exodus/bytes'
+  '(jest-)?react-native|@react-native|expo|@expo|@shopify/flash-list|standard-navigation|uuid|@exodus/bytes|ensure-string'
 
 const onPhone = platform => ({
   ...shared,
@@ -24,7 +24,7 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       setupFilesAfterEnv: [APP_TIMERS],
-      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|ensure-string)'],
       testMatch: ['<rootDir>/{src,server,test}/**/*.test.ts'],
       moduleNameMapper: {
         ...moduleNameMapper,

@@ -1,5 +1,5 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-browser.js'
-import { detect } from 'chardet'
+import '@/lib/textDecoder'
+import { ensureString } from 'ensure-string'
 import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate'
 import readWorkbook from 'read-excel-file/universal'
 import { downloadSchema, RECORDS_PATH } from '@/domain/import/download'
@@ -19,8 +19,8 @@ import { logError } from '../diagnostics/errorLog'
 
 export interface Spreadsheet extends SheetChoice {
   own: OwnWords
-  /** Of a text file. */
-  encoding?: string
+  /** A workbook has no encoding to choose. */
+  isText?: boolean
 }
 
 export interface Download {
@@ -29,7 +29,7 @@ export interface Download {
   files: Unzipped
 }
 
-const SAMPLE_BYTES = 32_000
+const HEAD_LENGTH = 32_000
 
 const isZip = (bytes: Uint8Array): boolean => strFromU8(bytes.subarray(0, 4), true) === 'PK\x03\x04'
 
@@ -48,12 +48,6 @@ function unzip(bytes: Uint8Array): Unzipped {
   return unzipSync(bytes)
 }
 
-/** Judged where the first accent is: all of a large file would take the library many seconds. */
-function encodingOf(bytes: Uint8Array): string {
-  const start = Math.max(0, bytes.findIndex(byte => byte > 0x7f) - SAMPLE_BYTES / 2)
-  return detect(bytes.subarray(start, start + SAMPLE_BYTES)) ?? 'UTF-8'
-}
-
 /** The app's own report puts a zero-width space before text that starts like a formula. */
 const cleaned = (cell: string): string => cell.replace(/\u200B|\0/g, '')
 
@@ -61,7 +55,7 @@ async function csvSheet(name: string, saved: string, own: OwnWords): Promise<She
   const { parseCsv } = await import('@/domain/reports/csv')
   const text = saved.replace(/\r\n?/g, '\n').replace(/([,;]) +(?="[^",;\n])/g, '$1')
   // The library is shown the header alone: a title or decimal commas would mislead it.
-  const lines = text.slice(0, SAMPLE_BYTES).split('\n', ROWS_ABOVE_HEADER)
+  const lines = text.slice(0, HEAD_LENGTH).split('\n', ROWS_ABOVE_HEADER)
   const header =
     lines[
       headerIndex(
@@ -104,7 +98,7 @@ async function zippedSheets(files: Unzipped, own: OwnWords): Promise<Sheet[]> {
   if (texts.length > 0) {
     return Promise.all(
       texts.map(([path, bytes]) =>
-        csvSheet(path.replace(/.*\/|\.\w+$/g, ''), legacyHookDecode(bytes, encodingOf(bytes)), own),
+        csvSheet(path.replace(/.*\/|\.\w+$/g, ''), ensureString(bytes), own),
       ),
     )
   }
@@ -129,23 +123,22 @@ const downloadIn = (json: string, files: Unzipped = {}): Download => ({
 async function read(
   bytes: Uint8Array,
   own: OwnWords,
-  chosen?: string,
+  encoding?: string,
 ): Promise<Spreadsheet | Download> {
   if (isZip(bytes)) {
     const files = unzip(bytes)
     const records = files[RECORDS_PATH]
-    if (records) return downloadIn(legacyHookDecode(records), files)
+    if (records) return downloadIn(ensureString(records), files)
     return { ...chooseSheets(await zippedSheets(files, own), own), own }
   }
-  if (String.fromCharCode(bytes[0] ?? 0) === '{') return downloadIn(legacyHookDecode(bytes))
+  if (String.fromCharCode(bytes[0] ?? 0) === '{') return downloadIn(ensureString(bytes))
   requireSize(bytes.length, SHEET_BYTES_LIMIT)
-  const encoding = chosen ?? encodingOf(bytes)
-  const text = legacyHookDecode(bytes, encoding)
+  const text = ensureString(bytes, { encoding })
   if (/^%PDF|[\x01-\x08]/.test(text.slice(0, 100))) throw new RejectedFile('unreadable')
-  return { ...chooseSheets([await csvSheet('', text, own)], own), own, encoding }
+  return { ...chooseSheets([await csvSheet('', text, own)], own), own, isText: true }
 }
 
-/** Tells a file's kind by its content. `encoding` is the keeper's, where the library's was wrong. */
+/** Tells a file's kind by its content. `encoding` is a code page that the keeper chose. */
 export async function openFile(
   bytes: Uint8Array,
   encoding?: string,

@@ -331,3 +331,8 @@ test.each([
 ])('rejects a file as %s', async (reason, file) => {
   await expect(openFile(file())).rejects.toMatchObject({ reason })
 })
+
+test('a file from a Polish Windows is read in the code page that the keeper chose', async () => {
+  const bytes = Buffer.from('Data;Ul;Uwagi\r\n13.05.2024;\xAF\xF3\xB3ty;ok', 'latin1')
+  expect(JSON.stringify((await openFile(bytes, 'windows-1250')).options)).toContain('Żółty')
+})

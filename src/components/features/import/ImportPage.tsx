@@ -16,6 +16,7 @@ import { SpreadsheetPreview } from './SpreadsheetPreview'
 interface Opened {
   file: PickedFile
   content: Spreadsheet | Download
+  encoding: string
 }
 
 export function ImportPage(): ReactElement {
@@ -26,12 +27,12 @@ export function ImportPage(): ReactElement {
   const isComplete = useLogbook(state => state.isComplete)
   const [opened, setOpened] = useState<Opened | RejectedFile | null>(null)
 
-  async function open(file: PickedFile | null, encoding?: string): Promise<void> {
+  async function open(file: PickedFile | null, encoding = ''): Promise<void> {
     if (!file) return
     dismissNotice()
     try {
       requireSize(file.size, FILE_BYTES_LIMIT)
-      setOpened({ file, content: await openFile(await file.read(), encoding) })
+      setOpened({ file, encoding, content: await openFile(await file.read(), encoding) })
     } catch (error) {
       if (!(error instanceof RejectedFile)) throw error
       setOpened(error)
@@ -39,12 +40,13 @@ export function ImportPage(): ReactElement {
   }
 
   if (opened && 'file' in opened) {
-    const { file, content } = opened
+    const { file, content, encoding } = opened
     const source = { file, onClose: () => setOpened(null) }
     if ('entries' in content) return <DownloadPreview source={source} download={content} />
     return (
       <SpreadsheetPreview
-        key={content.encoding}
+        key={encoding}
+        encoding={encoding}
         source={source}
         spreadsheet={content}
         onEncoding={encoding => attempt(() => open(file, encoding))}

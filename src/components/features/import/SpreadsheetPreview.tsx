@@ -8,27 +8,28 @@ import { SheetPreview } from './SheetPreview'
 interface SpreadsheetPreviewProps {
   source: Source
   spreadsheet: Spreadsheet
+  encoding: string
   onEncoding: (encoding: string) => void
 }
 
-/** Those in which Windows saves the app's languages, each with letters to know it by. */
-const ENCODINGS: Record<string, string> = {
-  'UTF-8': '',
-  'windows-1252': 'ä é ñ ç',
-  'windows-1250': 'ł ż ă ţ',
-  'windows-1254': 'ğ ş ı',
-  'windows-1253': 'α β γ',
-  'windows-1251': 'б ж ї',
-}
+/** A file does not name its Windows code page, so the keeper picks one by its letters. */
+const ENCODINGS = [
+  { value: '', label: 'Unicode, Windows-1252 (ä é ñ)' },
+  { value: 'windows-1250', label: 'Windows-1250 (ł ż ă)' },
+  { value: 'windows-1254', label: 'Windows-1254 (ğ ş ı)' },
+  { value: 'windows-1253', label: 'Windows-1253 (α β γ)' },
+  { value: 'windows-1251', label: 'Windows-1251 (б ж ї)' },
+]
 
 /** Settles how the file is opened: which sheet, and in what encoding. */
 export function SpreadsheetPreview({
   source,
   spreadsheet,
+  encoding,
   onEncoding,
 }: SpreadsheetPreviewProps): ReactElement {
   const { t } = useTranslation()
-  const { options, suggested, own, encoding } = spreadsheet
+  const { options, suggested, own, isText } = spreadsheet
   const [index, setIndex] = useState(suggested)
   const chosen = options[index ?? -1]
   const sheetChoice = options.length > 1 && (
@@ -54,13 +55,10 @@ export function SpreadsheetPreview({
       own={own}
       above={sheetChoice}
     >
-      {encoding && encoding !== 'ASCII' && (
+      {isText && (
         <Choice
           label={t('import.encoding')}
-          options={Object.entries({ [encoding]: '', ...ENCODINGS }).map(([value, letters]) => ({
-            value,
-            label: letters ? `${value} (${letters})` : value,
-          }))}
+          options={ENCODINGS}
           value={encoding}
           onChange={onEncoding}
         />
