@@ -25,7 +25,7 @@ export function SheetLine({ icon, text, title, children }: SheetLineProps): Reac
         style={({ pressed }) => [styles.line, pressed && styles.pressed]}
       >
         <Icon name={icon} size={20} color={colors.primary} />
-        <AppText variant="caption" color={colors.ink} numberOfLines={2} style={styles.text}>
+        <AppText variant="caption" color={colors.ink} numberOfLines={3} style={styles.text}>
           {text}
         </AppText>
         <Icon name="chevron-right" size={18} color={colors.outline} style={styles.chevron} />
