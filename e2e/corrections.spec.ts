@@ -38,6 +38,23 @@ test('a pack keeps a typed batch number that it lacks, and goes when the product
   await expect(batch).toHaveValue('')
 })
 
+test('a pack’s corrected name shows on its hive', async ({ page, keeper }) => {
+  const { hives, records } = anApiaryWithHives(1)
+  const pack = aPack('Apivra', 'L-77')
+  await keeper([
+    ...records,
+    pack,
+    aSpringTreatment(hives[0], { product: 'Apivra', purchaseId: pack.id }),
+  ])
+  await row(page, 'Orchard').waitFor()
+  await page.goto(`/medicines/${pack.id}`)
+  await field(page, 'Product').fill('Apivar')
+  await button(page, 'Save').click()
+  await button(page, 'Add purchase').waitFor()
+  await page.goto(`/hive/${hives[0].id}`)
+  await expect(row(page, 'Apivar')).toBeVisible()
+})
+
 test('a longer withdrawal reaches hives that were moved or deleted, and their reports', async ({
   page,
   keeper,

@@ -1,24 +1,31 @@
-import { randomUUID } from 'node:crypto'
 import { fieldStamp, mergeRecords, patchRecord } from '@/domain/records/merge'
-import { stampAfter, type AnyRecord } from '@/domain/records/record'
+import type { AnyRecord, Version } from '@/domain/records/record'
+
+/** Outranks that write, and none that came after it. */
+const justAfter = ({ updatedAt, writeId }: Version): Version => ({
+  updatedAt,
+  writeId: `${writeId}-`.slice(0, 100),
+})
 
 /**
  * The deletion of a rejected record, laid on its newest valid version. The fields that were never
- * accepted are written back, so that the deleting phone drops its values for them too.
+ * accepted are written back, so that the phone which sent them drops its values too.
  */
 export function withValidData(tombstone: AnyRecord, valid: AnyRecord): AnyRecord {
-  const { stamps, updatedAt, writeId } = tombstone
+  const { stamps } = tombstone
+  const deletion = { ...tombstone, data: valid.data }
   if (!stamps || stamps.base.writeId !== (valid.stamps?.base ?? valid).writeId) {
-    return { ...tombstone, data: valid.data, stamps: undefined }
+    return { ...deletion, stamps: undefined }
   }
   const merged = mergeRecords(valid, tombstone)
-  const unaccepted = Object.keys(stamps.fields).filter(
-    name => fieldStamp(merged, name).writeId !== fieldStamp(valid, name).writeId,
+  const unaccepted = Object.entries(stamps.fields).filter(
+    ([name]) => fieldStamp(merged, name).writeId !== fieldStamp(valid, name).writeId,
   )
-  const changes = Object.fromEntries(unaccepted.map(name => [name, valid.data[name]]))
-  // If another device did the deleting, the rejected edit may be the last write, and must be outranked.
-  const version = unaccepted.some(name => fieldStamp(tombstone, name).writeId === writeId)
-    ? { updatedAt: stampAfter(tombstone, 0), writeId: randomUUID() }
-    : { updatedAt, writeId }
-  return patchRecord({ ...tombstone, data: valid.data }, { changes }, version)
+  if (unaccepted.length === 0) return deletion
+  const writtenBack = unaccepted.reduce(
+    (record, [name, stamp]) =>
+      patchRecord(record, { changes: { [name]: valid.data[name] } }, justAfter(stamp)),
+    deletion,
+  )
+  return { ...writtenBack, ...justAfter(tombstone) }
 }

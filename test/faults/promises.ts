@@ -13,7 +13,7 @@ const inOrder = records => plain(records.map(toWire)).sort((a, b) => a.id.locale
 // Other facts never come back to a value that they had.
 const RECURRING = ['deleted', 'temperament']
 
-/** A confirmed value of a field stands unless a later write changed that field. An invalid one goes with a deletion. */
+/** A confirmed value of a field stands unless a later write changed that field. A deletion undoes an invalid write. */
 export function assertValuesStand(held, confirmed, { writes, now }, where) {
   // A fast clock's write counts from when it was truly made, unless its time has come on arrival.
   const earliest = write => (isAhead(write) ? near(write, -999) : rank(write.record))
@@ -26,7 +26,8 @@ export function assertValuesStand(held, confirmed, { writes, now }, where) {
     const others = writes.filter(it => it.record.id === record.id && it.record !== record)
     const later = others.filter(it => latest(it) > earliest(write))
     for (const [fact, value] of Object.entries(changed)) {
-      if (isSpoilt({ data: { [fact]: value } }) && others.some(it => it.changed.deleted)) continue
+      const spoils = it => isSpoilt({ data: { [fact]: it.changed[fact] } })
+      if ([write, ...later].some(spoils) && others.some(it => it.changed.deleted)) continue
       const gaveKept = it => fact in it.changed && it.changed[fact] === kept[fact]
       // A restored server cannot tell that an edit with almost the same time was laid on this one.
       const cameAgain = later.some(it => gaveKept(it) && isAhead(it) && it.comesAgain)
