@@ -46,3 +46,28 @@ describe.each([
     expect([isSetAside(), (await open(restarted)).origin]).toEqual([true, 'new'])
   })
 })
+
+test('a full inspection that could not be read is offered again after the one begun in its place', async () => {
+  const values = new Map()
+  let failing = false
+  const get = async keys => {
+    if (failing && keys.some(key => key.startsWith('device/'))) throw new Error('Busy')
+    return keys.map(key => values.get(key) ?? null)
+  }
+  const { logbook } = await startPhone(values, { get })
+  const open = () => openInspectionDraft(logbook, first, 'metric')
+  async function type(opened, notes) {
+    opened.keep({ step: 'queen', typed: { ...opened.draft.typed, notes } })
+    await idle()
+  }
+  await type(await open(), 'First')
+  failing = true
+  const blank = await open()
+  failing = false
+  await type(blank, 'Second')
+
+  const resumed = await open()
+  expect([blank.origin, resumed.draft.typed.notes]).toEqual(['unreadable', 'Second'])
+  await resumed.close('saved')
+  expect((await open()).draft.typed.notes).toBe('First')
+})

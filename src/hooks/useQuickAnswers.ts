@@ -5,14 +5,14 @@ import {
   withSpeech,
   type QuickAnswers,
 } from '@/domain/quickLog/answers'
-import { answersOf, entryOn, hasEntryOn, type Entry } from '@/domain/quickLog/entry'
+import { answersOf, entryOn, openEntryDay, type Entry } from '@/domain/quickLog/entry'
 import { hivePartition } from '@/services/logbook/partitionNames'
+import { useClockStore } from '@/stores/clockStore'
 import { answer } from '@/stores/quickLog/draftActions'
-import { useLogbook } from './useLogbook'
+import { useHiveSummary } from './useLogbook'
 import { usePartitions } from './usePartition'
 import { useQuickLog, useSpeechReader } from './useQuickLog'
 import { useSession } from './useSession'
-import { useToday } from './useToday'
 
 interface QuickAnswersView {
   /** What Save would leave: the unsaved answers, over today's entry if they add to one. */
@@ -31,11 +31,9 @@ const NONE: QuickAnswers = {}
 
 /** History is read only for a hive that was logged today, never on the way to the next one. */
 function useEntry(hiveId: string): Entry | null {
-  const today = useToday()
-  const logged = useLogbook(({ summaries }) => hasEntryOn(summaries.get(hiveId), today))
-  const day = useQuickLog(({ drafts }) =>
-    drafts[hiveId] ? drafts[hiveId].addsTo : logged ? today : undefined,
-  )
+  const summary = useHiveSummary(hiveId)
+  const openDay = useClockStore(({ now }) => openEntryDay(summary, now))
+  const day = useQuickLog(({ drafts }) => (drafts[hiveId] ? drafts[hiveId].addsTo : openDay))
   const [history] = usePartitions(day ? [hivePartition(hiveId)] : []).contents
   return day ? entryOn(history ?? [], day) : null
 }

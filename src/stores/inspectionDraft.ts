@@ -20,6 +20,8 @@ interface InspectionDraft {
   units: Units
   step: Step
   typed: InspectionTyped
+  /** One that could not be read when this was begun. It is offered again once this is closed. */
+  earlier?: InspectionDraft
 }
 
 const outline = z.object({ inspectionId: z.string(), startedAt: z.string(), typed: z.object({}) })
@@ -52,38 +54,43 @@ export async function openInspectionDraft(
 ): Promise<OpenDraft> {
   const storage = logbook.deviceOnly
   const [{ stored, unreadable, keep: write }, guided] = await Promise.all([
-    openDraftSlot<InspectionDraft>(logbook, INSPECTION_DRAFT_PREFIX + hiveId, outline),
+    openDraftSlot<InspectionDraft>(logbook, INSPECTION_DRAFT_PREFIX + hiveId, outline, found => {
+      draft.earlier = found
+      void store()
+    }),
     readJson<boolean>(storage, GUIDED_KEY).catch(logged('reading a preference', false)),
   ])
   const saved = stored ? await savedFromDraft(logbook, hiveId, stored) : []
-  const unfinished = saved.length > 0 ? null : stored
+  const unfinished = saved.length > 0 ? stored?.earlier : stored
   const blank = blankDraft(units)
   // A draft from an earlier release lacks the fields added since.
-  const draft = { ...blank, ...unfinished, typed: { ...blank.typed, ...unfinished?.typed } }
-  const markRow = (drafted: boolean): void => draftedHives(logbook).setState({ [hiveId]: drafted })
-  if (stored && !unfinished) {
-    markRow(false)
-    void write(null)
+  const draft: InspectionDraft = {
+    ...blank,
+    ...unfinished,
+    typed: { ...blank.typed, ...unfinished?.typed },
   }
   let closed = false
-  let touched = !!unfinished
+  let progress: Partial<InspectionDraft> | null = unfinished ? {} : null
+  function store(): Promise<void> {
+    const pending = progress && !closed ? { ...draft, ...progress } : (draft.earlier ?? null)
+    draftedHives(logbook).setState({ [hiveId]: !!pending })
+    return write(pending)
+  }
+  if (saved.length > 0) void store()
   return {
     draft,
     origin: unfinished ? 'resumed' : unreadable ? 'unreadable' : 'new',
     isOld: isFromEarlierVisit(Date.parse(draft.startedAt), Date.now()),
     firstTime: !guided,
-    isPending: () => touched && !closed,
-    keep(progress) {
-      touched = true
-      if (closed) return
-      markRow(true)
-      void write({ ...draft, ...progress })
+    isPending: () => !!progress && !closed,
+    keep(made) {
+      progress = made
+      if (!closed) void store()
     },
     async close(outcome) {
       closed = true
-      markRow(false)
       await Promise.allSettled([
-        write(null),
+        store(),
         outcome === 'saved' && writeJson(storage, GUIDED_KEY, true),
       ])
     },

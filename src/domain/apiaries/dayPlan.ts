@@ -44,7 +44,8 @@ function mostNeeded(
     add(data.apiaryId, WEIGHTS.attention, summaries.get(id)?.lastVisitAt)
   for (const { id, data } of activeHives(hiveIndex)) {
     const { work, lastVisitAt } = summaries.get(id) ?? {}
-    if (work?.jobs?.some(({ dueOn }) => !dueOn)) add(data.apiaryId, WEIGHTS.job, lastVisitAt)
+    if (work?.jobs?.some(({ dueOn }) => !dueOn))
+      add(data.apiaryId, WEIGHTS.job, latestOf([lastVisitAt, work.jobNotedAt]))
   }
   const greatest = Math.max(...needs.values())
   const visited = ({ id }: ApiaryRecord): number =>

@@ -6,11 +6,12 @@ import { notesIn, stampOf } from '../search/notes'
 import { latestOf } from '../time/newestFirst'
 import { summarizeTreatments, type TreatmentSummary } from '../treatments/summary'
 import { summarizeWarnings, type WarningSummary } from '../warnings/signs'
+import { ofPresentColony } from '../work/colony'
 import { itineraryOf, type Itinerary } from '../work/place'
 import { summarizeWork, type WorkSummary } from '../work/summary'
 
 /** Raise this when a summary's shape or rules change: devices then rebuild theirs. */
-export const SUMMARY_VERSION = 6
+export const SUMMARY_VERSION = 7
 
 /** All that lists need of a hive, so that they never read its history. Keep it small. */
 export interface HiveSummary extends InspectionSummary, WarningSummary {
@@ -33,7 +34,7 @@ export function summarizeHive(history: readonly AnyRecord[]): HiveSummary {
   const work = summarizeWork(history)
   return {
     ...inspections,
-    ...summarizeWarnings(history, inspections),
+    ...summarizeWarnings(ofPresentColony(history), inspections),
     lastVisitAt: latestOf([inspections.inspectedAt, work.workedAt]) ?? null,
     noteStamp: stampOf(notesIn(history)),
     work,

@@ -1,11 +1,13 @@
 import type { Inspection } from '../records/inspection'
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import { newestFirst } from '../time/newestFirst'
+import { ofPresentColony } from '../work/colony'
 import { standingFlags, type Flag } from './flags'
 import { healthScore, mitesPer100 } from './score'
 
 const NOTE_EXCERPT_LENGTH = 80
 
+/** The score, flags and mites are the present colony's. */
 export interface InspectionSummary {
   /** The latest inspection that has a scored part, and each rating as it was last given. */
   latest: { at: string; score: number; temperament?: number; strength?: number } | null
@@ -49,16 +51,18 @@ function latestScored(inspections: readonly Inspection[]): InspectionSummary['la
 
 export function summarizeInspections(history: readonly AnyRecord[]): InspectionSummary {
   const visits = visitsNewestFirst(history)
-  const inspections = liveOfType(visits, 'inspection').map(({ data }) => data)
-  const counted = visits.find(({ data }) => data.miteCount != null)?.data
+  const colony = ofPresentColony(visits)
+  const allInspections = liveOfType(visits, 'inspection')
+  const inspections = liveOfType(colony, 'inspection').map(({ data }) => data)
+  const counted = colony.find(({ data }) => data.miteCount != null)?.data
   const noted = visits.find(({ data }) => data.notes)?.data
   const lastMites = counted ? { at: counted.at, per100: mitesPer100(counted) ?? 0 } : null
   return {
     latest: latestScored(inspections),
-    inspectedAt: inspections[0]?.at ?? null,
+    inspectedAt: allInspections[0]?.data.at ?? null,
     flags: standingFlags(inspections, lastMites?.per100),
     lastNote: noted?.notes ? { at: noted.at, text: excerpt(noted.notes) } : null,
     lastMites,
-    inspectionCount: inspections.length,
+    inspectionCount: allInspections.length,
   }
 }

@@ -31,6 +31,19 @@ test('speech never overrides a tapped answer, or one that a tap took back', () =
   })
 })
 
+test.each([
+  [{}, { feed: 'syrup', amount: 2 }],
+  [{ feed: 'syrup' }, { feed: 'syrup', amount: 2 }],
+  [{ feed: 'fondant' }, { feed: 'fondant', amount: null }],
+  [
+    { feed: null, amount: null },
+    { feed: null, amount: null },
+  ],
+])('"two litres of syrup" and a tap on the feed %j give %j', (tapped, fed) => {
+  const spoken = { work: { fed: { feed: 'syrup', amount: 2 } } }
+  expect(withSpeech({ work: { fed: tapped } }, spoken)).toEqual({ work: { fed } })
+})
+
 test('queenless covers the queen’s row until it is unticked or a later tap contradicts it', () => {
   const seen = { queen: 'yes', eggsSeen: true }
   const queenless = withAnswer(seen, { queenless: true })

@@ -11,7 +11,7 @@ export type JobKey = ActionKind | 'other'
 interface JobDetails {
   text?: string
   /** Counted from the day of the visit. */
-  inDays?: number
+  inDays?: number | null
 }
 
 /** What the keeper has entered for one hive. An absent answer was not given; null takes one back. */
@@ -46,12 +46,34 @@ export function chosen<K extends string, V>(map?: Partial<Record<K, V | null>>):
   return Object.entries(map ?? {}).filter(([, value]) => value) as [K, V][]
 }
 
+function defined<T extends object>(values: T): T {
+  return Object.fromEntries(Object.entries(values).filter(([, it]) => it !== undefined)) as T
+}
+
+/** A bare "fed" keeps the amount given before it. Another kind of feed does not. */
+export function withDetails<T extends WorkDetails & JobDetails>(earlier: T, later: T): T {
+  const isOtherFeed = earlier.amount && later.feed && later.feed !== earlier.feed
+  return { ...earlier, ...(isOtherFeed && { amount: null }), ...defined(later) }
+}
+
+type Choices<T> = Partial<Record<string, T | null>>
+
+function withChoices<T extends WorkDetails & JobDetails>(
+  earlier: Choices<T> = {},
+  later: Choices<T>,
+): Choices<T> {
+  const merged = Object.entries(later).map(([key, details]) => {
+    const under = earlier[key]
+    return [key, under && details ? withDetails(under, details) : details]
+  })
+  return { ...earlier, ...Object.fromEntries(merged) }
+}
+
 /** Lays later answers over earlier ones. Any sign of a queen takes "queenless" back. */
 export function withAnswer(answers: QuickAnswers, change: QuickAnswers): QuickAnswers {
-  const given = Object.entries(change).filter(([, value]) => value !== undefined)
-  const next: QuickAnswers = { ...answers, ...Object.fromEntries(given) }
-  if (change.work) next.work = { ...answers.work, ...change.work }
-  if (change.jobs) next.jobs = { ...answers.jobs, ...change.jobs }
+  const next = { ...answers, ...defined(change) }
+  if (change.work) next.work = withChoices(answers.work, change.work)
+  if (change.jobs) next.jobs = withChoices(answers.jobs, change.jobs)
   if (change.ticked) next.ticked = { ...answers.ticked, ...change.ticked }
   const mayHaveQueen = change.eggsSeen || (change.queen && change.queen !== 'no')
   if (answers.queenless && !change.queenless && mayHaveQueen) next.queenless = null

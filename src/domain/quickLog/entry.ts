@@ -5,9 +5,12 @@ import type { Inspection, QueenAnswer, QueenStatus } from '../records/inspection
 import { liveOfType, type AnyRecord, type RecordOf } from '../records/record'
 import type { ActionKind } from '../records/work'
 import { dayOf, daysBetween } from '../time/days'
-import { actionsNewestFirst } from '../work/actions'
+import { latestOf } from '../time/newestFirst'
+import { actionsNewestFirst, isVisit } from '../work/actions'
+import { ofPresentColony } from '../work/colony'
 import { standingJobs } from '../work/jobs'
 import { chosen, inEffect, type JobKey, type QuickAnswers } from './answers'
+import { isFromEarlierVisit } from './staleness'
 
 /** What one day's visit to a hive is stored as: the newest record of each kind. */
 export interface Entry {
@@ -19,18 +22,24 @@ export interface Entry {
 
 export type Findings = Omit<Inspection, 'hiveId' | 'at' | 'mode' | 'notes'>
 
-/** These are not shown as work: a count and a note have their own places, and a move is no visit. */
-const NOT_WORK: ActionKind[] = ['mite_count', 'note', 'moved']
+/** These are not shown as work: a count and a note have their own places. */
+const NOT_WORK: ActionKind[] = ['mite_count', 'note']
 
 const ANSWER_FOR: Partial<Record<QueenStatus, QueenAnswer>> = { seen: 'yes', not_seen: 'no' }
 
-/** A visit made before the hive was moved is over: the next one is in another place. */
-export function hasEntryOn(summary: HiveSummary | undefined, day: string): boolean {
-  const at = summary?.lastVisitAt
-  return !!at && dayOf(at) === day && Date.parse(at) >= (summary.itinerary.moves?.at(-1)?.[0] ?? 0)
+/**
+ * The day of the entry that an answer given now would add to. A move or a death ends an entry: the
+ * next one is in another place, or of another colony.
+ */
+export function openEntryDay(summary: HiveSummary | undefined, now: number): string | undefined {
+  const at = Date.parse(latestOf([summary?.lastVisitAt, summary?.work.jobNotedAt]) ?? '')
+  if (!summary || !at || isFromEarlierVisit(at, now) || dayOf(at) > dayOf(now)) return undefined
+  const [movedAt = 0] = summary.itinerary.moves?.at(-1) ?? []
+  return at < movedAt || at <= Date.parse(summary.work.diedAt ?? '') ? undefined : dayOf(at)
 }
 
-export function entryOn(history: readonly AnyRecord[], day: string): Entry {
+export function entryOn(wholeHistory: readonly AnyRecord[], day: string): Entry {
+  const history = ofPresentColony(wholeHistory)
   const actions = actionsNewestFirst(history)
   const standing = new Set(
     standingJobs(
@@ -44,7 +53,7 @@ export function entryOn(history: readonly AnyRecord[], day: string): Entry {
   const inspection = inspectionsNewestFirst(history).find(({ data }) => belongs(data.at))
   const entry: Entry = { day, inspection, actions: {}, jobs: {} }
   for (const action of actions) {
-    if (belongs(action.data.at)) entry.actions[action.data.kind] ??= action
+    if (isVisit(action.data) && belongs(action.data.at)) entry.actions[action.data.kind] ??= action
   }
   for (const job of liveOfType(history, 'job')) {
     const { kind, createdAt } = job.data
@@ -75,12 +84,15 @@ export function answersOf({ day, inspection, actions, jobs }: Entry): QuickAnswe
     ...(inspection && answersOfInspection(inspection.data)),
     ...(miteCount != null && { miteCount, sampleBees }),
     work: Object.fromEntries(
-      work.map(([kind, { data }]) => [kind, { amount: data.amount, feed: data.feed }]),
+      work.map(([kind, { data }]) => [
+        kind,
+        { amount: data.amount ?? null, feed: data.feed ?? null },
+      ]),
     ),
     jobs: Object.fromEntries(
       chosen(jobs).map(([key, { data }]) => [
         key,
-        { text: data.text, inDays: data.dueOn ? daysBetween(day, data.dueOn) : undefined },
+        { text: data.text, inDays: data.dueOn ? daysBetween(day, data.dueOn) : null },
       ]),
     ),
   }

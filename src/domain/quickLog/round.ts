@@ -119,9 +119,19 @@ export function resumed(round: Round, active: string[], summaries: HiveSummaries
   return isInspected(round, current, summaries) ? moveOn(followed, current, summaries) : followed
 }
 
-/** The hives with any record of the round's day, however and wherever it was made. */
+/** The hives visited on the round's day, on any device. A job counts only if noted on this walk. */
 export function loggedHives(round: Round, summaries: HiveSummaries): Set<string> {
-  return new Set(round.hiveIds.filter(id => isDuring(round, summaries.get(id)?.lastVisitAt)))
+  function isLogged(id: string): boolean {
+    const { lastVisitAt, work } = summaries.get(id) ?? {}
+    if (isDuring(round, lastVisitAt)) return true
+    return isDuring(round, work?.jobNotedAt) && round.done.includes(id)
+  }
+  return new Set(round.hiveIds.filter(isLogged))
+}
+
+/** Neither inspected that day nor saved on this walk, whatever work was recorded beforehand. */
+export function isUnwalked(round: Round, hiveId: string, summaries: HiveSummaries): boolean {
+  return !isDuring(round, summaries.get(hiveId)?.inspectedAt) && !round.done.includes(hiveId)
 }
 
 /** The order for next time: saved hives as they were walked, the others where they stood. */

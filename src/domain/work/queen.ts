@@ -16,5 +16,6 @@ export function settlesQueenYear({ kind, queenYear }: Action): boolean {
 
 /** From the colony's story, or else as typed for the hive. */
 export function queenYearOf(hive: Hive, work: WorkSummary | undefined): number | null {
+  if (hive.status === 'dead') return null
   return work?.queen ? work.queen.year : (hive.queenYear ?? null)
 }

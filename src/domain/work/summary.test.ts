@@ -136,3 +136,31 @@ test('a dated job is a reminder, is notified once, and stays due until it is don
   expect(jobs(upcomingReminders, '2027-02-11')).toEqual([])
   expect(jobs(dueReminders, '2027-03-20')).toHaveLength(2)
 })
+
+test('a new colony inherits nothing from the one that died, unless the death is deleted', () => {
+  const death = did('died', 30)
+  const before = [
+    anInspection(hive, { at: daysAgo(60), queenStatus: 'not_seen', strength: 5 }),
+    anInspection(hive, { at: death.data.at, queenStatus: 'queenless', strength: 1, miteCount: 30 }),
+    did('super_added', 90),
+    did('requeened', 90, { queenYear: 2025 }),
+    aJob(hive, { kind: 'fed', createdAt: daysAgo(60) }),
+    aJob(hive, { text: 'Scorch the box', createdAt: death.data.at }),
+  ]
+  const { latest, flags, signs, lastMites, work, inspectionCount } = summarizeHive([
+    ...before,
+    death,
+  ])
+  expect({ latest, flags, signs, lastMites, supers: work.supers, queen: work.queen }).toEqual({
+    latest: null,
+    flags: [],
+    lastMites: null,
+  })
+  expect([inspectionCount, work.jobs]).toMatchObject([2, [{ text: 'Scorch the box' }]])
+  expect(summarizeHive([...before, death, did('super_added', 1)]).work.supers).toBe(1)
+  expect(summarizeHive([...before, { ...death, deletedAt: daysAgo(0) }])).toMatchObject({
+    flags: ['queenless', 'mites'],
+    signs: [{ kind: 'weakening' }, { kind: 'noQueen' }],
+    work: { supers: 1, queen: { year: 2025 } },
+  })
+})

@@ -2,14 +2,18 @@ import { liveOfType, type AnyRecord } from '../records/record'
 import type { Action } from '../records/work'
 import { latestOf } from '../time/newestFirst'
 import { actionsNewestFirst, isVisit } from './actions'
+import { lastDeathAt, ofPresentColony } from './colony'
 import { summarizeFeed, type FeedSummary } from './feed'
 import { standingJobs, type StandingJob } from './jobs'
 import { settlesQueenYear } from './queen'
 
 /** What does not apply is undefined, and so takes no room in storage. */
 export interface WorkSummary {
-  /** When work was last done, or a job noted or ticked. A move or a death is no visit. */
+  /** When work was last done, or a job ticked. A move or a death is no visit. */
   workedAt?: string
+  /** When the newest standing job was noted, which may have been indoors. */
+  jobNotedAt?: string
+  diedAt?: string
   /** Undefined until one is recorded as added or removed. */
   supers?: number
   /** Read it with `queenYearOf`. */
@@ -36,7 +40,7 @@ function supersOn(actions: readonly Action[]): number | undefined {
 function lastWorked(history: readonly AnyRecord[], actions: readonly Action[]): string | undefined {
   return latestOf([
     actions.find(isVisit)?.at,
-    ...liveOfType(history, 'job').flatMap(({ data }) => [data.createdAt, data.doneAt]),
+    ...liveOfType(history, 'job').map(({ data }) => data.doneAt),
   ])
 }
 
@@ -44,13 +48,19 @@ const unlessEmpty = <T>(list: T[]): T[] | undefined => (list.length > 0 ? list :
 
 export function summarizeWork(history: readonly AnyRecord[]): WorkSummary {
   const actions = actionsNewestFirst(history).map(({ data }) => data)
-  const queen = actions.find(settlesQueenYear)
+  const colony = ofPresentColony(history)
+  const ownActions = colony === history ? actions : actionsNewestFirst(colony).map(it => it.data)
+  const queen = ownActions.find(settlesQueenYear)
+  const jobs = standingJobs(colony, actions)
+  const noted = liveOfType(colony, 'job').filter(({ id }) => jobs.some(job => job.id === id))
   return {
     workedAt: lastWorked(history, actions),
-    supers: supersOn(actions),
+    jobNotedAt: latestOf(noted.map(({ data }) => data.createdAt)),
+    diedAt: lastDeathAt(history),
+    supers: supersOn(ownActions),
     queen: queen && { year: queen.queenYear ?? null },
     feed: summarizeFeed(actions),
-    jobs: unlessEmpty(standingJobs(history, actions)),
+    jobs: unlessEmpty(jobs),
     otherHiveIds: unlessEmpty([
       ...new Set(actions.flatMap(({ otherHiveId }) => otherHiveId ?? [])),
     ]),

@@ -5,6 +5,7 @@ import type { AnyRecord } from '@/domain/records/record'
 import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tags/tagCode'
 import type { ApiaryRecord, HiveRecord } from '@/domain/hives/hiveIndex'
 import { actionsNewestFirst } from '@/domain/work/actions'
+import { ofPresentColony } from '@/domain/work/colony'
 import { settlesQueenYear } from '@/domain/work/queen'
 import { randomBytes } from '../device/random'
 import { editedRecord, newRecord } from './recordWrites'
@@ -41,10 +42,12 @@ export function editedHive(
   const now = { hiveId: hive.id, at: new Date().toISOString() }
   const queen =
     queenYear !== undefined &&
-    actionsNewestFirst(history).find(({ data }) => settlesQueenYear(data))
+    actionsNewestFirst(ofPresentColony(history)).find(({ data }) => settlesQueenYear(data))
+  // The year typed for a colony that died is not that of the next one's queen.
+  const restocked = hive.data.status === 'dead' && status === 'active'
   const records: AnyRecord[] = queen
     ? [editedRecord(hive, others), editedRecord(queen, { queenYear })]
-    : [editedRecord(hive, changes)]
+    : [editedRecord(hive, restocked ? { queenYear: null, ...changes } : changes)]
   if (apiaryId !== hive.data.apiaryId) {
     const route = { fromApiaryId: hive.data.apiaryId, toApiaryId: apiaryId }
     records.push(newRecord('action', { ...now, kind: 'moved', ...route }))

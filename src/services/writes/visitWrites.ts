@@ -4,6 +4,7 @@ import {
   QUESTIONS,
   unanswered,
   withAnswer,
+  withDetails,
   type JobKey,
   type QuickAnswers,
 } from '@/domain/quickLog/answers'
@@ -20,7 +21,7 @@ import {
 } from '@/domain/records/record'
 import type { RecordType } from '@/domain/records/registry'
 import type { Action, ActionKind } from '@/domain/records/work'
-import { addDays, dayOf } from '@/domain/time/days'
+import { addDays } from '@/domain/time/days'
 import { cleanNotes } from '@/domain/typing/notes'
 import type { Story } from '@/domain/work/effects'
 import type { KeptPhoto } from '../device/camera'
@@ -106,7 +107,7 @@ function workRecords(
     // A job noted after today's work of its kind asks for that work again.
     const stored = ticked.some(({ data }) => data.kind === kind) ? undefined : entry.actions[kind]
     if (!details) return stored && details === null ? deletedAction(stored, story) : []
-    if (stored) return editedRecord(stored, details)
+    if (stored) return editedRecord(stored, withDetails<Partial<Action>>(stored.data, details))
     return newAction({ hiveId, at, kind, ...details }, story, partOf(visit, kind))
   })
   return [...actions, ...ticked.map(job => editedRecord(job, { doneAt: at }))]
@@ -120,8 +121,9 @@ function jobRecords(visit: Visit): AnyRecord[] {
     const stored = noted && !answers.ticked?.[noted.id] ? noted : undefined
     if (!details) return stored ? deletedRecord(stored) : []
     const text = cleanNotes(details.text ?? stored?.data.text ?? '')
-    const dueOn = details.inDays === undefined ? null : addDays(dayOf(at), details.inDays)
-    if (stored) return editedRecord(stored, { text, dueOn })
+    const { inDays } = details
+    const dueOn = inDays == null ? null : addDays(entry.day, inDays)
+    if (stored) return editedRecord(stored, inDays === undefined ? { text } : { text, dueOn })
     const job = { hiveId, kind: key === 'other' ? null : key, text, dueOn, createdAt: at }
     return newJob(job, partOf(visit, `job-${key}`))
   })

@@ -1,6 +1,5 @@
 import { withAnswer, type QuickAnswers } from '@/domain/quickLog/answers'
-import { hasEntryOn } from '@/domain/quickLog/entry'
-import { dayOf } from '@/domain/time/days'
+import { openEntryDay } from '@/domain/quickLog/entry'
 import { forgetPhotoFile } from '@/services/attachments/photoCache'
 import { keepPhoto, recoverShot, takePhoto, type Shot } from '@/services/device/camera'
 import { newId } from '@/services/device/random'
@@ -26,9 +25,8 @@ export function todaysDraft(quickLog: QuickLog, hiveId: string): Draft {
   const draft = quickLog.state.getState().drafts[hiveId]
   if (draft) return draft
   const touchedAt = Date.now()
-  const today = dayOf(touchedAt)
-  const logged = hasEntryOn(quickLog.logbook.state.getState().summaries.get(hiveId), today)
-  return { inspectionId: newId(), answers: {}, touchedAt, addsTo: logged ? today : undefined }
+  const addsTo = openEntryDay(quickLog.logbook.state.getState().summaries.get(hiveId), touchedAt)
+  return { inspectionId: newId(), answers: {}, touchedAt, addsTo }
 }
 
 function reviseDraft(

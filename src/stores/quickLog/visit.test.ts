@@ -12,10 +12,11 @@ import {
 } from '@test/support/quickLog'
 import { aHive, aJob, anAction, anApiary, anInspection, daysAgo } from '@test/support/records'
 import { takingBack } from '@/domain/quickLog/answers'
-import { loggedHives } from '@/domain/quickLog/round'
+import { isUnwalked, loggedHives } from '@/domain/quickLog/round'
 import { tickOf } from '@/domain/quickLog/ticks'
 import { addDays, dayOf } from '@/domain/time/days'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
+import { editedHive } from '@/services/writes/hiveWrites'
 import { editedRecord } from '@/services/writes/recordWrites'
 import { addPhoto, answer, discardOldDraft, startAnother } from './draftActions'
 import { offeredUndo } from './quickLogState'
@@ -202,6 +203,42 @@ describe('today’s entry', () => {
     expect(await counts()).toEqual([2, undefined])
   })
 
+  test('keeps a job’s date when the job is spoken again, and no amount of another feed', async () => {
+    const phone = await inRound()
+    await phone.log({ work: { fed: { feed: 'syrup', amount: 2 } }, jobs: { split: { inDays: 7 } } })
+    await phone.log({ work: { fed: { feed: 'fondant' } }, jobs: { split: {} } })
+    expect(dataOf(await phone.saved('action'))).toMatchObject([{ feed: 'fondant', amount: null }])
+    expect(phone.summary().work.jobs).toMatchObject([{ dueOn: addDays(dayOf(Date.now()), 7) }])
+  })
+
+  test('is still open a few minutes after midnight, and not in the morning', async () => {
+    const eve = addDays(dayOf(Date.now()), 1)
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse(`${eve}T23:55`))
+    const phone = await inRound()
+    await phone.log({ ...ANSWERS, checkNextVisit: true })
+    clock.mockReturnValue(Date.parse(`${addDays(eve, 1)}T00:05`))
+    await phone.log({ strength: 5 })
+    expect(phone.summary()).toMatchObject({
+      inspectionCount: 1,
+      flags: ['checkNextVisit'],
+      latest: { strength: 5 },
+    })
+    clock.mockReturnValue(Date.parse(`${addDays(eve, 1)}T09:00`))
+    await phone.log(ANSWERS)
+    expect(phone.summary()).toMatchObject({ inspectionCount: 2, flags: [] })
+  })
+
+  test('ends with a death, so that a colony housed that day has an entry and a queen of its own', async () => {
+    const phone = await inRound([editedRecord(hive, { queenYear: 2025 })])
+    const stored = () => hiveIndexOf(phone.logbook.state.getState()).hiveById.get(first)
+    await phone.log({ ...ANSWERS, queenless: true, work: { died: {} } })
+    await phone.logbook.commit(editedHive(stored(), { status: 'active' }, []))
+    jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 1000)
+    await phone.log({ ...ANSWERS, strength: 2 })
+    expect(phone.summary()).toMatchObject({ inspectionCount: 2, latest: { strength: 2 } })
+    expect(stored().data).toMatchObject({ status: 'active', queenYear: null })
+  })
+
   test('ends when the hive is moved', async () => {
     const other = anApiary()
     const move = anAction(hive, 'moved', { fromApiaryId: other.id, toApiaryId: apiary.id })
@@ -282,6 +319,19 @@ test('drafts that could not be read at start-up are not written over', async () 
 })
 
 describe('rounds', () => {
+  test('count a job only if it is noted on the walk, and tell work beforehand from a visit', async () => {
+    const indoors = aJob(hive, { kind: 'fed', createdAt: daysAgo(0) })
+    const phone = await inRound([indoors, anAction(hives[1], 'fed')])
+    const unwalked = () =>
+      [first, second].filter(id =>
+        isUnwalked(roundOf(phone), id, phone.logbook.state.getState().summaries),
+      )
+    expect([loggedIn(phone), unwalked()]).toEqual([[second], [first, second]])
+    expect(phone.summary().lastVisitAt).toBeNull()
+    await phone.log({ jobs: { split: {} } })
+    expect([loggedIn(phone), unwalked()]).toEqual([[first, second], [second]])
+  })
+
   test('in two apiaries can each be resumed', async () => {
     const other = anApiary()
     const phone = await inRound([other, aHive(other)])

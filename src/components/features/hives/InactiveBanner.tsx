@@ -6,7 +6,7 @@ import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
-import { editedRecord } from '@/services/writes/recordWrites'
+import { editedHive } from '@/services/writes/hiveWrites'
 import { notify, notifyFailure } from '@/stores/noticeStore'
 
 export function InactiveBanner({ hive }: { hive: HiveRecord }): ReactElement | null {
@@ -18,10 +18,10 @@ export function InactiveBanner({ hive }: { hive: HiveRecord }): ReactElement | n
   if (status === 'active') return null
 
   function reactivate(): void {
-    const revived = editedRecord(hive, { status: 'active' })
-    if (wouldClash(hiveIndex, hive.id, revived.data))
+    const revival = { status: 'active' } as const
+    if (wouldClash(hiveIndex, hive.id, { ...hive.data, ...revival }))
       notify({ failed: true, text: t('invalid.nameTaken') })
-    else if (mayAddHives(1)) save([revived]).catch(notifyFailure)
+    else if (mayAddHives(1)) save(editedHive(hive, revival, [])).catch(notifyFailure)
   }
 
   return (

@@ -37,7 +37,7 @@ export function JobsPanel({ hive, show }: PanelProps): ReactElement {
       label: workText.job({ kind, text: '' }),
       checked: !!noted,
       onPress() {
-        give({ jobs: { [kind]: noted && !redated ? null : { ...noted, inDays } } })
+        give({ jobs: { [kind]: noted && !redated ? null : { inDays: inDays ?? null } } })
         close()
       },
     }

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveRow, PagedGrid } from '@/components/glove'
-import type { Round } from '@/domain/quickLog/round'
+import { isUnwalked, type Round } from '@/domain/quickLog/round'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useLoggedHives } from '@/hooks/useLoggedHives'
+import { useSummaries } from '@/hooks/useSummaries'
 import { raiseShield } from '@/stores/shieldStore'
 import { RoundScanPanel } from '../scan/RoundScanPanel'
 import { PanelTitle } from './PanelTitle'
@@ -23,6 +24,8 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
   const { hiveById } = useHiveIndex()
   const hives = round.hiveIds.flatMap(id => hiveById.get(id) ?? [])
   const logged = useLoggedHives(round)
+  const summaries = useSummaries()
+  const isDone = (id: string): boolean => logged.has(id) && !isUnwalked(round, id, summaries)
   const [scanning, setScanning] = useState(false)
 
   function showCamera(shown: boolean): void {
@@ -49,8 +52,8 @@ export function JumpPanel({ round, onJump }: JumpPanelProps): ReactElement {
         startAt={round.hiveIds.indexOf(round.current ?? '')}
         buttonFor={({ id, data: { name } }) => ({
           label: name,
-          name: logged.has(id) ? `${name}, ${t('round.logged')}` : name,
-          checked: logged.has(id),
+          name: isDone(id) ? `${name}, ${t('round.logged')}` : name,
+          checked: isDone(id),
           size: name.length > 18 ? 13 : 17,
           inset: name.length > SHORT_NAME,
           lines: 3,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { fittingSize, GloveButton, GloveText, PagedGrid, useGloveWidth } from '@/components/glove'
 import { tones } from '@/constants/theme'
-import type { Round } from '@/domain/quickLog/round'
+import { isUnwalked, type Round } from '@/domain/quickLog/round'
 import { needsAttention, warningsOf } from '@/domain/warnings/warnings'
 import { useLoggedHives } from '@/hooks/useLoggedHives'
 import { useQuickLog } from '@/hooks/useQuickLog'
@@ -40,11 +40,12 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
   const drafts = useQuickLog(state => state.drafts)
   const unsaved = round.hiveIds.filter(id => holdsAnswers(drafts[id]))
   const missed = round.hiveIds.filter(id => !logged.has(id))
+  const uninspected = [...logged].filter(id => isUnwalked(round, id, outlook.summaries))
   const troubled = round.hiveIds.filter(id => {
     const hive = hiveById.get(id)
     return hive && needsAttention(hive, outlook)
   })
-  const unsettled = new Set([...missed, ...unsaved, ...troubled])
+  const unsettled = new Set([...missed, ...unsaved, ...troubled, ...uninspected])
   const hives = [...new Set([...unsettled, ...round.hiveIds])].flatMap(id => hiveById.get(id) ?? [])
   const columns = hives.every(({ data }) => data.name.length <= SHORT_NAME) ? 2 : 1
   const title = t('round.doneCount', { done: logged.size, total: round.hiveIds.length })
@@ -57,6 +58,7 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
     const reasons = [
       !logged.has(hiveId) && t('round.missed'),
       holdsAnswers(drafts[hiveId]) && t('hive.unsaved'),
+      uninspected.includes(hiveId) && t('round.notInspected'),
       lowScore && t('score.value', { score: latest?.score }),
       ...flags.map(flag => t(`flag.${flag}`)),
       ...warnings.map(({ kind }) => t(`warning.name.${kind}`)),
@@ -71,6 +73,11 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
         {title}
       </GloveText>
       <Tally text={t('round.missedCount', { total: missed.length })} />
+      {uninspected.length > 0 && (
+        <Tally
+          text={t('common.pair', { name: t('round.notInspected'), value: uninspected.length })}
+        />
+      )}
       <Tally
         text={t('round.attentionCount', { total: troubled.length })}
         color={troubled.length > 0 ? tones.bad.text : undefined}

@@ -7,6 +7,7 @@ import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
 import { addPhoto, startAnother } from '@/stores/quickLog/draftActions'
+import { openRound } from '@/stores/quickLog/quickLogState'
 import type { PanelProps } from './panels'
 
 const TOOLS = 5
@@ -18,6 +19,8 @@ export function ToolRow({ hive, show }: Pick<PanelProps, 'hive' | 'show'>): Reac
   const latest = useHiveSummary(hive.id)?.latest
   const hasPhoto = useQuickLog(({ drafts }) => !!drafts[hive.id]?.photo)
   const photoLost = useQuickLog(({ failure }) => failure === 'photo') && !hasPhoto
+  // Feeding the whole apiary first must not cost the round its "Same as last".
+  const isAhead = useQuickLog(state => openRound(state)?.done.includes(hive.id) === false)
   const given = (label: string, has: boolean): Omit<GloveButtonProps, 'onPress'> => ({
     abreast: TOOLS,
     label,
@@ -26,7 +29,7 @@ export function ToolRow({ hive, show }: Pick<PanelProps, 'hive' | 'show'>): Reac
   })
   return (
     <GloveRow>
-      {entry ? (
+      {entry && (entry.inspection || !isAhead) ? (
         <GloveButton
           abreast={TOOLS}
           icon="plus"

@@ -42,7 +42,7 @@ function DetailRow({ hiveId }: { hiveId: string }): ReactElement | null {
       label={t('work.feedKind')}
       options={FEEDS.map(value => ({ value, label: t(`work.feed.${value}`) }))}
       value={details.feed}
-      onChange={feed => feed !== details.feed && give({ work: { fed: { feed, amount: null } } })}
+      onChange={feed => give({ work: { fed: { feed } } })}
     />
   ) : (
     <GloveChoice
@@ -58,18 +58,23 @@ function DetailRow({ hiveId }: { hiveId: string }): ReactElement | null {
 export function WorkPanel({ hive, show }: PanelProps): ReactElement {
   const { t } = useTranslation()
   const workText = useWorkText()
-  const { answers, give } = useQuickAnswers(hive.id)
+  const { answers, unsaved, saved, give } = useQuickAnswers(hive.id)
   const lastFeed = useHiveSummary(hive.id)?.work.feed?.last[0]
 
   function record(kind: ActionKind, details: WorkDetails | null): void {
     give({ work: { [kind]: details } })
     show('answers')
   }
+  /** A misheard amount that was dropped must not come back with its work. */
+  function detailsFor(kind: ActionKind): WorkDetails {
+    const wasDropped = unsaved.work?.[kind] === null
+    return saved.work?.[kind] ?? (wasDropped ? { feed: null, amount: null } : {})
+  }
   const tiles = KINDS.map((kind): GloveButtonProps => ({
     ...workTile(kind),
     label: t(`work.kind.${kind}`),
     checked: !!answers.work?.[kind],
-    onPress: () => record(kind, answers.work?.[kind] ? null : {}),
+    onPress: () => record(kind, answers.work?.[kind] ? null : detailsFor(kind)),
   }))
   const sameFeed: GloveButtonProps | undefined = lastFeed && {
     icon: 'history',

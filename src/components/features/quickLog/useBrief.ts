@@ -13,7 +13,7 @@ import { useWarnings } from '@/hooks/useWarnings'
 import { useWorkText } from '@/hooks/useWorkText'
 
 interface Brief {
-  /** When the hive was last inspected, or that today's entry is showing. */
+  /** When the hive was last inspected, or that today's inspection is showing. */
   visited: string
   warnings: string[]
   /** Its supers and its queen. */
@@ -57,12 +57,16 @@ export function useBrief(hive: HiveRecord): Brief {
   }
 
   function noteWords({ at, text }: NonNullable<typeof lastNote>): string {
-    if (dayOf(at) === (entry?.day ?? (inspectedAt && dayOf(inspectedAt)))) return text
+    if (inspectedAt && dayOf(at) === dayOf(inspectedAt)) return text
     return t('common.pair', { name: `${t('work.kind.note')} (${age(at)})`, value: text })
   }
 
   return {
-    visited: entry ? t('round.alreadyLogged') : inspectedAt ? age(inspectedAt) : t('age.never'),
+    visited: entry?.inspection
+      ? t('round.alreadyLogged')
+      : inspectedAt
+        ? age(inspectedAt)
+        : t('age.never'),
     warnings: [
       ...flags.map(flag => t(`flag.${flag}`)),
       ...early,

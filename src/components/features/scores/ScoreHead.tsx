@@ -8,6 +8,7 @@ import { healthScore } from '@/domain/inspection/score'
 import type { VisitRecord } from '@/domain/inspection/summary'
 import { liveOfType } from '@/domain/records/record'
 import { dayOf } from '@/domain/time/days'
+import { ofPresentColony } from '@/domain/work/colony'
 import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { listed } from '@/lib/timelineText'
@@ -53,7 +54,7 @@ export function ScoreHead({ hive, visits }: ScoreHeadProps): ReactElement {
   const seenAt = latest?.at ?? summary?.inspectedAt
   // The card gives that visit's age already.
   const isOfLastVisit = seenAt && dayOf(seenAt) === dayOf(summary?.lastVisitAt ?? seenAt)
-  const [scored, before] = liveOfType(latest ? visits : [], 'inspection').filter(
+  const [scored, before] = liveOfType(latest ? ofPresentColony(visits) : [], 'inspection').filter(
     ({ data }) => healthScore(data) !== null,
   )
   const previous = before && healthScore(before.data)
