@@ -21,11 +21,12 @@ const [hive] = hives
 const did = (kind, age, data = {}) => anAction(hive, kind, { at: daysAgo(age), ...data })
 const blank = { queenStatus: null, temperament: null, strength: null }
 
-test('an action needs only its kind, and changes no score', () => {
+test('an action needs only its kind, and none but a death changes the score', () => {
   const visit = anInspection(hive, { at: daysAgo(9) })
   const actions = ACTION_KINDS.map(kind => did(kind, 1))
   expect([...actions, aJob(hive)].map(rejectionReason).filter(Boolean)).toEqual([])
-  expect(summarizeHive([visit, ...actions]).latest).toEqual(summarizeHive([visit]).latest)
+  const work = actions.filter(({ data }) => data.kind !== 'died')
+  expect(summarizeHive([visit, ...work]).latest).toEqual(summarizeHive([visit]).latest)
 })
 
 test('the score is that of the latest inspection with a scored part', () => {

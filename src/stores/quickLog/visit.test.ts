@@ -108,8 +108,12 @@ describe('one Save, one Undo', () => {
     const status = () => hiveIndexOf(phone.logbook.state.getState()).hiveById.get(first).data.status
     for (const job of before.work.jobs) answer(phone.quickLog, first, tickOf(job))
     await phone.log({ ...ANSWERS, work: { died: {} }, jobs: { other: { text: 'Scorch the box' } } })
-    const after = { work: { supers: 1, jobs: [{ text: 'Scorch the box' }] }, inspectionCount: 1 }
+    const after = { work: { jobs: [{ text: 'Scorch the box' }] }, inspectionCount: 1 }
     expect(phone.logbook.state.getState().waiting.size).toBe(1)
+    expect(dataOf(await phone.saved('action'))).toMatchObject([
+      { kind: 'super_added' },
+      { kind: 'died' },
+    ])
     expect([phone.summary(), status()]).toMatchObject([after, 'dead'])
 
     followHives(phone.quickLog, apiary.id)
