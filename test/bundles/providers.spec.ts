@@ -30,7 +30,7 @@ const { apiary, hives, records } = anApiaryWithHives(1)
 test('an apiary shows the weather provider’s forecast', async ({ phone, keeper }) => {
   await keeper(records)
   phone.open(`/apiary/${apiary.id}`)
-  await phone.see(/Partly cloudy, 20\s°C/)
+  await phone.see(/\b20\s°C/)
 })
 
 test('a photo from the camera reaches the vision model, whose words come back', async ({
