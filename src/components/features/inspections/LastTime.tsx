@@ -43,7 +43,7 @@ export function LastTime({ earlier, fields, bare }: LastTimeProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.xs },
+  line: { flexDirection: 'row', gap: space.xs, marginVertical: -2 },
   icon: { marginTop: 1 },
   text: { flex: 1, fontSize: 14, lineHeight: 20 },
 })
