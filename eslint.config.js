@@ -41,6 +41,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['{app,src/components}/**'],
+    ignores: ['src/components/ui/Pressable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'react-native', importNames: ['Pressable'], message: 'Use components/ui.' },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react', 'react-*', 'expo*', 'node:*'] }],

@@ -1,6 +1,6 @@
 import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react'
-import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
-import { Icon, type IconName } from '@/components/ui'
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native'
+import { Icon, Pressable, type IconName } from '@/components/ui'
 import { colors, glove, radii, tones } from '@/constants/theme'
 import { GloveText } from './GloveText'
 import { fittingSize } from './textFit'
@@ -12,8 +12,6 @@ const ROLL_ALLOWANCE = 40
 const MARK_SIZE = 18
 const ICON_SIZE = 24
 const MOST_ABREAST = 5
-// The web lights a button 50 ms late, as a quick tap ends. Its save would wait for the next frame.
-const LIGHT_AT_ONCE = Platform.select({ web: { delayPressIn: 0 } })
 
 export interface GloveButtonProps {
   label: string
@@ -75,7 +73,6 @@ const Face = memo(function Face(props: GloveButtonProps): ReactElement {
       disabled={disabled}
       onPress={press}
       pressRetentionOffset={ROLL_ALLOWANCE}
-      {...LIGHT_AT_ONCE}
       style={({ pressed }) => [
         styles.button,
         share ? { flex: share, minWidth } : styles.square,

@@ -4,6 +4,7 @@ import { ActivityIndicator, TouchableRipple } from 'react-native-paper'
 import { colors, radii, sizes, space, tones } from '@/constants/theme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
+import { LIGHT_AT_ONCE } from './Pressable'
 
 const LOOKS = {
   primary: { ground: colors.primary, text: colors.white },
@@ -33,6 +34,7 @@ export function Button(props: ButtonProps): ReactElement {
       borderless
       disabled={disabled || busy}
       onPress={onPress}
+      {...LIGHT_AT_ONCE}
       style={[styles.button, { backgroundColor: ground }, disabled && styles.disabled, style]}
     >
       <>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { colors, radii, space } from '@/constants/theme'
 import { AppText } from './AppText'
+import { Pressable } from './Pressable'
 
 interface CardProps {
   title?: string

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { colors, fonts, radii, sizes, space, tones } from '@/constants/theme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
+import { Pressable } from './Pressable'
 
 interface ChipProps {
   label: string

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { colors } from '@/constants/theme'
 import { AppText } from './AppText'
 import { Chip } from './Chip'
@@ -9,6 +9,7 @@ import { Icon } from './Icon'
 import { Options, type OptionsProps } from './Options'
 import { Row } from './Row'
 import { Sheet } from './Sheet'
+import { Pressable } from './Pressable'
 
 export type ChoiceProps<T> = OptionsProps<T> &
   FieldNote & {

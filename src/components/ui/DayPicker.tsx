@@ -2,13 +2,14 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import dayjs from 'dayjs'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, Pressable } from 'react-native'
+import { Platform } from 'react-native'
 import { dayOf } from '@/domain/time/days'
 import { useFormats } from '@/hooks/useFormats'
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { FieldFrame, type FieldNote } from './FieldFrame'
 import { Sheet } from './Sheet'
+import { Pressable } from './Pressable'
 
 export interface DayPickerProps extends FieldNote {
   label: string

@@ -1,12 +1,13 @@
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { colors, glove, radii, space } from '@/constants/theme'
 import { useLogbook } from '@/hooks/useLogbook'
 import { syncStateOfSave, type Receipt } from '@/services/logbook/logbookState'
 import { useNoticeStore } from '@/stores/noticeStore'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
+import { Pressable } from './Pressable'
 
 function SaveProgress({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation()

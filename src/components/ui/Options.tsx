@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { colors, radii, sizes, space } from '@/constants/theme'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
+import { Pressable } from './Pressable'
 
 export interface Option<T> {
   value: T

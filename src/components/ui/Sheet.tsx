@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, radii, sizes, space } from '@/constants/theme'
 import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { AppText } from './AppText'
 import { RoundButton } from './RoundButton'
 import { Row } from './Row'
+import { Pressable } from './Pressable'
 
 interface SheetProps {
   title: string

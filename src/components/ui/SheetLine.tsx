@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { Pressable, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { colors, sizes, space } from '@/constants/theme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { Sheet } from './Sheet'
+import { Pressable } from './Pressable'
 
 interface SheetLineProps {
   icon: IconName

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { colors, sizes } from '@/constants/theme'
 import { AppText } from './AppText'
 import type { Option } from './Options'
+import { Pressable } from './Pressable'
 
 interface ViewSwitchProps<T> {
   options: readonly Option<T>[]

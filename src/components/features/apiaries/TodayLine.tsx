@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
-import { AppText, Icon, type IconName } from '@/components/ui'
+import { StyleSheet, View } from 'react-native'
+import { AppText, Icon, Pressable, type IconName } from '@/components/ui'
 import { colors, fonts, radii, sizes, space, tones, type Tone } from '@/constants/theme'
 
 interface TodayLineProps {

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/ui'
+import { StyleSheet, View } from 'react-native'
+import { AppText, Pressable } from '@/components/ui'
 import { colors, fonts, sizes, space } from '@/constants/theme'
 import { useFormats } from '@/hooks/useFormats'
 import type { StoredRecord } from '@/services/logbook/logbookState'
