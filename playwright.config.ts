@@ -6,6 +6,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   // A shared CI machine can stall a browser. A test that needs the retry is reported as flaky.
   retries: process.env.CI ? 1 : 0,

@@ -4,7 +4,18 @@ import { aPhoto, comb, download, upload } from '@test/support/photos'
 import { noCoverage, startVisionDouble, startWeatherDouble } from '@test/support/providers'
 import { createAccount } from '@test/support/account'
 import { anInspection, aSettings, anApiaryWithHives, daysAgo } from '@test/support/records'
-import { answer, button, goOffline, heading, row, screenshot, shown, signIn } from './support/app'
+import {
+  answer,
+  button,
+  goOffline,
+  goOnline,
+  heading,
+  returnToApp,
+  row,
+  screenshot,
+  shown,
+  signIn,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 
 const photo = page => page.getByRole('img', { name: 'Inspection photo' })
@@ -65,7 +76,7 @@ test('check 11: a photo saved offline is pending, and online its findings appear
   await expect(shown(page, 'Analysis pending')).toBeVisible()
   await expect(photo(page)).toBeVisible()
   await screenshot(page, 'viewer-pending')
-  await page.context().setOffline(false)
+  await goOnline(page)
   await expect(shown(page, 'The photo looks blurred')).toBeVisible({ timeout: 40_000 })
   await expect(shown(page, 'not been checked for brood, queen, mites or disease')).toBeVisible()
   await screenshot(page, 'viewer-findings')
@@ -95,6 +106,7 @@ test('a server restored from an older backup gets its photo file back', async ({
     'delete from pictures; delete from analyses; delete from records; delete from heads',
   )
   database.close()
+  await returnToApp(page)
   const status = async () => (await download(server.url, account, id)).status
   await expect.poll(status, { timeout: 60_000 }).toBe(200)
 })
@@ -192,7 +204,7 @@ withProviders(
     await expect(shown(page, 'Last forecast:')).toBeVisible()
     await screenshot(page, 'apiary-weather-offline')
     await button(page, 'Close').click()
-    await page.context().setOffline(false)
+    await goOnline(page)
     await row(page, 'Hive 1').click()
     await expect(shown(page, /^Rain, \d+ °F, wind 5 mph/)).toBeVisible({ timeout: 40_000 })
     await screenshot(page, 'hive-weather')

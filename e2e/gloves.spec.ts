@@ -10,7 +10,17 @@ import {
   daysAgo,
   record,
 } from '@test/support/records'
-import { button, checkbox, field, goOffline, option, row, screenshot, shown } from './support/app'
+import {
+  button,
+  checkbox,
+  field,
+  goOffline,
+  goOnline,
+  option,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 import { gloveFaults } from './support/gloveAudit'
 import { wordsIn } from './support/languages'
@@ -203,7 +213,7 @@ for (const [language, width, height] of CASES) {
     await page.getByRole('button', { name: /^Hive 2,/ }).click()
     const second = records.find(({ data }) => data.name === 'Hive 2')
     await account.push([record('hive', { ...second.data, status: 'archived' }, { id: second.id })])
-    await page.context().setOffline(false)
+    await goOnline(page)
     await expect(page.getByRole('status')).toContainText(t('quickLog.gone.archived'), {
       timeout: 30_000,
     })

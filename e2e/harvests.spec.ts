@@ -1,6 +1,17 @@
 import { aBatch, aHarvest, aSpringTreatment } from '@test/support/honey'
 import { aSettings, anApiaryWithHives } from '@test/support/records'
-import { button, choose, field, goOffline, heading, row, screenshot, shown } from './support/app'
+import {
+  button,
+  choose,
+  field,
+  goOffline,
+  goOnline,
+  heading,
+  returnToApp,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 import { confirmDelete, dayField, fill, signInAsPro } from './support/honey'
 
@@ -116,11 +127,12 @@ test('two offline devices get sequential numbers, and a late treatment warns', a
   await button(page, 'Back').click()
 
   for (const [index, device] of devices.entries()) {
-    await device.context().setOffline(false)
+    await goOnline(device)
     await expect(heading(device, `Batch 2025-00${index + 1}`)).toBeVisible()
   }
   await expect(shown(page, 'was harvested on')).toHaveCount(0)
   await account.push([aSpringTreatment(hives[0])])
+  await returnToApp(page)
   await expect(shown(page, 'inside the withdrawal period of Apivar')).toBeVisible({
     timeout: 60_000,
   })

@@ -5,6 +5,7 @@ import {
   button,
   field,
   goOffline,
+  goOnline,
   heading,
   option,
   row,
@@ -106,7 +107,6 @@ test('check 4: queen seen, brood, strength and temperament 5, and 0.5 mites per 
 
 test('an unfinished inspection and its photos survive a restart offline, and are deleted together', async ({
   page,
-  context,
   keeper,
 }) => {
   const account = await keeper(anApiaryWithHives(1).records)
@@ -140,7 +140,7 @@ test('an unfinished inspection and its photos survive a restart offline, and are
   await expect(shown(page, 'Contact your bee inspector')).toBeVisible()
   await screenshot(page, 'inspection')
 
-  await context.setOffline(false)
+  await goOnline(page)
   await expect.poll(() => account.pull('photo'), { timeout: 40_000 }).toHaveLength(2)
   await button(page, 'Delete inspection').click()
   await button(page, 'Delete').click()

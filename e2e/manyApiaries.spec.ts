@@ -6,6 +6,7 @@ import {
   field,
   fromMenu,
   goOffline,
+  goOnline,
   heading,
   row,
   screenshot,
@@ -90,7 +91,7 @@ test('an apiary goes into one batch with no retyping', async ({ page, server }) 
   }
   await expect(shown(page, /^20.0 kg$/)).toBeVisible()
   await screenshot(page, 'batch-of-an-apiary')
-  await page.context().setOffline(false)
+  await goOnline(page)
   await pulled(account, 'harvest', ({ data }) =>
     [data.batchId, data.at, data.honeyType].join(),
   ).toEqual(Array(3).fill(`${batch.id},2025-06-10,Wildflower`))

@@ -6,6 +6,7 @@ import {
   choose,
   field,
   goOffline,
+  goOnline,
   option,
   row,
   screenshot,
@@ -31,7 +32,7 @@ async function sync(...devices) {
     const pulled = device.waitForResponse(
       reply => reply.url().includes('/sync?') && reply.request().method() === 'GET',
     )
-    await device.context().setOffline(false)
+    await goOnline(device)
     await (await pulled).finished()
     await device.context().setOffline(true)
   }

@@ -7,6 +7,7 @@ import {
   choose,
   field,
   goOffline,
+  goOnline,
   heading,
   row,
   screenshot,
@@ -105,7 +106,7 @@ test('Pro lapses offline, and all 40 hives can still be logged', async ({ page, 
   }
   await button(page, 'Finish').waitFor()
   await account.call('DELETE', '/billing/local')
-  await page.context().setOffline(false)
+  await goOnline(page)
   await expect
     .poll(async () => (await account.pull('inspection')).length, { timeout: 30_000 })
     .toBe(40)

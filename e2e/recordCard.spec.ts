@@ -9,7 +9,17 @@ import {
   record,
 } from '@test/support/records'
 import { addDays } from '@/domain/time/days'
-import { button, choose, field, heading, option, row, screenshot, shown } from './support/app'
+import {
+  button,
+  choose,
+  field,
+  goOnline,
+  heading,
+  option,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { pdfText, printFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
 import { signInAsPro } from './support/honey'
@@ -202,9 +212,9 @@ test('a hive that two offline devices moved ends where the later date took it', 
     await button(phone, 'Save').click()
     await heading(phone, 'Orchard').waitFor()
   }
-  await page.context().setOffline(false)
+  await goOnline(page)
   await expect.poll(() => account.pull('action')).toHaveLength(1)
-  await other.context().setOffline(false)
+  await goOnline(other)
   await expect
     .poll(async () => (await account.pull('action')).map(({ data }) => data.at.slice(0, 10)).sort())
     .toEqual(['2025-08-01', '2025-08-10'])

@@ -1,5 +1,5 @@
 import { anApiaryWithHives, anInspection, daysAgo } from '@test/support/records'
-import { answer, button, option, row, screenshot, shown } from './support/app'
+import { answer, button, option, returnToApp, row, screenshot, shown } from './support/app'
 import { cutShort } from './support/deviceStore'
 import { downloadFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
@@ -33,6 +33,7 @@ test('a damaged store repairs itself with no tap, sends what waited, and says so
   await screenshot(page, 'repairing')
 
   await page.context().unroute(isSync)
+  await returnToApp(page)
   await expect(shown(page, 'was damaged, and has been repaired')).toBeVisible()
   await expect(row(page, 'Orchard')).toContainText('3 hives')
   await screenshot(page, 'repaired')

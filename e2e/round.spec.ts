@@ -1,6 +1,17 @@
 import sharp from 'sharp'
 import { anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
-import { answer, button, field, goOffline, heading, option, row, shown } from './support/app'
+import {
+  answer,
+  button,
+  field,
+  goOffline,
+  goOnline,
+  heading,
+  option,
+  returnToApp,
+  row,
+  shown,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 import { chosen, countTaps, startRound, stopTime } from './support/round'
 
@@ -44,7 +55,7 @@ test('20 hives take 81 taps offline, through a kill, and reach a second device',
   await expect(shown(phone, 'Waiting to sync: 20')).toBeVisible()
   expect(taps.count).toBe(81)
 
-  await context.setOffline(false)
+  await goOnline(phone)
   await expect(shown(phone, 'Everything is synced')).toBeVisible({ timeout: 30_000 })
   expect(await account.pull('inspection')).toHaveLength(20)
   const other = await secondDevice(account)
@@ -220,6 +231,7 @@ test('a hive logged in this round says so, until the round has grown stale', asy
   await expect(page.getByTestId('brief')).toContainText('Already logged')
 
   await page.clock.setSystemTime(daysAgo(-7))
+  await returnToApp(page)
   await expect(button(page, 'Start round')).toBeVisible({ timeout: 30_000 })
   await expect(button(page, 'Undo')).toHaveCount(0)
   await button(page, 'Start round').click()

@@ -1,5 +1,15 @@
 import { anApiaryWithHives } from '@test/support/records'
-import { answer, button, field, goOffline, option, row, screenshot, shown } from './support/app'
+import {
+  answer,
+  button,
+  field,
+  goOffline,
+  goOnline,
+  option,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 
 test('settings changed offline are kept and then synced', async ({ page, keeper }) => {
@@ -25,7 +35,7 @@ test('settings changed offline are kept and then synced', async ({ page, keeper 
 
   await page.reload()
   await expect(button(page, 'Hemisphere: South')).toBeVisible()
-  await page.context().setOffline(false)
+  await goOnline(page)
   await expect
     .poll(async () => (await account.pull('settings'))[0].data, { timeout: 30_000 })
     .toMatchObject({
@@ -68,7 +78,7 @@ test('an undone save earns no badge, and one earned offline is announced and dat
   await expect(shown(page, /^Earned/)).toHaveText(['Earned 10 Jun 2026'])
   await expect(shown(page, '2 of 3')).toBeVisible()
   await screenshot(page, 'badges')
-  await page.context().setOffline(false)
+  await goOnline(page)
   await expect
     .poll(() => account.pull('badge'), { timeout: 30_000 })
     .toMatchObject([

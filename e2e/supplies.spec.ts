@@ -1,6 +1,6 @@
 import { createAccount } from '@test/support/account'
 import { anApiary, aSettings } from '@test/support/records'
-import { button, field, goOffline, row, screenshot, shown, signIn } from './support/app'
+import { button, field, goOffline, goOnline, row, screenshot, shown, signIn } from './support/app'
 import { expect, test } from './support/fixtures'
 
 const task = (page, name) => page.getByRole('checkbox', { name, exact: true })
@@ -66,7 +66,6 @@ test('check 8: a southern apiary counts down to 1 May, with a checklist of its o
 
 test('inventory is added, edited and deleted offline, and marks low stock', async ({
   page,
-  context,
   keeper,
 }) => {
   const account = await keeper([aSettings(), anApiary()])
@@ -103,7 +102,7 @@ test('inventory is added, edited and deleted offline, and marks low stock', asyn
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
   await expect(row(page, 'Sugar')).toBeVisible()
   await expect(row(page, 'Fondant')).toHaveCount(0)
-  await context.setOffline(false)
+  await goOnline(page)
   await expect
     .poll(async () => (await account.pull('inventoryItem')).map(({ data }) => data))
     .toEqual([{ name: 'Sugar', category: '', qty: 5, unit: 'kg', lowAt: 5 }])

@@ -1,6 +1,15 @@
 import { createAccount } from '@test/support/account'
 import { aHive, anApiary, anInspection, anApiaryWithHives, daysAgo } from '@test/support/records'
-import { answer, button, goOffline, row, screenshot, shown, signIn } from './support/app'
+import {
+  answer,
+  button,
+  goOffline,
+  returnToApp,
+  row,
+  screenshot,
+  shown,
+  signIn,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 
 const deleted = record => ({ ...record, deletedAt: daysAgo(0) })
@@ -110,6 +119,7 @@ test('a first download shows progress, survives a restart and allows logging', a
   await expect(shown(page, 'Downloading your records: 1,000 of 1,500')).toBeVisible()
 
   await page.context().unroute(laterPages)
+  await returnToApp(page)
   await expect(shown(page, 'Downloading')).toHaveCount(0, { timeout: 30_000 })
   expect(await account.pull('inspection')).toHaveLength(1497)
 })

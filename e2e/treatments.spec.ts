@@ -1,7 +1,17 @@
 import { readFileSync } from 'node:fs'
 import { anApiaryWithHives, anInspection } from '@test/support/records'
 import { aJuneTreatment } from '@test/support/treatments'
-import { button, field, goOffline, heading, row, screenshot, shown } from './support/app'
+import {
+  button,
+  field,
+  goOffline,
+  goOnline,
+  heading,
+  returnToApp,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { expect, test } from './support/fixtures'
 
 const day = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true })
@@ -42,7 +52,7 @@ for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
       const file = readFileSync(await (await download).path(), 'utf8')
       expect(file.match(/DTSTART.*/g)).toEqual(['DTSTART;VALUE=DATE:20240615'])
 
-      await page.context().setOffline(false)
+      await goOnline(page)
       await expect
         .poll(() => account.pull('treatment'), { timeout: 40_000 })
         .toMatchObject([
@@ -146,6 +156,7 @@ test('reminders show in the app, follow a sync and open their hive or apiary', a
     ...hives.map(hive => aJuneTreatment(hive, 2024)),
     anInspection(hives[1], { at: '2024-06-14T12:00:00Z', swarmCells: true }),
   ])
+  await returnToApp(page)
   await expect(button(page, '2 reminders due')).toBeVisible({ timeout: 60_000 })
   await screenshot(page, 'reminders-due')
   await button(page, '2 reminders due').click()

@@ -7,6 +7,7 @@ import {
   choose,
   field,
   heading,
+  returnToApp,
   row,
   screenshot,
   shown,
@@ -88,6 +89,7 @@ test('a new device says that records are to come, and exports nothing until they
   await expect(shown(page, 'still downloading, so this would leave some out')).toBeVisible()
 
   await page.context().unroute(laterPages)
+  await returnToApp(page)
   await expect
     .poll(async () => (await storedValues(page))[`${account.userId}/meta`])
     .toContain('"isComplete":true')
@@ -111,6 +113,7 @@ test('onboarding never takes the place of an open form', async ({ page, server }
   await field(page, 'Apiary name').fill('Moor')
   const pulled = page.waitForResponse(/\/photos\/missing/)
   await page.context().unroute(isSync)
+  await returnToApp(page)
   await pulled
   await expect(field(page, 'Apiary name')).toHaveValue('Moor')
 })

@@ -5,6 +5,7 @@ import {
   button,
   checkbox,
   goOffline,
+  goOnline,
   heading,
   option,
   row,
@@ -71,7 +72,7 @@ test('a walk of 16 hives with work and jobs takes 85 taps offline, and a second 
   await screenshot(page, 'visit-summary')
   expect(taps.count).toBe(85)
 
-  await context.setOffline(false)
+  await goOnline(page)
   await expect(shown(page, 'Everything is synced')).toBeVisible({ timeout: 30_000 })
   const stored = await Promise.all(['inspection', 'action', 'job'].map(type => account.pull(type)))
   expect(stored.map(({ length }) => length)).toEqual([16, 5, 2])

@@ -2,7 +2,17 @@ import Papa from 'papaparse'
 import sharp from 'sharp'
 import { anApiary, anApiaryWithHives, anInspection, daysAgo } from '@test/support/records'
 import { dayOf } from '@/domain/time/days'
-import { button, choose, field, goOffline, heading, row, screenshot, shown } from './support/app'
+import {
+  button,
+  choose,
+  field,
+  goOffline,
+  goOnline,
+  heading,
+  row,
+  screenshot,
+  shown,
+} from './support/app'
 import { downloadFrom } from './support/documents'
 import { expect, test } from './support/fixtures'
 
@@ -23,7 +33,6 @@ async function deleteEntry(page, title) {
 
 test('feeding 30 hives takes 6 taps from the list of apiaries, and changes no score', async ({
   page,
-  context,
   keeper,
 }) => {
   const { hives, records } = anApiaryWithHives(30)
@@ -55,7 +64,7 @@ test('feeding 30 hives takes 6 taps from the list of apiaries, and changes no sc
   await begin(page, 'Fed')
   await expect(field(page, 'Amount per hive (L)')).toHaveValue('2.5')
 
-  await context.setOffline(false)
+  await goOnline(page)
   await expect.poll(async () => (await account.pull('action')).length).toBe(30)
   const fed = (await account.pull('action')).map(
     ({ data }) => `${data.hiveId} ${data.kind} ${data.amount}`,

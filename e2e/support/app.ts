@@ -31,6 +31,15 @@ export async function goOffline(page) {
   await page.context().setOffline(true)
 }
 
+/** A return to the app makes it sync at once, so that no test waits for a poll or a retry. */
+export const returnToApp = page =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+
+export async function goOnline(page) {
+  await page.context().setOffline(false)
+  await returnToApp(page)
+}
+
 export async function choose(page, name, choice) {
   await page.getByRole('button', { name: new RegExp(`^${name}: `) }).click()
   await page.getByRole('radio', { name: choice }).click()

@@ -5,6 +5,7 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   reporter: 'list',
   outputDir: '../../.cache/bundle-results',
