@@ -8,7 +8,6 @@ import {
   goOnline,
   heading,
   option,
-  returnToApp,
   row,
   shown,
 } from './support/app'
@@ -221,6 +220,7 @@ test('a hive logged in this round says so, until the round has grown stale', asy
   page,
   keeper,
 }) => {
+  await page.clock.install()
   await keeper(anApiaryWithHives(2).records)
   await goOffline(page)
   await startRound(page)
@@ -231,7 +231,7 @@ test('a hive logged in this round says so, until the round has grown stale', asy
   await expect(page.getByTestId('brief')).toContainText('Already logged')
 
   await page.clock.setSystemTime(daysAgo(-7))
-  await returnToApp(page)
+  await page.clock.fastForward(10_000)
   await expect(button(page, 'Start round')).toBeVisible({ timeout: 30_000 })
   await expect(button(page, 'Undo')).toHaveCount(0)
   await button(page, 'Start round').click()

@@ -8,8 +8,18 @@ const onPath = (process.env.PATH ?? '')
   )
   .find(existsSync)
 
+// Chromium reads only the last such list, so this one repeats Playwright's own.
+const PLAYWRIGHT_DISABLES =
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,HttpsUpgrades,HttpsFirstBalancedModeAutoEnable,LensOverlay,MediaRouter,PaintHolding,SuppressFullscreenFromUnfocusedView,ThirdPartyStoragePartitioning,AvoidCorsURLLoaderRestartOnRedirect,OptimizationHints,NetworkTimeServiceQuerying,AimEnabled,PreconnectToSearch'
+// Each new window would spend over a second of CPU on loading these.
+const ADDRESS_BAR_POPUPS = 'WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIOmniboxFullPopup'
+
 /** `CHROMIUM` names the browser; otherwise one on the PATH, and failing that Playwright's own. */
 export const chromiumOptions = {
   executablePath: process.env.CHROMIUM ?? onPath,
-  args: ['--disable-gpu', '--disable-quic'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    `--disable-features=${PLAYWRIGHT_DISABLES},${ADDRESS_BAR_POPUPS}`,
+  ],
 }

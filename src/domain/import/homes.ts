@@ -13,7 +13,7 @@ import { importedId } from './fingerprint'
 import type { Visit } from './visits'
 
 /** An apiary or a hive that the log has, or that the import will add. */
-export interface Home {
+interface Home {
   id: string
   name: string
   isNew: boolean
