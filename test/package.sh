@@ -46,5 +46,5 @@ cd "$scratch/project"
 echo '{ "private": true }' >package.json
 try tarball "$(echo "$scratch"/*.tgz)"
 # The dependencies stay, so that SQLite is not compiled once more.
-rm -r node_modules/beekeeping-log
+rm -r node_modules/{,.bin/}beekeeping-log
 try git "git+file://$checkout"
