@@ -20,3 +20,10 @@ export function tickOf(job: StandingJob): QuickAnswers {
   const kind = workFor(job)
   return { ticked: { [job.id]: true }, work: kind && { [kind]: {} } }
 }
+
+/** The standing jobs that are noted again without being done. They are renewed, not doubled. */
+export function renewedJobs(jobs: readonly StandingJob[], answers: QuickAnswers): string[] {
+  return jobs.flatMap(({ id, kind }) =>
+    kind && answers.jobs?.[kind] && !answers.work?.[kind] ? id : [],
+  )
+}

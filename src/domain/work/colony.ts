@@ -21,3 +21,8 @@ export function ofPresentColony<T extends AnyRecord>(history: readonly T[]): rea
   ])
   return history.filter(record => !ended.has(record))
 }
+
+/** Whether what was recorded then is of a colony that has died, by the hive's summary. */
+export function isBeforeDeath(at: string | null | undefined, work?: { diedAt?: string }): boolean {
+  return !!at && !!work?.diedAt && Date.parse(at) <= Date.parse(work.diedAt)
+}

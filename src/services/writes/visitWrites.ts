@@ -24,6 +24,7 @@ import type { Action, ActionKind } from '@/domain/records/work'
 import { addDays } from '@/domain/time/days'
 import { cleanNotes } from '@/domain/typing/notes'
 import type { Story } from '@/domain/work/effects'
+import { notedAt } from '@/domain/work/jobs'
 import type { KeptPhoto } from '../device/camera'
 import { deletedRecord, editedRecord, newRecord, restoredRecord } from './recordWrites'
 import { deletedAction, newAction, newJob } from './workWrites'
@@ -38,6 +39,8 @@ export interface Visit {
   answers: QuickAnswers
   /** What the answers are added to. Empty for a new entry. */
   entry: Entry
+  /** The ids of standing jobs that the answers ask for again. */
+  renewed?: string[]
   photo?: KeptPhoto
   /** After Undo, the deletions that saving again must outrank, by record id. */
   undone?: Record<string, Version>
@@ -113,8 +116,11 @@ function workRecords(
   return [...actions, ...ticked.map(job => editedRecord(job, { doneAt: at }))]
 }
 
-function jobRecords(visit: Visit): AnyRecord[] {
-  const { hiveId, at, entry, answers } = visit
+function jobRecords(visit: Visit, { history }: Story): AnyRecord[] {
+  const { hiveId, at, entry, answers, renewed } = visit
+  const standing = liveOfType(history, 'job').filter(
+    job => renewed?.includes(job.id) && Date.parse(notedAt(job)) <= Date.parse(at),
+  )
   return (Object.keys(answers.jobs ?? {}) as JobKey[]).flatMap(key => {
     const details = answers.jobs?.[key]
     const noted = entry.jobs[key]
@@ -124,6 +130,8 @@ function jobRecords(visit: Visit): AnyRecord[] {
     const { inDays } = details
     const dueOn = inDays == null ? null : addDays(entry.day, inDays)
     if (stored) return editedRecord(stored, inDays === undefined ? { text } : { text, dueOn })
+    const repeated = standing.find(({ data }) => data.kind === key)
+    if (repeated) return editedRecord(repeated, { createdAt: at, ...(dueOn && { dueOn }) })
     const job = { hiveId, kind: key === 'other' ? null : key, text, dueOn, createdAt: at }
     return newJob(job, partOf(visit, `job-${key}`))
   })
@@ -153,7 +161,7 @@ export function visitRecords(visit: Visit, story: Story): AnyRecord[] {
     ...(inspection ? [inspection] : []),
     ...noteRecords(visit, inspection),
     ...workRecords(visit, recounted && !countsMites ? count : undefined, story),
-    ...jobRecords(visit),
+    ...jobRecords(visit, story),
   ]
 }
 
@@ -175,7 +183,7 @@ export function takenBack(
   replaced: readonly AnyRecord[],
   story: Story,
 ): AnyRecord[] {
-  return written.map(record => {
+  const reversal = written.map(record => {
     const present = (presentVersion(record, story) ?? record) as RecordOf<RecordType>
     const before = replaced.find(old => recordKey(old) === recordKey(record))
     if (!before) return deletedRecord(present)
@@ -183,4 +191,11 @@ export function takenBack(
     const cleared = Object.fromEntries(Object.keys(record.data).map(field => [field, null]))
     return editedRecord(present, changedFields(record.data, { ...cleared, ...before.data }))
   })
+  // Details added indoors may have archived a hive or brought photos.
+  const isIn = (records: readonly AnyRecord[], record: AnyRecord): boolean =>
+    records.some(other => recordKey(other) === recordKey(record))
+  const consequences = liveOfType(story.history, 'action')
+    .filter(action => isIn(written, action) && !isIn(replaced, action))
+    .flatMap(action => deletedAction(action, story))
+  return [...reversal, ...consequences.filter(record => !isIn(written, record))]
 }

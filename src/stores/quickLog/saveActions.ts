@@ -11,6 +11,7 @@ import {
 } from '@/domain/quickLog/answers'
 import { answersOf, entryOn } from '@/domain/quickLog/entry'
 import { markUndone } from '@/domain/quickLog/round'
+import { renewedJobs } from '@/domain/quickLog/ticks'
 import { dayOf } from '@/domain/time/days'
 import type { Story } from '@/domain/work/effects'
 import { logError } from '@/services/diagnostics/errorLog'
@@ -52,9 +53,16 @@ async function prepare(
 ): Promise<[Visit, Story]> {
   const { addsTo, touchedAt } = draft
   const answers = withSpeech(draft.answers, readSpeech(draft.answers.notes ?? ''))
-  const story = await storyOf(quickLog, hiveId, !!addsTo || needsHistory(answers))
+  const { jobs = [] } = quickLog.logbook.state.getState().summaries.get(hiveId)?.work ?? {}
+  const renewed = renewedJobs(jobs, answers)
+  const story = await storyOf(
+    quickLog,
+    hiveId,
+    !!addsTo || renewed.length > 0 || needsHistory(answers),
+  )
   const entry = entryOn(addsTo ? story.history : [], addsTo ?? dayOf(touchedAt))
-  return [{ ...draft, hiveId, at: new Date(touchedAt).toISOString(), answers, entry }, story]
+  const at = new Date(touchedAt).toISOString()
+  return [{ ...draft, hiveId, at, answers, entry, renewed }, story]
 }
 
 /** The round that a save belongs to. A hive may have been moved out of the one on screen. */

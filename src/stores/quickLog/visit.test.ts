@@ -18,6 +18,7 @@ import { addDays, dayOf } from '@/domain/time/days'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { editedHive } from '@/services/writes/hiveWrites'
 import { editedRecord } from '@/services/writes/recordWrites'
+import { editedAction } from '@/services/writes/workWrites'
 import { addPhoto, answer, discardOldDraft, startAnother } from './draftActions'
 import { offeredUndo } from './quickLogState'
 import { enterRound, followHives, skipHive } from './roundActions'
@@ -121,6 +122,35 @@ describe('one Save, one Undo', () => {
     expect([phone.summary(), status(), roundOf(phone).current]).toEqual([before, 'active', first])
     await phone.log()
     expect([phone.summary(), status()]).toMatchObject([after, 'dead'])
+  })
+
+  test('a union that was given its other hive indoors gives that hive back', async () => {
+    const phone = await inRound()
+    const hiveIndex = () => hiveIndexOf(phone.logbook.state.getState())
+    const status = () => hiveIndex().hiveById.get(second).data.status
+    await phone.log({ work: { united: {} } })
+    const [union] = await phone.saved('action')
+    const details = { otherHiveId: second, archivedHiveId: second }
+    await phone.logbook.commit(
+      editedAction(union, details, { hiveIndex: hiveIndex(), history: [] }),
+    )
+    await phone.logbook.settled()
+    expect(status()).toBe('archived')
+    await undo(phone)
+    expect([await phone.saved('action'), status()]).toEqual([[], 'active'])
+  })
+
+  test('a standing job that is noted again gets the new date, and Undo gives back the old', async () => {
+    const job = aJob(hive, { kind: 'fed', text: 'Fondant', createdAt: daysAgo(7), dueOn: null })
+    const phone = await inRound([job])
+    await phone.log({ jobs: { fed: { inDays: 7 } } })
+    const dueOn = addDays(dayOf(Date.now()), 7)
+    expect([phone.summary().work.jobs, loggedIn(phone)]).toMatchObject([
+      [{ text: 'Fondant', dueOn }],
+      [first],
+    ])
+    await undo(phone)
+    expect(dataOf(await phone.saved('job'))).toEqual([job.data])
   })
 
   test('after a kill at any write of a Save, work is stored once and Undo is still offered', async () => {

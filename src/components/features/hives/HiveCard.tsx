@@ -20,8 +20,8 @@ export function HiveCard({ hive, history }: HiveCardProps): ReactElement {
   return (
     <View style={styles.card}>
       <ScoreHead hive={hive} visits={visits} />
-      <HiveFacts hive={hive} />
-      <LastVisit hiveId={hive.id} visits={visits} />
+      {hive.data.status !== 'dead' && <HiveFacts hive={hive} />}
+      <LastVisit hive={hive} visits={visits} />
       {isActive(hive) && <JobList hiveId={hive.id} history={history} />}
     </View>
   )

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Pressable } from '@/components/ui'
 import { colors } from '@/constants/theme'
+import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import type { VisitRecord } from '@/domain/inspection/summary'
 import { lastVisit } from '@/domain/inspection/timeline'
 import { queenFinding } from '@/domain/records/inspection'
 import { dayOf } from '@/domain/time/days'
+import { isBeforeDeath } from '@/domain/work/colony'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { useWorkText } from '@/hooks/useWorkText'
@@ -15,16 +17,17 @@ import { listed } from '@/lib/timelineText'
 import { cardStyles } from './cardStyles'
 
 interface LastVisitProps {
-  hiveId: string
+  hive: HiveRecord
   /** Newest first, and empty while the history loads. */
   visits: readonly VisitRecord[]
 }
 
-export function LastVisit({ hiveId, visits }: LastVisitProps): ReactElement | null {
+export function LastVisit({ hive, visits }: LastVisitProps): ReactElement | null {
   const { t } = useTranslation()
   const age = useAge()
   const text = useWorkText()
-  const { inspectedAt, lastNote } = useHiveSummary(hiveId) ?? {}
+  const { inspectedAt, lastVisitAt, lastNote, work } = useHiveSummary(hive.id) ?? {}
+  if (isActive(hive) && isBeforeDeath(lastVisitAt, work)) return null
   const { inspection, actions } = lastVisit(visits)
   const first = inspection ?? actions[0]
   // Holds its place, so that the jobs do not move under a finger.
@@ -43,7 +46,7 @@ export function LastVisit({ hiveId, visits }: LastVisitProps): ReactElement | nu
     <Pressable
       role="button"
       onPress={() =>
-        router.push(`/hive/${hiveId}/${inspection ? 'inspection' : 'work'}/${first.id}`)
+        router.push(`/hive/${hive.id}/${inspection ? 'inspection' : 'work'}/${first.id}`)
       }
       style={({ pressed }) => [cardStyles.part, styles.visit, pressed && cardStyles.pressed]}
     >

@@ -58,9 +58,9 @@ export function HiveBrief({
     const total = ticks.length - tickCount
     const alerts = listed([...warnings, total > 0 ? t('quickLog.moreJobs', { total }) : null])
     const essential = visited + alerts
-    const whole = essential + entered + listed([...colony, note])
+    const wanted = essential + entered + listed(colony)
     const width = fullWidth - (tickCount > 0 ? tickWidth + glove.gap : 0)
-    const texts = { name: hive.data.name, essential, whole }
+    const texts = { name: hive.data.name, essential, wanted, whole: wanted + listed([note]) }
     return { ...briefLayout(texts, width, height - space.xs), tickCount, alerts }
   }
   const beside = arrange(

@@ -3,6 +3,7 @@ import type { GloveButtonProps } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { isTicked, tickOf } from '@/domain/quickLog/ticks'
 import { dayOf, daysBetween } from '@/domain/time/days'
+import { isBeforeDeath } from '@/domain/work/colony'
 import type { StandingJob } from '@/domain/work/jobs'
 import { queenYearOf } from '@/domain/work/queen'
 import { useHiveSummary } from '@/hooks/useLogbook'
@@ -35,7 +36,9 @@ export function useBrief(hive: HiveRecord): Brief {
   const treatment = useTreatmentNote(hive.id)
   const early = useWarnings(hive).map(({ short }) => short)
   const { answers, saved, entry, give, takeBack } = useQuickAnswers(hive.id)
-  const { flags = [], work, inspectedAt, lastNote } = useHiveSummary(hive.id) ?? {}
+  const summary = useHiveSummary(hive.id)
+  const { flags = [], work, lastNote } = summary ?? {}
+  const inspectedAt = isBeforeDeath(summary?.inspectedAt, work) ? null : summary?.inspectedAt
   const queenYear = queenYearOf(hive.data, work)
 
   function jobTick(job: StandingJob): GloveButtonProps {
@@ -76,7 +79,7 @@ export function useBrief(hive: HiveRecord): Brief {
       ...(work?.supers ? [t('work.supersOn', { count: work.supers }).replace(' ', '\u00A0')] : []),
       ...(queenYear ? [workText.queen(queenYear)] : []),
     ],
-    note: lastNote ? noteWords(lastNote) : null,
+    note: lastNote && !isBeforeDeath(lastNote.at, work) ? noteWords(lastNote) : null,
     ticks: [...(asksOfCells ? [swarmTick] : []), ...(work?.jobs ?? []).map(jobTick)],
   }
 }
