@@ -35,7 +35,7 @@ test('each command has its banner and buzz, and the field is never reset or remo
     ['Skip hive.', 'Skipped: Hive 2', 'Hive 3', 'success'],
     ['Go to hive twelve.', 'Now at Hive 12', 'Hive 12', 'success'],
     ['Go to hive ninety.', 'Cannot tell which hive “ninety” is', 'Hive 12', 'error'],
-    ['Save hive.', 'Not saved. Still at Hive 12', 'Hive 12', 'error'],
+    ['Save hive.', 'Not saved: Hive 12', 'Hive 12', 'error'],
   ]) {
     Haptics.notificationAsync.mockClear()
     await say(words)

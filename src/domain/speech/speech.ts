@@ -3,6 +3,7 @@ import { createCommandFinder, type CommandFinder } from './commands'
 import type { Heard } from './facts'
 import { createReader } from './reader'
 import { createLexicon } from './terms'
+import { withoutSetAside } from './transcript'
 import type { Vocabulary } from './vocabulary'
 
 /** All that Quick Log understands of one language. */
@@ -29,7 +30,9 @@ export function createSpeech(vocabulary: Vocabulary): Speech {
     // A command is left in a note only by a kill. What follows it was said of another hive.
     const own = notes.slice(0, findCommand(notes, () => [])?.start)
     // Words spoken on coming back to a hive begin a new line, and correct the earlier ones.
-    const lines = own.split('\n').map(line => toAnswers(read(line, hiveName)))
+    const lines = withoutSetAside(own)
+      .split('\n')
+      .map(line => toAnswers(read(line, hiveName)))
     last = { key, answers: lines.reduce(withAnswer) }
     return last.answers
   }

@@ -93,9 +93,6 @@ export function closedUpTo({ open }: Transcript, text: string, length: number): 
   return { closed: text.slice(0, end), open: text.slice(end) }
 }
 
-/** Whether there are more words than come before a command settles. */
-export const isMoreThanATail = (text: string): boolean => wordsOf(text).length > SETTLING_WORDS
-
 export function hasSettled(command: Command, { open }: Transcript, isAtRest: boolean): boolean {
   if (command.name === '') return false
   return isAtRest || wordsOf(open.slice(command.end)).length >= SETTLING_WORDS
@@ -105,3 +102,11 @@ export function hasSettled(command: Command, { open }: Transcript, isAtRest: boo
 export function noteWith(note: string, words: string): string {
   return [note, words.replace(/^[\s.,;:!?\uFFFC]+|[\s,\uFFFC]+$/g, '')].filter(Boolean).join('\n')
 }
+
+/** Words that may be another hive's are kept in square brackets, where they are not read. */
+export function setAside(words: string): string {
+  const line = noteWith('', words).replaceAll('\n', ' ')
+  return line && `[${line}]`
+}
+
+export const withoutSetAside = (note: string): string => note.replace(/^\[.*\]/gm, '')

@@ -135,6 +135,45 @@ test('the limit of 4,000 characters is for each hive', async () => {
   expect(notesOf(phone.quickLog, ids[2])).toBe(tooLong)
 })
 
+test('after a save that fails, the next words go to the next hive, and the draft is kept', async () => {
+  const phone = await startRound()
+  await phone.say('save hive 400 mites in 300 bees save hive strength 5 save hive')
+  expect((await phone.visits()).slice(0, 3)).toMatchObject([[], [], [{ notes: 'strength 5' }]])
+  expect(phone.outcomes).toEqual(['notSaved', 'notSaved', 'saved'])
+  expect(notesOf(phone.quickLog, ids[1])).toBe('400 mites in 300 bees')
+})
+
+test('"save hive" said twice passes over no hive', async () => {
+  const phone = await startRound()
+  await phone.say('strength 2 save hive save hive strength 5 save hive')
+  expect((await phone.visits()).slice(0, 2)).toMatchObject([[{ strength: 2 }], [{ strength: 5 }]])
+})
+
+test('after a jump that fails, words are kept unread until a hive is named', async () => {
+  const phone = await startRound()
+  await phone.say('strength 2 go to hive ninety swarm cells save hive queenless save hive')
+  await phone.say('go to hive one very calm save hive')
+  const [[saved], second] = await phone.visits()
+  expect(phone.outcomes).toEqual(['noSuchHive', 'whichHive', 'whichHive', 'wentTo', 'saved'])
+  expect(saved).toMatchObject({
+    strength: 2,
+    temperament: 5,
+    notes: 'strength 2\n[swarm cells]\n[queenless]\nvery calm',
+  })
+  expect([saved.swarmCells ?? null, saved.queenStatus ?? null, second]).toEqual([null, null, []])
+})
+
+test.each([
+  ['save hive.', ''],
+  ['save hive fed', 'fed'],
+  ['save hive and the roof leaks badly', 'and the roof leaks badly'],
+])('%j at the last hive leaves it the draft %j', async (said, kept) => {
+  const phone = await startRound()
+  await phone.say(`${'skip hive '.repeat(5)}strength 2 ${said}`)
+  expect((await phone.visits())[5]).toMatchObject([{ notes: 'strength 2' }])
+  expect([phone.at(), notesOf(phone.quickLog, ids[5])]).toEqual([0, kept])
+})
+
 test('a field that was cleared by hand starts afresh on the same hive', async () => {
   const phone = await startRound()
   for (const text of ['strength 2 save hive', '', 'strength 2 save hive']) {

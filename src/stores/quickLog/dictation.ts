@@ -5,6 +5,7 @@ import {
   closedUpTo,
   hasSettled,
   noteWith,
+  setAside,
   SETTLING_MS,
   withText,
   type Transcript,
@@ -31,7 +32,9 @@ export class Dictation {
   private transcript: Transcript
   /** What the hive's note held when the talk came to it. */
   private earlierNote = ''
-  private leftHiveId?: string
+  /** The last command, unless a tap has changed the hive since. */
+  private previous?: CommandResult
+  private isPastLastHive = false
   private restTimer?: ReturnType<typeof setTimeout>
   private isAtRest = false
   private commandUnderWay?: Promise<void>
@@ -103,6 +106,7 @@ export class Dictation {
   private turnTo(hiveId: string): void {
     this.hiveId = hiveId
     this.dropped.clear()
+    this.isPastLastHive = !hiveOnScreen(this.quickLog)
     this.earlierNote = notesOf(this.quickLog, hiveId)
   }
 
@@ -111,7 +115,7 @@ export class Dictation {
     const shown = hiveOnScreen(this.quickLog)
     if (!shown || shown === this.hiveId) return
     this.transcript = closedUpTo(this.transcript, this.text, this.nextCommand()?.end ?? Infinity)
-    this.leftHiveId = undefined
+    this.previous = undefined
     this.turnTo(shown)
   }
 
@@ -128,6 +132,7 @@ export class Dictation {
   /** A dropped fact stays dropped, but a different answer to the same question is heard. */
   private write(notes: string): void {
     const { quickLog, hiveId } = this
+    if (notes === notesOf(quickLog, hiveId)) return void quickLog.change({})
     const { drafts } = quickLog.state.getState()
     const draft = drafts[hiveId]
     const heardIn = (text: string, key: string): unknown =>
@@ -152,6 +157,10 @@ export class Dictation {
       this.setPending(this.commandWords, open)
       return void quickLog.change({})
     }
+    if (this.isPastLastHive) {
+      this.setPending('', '')
+      return this.write(noteWith(this.earlierNote, open))
+    }
     if (!hiveOnScreen(quickLog))
       return void quickLog.change(withPendingSpeechKept(quickLog.state.getState()))
     if (quickLog.busy) return this.settleLater()
@@ -159,21 +168,24 @@ export class Dictation {
     const command = this.nextCommand()
     this.commandWords = command ? open.slice(command.start, command.end) : ''
     this.setPending(this.commandWords, open.slice(command?.end))
-    const notes = noteWith(this.earlierNote, open.slice(0, command?.start))
-    if (notes === notesOf(quickLog, this.hiveId)) void quickLog.change({})
-    else this.write(notes)
+    const words = open.slice(0, command?.start)
+    this.write(noteWith(this.earlierNote, this.previous?.isAstray ? setAside(words) : words))
 
     if (command && hasSettled(command, this.transcript, this.isAtRest)) {
       this.transcript = closedUpTo(this.transcript, this.text, command.end)
-      this.commandUnderWay = this.obey(command)
+      this.commandUnderWay = this.obey(command, !noteWith('', words))
     }
   }
 
-  private async obey(command: Command): Promise<void> {
-    const { quickLog, hiveId, leftHiveId } = this
-    const result = await carryOut(quickLog, this.speech, command, { hiveId, leftHiveId })
+  private async obey(command: Command, followsAtOnce: boolean): Promise<void> {
+    const { quickLog, hiveId, previous } = this
+    const result = await carryOut(quickLog, this.speech, command, {
+      hiveId,
+      previous,
+      followsAtOnce,
+    })
     quickLog.state.setState({ lastCommand: { kind: result.kind, hiveName: result.hiveName } })
-    this.leftHiveId = result.leftHiveId
+    this.previous = result
     this.turnTo(hiveOnScreen(quickLog) ?? hiveId)
     this.commandUnderWay = undefined
     this.onCommand(result)

@@ -1,4 +1,4 @@
-import { isMoreThanATail, noteWith } from '@/domain/speech/transcript'
+import { noteWith } from '@/domain/speech/transcript'
 import { newId } from '@/services/device/random'
 import type { KeptQuickLog } from './quickLogState'
 
@@ -13,7 +13,15 @@ export interface PendingSpeech {
 
 /** What the last spoken command came to. */
 export interface CommandOutcome {
-  kind: 'saved' | 'skipped' | 'undone' | 'wentTo' | 'notSaved' | 'nothingToUndo' | 'noSuchHive'
+  kind:
+    | 'saved'
+    | 'skipped'
+    | 'undone'
+    | 'wentTo'
+    | 'notSaved'
+    | 'nothingToUndo'
+    | 'noSuchHive'
+    | 'whichHive'
   hiveName: string
 }
 
@@ -24,8 +32,7 @@ export function withPendingSpeechKept(kept: KeptQuickLog): Partial<KeptQuickLog>
   const round = kept.rounds[apiaryId]
   const wasCarriedOut = round ? round.current !== hiveId : !kept.drafts[hiveId]
   const words = wasCarriedOut ? after : command + after
-  // A word or two after the last hive's "save" is no note of anything.
-  if (wasCarriedOut && !round?.current && !isMoreThanATail(words)) return { pendingSpeech: null }
+  if (!noteWith('', words)) return { pendingSpeech: null }
   const owner = round?.current ?? hiveId
   const draft = kept.drafts[owner] ?? { inspectionId: newId(), answers: {}, touchedAt: spokenAt }
   const answers = { ...draft.answers, notes: noteWith(draft.answers.notes ?? '', words) }
