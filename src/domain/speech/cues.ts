@@ -40,7 +40,7 @@ const CUES: [Pattern, CueKind | null][] = [
   [`[with from] (${OTHER_HIVE} | a ${DESCRIBED} colony | the? ${HIVE_NUMBER})`, 'origin'],
   [PAST, 'past'],
   // "At the spring inspection they were weak."
-  ['(?<![^stop question]) at the [kind another of]{0,2} unknown (?=pause? subject? was)', 'past'],
+  ['(?<![^stop question]) at the [kind another of]{0,2} plain (?=pause? subject? was)', 'past'],
   // "Since I split them", "I had fed them".
   [`than (?=me) | (?<=me) was (?=filler? [${DONE}])`, 'doubt'],
   ['themselves', 'byTheBees'],
@@ -48,7 +48,7 @@ const CUES: [Pattern, CueKind | null][] = [
   ['day', 'day'],
   [OTHER_HIVE, 'otherHive'],
   // "Dave's hive".
-  ['unknown (?=is) has [colony bees]', 'otherHive'],
+  ['plain (?=is) has [colony bees]', 'otherHive'],
   [`(?<!${DESCRIBED} | [comb frames]) ${HIVE_NUMBER}`, 'hiveNumber'],
   ['if', 'condition'],
   ['[doubt unsure]', 'doubt'],

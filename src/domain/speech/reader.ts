@@ -1,3 +1,4 @@
+import { inKnownContext } from './context'
 import { createCueFinder } from './cues'
 import type { Heard } from './facts'
 import { createMentionFinder } from './mentions'
@@ -18,6 +19,6 @@ export function createReader(vocabulary: Vocabulary, lexicon = createLexicon(voc
     const terms = toTerms(text, lexicon)
     const hiveNumbers = toTerms(hiveName, lexicon).flatMap(({ value }) => value ?? [])
     const entry = { terms, mentions: findMentions(terms), verbLast, hiveNumbers }
-    return resolve(applyCues(entry, findCues(terms)))
+    return resolve(inKnownContext(entry, applyCues(entry, findCues(terms))))
   }
 }

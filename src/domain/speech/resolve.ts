@@ -20,7 +20,7 @@ export function resolve({ today, planned }: Scoped): Heard {
   const outright = today.map(mention => mention.findings)
   const answers = Object.entries({ ...agreed(implied, 1), ...agreed(outright, 0) })
   const findings: Findings = Object.fromEntries(answers.filter(([, value]) => value !== undefined))
-  if (findings.queen === 'yes') delete findings.queenless
+  if (findings.queen === 'yes' || findings.eggsSeen) delete findings.queenless
   if (findings.miteCount === undefined) delete findings.sampleBees
 
   const actions = new Map<Work['kind'], Work>()

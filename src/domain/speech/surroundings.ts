@@ -76,6 +76,13 @@ export function leadIn({ terms }: Entry, { start }: Span, barriers = CLAUSE_ENDS
   return terms.slice(first, start)
 }
 
+/** The terms that follow the span, up to a barrier. */
+export function followOn({ terms }: Entry, { end }: Span, barriers: WordClass[]): Term[] {
+  let last = end
+  while (last < terms.length && last < end + NEAR && !isA(terms[last], ...barriers)) last++
+  return terms.slice(end, last)
+}
+
 /** A mention and those listed with it: "eggs, larvae or swarm cells", "feed and add a super". */
 export function listFrom(entry: Entry, first: Mention | undefined): Mention[] {
   if (!first) return []

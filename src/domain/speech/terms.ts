@@ -14,7 +14,7 @@ export interface Lexicon {
   terms: Term[]
 }
 
-const UNKNOWN: Term = { classes: ['unknown'] }
+const UNKNOWN: Term = { classes: ['plain', 'unknown'] }
 const PAUSE: Term = { classes: ['pause'] }
 const STOP: Term = { classes: ['stop'] }
 const MARKS = new Map<string, Term>([

@@ -23,10 +23,12 @@ export const WORD_CLASSES = [
   'unite', 'supered', 'toSuper', 'swarmed',
   // When, where and whether
   'today', 'thisHive', 'past', 'ago', 'future', 'within', 'day', 'otherHive', 'numbered', 'will',
-  'needs', 'needed', 'toBe', 'if', 'doubt', 'sought', 'sorry', 'actually', 'wrongHive',
+  'needs', 'needed', 'toBe', 'if', 'doubt', 'sought', 'sorry', 'actually', 'wrongHive', 'during',
+  // Words with no part in any fact
+  'plain',
 ] as const
 
-/** The classes of figures, of punctuation and of words that are not listed. */
+/** The classes of figures, of punctuation and of words that are not listed, which are also `plain`. */
 const BUILT_IN = ['number', 'soundalike', 'five', 'pause', 'stop', 'question', 'unknown'] as const
 
 export type WordClass = (typeof WORD_CLASSES)[number] | (typeof BUILT_IN)[number]

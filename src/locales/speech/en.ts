@@ -46,7 +46,7 @@ export default {
       finally, eventually, quickly, briefly, easily, straight away, right away, as well, too,
       though, anyway, okay, ok, right, well, really, actually, yet, ever, at all, anywhere, sadly,
       unfortunately, luckily, thankfully, happily, successfully, carefully, simply, mostly,
-      generally, otherwise, overall, always, as (usual|ever|always), at last, in the end,
+      generally, otherwise, overall, as (usual|ever|always), at last, in the end,
       went ahead and, did, do, does, altogether, in total, in all, which, basically, honestly,
       completely, totally, hopelessly, straight, doing (well|fine|great|nicely|okay|ok), left`,
     /** Says that something was so before today. */
@@ -254,7 +254,7 @@ export default {
     added: `added, gave, given,
       (put|popped|stuck|plonked|threw|slapped|chucked|dropped|bunged) (on|in), went on, gone on,
       fitted, installed, provided, stacked, (i'm|im|we're) (adding|giving|putting on), they got,
-      ad, (gone|went) to, put them on, gave them [some ]more (room|space) with, had to (add|give),
+      ad, gone to, put them on, gave them [some ]more (room|space) with, had to (add|give),
       ended up (adding|giving), tossed on, poured in, offered`,
     add: `add, adding, give, giving, (put|pop|stick|throw|putting) (on|in), (go|goes|going) on,
       fit, install, (i'm|im|we're) (adding|giving|putting on), ad`,
@@ -313,7 +313,7 @@ export default {
     past: `[the ](last|previous) (${VISIT}|year|season|night|weak|${WEEKDAY}|${SEASON}), yesterday,
       previously, the other (day|week), earlier (this|in the) (week|month|year|season|spring),
       used to[ be], back in ${SEASON}, the (time|week|visit) before, (days|weeks|while) back,
-      originally, usually, normally, in the past, had been, at the time, back then,
+      originally, always, usually, normally, in the past, had been, at the time, back then,
       when i (got|bought|collected|caught|hived) (it|them|her), recently, newly, lately, so far,
       (all|through the|over the) ${SEASON}, while i was away`,
     since: 'since',
@@ -357,11 +357,44 @@ export default {
       keep an eye on, to see, confirm, make sure`,
     /** Says that the bees did it. */
     themselves: 'themselves, itself, on their own, naturally',
-    sorry: `sorry, i mean, i meant, correction, make (that|it),
+    sorry: `sorry, i mean, i meant, correction, make that, thought better of it, changed my mind,
       (scratch|scrap|strike|cancel|ignore|forget) that, no wait, wait no, actually no, no actually,
       my mistake, oops, [i ]tell a lie, or rather, (it|that) was [only |just ]a [fat |big ]drone`,
-    actually: 'actually, wait, hang on, hold on, oh, ah, in fact, more like, eventually, finally',
+    actually:
+      'make it, actually, wait, hang on, hold on, oh, ah, in fact, more like, eventually, finally',
     wrongHive:
       'wrong hive, that was (the other|the last|the previous|a different|another) (hive|one|colony)',
+    /** Before an unlisted word, it names some other time. */
+    during: 'during, when, while, whilst, following, throughout',
+
+    /**
+     * Harmless beside a fact, which an unlisted word is not. Leave out people, other places and
+     * times, and verbs of saying, thinking, wishing or trying.
+     */
+    plain: `through, thru, up, by, between, amongst, among, everywhere, upstairs, downstairs,
+      outside, side[s], edge[s], corner[s], face, front, rear, bar, wall[s], gap[s], hole,
+      centimetre[s], inch[es], patch[es], arc[s], row[s], sheet[s], amount[s], area, ring, band, bits,
+      size, state, condition, shape, level[s], progress, numbers, count, total, score, single,
+      inspection[s], check, checked, inspected, visit, peek, peep, quick, brief, routine, weekly, thorough,
+      opening, closed, closing, close, shut, lifted, lifting, hefted, heft, tilted, tipped, cracked, smoked,
+      cleaned, cleared, tidied, brushed, shook, shaken, strapped, wrapped, insulated, reduced, reversed,
+      rearranged, weighed, treated, trickle[d], vaped, dusted, picked, went, going, came, coming, comes,
+      bringing, flying, foraging, working, building, built, drawing, capping, storing, fanning, bearding,
+      buzzing, humming, roaring, roar, hanging, standing, sitting, hatching, emerging, growing, grown,
+      expanding, expanded, eaten, eating, lays, accepted, released, settled, alive, stung, followed, followers,
+      following me, feel, felt, using, use, used, packing, piling, pouring, clustered, raining, shining,
+      sunny, cloudy, overcast, windy, breezy, cold, cool, chilly, mild, muggy, humid, damp, drizzle, drizzly,
+      showers, thunder, thundery, grey, sunshine, bright, glorious, temperature, heat,
+      spotty, patchy, compact, tight, tidy, neat, pearly, upright, active, noisy, loud, runny, slow, steady,
+      slowly, steadily, nicely, neatly, gently, calmly, quietly, fast, hard, easy, low, high, better, best,
+      much, most, enough, ample, normal, queenright, queen right, alright, amazing, fantastic, wonderful,
+      cracking, pleased, glad, news, wow, dear, phew, hooray, damn, blimey, god, thanks, sure enough, twice,
+      ready, fully, partly, partially, immediately, urgently, badly, desperately, somewhere, mind, started, starting, like mad, as anything,
+      jelly, royal, dot, wing[s], legs, abdomen, attendants, nurse, foragers, bread, cappings, debris,
+      chalk, mummies, mould, mouldy, mold, dwv, deformed, sacbrood, nosema, slug[s], earwig[s], woodlice,
+      newspaper, paper, reducer, guard, insulation, quilt, mesh, boards, dummy, tool, veil, suit, brick[s],
+      oxalic, formic, acid, apivar, apiguard, thymol, maqs, sugar, water, tab, plug,
+      ivy, rape, oilseed, canola, heather, balsam, bramble, blackberry, clover, dandelion[s], willow, lime,
+      hawthorn, goldenrod, blossom, crocus, hazel`,
   },
 } satisfies Vocabulary

@@ -20,7 +20,7 @@ const MOST_MITES = 999
 const NO_RANGE = `(?<!(?<![temperament strength comb colony numbered outOf] [is pause]?) number)
   (?<!number [or to outOf of] | [from bound])`
 const COUNT = `(?=[number soundalike]) ${NO_RANGE}
-  ((number ${FIX}){0,2} number | (?<![unknown moved]) soundalike) half?`
+  ((number ${FIX}){0,2} number | (?<![plain moved]) soundalike) half?`
 const CORRECTED = `(${FIX} number half? (frames (?![of kind brood thing bees]) | ${ALONE}))?`
 const ROUGHLY = '[about filler still a some kind today]{0,3}'
 const FRAMES = '[kind strongish]{0,2} frames half?'
@@ -42,7 +42,7 @@ function frameRules(key: 'broodFrames' | 'framesBees', noun: string, compound: s
     `${noun} kind? ${LINK} [at covering]{1,2} ${ROUGHLY} ${COUNT}
       ((${FRAMES} | ${compound}) (?!of kind? [thing brood]) ${CORRECTED} | (?<=number) (of them | ${ALONE}))`,
     `(${compound} | frames of ${noun}) pause? ${LINK} (?=number) ${COUNT} ${ALONE}`,
-    `${noun} pause? ${ROUGHLY} ${COUNT} ${FRAMES} (?![of with covering thing brood bees unknown kind])`,
+    `${noun} pause? ${ROUGHLY} ${COUNT} ${FRAMES} (?![of with covering thing brood bees plain kind])`,
   ].map(pattern => [pattern, frames(key)])
 }
 
@@ -73,7 +73,11 @@ const MITE_RULES: Rule[] = [
     `mites (?<!none .) [is was got filler about today of at]{0,3} (?=number) ${COUNT} (?![${TOPICS}]) (${ALONE} | (?=outOf))`,
     mites,
   ],
-  [`(?=none) ${WASHED} none mites | wash ${RESULT} clean`, () => ({ findings: { miteCount: 0 } })],
+  [
+    `(?=none) ${WASHED} none mites | wash ${RESULT} clean
+      | none mites (?=[filler seen got]{0,2} [at from with] [the a]? wash)`,
+    () => ({ findings: { miteCount: 0 } }),
+  ],
   [`[at outOf from] (?<=[mites number] .) [a the about]{0,2} number (bees | ${ALONE})`, sample],
 ]
 

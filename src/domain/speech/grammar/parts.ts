@@ -42,7 +42,7 @@ export const DET = '[the a some another kind colour newQueen number of filler to
 export const NOT = 'not [filler still is has was me able today to]{0,4}'
 export const FIX = '[pause stop]? ([no sorry actually] [pause stop]?){1,4} [a is it about]{0,2}'
 /** After a number: it counts nothing that follows it. */
-export const ALONE = `(?![unknown unit period measure of outOf or half another thing frames bees
+export const ALONE = `(?![plain unit period measure of outOf or half another thing frames bees
   broodFrames beeFrames supers cups] | to? number (?![kind half]{0,2} [${NOUNS} of]))`
 /** After a verb: it has no object of its own. */
 export const NO_OBJECT = `(?![them her] | [the a another] | [some number]? [measure ${FOODS}])`

@@ -49,15 +49,15 @@ function scaleRules(scale: Scale, sure: string, likely: string, vague: string): 
   // "Packed with stores", "calm at the entrance", "hardly any bees flying".
   const qualified =
     scale === 'strength'
-      ? `(colony (of bees)?)? (with [thing unknown] | unknown? at the? [thing unknown super storey comb])
-        | (?<=weak) unknown`
+      ? `(colony (of bees)?)? (with [thing plain] | plain? at the? [thing plain super storey comb])
+        | (?<=weak) plain`
       : 'bees? at the? thing'
   const numeric = (terms: Term[]): Claim => inNumbers(scale, terms)
   const worded = (terms: Term[]): Claim => inWords(scale, terms)
   return [
     [`${named} [number soundalike] (outOf five)? (${FIX} ${value}){1,3} ${closed}`, numeric],
     [`${named} (${value} ${FIX})? soundalike (outOf five | ${closed})`, numeric],
-    [`${named} ${value} (${ALONE} | (?=[unknown thing bees another supers cups]))`, numeric],
+    [`${named} ${value} (${ALONE} | (?=[plain thing bees another supers cups]))`, numeric],
     [
       `(number outOf five [at of about soundalike] | (?<=a) number soundalike) ${scale}`,
       terms => numeric(terms.slice(0, 1)),
@@ -65,7 +65,7 @@ function scaleRules(scale: Scale, sure: string, likely: string, vague: string): 
     [`${scale} pause? ${BEING} [good middling bad ${sure} ${likely} ${vague}]`, worded],
     [`slightly? [good middling bad] ${scale} (?!pause? [number soundalike])`, worded],
     // "The super is full of bees" and "the wasps are aggressive" are not about the colony.
-    [`slightly? ${any} (?<=[${NOT_BEES} me unknown feeder] [is was] ${BEING} .)`, nothing],
+    [`slightly? ${any} (?<=[${NOT_BEES} me plain feeder] [is was] ${BEING} .)`, nothing],
     [`slightly? ${any} (?=${qualified})`, nothing],
     [`${COLONY} ${BEING} ${any} (?![thing brood] | ${qualified})`, worded],
     [`slightly? ${any} (?=[kind and calm calmish strongish pause]{0,2} colony)`, worded],
@@ -74,8 +74,8 @@ function scaleRules(scale: Scale, sure: string, likely: string, vague: string): 
     // "Horrible today, …" and "Packed, …" have no other subject.
     [`(?<![^stop]) very? [${vague}] (?=today? pause)`, worded],
     [
-      `slightly? [${likely}] (?<![unknown thing ${FOODS} it her] ${BEING} . | (?<!of) brood . | [a the] .)
-        (?![unknown thing brood ${FOODS} cells comb] | queen (?![seen not is was]))`,
+      `slightly? [${likely}] (?<![plain thing ${FOODS} it her] ${BEING} . | (?<!of) brood . | [a the] .)
+        (?![plain thing brood ${FOODS} cells comb] | queen (?![seen not is was]))`,
       worded,
     ],
   ]

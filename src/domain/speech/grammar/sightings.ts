@@ -15,7 +15,7 @@ import {
   type Rule,
 } from './parts'
 
-const ITEM = `${DET} [${NOUNS} her unknown]`
+const ITEM = `${DET} [${NOUNS} her plain]`
 /** "No", as against "none", which has no noun after it. */
 const NO = '(?!them) none'
 const DENIAL = `(${NO} | ${NOT} [see saw got])`
@@ -33,7 +33,7 @@ function queenRules(verbLast: boolean): Rule[] {
     [eggs brood thing ${CELLS}] (pause (?=some))?`
   const reply = `queen (${LINK} seen)? [pause question]? [sorry actually]?`
   // In "drones seen queen laying", the verb belongs to the drones.
-  const saw = `((?<![unknown ${NOUNS}]) saw | (?!seen) saw | saw (?=[the a her] | queen ${END}))`
+  const saw = `((?<![plain ${NOUNS}]) saw | (?!seen) saw | saw (?=[the a her] | queen ${END}))`
   const [yes, no] = [finds({ queen: 'yes' }), finds({ queen: 'no' })]
   return [
     [`(${NOT})? [see saw] her (?<=person [^queen]{0,12})`, nothing],
@@ -45,7 +45,7 @@ function queenRules(verbLast: boolean): Rule[] {
       finds({ queen: 'unsure' }),
     ],
     [`${reply} no (?=[stop pause] | $) (?!pause? [sorry actually yes])`, no],
-    [`${NOT} [see saw] ${DET} [queen her] (?!kind? unknown ${END})`, no],
+    [`${NOT} [see saw] ${DET} [queen her] (?!kind? plain ${END})`, no],
     [`${NOT} [see saw] ${DET} marked? queen | (?<=but) not the queen ${END}`, no],
     [
       `(${NO} ${DET} marked? queen | ${inDeniedList('queen')}) (${gap} seen | (?!${gap} [${DONE}]))`,
@@ -54,7 +54,10 @@ function queenRules(verbLast: boolean): Rule[] {
     [`none her | (?=missedHer) ${AFTER_QUEEN} missedHer`, no],
     [`queen (${gap} [not none] ${gap} [seen present] | ${LINK} unseen | not (?=stop))`, no],
     [`queen (?=${others} ${LINK} not seen)`, no],
-    [`${saw} ${DET} marked? queen (?!${LINK} (not seen | unseen)) ${ALIVE}`, yes],
+    [
+      `${saw} ${DET} marked? queen (?!${LINK} (not seen | unseen) | (?!subject) [is has was] | not [plain placed has]) ${ALIVE}`,
+      yes,
+    ],
     [`${saw} her (?![eggs brood thing]) ${ALIVE}`, yes],
     [
       `queen (?<=(?<!${NOT}) saw (${ITEM} pause?){1,3} and ${DET} queen) (?![is was has]) ${END}`,
@@ -64,11 +67,11 @@ function queenRules(verbLast: boolean): Rule[] {
     [`queen [marked colour]{0,2} ${gap} seen ([pause question]? yes)? ${ALIVE}`, yes],
     [`(${reply} yes | queen ${LINK} present) ${ALIVE}`, yes],
     [
-      `queen ${verbLast ? '' : `(?<![${DONE}] ${DET} queen)`} ${LINK} at ${DET} unknown? [comb broodFrames] (?!${gap} not) ${ALIVE}`,
+      `queen ${verbLast ? '' : `(?<![${DONE}] ${DET} queen)`} ${LINK} at ${DET} plain? [comb broodFrames] (?!${gap} not) ${ALIVE}`,
       yes,
     ],
     [`queen (?=${others} [filler is was some]{0,2} [seen present])`, yes],
-    ['queenless (?<!was .) (?!or | unknown? gone)', finds({ queenless: true })],
+    ['queenless (?<!was .) (?!or | plain? gone)', finds({ queenless: true })],
   ]
 }
 
@@ -77,7 +80,7 @@ function presenceRules(noun: Pattern, key: 'eggsSeen' | 'swarmCells', verbLast: 
   const gap = beforeVerb(verbLast)
   const ownObject = `(?![the of some a] ${DET} [queen ${CELLS}] | her | queen (?![seen not]))`
   const seen = verbLast ? '[seen present]' : `[seen present] ${ownObject}`
-  const predicate = `(?!subject) filler? ([is has was]{1,2} [filler still]? [unknown the a not] | (?!see) not unknown)
+  const predicate = `(?!subject) filler? ([is has was]{1,2} [filler still]? [plain the a not] | (?!see) not plain)
     | pause me [filler them has]{1,3} not seen`
   const [there, absent] = [finds({ [key]: true }), finds({ [key]: false })]
   return [
@@ -96,7 +99,7 @@ function presenceRules(noun: Pattern, key: 'eggsSeen' | 'swarmCells', verbLast: 
     [`saw ${DET} ${noun} (${gap} ${seen})? | ${noun} (question yes | ${gap} ${seen})`, there],
     // "Swarm cells are my worry", "room for eggs".
     [
-      `${noun} (?=${predicate} | (?=unit) drop | to unknown | (?<=[soundalike about] the? .))`,
+      `${noun} (?=${predicate} | (?=unit) drop | to plain | (?<=[soundalike about] the? .))`,
       nothing,
     ],
     [noun, there],

@@ -50,30 +50,30 @@ const marking = (): Claim => ({ work: { kind: 'queen_marked' }, implied: { queen
 
 /** Between a verb and its object. */
 const THEN = `[them me thisHive future day]{0,3} (the? [bees colony])? soundalike? ${DET}`
-const AMOUNT = `([about a number soundalike half measure of with kind some] | unknown (?=of)){0,7}`
+const AMOUNT = `([about a number soundalike half measure of with kind some] | plain (?=of)){0,7}`
 /** A note such as "super on" tells of work, unless it tells what the hive has. */
-const NEWLY = `(?<![has is was with still the at from got unknown] [a number kind some of measure]{0,4} .)`
+const NEWLY = `(?<![has is was with still the at from got plain] [a number kind some of measure]{0,4} .)`
 /** After a verb: it is no noun, as in "the split". In "la diviser", "la" is no article. */
 const NO_NOUN = '(?<!(?!them) [the a] kind? . | of the .)'
 /** After a verb: a form of "to be" or "to have" leads it, and the keeper is not its subject. */
 const STATE = '(?<=[they it bees colony thisHive brood than] [is was has]{1,2} [filler still]? .)'
 /** "Put the super on the roof" only sets it down. */
-const NOT_ELSEWHERE = `(?!(?<=the ${DET} .) ([at on] the kind? [unknown thing] | a unknown))`
+const NOT_ELSEWHERE = `(?!(?<=the ${DET} .) ([at on] the kind? [plain thing] | a plain))`
 const ON = `filler? on (?![is was has still the a comb past] | from | thisHive [is was has])`
-const VERB_ALONE = `(?!${DET} [${NOUNS} unknown] (?![seen not is was number]))`
+const VERB_ALONE = `(?!${DET} [${NOUNS} plain] (?![seen not is was number]))`
 
 /** "Added a super" and "super added". */
 function eitherOrder(verbs: string, object: Pattern, verbLast: boolean): Pattern {
   const after = `${object} ${beforeVerb(verbLast)} [${verbs}] ${verbLast ? '' : NO_OBJECT}`
   // Where the verb comes last, one that follows a noun is that noun's.
-  const free = verbLast ? `(?<![unknown ${NOUNS}] .)` : ''
+  const free = verbLast ? `(?<![plain ${NOUNS}] .)` : ''
   return `[${verbs}] ${NO_NOUN} ${free} ${THEN} ${object} (?!seen) | ${after}`
 }
 
 /** "Needs a super" and "super next time". */
 const wanted = (object: Pattern): Pattern =>
-  `needs (?!the) ${THEN} ${object} (?![off removed remove take took] | unknown ${END})
-    | (?=${object}) (?<![the at of from unknown] ${DET}) ${object} (?=is? needed | future)
+  `needs (?!the) ${THEN} ${object} (?![off removed remove take took] | plain ${END})
+    | (?=${object}) (?<![the at of from plain] ${DET}) ${object} (?=is? needed | future)
     | (?=${object}) (?<=future pause? [a another kind filler]{0,3}) ${object} ${END}`
 
 function boxRules(kind: ActionKind, box: Pattern, verbLast: boolean): Rule[] {
@@ -109,10 +109,12 @@ function feedRules(verbLast: boolean): Rule[] {
   return [
     `${given} ${THEN} ${AMOUNT} ${food} ${NOT_ELSEWHERE} (?!back${verbLast ? '| is | was' : ''}) on?`,
     `(${eitherOrder('added add placed filled fill fed feed', food, verbLast)}) ${NOT_ELSEWHERE}`,
-    eitherOrder('added add filled fill', 'feeder', verbLast),
-    `[placed place] ${THEN} feeder on | [${FOODS} feeder] ${NEWLY} ${ON}`,
+    eitherOrder('filled fill', 'feeder', verbLast),
+    // A feeder may go on empty.
+    `([added add placed place] ${THEN} feeder on? | feeder ${NEWLY} on) ${AMOUNT} ${food}`,
+    `${food} ${NEWLY} ${ON}`,
     `needs ${THEN} ${AMOUNT} ${food} | ${wanted(food)}`,
-    `[fed feed] ${NO_NOUN} (?![the a] unknown | able | back) (?<!the unknown .)`,
+    `[fed feed] ${NO_NOUN} (?![the a] plain | able | back) (?<!the plain .)`,
   ].map(pattern => [pattern, feeding])
 }
 
@@ -142,7 +144,7 @@ function queenRules(verbLast: boolean): Rule[] {
     `[replaced replace] her`,
     `[added placed] (?<=queen .{1,6}) [a the] newQueen number (on | ${END})`,
     `[introduced introduce] (?<=newQueen queen [^${NOUNS}]{0,10} . | queen [^${NOUNS}]{0,4} toBe .) ${VERB_ALONE}`,
-    `[added add placed place] [them on]{0,2} ((a kind?)? queen | ${DET} ${fresh}) (?!back)`,
+    `[added add placed place] [them on]{0,2} ((a kind? | (?<!the)) queen | ${DET} ${fresh}) (?!back)`,
     `${fresh} (${gap} [added add placed] ${alone} | on (?=today) | on ${END})`,
     `needs ${THEN} (${fresh} | (?<=a) queen)`,
     `[requeened requeen] ${NO_NOUN}`,
@@ -168,7 +170,7 @@ function queenRules(verbLast: boolean): Rule[] {
 export function workRules(verbLast: boolean): Rule[] {
   const splitting = `${eitherOrder('made make', 'nucleus', verbLast)} | ${wanted('nucleus')}
     | [divided divide] ${NO_NOUN} (?<![from than] . | [thing comb frames] [is has was]? .)
-      (?![is was has numbered] | me made | [the a]? [thing brood comb unit broodBox supers] | [the a] unknown)`
+      (?![is was has numbered] | me made | [the a]? [thing brood comb unit broodBox supers] | [the a] plain)`
   return [
     // What the bees did is no work of the keeper's.
     [
