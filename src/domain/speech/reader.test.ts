@@ -67,6 +67,29 @@ test.each([
   },
 )
 
+test.each([
+  ['Weak. Queen seen. Probably won’t make it through the winter.', { ...yes, strength: 1 }],
+  ['No mites at all in the alcohol wash', { miteCount: 0 }],
+  ['Combined this one with the queenless colony', {}],
+  ['Three has swarm cells and no eggs. This one is calm.', { temperament: 5 }],
+])('%j finds %j', (said, findings) => {
+  expect(readers.en(said).findings).toEqual(findings)
+})
+
+test.each([
+  ['en', ['they are queenless', 'swarm cells', 'I added a super', 'must feed'], 'At the'],
+  ['de', ['sie sind weisellos', 'Schwarmzellen', 'Honigraum aufgesetzt', 'muss füttern'], 'Beim'],
+  ['fr', ['elle est orpheline', 'cellules royales', 'j’ai posé une hausse', 'à nourrir'], 'Au'],
+])('%s: a flag, work or a job is not read beside an unlisted word', (language, facts, at) => {
+  const NOTHING = { findings: {}, actions: [], jobs: [] }
+  for (const fact of facts) {
+    expect(readers[language](fact)).not.toEqual(NOTHING)
+    expect(readers[language](`Zorp. ${fact}. Zorp.`)).toEqual(readers[language](fact))
+    for (const said of [`zorp ${fact}`, `${fact} zorp`, `${at} zorp, ${fact}`])
+      expect([said, readers[language](said)]).toEqual([said, NOTHING])
+  }
+})
+
 test('a hive that is named by its number is this one only if the number is its own', () => {
   expect(readers.en('hive seven is queenless', 'Hive 7').findings).toEqual({ queenless: true })
   expect(readers.en('hive seven is queenless', 'Hive 8').findings).toEqual({})

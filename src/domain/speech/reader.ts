@@ -1,10 +1,10 @@
-import { inKnownContext } from './context'
 import { createCueFinder } from './cues'
 import type { Heard } from './facts'
 import { createMentionFinder } from './mentions'
 import { resolve } from './resolve'
 import { applyCues } from './scope'
 import { createLexicon, toTerms } from './terms'
+import { vet } from './vetting'
 import type { Vocabulary } from './vocabulary'
 
 /** With the hive's name, "hive 7" is known to be this hive or another. */
@@ -19,6 +19,6 @@ export function createReader(vocabulary: Vocabulary, lexicon = createLexicon(voc
     const terms = toTerms(text, lexicon)
     const hiveNumbers = toTerms(hiveName, lexicon).flatMap(({ value }) => value ?? [])
     const entry = { terms, mentions: findMentions(terms), verbLast, hiveNumbers }
-    return resolve(inKnownContext(entry, applyCues(entry, findCues(terms))))
+    return resolve(vet(entry, applyCues(entry, findCues(terms))))
   }
 }

@@ -24,7 +24,7 @@ const SMALL_WORDS: WordClass[] = [
 ]
 
 export const holds = (terms: Term[], ...classes: WordClass[]): boolean =>
-  terms.some(term => isA(term, ...classes))
+  terms.some(term => term.classes.some(one => classes.includes(one)))
 
 export const onlySmallWords = (terms: Term[]): boolean =>
   terms.every(term => isA(term, ...SMALL_WORDS))

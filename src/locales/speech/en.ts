@@ -50,7 +50,7 @@ export default {
       went ahead and, did, do, does, altogether, in total, in all, which, basically, honestly,
       completely, totally, hopelessly, straight, doing (well|fine|great|nicely|okay|ok), left`,
     /** Says that something was so before today. */
-    still: 'still, already',
+    still: 'still, already, left',
     very: `very, really, so, extremely, incredibly, super, nice and, lovely and, good and, too,
       far too, way too, seriously, properly, beautifully, wonderfully, remarkably, surprisingly,
       perfectly, absolutely, downright, horribly, terribly, awfully, bloody, unusually, real,
@@ -389,7 +389,7 @@ export default {
       slowly, steadily, nicely, neatly, gently, calmly, quietly, fast, hard, easy, low, high, better, best,
       much, most, enough, ample, normal, queenright, queen right, alright, amazing, fantastic, wonderful,
       cracking, pleased, glad, news, wow, dear, phew, hooray, damn, blimey, god, thanks, sure enough, twice,
-      ready, fully, partly, partially, immediately, urgently, badly, desperately, somewhere, mind, started, starting, like mad, as anything,
+      ready, fully, partly, partially, immediately, urgently, badly, desperately, somewhere, mind, started, starting, either, such, like mad, as anything,
       jelly, royal, dot, wing[s], legs, abdomen, attendants, nurse, foragers, bread, cappings, debris,
       chalk, mummies, mould, mouldy, mold, dwv, deformed, sacbrood, nosema, slug[s], earwig[s], woodlice,
       newspaper, paper, reducer, guard, insulation, quilt, mesh, boards, dummy, tool, veil, suit, brick[s],

@@ -58,7 +58,7 @@ const NO_NOUN = '(?<!(?!them) [the a] kind? . | of the .)'
 /** After a verb: a form of "to be" or "to have" leads it, and the keeper is not its subject. */
 const STATE = '(?<=[they it bees colony thisHive brood than] [is was has]{1,2} [filler still]? .)'
 /** "Put the super on the roof" only sets it down. */
-const NOT_ELSEWHERE = `(?!(?<=the ${DET} .) ([at on] the kind? [plain thing] | a plain))`
+const NOT_ELSEWHERE = `(?!(?<=the ${DET} .) ([at on] the kind? [plain thing] | a))`
 const ON = `filler? on (?![is was has still the a comb past] | from | thisHive [is was has])`
 const VERB_ALONE = `(?!${DET} [${NOUNS} plain] (?![seen not is was number]))`
 
