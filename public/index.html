@@ -26,6 +26,25 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        display: grid;
+        place-items: center;
+        background: #f9fafb;
+      }
+      #splash svg {
+        width: 96px;
+        animation: waiting 1s 1s ease-in-out infinite alternate;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        @keyframes waiting {
+          to {
+            opacity: 0.5;
+          }
+        }
+      }
       /* The router takes a covered screen's size away, and its list would then measure every row
          as 0 high and draw them all. A phone keeps such a screen laid out, and so does this. */
       #root [aria-hidden='true'][style*='display: none'] {
@@ -43,7 +62,27 @@
     </style>
   </head>
   <body>
-    <noscript>Beekeeping Log needs JavaScript.</noscript>
+    <noscript>
+      <style>
+        #splash {
+          display: none;
+        }
+      </style>
+      Beekeeping Log needs JavaScript.
+    </noscript>
+    <div id="splash" role="progressbar" aria-label="Beekeeping Log">
+      <svg viewBox="0 0 1024 1024">
+        <rect width="1024" height="1024" rx="224" fill="#2463EB" />
+        <path
+          d="M512 242 746 377v270L512 782 278 647V377zM408 518l76 76 136-152"
+          fill="none"
+          stroke="#fff"
+          stroke-width="56"
+          stroke-linecap="round"
+          stroke-linejoin="round"
+        />
+      </svg>
+    </div>
     <div id="root"></div>
   </body>
 </html>

@@ -4,9 +4,11 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { promisify } from 'node:util'
-import { brotliCompress, constants, gzip } from 'node:zlib'
+import { brotliCompress, gzip } from 'node:zlib'
 import { build as bundle } from 'esbuild'
 import { EXPO_CLI, EXPO_ENVIRONMENT } from './expo'
+import { addServiceWorker } from './serviceWorker'
+import { addFonts } from './webFonts'
 
 const WEB = 'dist/web'
 const STAMP = 'dist/web-sources.sha256'
@@ -37,8 +39,7 @@ function fingerprint(): string {
 
 async function compress(file: string): Promise<void> {
   const content = readFileSync(file)
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 }
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, { params }))
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content))
   await writeFile(`${file}.gz`, await promisify(gzip)(content))
 }
 
@@ -47,23 +48,9 @@ async function buildWeb(): Promise<void> {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: EXPO_ENVIRONMENT,
   })
-  const { generateSW } = await import('workbox-build')
-  await generateSW({
-    globDirectory: WEB,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,wasm,webmanifest}'],
-    // The default would leave out the fonts, which Expo puts under assets/node_modules.
-    globIgnores: [],
-    swDest: `${WEB}/service-worker.js`,
-    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
-    navigateFallback: '/index.html',
-    // The server renders a jar's provenance page itself.
-    navigateFallbackDenylist: [/^\/honey\//],
-    inlineWorkboxRuntime: true,
-    clientsClaim: true,
-    skipWaiting: true,
-    sourcemap: false,
-  })
-  const compressible = filesUnder(WEB).filter(file => /\.(js|css|ttf|wasm)$/.test(file))
+  await addFonts(WEB)
+  await addServiceWorker(WEB)
+  const compressible = filesUnder(WEB).filter(file => /\.(html|js|css|ico|wasm)$/.test(file))
   await Promise.all(compressible.map(compress))
 }
 

@@ -6,7 +6,6 @@ import { PinPicker } from '@/components/features/apiaries/PinPicker'
 import '@/lib/i18n'
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }))
-jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon')
 jest.mock('react-native-maps', () => ({ __esModule: true, default: 'MapView', Marker: 'Marker' }))
 
 test('Android offers the map only when it was built with a key', async () => {

@@ -1,9 +1,7 @@
-import path from 'node:path'
 import fastifyStatic from '@fastify/static'
 import type { FastifyInstance } from 'fastify'
 import { HttpError } from '../errors'
-
-const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/
+import { hasHashedName } from './hashedName'
 
 /** Serves the web build, if there is one, and its page for every screen's address. */
 export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
@@ -13,7 +11,7 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
       preCompressed: true,
       cacheControl: false,
       setHeaders(response, file) {
-        const lasts = HASHED_NAME.test(path.basename(file))
+        const lasts = hasHashedName(file)
         response.setHeader('cache-control', lasts ? 'max-age=31536000, immutable' : 'no-cache')
         // Or a proxy's cache would give Brotli to a browser that did not ask for it.
         response.setHeader('vary', 'accept-encoding')

@@ -30,11 +30,14 @@ export const tones = {
 
 export type Tone = keyof typeof tones
 
+// Until Inter arrives, and for a letter that it lacks, a browser would use a serif.
+const FALLBACK = process.env.EXPO_OS === 'web' ? ', sans-serif' : ''
+
 export const fonts = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_500Medium',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
+  regular: `Inter_400Regular${FALLBACK}`,
+  medium: `Inter_500Medium${FALLBACK}`,
+  semibold: `Inter_600SemiBold${FALLBACK}`,
+  bold: `Inter_700Bold${FALLBACK}`,
 } as const
 
 export const typeScale = {

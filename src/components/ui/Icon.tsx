@@ -1,9 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import type { ReactElement } from 'react'
-import type { ColorValue, StyleProp, TextStyle } from 'react-native'
+import { StyleSheet, Text, type ColorValue, type StyleProp, type TextStyle } from 'react-native'
+import { GLYPHS, ICON_FONT } from '@/constants/glyphs'
 import { colors } from '@/constants/theme'
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap
+export type IconName = keyof typeof GLYPHS
 
 interface IconProps {
   name: IconName
@@ -13,6 +13,16 @@ interface IconProps {
 }
 
 /** Always decoration: the control around it carries the name. */
-export function Icon({ size = 22, color = colors.ink, ...props }: IconProps): ReactElement {
-  return <MaterialCommunityIcons aria-hidden size={size} color={color} {...props} />
+export function Icon({ name, size = 22, color = colors.ink, style }: IconProps): ReactElement {
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color }, style]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
+  )
 }
+
+const styles = StyleSheet.create({ glyph: { fontFamily: ICON_FONT, userSelect: 'none' } })

@@ -1,6 +1,6 @@
-import { getLocales } from 'expo-localization'
 import type { Settings } from '@/domain/records/settings'
 import { pickLanguage } from '@/locales/languages'
+import { getLocales } from './preferredLocales'
 
 const preferred = getLocales()
 const [{ measurementSystem, regionCode }] = preferred

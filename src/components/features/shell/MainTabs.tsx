@@ -9,6 +9,7 @@ import { haptics } from '@/services/device/haptics'
 import { loadQrReader } from '@/services/device/qrReader'
 import { logged } from '@/services/diagnostics/errorLog'
 import { ErrorBoundary } from './ErrorBoundary'
+import { loadLateScreens } from './lateScreens'
 
 const BAR_HEIGHT = 60
 const PRELOAD_MS = 1000
@@ -24,6 +25,7 @@ function tab(title: string, icon: IconName): ComponentProps<typeof Tabs.Screen>[
 export function MainTabs(): ReactElement {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
+  useEffect(() => loadLateScreens(), [])
   useEffect(() => {
     // Scan then only has to ask for the camera. If this fails, Scan tries again and says so.
     const timer = setTimeout(

@@ -1,0 +1,5 @@
+/** A Metro asset. */
+declare module '*.ttf' {
+  const asset: number
+  export default asset
+}
