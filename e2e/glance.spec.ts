@@ -128,9 +128,14 @@ test('Health filters by apiary and flag, and the magnifier finds a note', async 
   await expect(shown(page, 'Notes found: 0')).toBeVisible()
 })
 
-test('the language chosen at sign-in carries into the demo', async ({ page }) => {
+test('the language chosen at sign-in outlasts a restart, and carries into the demo', async ({
+  page,
+}) => {
   await page.goto('/')
   await choose(page, 'Language', 'Deutsch')
+  await button(page, 'Anmelden').waitFor()
+  await page.reload()
+  await button(page, 'Anmelden').waitFor()
   await page.getByRole('button', { name: /Demo/ }).click()
   await expect(shown(page, /^Nächster Besuch/)).toBeVisible()
   await expect(shown(page, /^Mitbringen/).first()).toBeInViewport()

@@ -168,6 +168,17 @@ test('answers that are left unsaved say so', async ({ page, keeper }) => {
   await screenshot(page, 'hive-unsaved')
 })
 
+test('looking through the steps leaves no unsaved answers', async ({ page, keeper }) => {
+  const { hives, records } = anApiaryWithHives(1)
+  await keeper(records)
+  await page.goto(`/hive/${hives[0].id}`)
+  await button(page, 'Inspect').click()
+  for (const title of ['Brood', 'Behaviour', 'Colony size', 'Brood frames']) await next(page, title)
+  await button(page, 'Back').click()
+  await expect(shown(page, 'Not inspected yet')).toBeVisible()
+  await expect(shown(page, /Unsaved answers|not saved yet/)).toHaveCount(0)
+})
+
 test('a draft can be thrown away', async ({ page, keeper }) => {
   await keeper(anApiaryWithHives(1).records)
   await openHive(page)

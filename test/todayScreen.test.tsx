@@ -30,3 +30,18 @@ test('an empty list makes no claim while records are still to come', async () =>
   act(() => logbook.state.setState({ isComplete: false }))
   expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen()
 })
+
+test.each([
+  [{ isComplete: false }, /^Your records are still to come/],
+  [{ isSummarizing: true }, /^Going through your records/],
+])('a hive is not called uninspected while %j', async (state, reason) => {
+  const { apiary, records } = anApiaryWithHives(1)
+  const { logbook } = await openApp(records, `/apiary/${apiary.id}`)
+  expect(await screen.findByText('Not inspected yet')).toBeOnTheScreen()
+  act(() => logbook.state.setState(state))
+  expect(screen.queryByText('Not inspected yet')).toBeNull()
+  expect(screen.getByText(reason)).toBeOnTheScreen()
+  await tap('button', /^Hive 1/)
+  await screen.findByText('Colony health')
+  expect(screen.queryAllByText(/Not inspected yet|New to bees|not recorded/)).toEqual([])
+})

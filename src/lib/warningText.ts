@@ -23,7 +23,7 @@ export function warningText(warning: Warning, today: string, { t, formats }: Wor
   }
   if (kind === 'recountMites') {
     const days = t('warning.days', { count: daysBetween(warning.endedOn, today) })
-    const value = formats.number(warning.per100, 2)
+    const value = formats.number(warning.per100)
     return worded(
       t('warning.treatedAgo', { days }),
       t('warning.recountMites', { value, day: formats.day(warning.endedOn) }),

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { useLogbook } from '@/hooks/useLogbook'
 import { EmptyState } from './EmptyState'
 
-/** An empty list of records. While some are still to be downloaded, it says that instead. */
+/** An empty list of records. While some are still to be downloaded or read, it says that instead. */
 export function NothingYet(props: ComponentProps<typeof EmptyState>): ReactElement {
   const { t } = useTranslation()
-  if (useLogbook(state => state.isComplete)) return <EmptyState {...props} />
+  const isComplete = useLogbook(state => state.isComplete)
+  const isSummarizing = useLogbook(state => state.isSummarizing)
+  if (isSummarizing)
+    return <EmptyState icon={props.icon} title={t('common.loading')} text={t('sync.summarizing')} />
+  if (isComplete) return <EmptyState {...props} />
   return (
     <EmptyState
       icon="cloud-download-outline"

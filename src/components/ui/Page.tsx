@@ -62,7 +62,7 @@ export function Page(props: PageProps): ReactElement {
         </View>
         <View style={styles.body}>{children}</View>
         <FocusedNotice />
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, !white && styles.ruled]}>{footer}</View> : null}
       </View>
     </View>
   )
@@ -84,4 +84,5 @@ const styles = StyleSheet.create({
   action: { minWidth: sizes.touch, minHeight: sizes.touch, flexDirection: 'row', gap: space.sm },
   body: { flex: 1 },
   footer: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.sm },
+  ruled: { borderTopWidth: 1, borderColor: colors.border, paddingTop: space.sm - 1 },
 })

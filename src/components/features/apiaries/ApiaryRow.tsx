@@ -11,6 +11,7 @@ import { useOutlook } from '@/hooks/useWarnings'
 import { concernName } from '@/lib/concernText'
 import { FlagPills } from '../scores/FlagPills'
 import { ScoreChip } from '../scores/ScoreChip'
+import { WARNING_ICONS } from '../scores/WarningPills'
 import { useVisitTexts } from './useVisitTexts'
 
 export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
@@ -40,7 +41,12 @@ export function ApiaryRow({ apiary }: { apiary: ApiaryRecord }): ReactElement {
           )}
           <FlagPills flags={FLAGS.filter(flag => concerns.has(flag))} />
           {WARNING_KINDS.filter(kind => concerns.has(kind)).map(kind => (
-            <Pill key={kind} tone="warning" label={concernName(kind, t)} />
+            <Pill
+              key={kind}
+              tone="warning"
+              icon={WARNING_ICONS[kind]}
+              label={concernName(kind, t)}
+            />
           ))}
         </Row>
       )}

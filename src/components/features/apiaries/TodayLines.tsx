@@ -12,11 +12,14 @@ import { useToday } from '@/hooks/useToday'
 import { useOutlook } from '@/hooks/useWarnings'
 import { concernName } from '@/lib/concernText'
 import { placeText, reminderTitle } from '@/lib/reminderText'
+import { listed } from '@/lib/timelineText'
 import { openDestination } from '../reminders/openDestination'
 import { TodayLine } from './TodayLine'
 
 /** So that the apiaries begin on a small phone's first screen. */
 const MOST_LINES = 3
+/** What fits on two lines in every language. The hive's card has the rest. */
+const MOST_CONCERNS = 2
 
 function DueLine({ row }: { row: Group<Reminder> }): ReactElement {
   const { t } = useTranslation()
@@ -38,15 +41,18 @@ function DueLine({ row }: { row: Group<Reminder> }): ReactElement {
 function AttentionLine({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const outlook = useOutlook()
-  const [first, ...others] = concernsOf(hive, outlook)
+  const concerns = listed(
+    concernsOf(hive, outlook)
+      .slice(0, MOST_CONCERNS)
+      .map(concern => concernName(concern, t)),
+  )
   const score = outlook.summaries.get(hive.id)?.latest?.score
-  const reason = first ? concernName(first, t) : t('score.value', { score })
   const name = outlook.hiveIndex.apiaryById.get(hive.data.apiaryId)?.data.name
   return (
     <TodayLine
       icon="heart-pulse"
       tone="bad"
-      title={others.length > 0 ? `${reason} +${others.length}` : reason}
+      title={concerns || t('score.value', { score })}
       detail={t('common.pair', { name, value: hive.data.name })}
       onPress={() => router.push(`/hive/${hive.id}`)}
     />

@@ -3,6 +3,12 @@ import { useTranslation } from 'react-i18next'
 import { Choice } from '@/components/ui'
 import { speak } from '@/lib/i18n'
 import { LANGUAGES, pickLanguage } from '@/locales/languages'
+import { keepSignInLanguage } from '@/services/storage/signInLanguage'
+
+function pick(locale: string): void {
+  void keepSignInLanguage(locale)
+  void speak(locale)
+}
 
 /** A new account and the demo go on in the language chosen here. */
 export function LanguagePicker(): ReactElement {
@@ -13,7 +19,7 @@ export function LanguagePicker(): ReactElement {
       label={t('preferences.language')}
       options={Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }))}
       value={pickLanguage([i18n.language])}
-      onChange={locale => void speak(locale)}
+      onChange={pick}
     />
   )
 }

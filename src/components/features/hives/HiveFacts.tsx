@@ -5,16 +5,18 @@ import { AppText, Icon } from '@/components/ui'
 import { colors, radii, space } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { queenColour, queenYearOf } from '@/domain/work/queen'
-import { useHiveSummary } from '@/hooks/useLogbook'
+import { useHiveSummary, useLogbook } from '@/hooks/useLogbook'
 import { useWorkText } from '@/hooks/useWorkText'
+import { knowsEveryHive } from '@/services/logbook/logbookState'
 import { cardStyles } from './cardStyles'
 
 /** The queen, with the colour of her mark, and the supers. */
-export function HiveFacts({ hive }: { hive: HiveRecord }): ReactElement {
+export function HiveFacts({ hive }: { hive: HiveRecord }): ReactElement | null {
   const { t } = useTranslation()
   const text = useWorkText()
   const work = useHiveSummary(hive.id)?.work
   const year = queenYearOf(hive.data, work)
+  if (!useLogbook(knowsEveryHive) && !year && !work) return null
   return (
     <View style={[cardStyles.part, styles.facts]}>
       {year ? (

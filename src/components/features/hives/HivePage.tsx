@@ -18,9 +18,10 @@ import { recordKey } from '@/domain/records/record'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { hemisphereOf } from '@/domain/time/seasons'
 import { useLinkedActions } from '@/hooks/useLinkedActions'
-import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
+import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { useHiveHistory } from '@/hooks/usePartition'
 import { useSettings } from '@/hooks/useSettings'
+import { knowsEveryHive } from '@/services/logbook/logbookState'
 import { HiveTrends } from '../charts/HiveTrends'
 import { OpenQuickLogButton } from '../quickLog/OpenQuickLogButton'
 import { TreatmentBanner } from '../treatments/TreatmentBanner'
@@ -55,7 +56,9 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const { t } = useTranslation()
   const history = useHiveHistory(hive.id)
   const linked = useLinkedActions(hive.id)
-  const inspected = !!useHiveSummary(hive.id)?.inspectedAt
+  const isNew = useLogbook(
+    state => knowsEveryHive(state) && !state.summaries.get(hive.id)?.inspectedAt,
+  )
   const apiary = useHiveIndex().apiaryById.get(hive.data.apiaryId)
   const hemisphere = hemisphereOf(apiary?.data, useSettings())
   const timeline = timelineOf(history.records, linked)
@@ -90,7 +93,7 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
             <IncompleteNotice />
             <InactiveBanner hive={hive} />
             <HiveCard hive={hive} history={history.records} />
-            {isActive(hive) && !inspected && (
+            {isActive(hive) && isNew && (
               <Banner
                 tone="hint"
                 text={t('hive.firstVisit', { inspect: t('hiveDetail.inspect') })}

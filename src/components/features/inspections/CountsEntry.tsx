@@ -123,7 +123,7 @@ export function CountsEntry(props: CountsEntryProps): ReactElement {
         ))}
       </GloveRow>
       <FieldMessage error={error} />
-      <LastTime earlier={earlier} fields={isSample ? ['miteCount', 'sampleBees'] : [shown]} bare />
+      <LastTime earlier={earlier} fields={isSample ? ['miteCount', 'sampleBees'] : [shown]} />
       {open && (
         <Keypad
           onKey={press}
@@ -147,8 +147,8 @@ const styles = StyleSheet.create({
     flex: 1,
     borderRadius: radii.card,
     borderWidth: glove.border,
-    borderColor: colors.outline,
-    backgroundColor: colors.fill,
+    borderColor: colors.ink,
+    backgroundColor: colors.white,
   },
   open: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   invalid: { borderColor: tones.bad.text, backgroundColor: tones.bad.ground },

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { AppText, Banner, Page, PageScroll, RoundButton, Row } from '@/components/ui'
 import { space } from '@/constants/theme'
@@ -27,6 +27,8 @@ import { StepsSheet } from './StepsSheet'
 import { useAddedPhotos } from './useAddedPhotos'
 import { useDraftForm } from './useDraftForm'
 
+const ROOM_FOR_KEYPAD_AND_HINT = 780
+
 interface InspectionStepsProps {
   hive: HiveRecord
   opened: OpenDraft
@@ -40,6 +42,7 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
   const { form, step, goTo } = useDraftForm(opened)
   const freePhotos = useAddedPhotos(form)
   const [hints, setHints] = useState(opened.firstTime)
+  const isTall = useWindowDimensions().height >= ROOM_FOR_KEYPAD_AND_HINT
   const [jumping, setJumping] = useState(false)
   const earlier = inspectionsNewestFirst(useHiveHistory(hive.id).records).map(({ data }) => data)
   // Save points at the first blank answer. A second Save with that still blank keeps the blanks.
@@ -108,12 +111,14 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
         footer={
           <>
             {failure && <Banner tone="bad" text={failure} />}
-            <StepButtons
-              onPrevious={previous && (() => goTo(previous))}
-              onNext={next && (() => check())}
-              onSteps={() => setJumping(true)}
-              onSave={() => attempt(submit)}
-            />
+            <GloveGutters gap={0}>
+              <StepButtons
+                onPrevious={previous && (() => goTo(previous))}
+                onNext={next && (() => check())}
+                onSteps={() => setJumping(true)}
+                onSave={() => attempt(submit)}
+              />
+            </GloveGutters>
           </>
         }
       >
@@ -133,7 +138,7 @@ export function InspectionSteps({ hive, opened, onDiscarded }: InspectionStepsPr
               form={form}
               step={step}
               units={opened.draft.units}
-              atHive={{ earlier, opensKeypad: !hints }}
+              atHive={{ earlier, opensKeypad: !hints || isTall }}
             />
             <CheckNext form={form} step={step} units={opened.draft.units} />
             {hints && <StepHint step={step} />}

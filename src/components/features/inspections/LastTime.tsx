@@ -14,24 +14,17 @@ export type Earlier = readonly Inspection[]
 interface LastTimeProps {
   earlier: Earlier
   fields: readonly (keyof Inspection)[]
-  /** Values without their names, under the field that they belong to. */
-  bare?: boolean
 }
 
 /** What the latest inspection that answered any of these fields said. */
-export function LastTime({ earlier, fields, bare }: LastTimeProps): ReactElement | null {
+export function LastTime({ earlier, fields }: LastTimeProps): ReactElement | null {
   const { t } = useTranslation()
   const formats = useFormats()
   const age = useAge()
   const last = earlier.find(data => fields.some(field => data[field] != null))
   if (!last) return null
   const facts = inspectionFacts(last, { t, formats })
-  const value = fields
-    .flatMap(field => {
-      const fact = facts[field]
-      return !fact ? [] : bare || field === 'queenStatus' ? fact.value : t('common.pair', fact)
-    })
-    .join(bare ? ' / ' : ' · ')
+  const value = fields.flatMap(field => facts[field]?.value ?? []).join(' / ')
   return value ? (
     <View style={styles.line}>
       <Icon name="history" size={18} color={colors.muted} style={styles.icon} />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { YesNoChoice } from '@/components/glove'
@@ -7,7 +7,15 @@ import { GlovePairs } from './GlovePairs'
 import type { InspectionEntryProps } from './inspectionForm'
 import { NotCheckedButton } from './NotCheckedButton'
 
-export function QueenEntry({ form: { control, setValue } }: InspectionEntryProps): ReactElement {
+interface QueenEntryProps extends InspectionEntryProps {
+  /** Goes under the queen's answers, before the question about swarm cells. */
+  children?: ReactNode
+}
+
+export function QueenEntry({
+  form: { control, setValue },
+  children,
+}: QueenEntryProps): ReactElement {
   const { t } = useTranslation()
   const { field } = useController({ control, name: 'queenStatus' })
   const swarm = useController({ control, name: 'swarmCells' }).field
@@ -30,6 +38,7 @@ export function QueenEntry({ form: { control, setValue } }: InspectionEntryProps
         }))}
       />
       <NotCheckedButton value={field.value} onChange={choose} />
+      {children}
       <YesNoChoice
         label={t('flag.swarmCells')}
         value={swarm.value ?? undefined}

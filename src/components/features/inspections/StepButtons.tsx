@@ -11,8 +11,8 @@ interface StepButtonsProps {
   onSteps: () => void
 }
 
-// Four, inside a page's gutters.
-const ABREAST = 4.3
+// Four, and a little room beside each label.
+const ABREAST = 4.2
 const stay = (): void => {}
 
 export function StepButtons({

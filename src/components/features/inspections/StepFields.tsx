@@ -30,8 +30,8 @@ interface StepFieldsProps extends InspectionEntryProps {
 export function StepFields({ form, step, units, atHive }: StepFieldsProps): ReactElement {
   const { t } = useTranslation()
   const { control } = form
-  const lastTime = (...asked: (keyof Inspection)[]): ReactElement | undefined =>
-    atHive && <LastTime earlier={atHive.earlier} fields={asked} bare={asked.length === 1} />
+  const lastTime = (field: keyof Inspection): ReactElement | undefined =>
+    atHive && <LastTime earlier={atHive.earlier} fields={[field]} />
   const lastRating = (scale: Scale): number | undefined =>
     atHive?.earlier.find(data => data[scale])?.[scale] ?? undefined
   const rating = (scale: Scale): ReactElement => (
@@ -53,15 +53,16 @@ export function StepFields({ form, step, units, atHive }: StepFieldsProps): Reac
   const fields: Record<Step, ReactElement> = {
     queen: (
       <>
-        <QueenEntry form={form} />
-        {lastTime('queenStatus', 'swarmCells')}
+        <QueenEntry form={form}>{lastTime('queenStatus')}</QueenEntry>
+        {lastTime('swarmCells')}
       </>
     ),
     broodPattern: (
       <>
         {rating('broodPattern')}
+        {lastTime('broodPattern')}
         <EggsEntry form={form} />
-        {lastTime('broodPattern', 'eggsSeen')}
+        {lastTime('eggsSeen')}
       </>
     ),
     temperament: (

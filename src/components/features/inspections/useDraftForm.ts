@@ -42,7 +42,8 @@ export function useDraftForm(opened: OpenDraft): DraftForm {
   function goTo(next: Step): void {
     raiseShield()
     setStep(next)
-    opened.keep({ step: next, typed: form.getValues() })
+    // Looking through the steps answers nothing, so it starts no draft.
+    if (opened.isPending()) opened.keep({ step: next, typed: form.getValues() })
   }
   return { form, step, goTo }
 }

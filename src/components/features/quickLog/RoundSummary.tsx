@@ -63,8 +63,9 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
       ...flags.map(flag => t(`flag.${flag}`)),
       ...warnings.map(({ kind }) => t(`warning.name.${kind}`)),
     ].filter(Boolean)
-    const extra = reasons.length - most
-    return reasons.slice(0, most).join(' · ') + (extra > 0 ? ` +${extra}` : '') || t('round.logged')
+    // Not a count: "Mites +1" reads as one more mite.
+    const rest = reasons.length > most ? ' …' : ''
+    return reasons.slice(0, most).join(' · ') + rest || t('round.logged')
   }
 
   return (

@@ -6,6 +6,7 @@ import { dayOf, daysBetween } from '@/domain/time/days'
 import { isBeforeDeath } from '@/domain/work/colony'
 import type { StandingJob } from '@/domain/work/jobs'
 import { queenYearOf } from '@/domain/work/queen'
+import { useInspectionAge } from '@/hooks/useInspectionAge'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useAge, useToday } from '@/hooks/useToday'
@@ -39,6 +40,7 @@ export function useBrief(hive: HiveRecord): Brief {
   const summary = useHiveSummary(hive.id)
   const { flags = [], work, lastNote } = summary ?? {}
   const inspectedAt = isBeforeDeath(summary?.inspectedAt, work) ? null : summary?.inspectedAt
+  const inspected = useInspectionAge(inspectedAt)
   const queenYear = queenYearOf(hive.data, work)
 
   function jobTick(job: StandingJob): GloveButtonProps {
@@ -65,11 +67,7 @@ export function useBrief(hive: HiveRecord): Brief {
   }
 
   return {
-    visited: entry?.inspection
-      ? t('round.alreadyLogged')
-      : inspectedAt
-        ? age(inspectedAt)
-        : t('age.never'),
+    visited: entry?.inspection ? t('round.alreadyLogged') : inspected,
     warnings: [
       ...flags.map(flag => t(`flag.${flag}`)),
       ...early,

@@ -35,7 +35,7 @@ export function CalendarOffer({ hiveId }: { hiveId?: string }): ReactElement {
 
   return (
     <Button
-      look="secondary"
+      look={hiveId ? 'link' : 'secondary'}
       icon="calendar-export"
       label={t('calendar.download')}
       onPress={() => download().catch(notifyFailure)}

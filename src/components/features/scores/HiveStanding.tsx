@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText, Pill, Row } from '@/components/ui'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { useInspectionAge } from '@/hooks/useInspectionAge'
 import { useHiveSummary } from '@/hooks/useLogbook'
-import { useAge } from '@/hooks/useToday'
 import { DraftPill } from './DraftPill'
 import { FlagPills } from './FlagPills'
 import { ScoreChip } from './ScoreChip'
@@ -18,10 +18,10 @@ interface HiveStandingProps {
 /** A hive's score, never without its age, its flags and its warnings. */
 export function HiveStanding({ hive, children }: HiveStandingProps): ReactElement {
   const { t } = useTranslation()
-  const age = useAge()
   const summary = useHiveSummary(hive.id)
   const latest = summary?.latest
   const seenAt = latest?.at ?? summary?.inspectedAt
+  const age = useInspectionAge(seenAt)
   const active = isActive(hive)
   return (
     <Row>
@@ -29,7 +29,7 @@ export function HiveStanding({ hive, children }: HiveStandingProps): ReactElemen
       {hive.data.status !== 'dead' && (
         <>
           <ScoreChip score={latest?.score} muted={!active} />
-          <AppText variant="caption">{seenAt ? age(seenAt) : t('age.never')}</AppText>
+          <AppText variant="caption">{age}</AppText>
         </>
       )}
       {active && summary && <FlagPills flags={summary.flags} />}

@@ -9,8 +9,8 @@ import type { VisitRecord } from '@/domain/inspection/summary'
 import { liveOfType } from '@/domain/records/record'
 import { dayOf } from '@/domain/time/days'
 import { ofPresentColony } from '@/domain/work/colony'
+import { useInspectionAge } from '@/hooks/useInspectionAge'
 import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
-import { useAge } from '@/hooks/useToday'
 import { listed } from '@/lib/timelineText'
 import { cardStyles } from '../hives/cardStyles'
 import { TreatmentPill } from '../treatments/TreatmentPill'
@@ -45,13 +45,13 @@ interface ScoreHeadProps {
 /** The score, its direction, flags and warnings. A tap anywhere on them explains them. */
 export function ScoreHead({ hive, visits }: ScoreHeadProps): ReactElement {
   const { t } = useTranslation()
-  const age = useAge()
   const [explaining, setExplaining] = useState(false)
   const summary = useHiveSummary(hive.id)
   const apiary = useHiveIndex().apiaryById.get(hive.data.apiaryId)
   const active = isActive(hive)
   const latest = hive.data.status === 'dead' ? null : summary?.latest
   const seenAt = latest?.at ?? summary?.inspectedAt
+  const age = useInspectionAge(seenAt)
   // The card gives that visit's age already.
   const isOfLastVisit = seenAt && dayOf(seenAt) === dayOf(summary?.lastVisitAt ?? seenAt)
   const [scored, before] = liveOfType(latest ? ofPresentColony(visits) : [], 'inspection').filter(
@@ -73,9 +73,7 @@ export function ScoreHead({ hive, visits }: ScoreHeadProps): ReactElement {
             <AppText variant="title">{t('score.title')}</AppText>
             <View style={styles.since}>
               {latest && previous != null && <Direction from={previous} to={latest.score} />}
-              {!isOfLastVisit && (
-                <AppText variant="caption">{seenAt ? age(seenAt) : t('age.never')}</AppText>
-              )}
+              {!isOfLastVisit && <AppText variant="caption">{age}</AppText>}
             </View>
             <AppText variant="caption">{listed([apiary?.data.name, hive.data.type])}</AppText>
           </View>

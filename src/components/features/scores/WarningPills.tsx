@@ -3,7 +3,7 @@ import { Pill } from '@/components/ui'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useWarnings } from '@/hooks/useWarnings'
 
-const ICONS = {
+export const WARNING_ICONS = {
   weakening: 'trending-down',
   noQueen: 'crown-outline',
   mitesRising: 'trending-up',
@@ -14,7 +14,7 @@ export function WarningPills({ hive }: { hive: HiveRecord }): ReactElement {
   return (
     <>
       {useWarnings(hive).map(({ kind, short }) => (
-        <Pill key={kind} tone="warning" icon={ICONS[kind]} label={short} />
+        <Pill key={kind} tone="warning" icon={WARNING_ICONS[kind]} label={short} />
       ))}
     </>
   )

@@ -1,0 +1,14 @@
+import { logged } from '../diagnostics/errorLog'
+import { deviceStorage } from './deviceStorage'
+import { readJson, writeJson } from './keyValue'
+
+const KEY = 'language'
+
+/** The language picked on Sign-in. It belongs to the device: an account has its own. */
+export function readSignInLanguage(): Promise<string | null> {
+  return readJson<string>(deviceStorage, KEY).catch(logged('reading the language', null))
+}
+
+export function keepSignInLanguage(locale: string): Promise<void> {
+  return writeJson(deviceStorage, KEY, locale).catch(logged('storing the language'))
+}
