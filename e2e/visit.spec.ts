@@ -83,7 +83,9 @@ test('a walk of 16 hives with work and jobs takes 85 taps offline, and a second 
     await button(other, 'Last visits').click()
     const seen = [visit.finding, `Temperament: ${visit.temperament}`, `Strength: ${visit.strength}`]
     if (visit.swarmCells) seen.push('Swarm cells')
-    await expect(other.locator('h2 ~ *')).toHaveText([seen.join(' · '), visit.work].filter(Boolean))
+    await expect(other.getByTestId('quick-log').locator('h2 ~ *')).toHaveText(
+      [seen.join(' · '), visit.work].filter(Boolean),
+    )
     await expect(other.getByRole('checkbox')).toHaveText(
       visit.job ? [new RegExp(`${visit.job}, in 7 days$`)] : [],
     )
