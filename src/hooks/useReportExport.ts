@@ -34,7 +34,7 @@ export function useReportExport(): ReportExport {
   const cancel = (): void => setStage({ name: 'idle' })
 
   function share(report: PreparedReport): Promise<void> {
-    onProgress(1)
+    setStage(before => (before.name === 'working' ? before : { name: 'working', progress: 0 }))
     return report.share().then(cancel, (error: unknown) => {
       logError('sharing a report', error)
       stop(t('reports.failed'))

@@ -16,6 +16,7 @@ const MOST_ABREAST = 5
 export interface GloveButtonProps {
   label: string
   onPress: () => void
+  onPressIn?: () => void
   /** What a screen reader says, where that differs from the label. */
   name?: string
   role?: 'button' | 'radio' | 'checkbox'
@@ -72,6 +73,7 @@ const Face = memo(function Face(props: GloveButtonProps): ReactElement {
       aria-checked={role === 'button' ? undefined : !!checked}
       disabled={disabled}
       onPress={press}
+      onPressIn={props.onPressIn}
       pressRetentionOffset={ROLL_ALLOWANCE}
       style={({ pressed }) => [
         styles.button,

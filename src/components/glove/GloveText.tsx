@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Text, type TextProps } from 'react-native'
+import { StyleSheet, Text, type TextProps } from 'react-native'
 import { colors, fonts } from '@/constants/theme'
 
 // The screen cannot scroll, so large system text grows this far and then shrinks to fit its box.
@@ -19,8 +19,10 @@ export function GloveText(props: GloveTextProps): ReactElement {
       numberOfLines={lines}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={LARGEST_SCALE}
-      style={[{ fontFamily: fonts.bold, fontSize: size, color, userSelect: 'none' }, style]}
+      style={[styles.text, { fontSize: size, color }, style]}
       {...text}
     />
   )
 }
+
+const styles = StyleSheet.create({ text: { fontFamily: fonts.bold, userSelect: 'none' } })

@@ -17,8 +17,13 @@ function csvCell(cell: Cell): Exclude<Cell, Amount> {
   return typeof cell === 'string' ? cell.replace(BEFORE_FORMULA, '$&\u200B') : cell
 }
 
+/** Rows to put after those of `toCsv`. */
+export function csvLines(rows: Table['rows']): string {
+  const cells = rows.map(row => row.map(csvCell))
+  return `${Papa.unparse(cells, { quotes: cell => OTHER_SEPARATORS.test(cell) })}\r\n`
+}
+
 /** The byte-order mark tells spreadsheets that it is UTF-8. */
 export function toCsv({ columns, rows }: Table, header: Header): string {
-  const lines = [columns.map(({ key }) => header(key)), ...rows.map(row => row.map(csvCell))]
-  return `\uFEFF${Papa.unparse(lines, { quotes: cell => OTHER_SEPARATORS.test(cell) })}\r\n`
+  return `\uFEFF${csvLines([columns.map(({ key }) => header(key)), ...rows])}`
 }

@@ -6,10 +6,13 @@ import { allOfType, liveOfType, type AnyRecord } from '../records/record'
 import { fromMetric } from '../display/units'
 import { apiaryIdOf } from '../work/place'
 import type { ReportContext } from './request'
-import { rounded, tabulate, type Table } from './table'
-import { visitRows, WHEN_AND_WHERE } from './visits'
+import { rounded } from './table'
+import { tabulateVisits, visitRows, WHEN_AND_WHERE, type VisitTable } from './visits'
 
-export function inspectionsTable(records: readonly AnyRecord[], context: ReportContext): Table {
+export function inspectionsTable(
+  records: readonly AnyRecord[],
+  context: ReportContext,
+): VisitTable {
   const { words, units } = context
   const readings = new Map(allOfType(records, 'weather').map(reading => [reading.id, [reading]]))
   const inspections = liveOfType(records, 'inspection').map(record => {
@@ -20,7 +23,7 @@ export function inspectionsTable(records: readonly AnyRecord[], context: ReportC
   const yesNo = (answer: boolean | null | undefined): string | null =>
     answer == null ? null : words(answer ? 'common.yes' : 'common.no')
   const rows = visitRows(inspections, context)
-  return tabulate<(typeof rows)[number]>(
+  return tabulateVisits<(typeof rows)[number]>(
     [
       ...WHEN_AND_WHERE,
       { key: 'score', value: healthScore },

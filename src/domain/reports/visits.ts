@@ -1,7 +1,7 @@
-import dayjs from 'dayjs'
+import { localTimeOf } from '../time/days'
 import type { Placed } from '../work/place'
 import { inRange, inScope, oldestFirst, placeOf, type Place, type ReportContext } from './request'
-import type { Column } from './table'
+import { tabulate, type Cell, type Column, type Table } from './table'
 
 type Located = Place & { local: string }
 
@@ -11,7 +11,7 @@ export function visitRows<T extends Placed & { at: string }>(
   context: ReportContext,
 ): (T & Located)[] {
   const rows = visits.flatMap(visit => {
-    const local = dayjs(visit.at).format('YYYY-MM-DDTHH:mm')
+    const local = localTimeOf(visit.at)
     const listed = inRange(context, local.slice(0, 10)) && inScope(context, visit, visit.at)
     return listed ? [{ ...visit, ...placeOf(context, visit, visit.at), local }] : []
   })
@@ -24,3 +24,44 @@ export const WHEN_AND_WHERE: Column<Located>[] = [
   { key: 'apiary', value: row => row.apiary },
   { key: 'hive', value: row => row.hive },
 ]
+
+type Moment = Located & { at: string }
+
+export interface VisitTable extends Table {
+  /** When and where each row happened. */
+  moments: readonly Moment[]
+}
+
+export function tabulateVisits<Row extends Moment>(
+  columns: Column<Row>[],
+  rows: readonly Row[],
+): VisitTable {
+  return { ...tabulate(columns, rows), moments: rows }
+}
+
+/** Joins the tables of different hives, so that their rows can be put in order a day at a time. */
+export class VisitsByDay {
+  columns: Table['columns'] = []
+  private readonly byDay = new Map<string, (Place & { at: string; cells: Cell[] })[]>()
+
+  add({ columns, rows, moments }: VisitTable): void {
+    // A sparse column is printed if any hive fills it.
+    this.columns = columns.map((column, index) =>
+      column.csvOnly ? (this.columns[index] ?? column) : column,
+    )
+    moments.forEach(({ local, at, apiary, hive }, index) => {
+      const day = local.slice(0, 10)
+      const visits = this.byDay.get(day) ?? []
+      visits.push({ at, apiary, hive, cells: rows[index] ?? [] })
+      this.byDay.set(day, visits)
+    })
+  }
+
+  days(): string[] {
+    return [...this.byDay.keys()].sort()
+  }
+
+  rowsOn(day: string): Cell[][] {
+    return oldestFirst(this.byDay.get(day) ?? [], ({ at }) => at).map(({ cells }) => cells)
+  }
+}

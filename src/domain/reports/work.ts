@@ -7,8 +7,8 @@ import { dayOf } from '../time/days'
 import { actionsNewestFirst, quantityOf } from '../work/actions'
 import { notedAt, settledAt } from '../work/jobs'
 import type { ReportContext } from './request'
-import { rounded, tabulate, type Column, type Table } from './table'
-import { visitRows, WHEN_AND_WHERE } from './visits'
+import { rounded, type Column } from './table'
+import { tabulateVisits, visitRows, WHEN_AND_WHERE, type VisitTable } from './visits'
 
 interface Entry extends Omit<Action, 'kind'> {
   what: string
@@ -37,7 +37,7 @@ function entriesOf(records: readonly AnyRecord[], { words, units }: ReportContex
   return [...work, ...jobs]
 }
 
-export function workTable(records: readonly AnyRecord[], context: ReportContext): Table {
+export function workTable(records: readonly AnyRecord[], context: ReportContext): VisitTable {
   const { words, hiveIndex } = context
   const hive = (id?: string | null): string | undefined =>
     hiveIndex.hiveById.get(id ?? '')?.data.name
@@ -65,7 +65,7 @@ export function workTable(records: readonly AnyRecord[], context: ReportContext)
     { key: 'job.done', value: row => row.doneAt && dayOf(row.doneAt), dated: true },
     { key: 'notes', value: row => row.notes },
   ]
-  return tabulate(
+  return tabulateVisits(
     columns.map(column => ({ ...column, sparse: true })),
     rows,
   )

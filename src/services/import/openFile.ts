@@ -16,6 +16,7 @@ import { ownWordsOf, type OwnWords, type ReportTexts } from '@/domain/import/wor
 import { LANGUAGES, type Language } from '@/locales/languages'
 import { loadTexts } from '@/locales/texts'
 import { logError } from '../diagnostics/errorLog'
+import { pacer } from '../pacing'
 
 export interface Spreadsheet extends SheetChoice {
   own: OwnWords
@@ -30,6 +31,7 @@ export interface Download {
 }
 
 const HEAD_LENGTH = 32_000
+const ROWS_PER_STEP = 2000
 
 const isZip = (bytes: Uint8Array): boolean => strFromU8(bytes.subarray(0, 4), true) === 'PK\x03\x04'
 
@@ -65,18 +67,28 @@ async function csvSheet(name: string, saved: string, own: OwnWords): Promise<She
     ]
   const rows: string[][] = []
   let filled = 0
-  parseCsv<string[]>(text, {
-    delimiter: parseCsv(header ?? '').meta.delimiter,
-    step({ data, errors }) {
-      // After a stray quotation mark, there is no telling where a row ends.
-      if (errors.length > 0) throw new RejectedFile('openQuote', rows.length + 1)
-      const cells = data.slice(0, data.findLastIndex(Boolean) + 1).map(cleaned)
-      if (cells.length > 0 && ++filled > ROW_LIMIT + ROWS_ABOVE_HEADER) {
-        throw new RejectedFile('tooManyRows', ROW_LIMIT)
-      }
-      rows.push(cells)
-    },
-  })
+  const pace = pacer()
+  await new Promise((complete, fail) =>
+    parseCsv<string[]>(text, {
+      delimiter: parseCsv(header ?? '').meta.delimiter,
+      // That mode would split all the rest of the text again after each pause.
+      fastMode: false,
+      complete,
+      step({ data, errors }, parser) {
+        // After a stray quotation mark, there is no telling where a row ends.
+        if (errors.length > 0) throw new RejectedFile('openQuote', rows.length + 1)
+        const cells = data.slice(0, data.findLastIndex(Boolean) + 1).map(cleaned)
+        if (cells.length > 0 && ++filled > ROW_LIMIT + ROWS_ABOVE_HEADER) {
+          throw new RejectedFile('tooManyRows', ROW_LIMIT)
+        }
+        if (rows.push(cells) % ROWS_PER_STEP > 0) return
+        parser.pause()
+        pace(0)
+          .then(() => parser.resume())
+          .catch(fail)
+      },
+    }),
+  )
   return { name, rows }
 }
 

@@ -13,7 +13,7 @@ import type { PhotoFiles } from '../storage/photoFiles'
 import { editedRecord, newRecord } from '../writes/recordWrites'
 import type { ImportPlan } from './importPlan'
 import type { Download } from './openFile'
-import { pacedMap, pacer, type OnProgress } from './pacing'
+import { pacedMap, pacer, type OnProgress } from '../pacing'
 
 export interface DownloadPlan extends ImportPlan {
   /** The start of each entry that this app cannot read, which gives its type and id. */

@@ -13,7 +13,7 @@ import { hivePartition } from '../logbook/partitionNames'
 import { newApiary, newHives } from '../writes/hiveWrites'
 import { newRecord } from '../writes/recordWrites'
 import type { ImportPlan } from './importPlan'
-import { pacedMap, pacer, type OnProgress } from './pacing'
+import { pacedMap, pacer, type OnProgress } from '../pacing'
 
 export interface SheetRequest extends Omit<Reading, 'now'>, Placing {
   table: Table

@@ -8,7 +8,7 @@ import type { PhotoFiles } from '../storage/photoFiles'
 import { deletedRecord } from '../writes/recordWrites'
 import type { ImportPlan } from './importPlan'
 import { forgetImport, importedKeys, noteImport, openJournal, type PastImport } from './journal'
-import { pacedMap, type OnProgress } from './pacing'
+import { pacedMap, type OnProgress } from '../pacing'
 
 interface Stores {
   logbook: Logbook

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 import { mergeRecords } from '@/domain/records/merge'
 import { recordKey } from '@/domain/records/record'
@@ -7,6 +8,9 @@ import type { Pages } from './pages'
 import { hiveOfPartition, isPartition, partitionOf } from './partitionNames'
 import { looksLikeRecord } from './repair'
 import { logged } from '../diagnostics/errorLog'
+
+// Starting hundreds of reads in one go would freeze the screen.
+const READS_AT_ONCE = 20
 
 export type Partition = Pages<StoredRecord>
 
@@ -47,7 +51,10 @@ export class Partitions {
 
   /** Opens those that can be read. */
   async openReadable(names: readonly string[]): Promise<Partition[]> {
-    const opening = names.map(name => this.open([name]).catch(logged('reading records', [])))
+    const inTurn = pLimit(READS_AT_ONCE)
+    const opening = names.map(name =>
+      inTurn(() => this.open([name])).catch(logged('reading records', [])),
+    )
     return (await Promise.all(opening)).flat()
   }
 

@@ -2,7 +2,25 @@ import type { AnyRecord } from '@/domain/records/record'
 import type { Logbook } from './logbook'
 import { hiveOfPartition } from './partitionNames'
 
-const HIVES_PER_READ = 50
+// The screen has a turn between reads.
+const HIVES_PER_READ = 20
+
+/** What `digest` makes of these types of record, a few whole hives at a time. */
+export async function digestHistories<T>(
+  logbook: Logbook,
+  types: readonly string[],
+  digest: (records: AnyRecord[]) => T,
+  onProgress?: (share: number) => void,
+): Promise<T[]> {
+  const names = types.length > 0 ? logbook.partitionNames().filter(hiveOfPartition) : []
+  const parts: T[] = []
+  for (let done = 0; done < names.length; done += HIVES_PER_READ) {
+    onProgress?.(done / names.length)
+    const records = await logbook.read(names.slice(done, done + HIVES_PER_READ))
+    parts.push(digest(records.filter(({ type }) => types.includes(type))))
+  }
+  return parts
+}
 
 /** The records of these types in every hive's history. It rejects if one cannot be read. */
 export async function readHistories(
@@ -10,12 +28,5 @@ export async function readHistories(
   types: readonly string[],
   onProgress?: (share: number) => void,
 ): Promise<AnyRecord[]> {
-  const names = types.length > 0 ? logbook.partitionNames().filter(hiveOfPartition) : []
-  const parts: AnyRecord[][] = []
-  for (let done = 0; done < names.length; done += HIVES_PER_READ) {
-    onProgress?.(done / names.length)
-    const records = await logbook.read(names.slice(done, done + HIVES_PER_READ))
-    parts.push(records.filter(({ type }) => types.includes(type)))
-  }
-  return parts.flat()
+  return (await digestHistories(logbook, types, records => records, onProgress)).flat()
 }

@@ -9,7 +9,11 @@ import { i18n } from '@/lib/i18n'
 import { sharePdf, shareFile } from '../device/documents'
 import type { Logbook } from '../logbook/logbook'
 import { placesOf } from '../logbook/places'
-import { collectRecords } from './collectRecords'
+import { pacer } from '../pacing'
+import { readTable } from './readTable'
+
+const TABLE_SHARE = 0.75
+const ROWS_PER_STEP = 200
 
 export interface PreparedReport {
   rowCount: number
@@ -52,9 +56,10 @@ export async function prepareReport(
     words,
     ...placesOf(logbook.state.getState()),
   }
-  const records = await collectRecords(logbook, request, onProgress)
-  const { table, appendix } = REPORTS[kind]
-  const main = table(records, context)
+  const { table: main, records = [] } = await readTable(logbook, request, context, share =>
+    onProgress(share * TABLE_SHARE),
+  )
+  const { appendix } = REPORTS[kind]
 
   const isRegister = kind === 'register'
   const header = (key: string): string => words(key.includes('.') ? key : `reports.column.${key}`)
@@ -88,7 +93,16 @@ export async function prepareReport(
         formats,
       }),
     )
-  const { toCsv } = await import('@/domain/reports/csv')
+  const { csvLines, toCsv } = await import('@/domain/reports/csv')
+  async function csv(): Promise<void> {
+    const pace = pacer(share => onProgress(TABLE_SHARE + share * (1 - TABLE_SHARE)))
+    const parts = [toCsv({ ...main, rows: [] }, header)]
+    for (let done = 0; done < main.rows.length; done += ROWS_PER_STEP) {
+      parts.push(csvLines(main.rows.slice(done, done + ROWS_PER_STEP)))
+      await pace(done / main.rows.length)
+    }
+    return shareFile(`${name}.csv`, 'text/csv', parts.join(''))
+  }
   const unnamed = Object.entries({ keeper: keeperName, keeperAddress })
     .filter(([, value]) => !value && format === 'pdf')
     .map(([column]) => ({ column, records: [words('more.settings')] }))
@@ -96,6 +110,6 @@ export async function prepareReport(
   return {
     rowCount: main.rows.length,
     gaps: isRegister ? [...unnamed, ...registerGaps(records, context, formats)] : [],
-    share: format === 'pdf' ? pdf : () => shareFile(`${name}.csv`, 'text/csv', toCsv(main, header)),
+    share: format === 'pdf' ? pdf : csv,
   }
 }

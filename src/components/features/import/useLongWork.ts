@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { describeError } from '@/lib/errorText'
-import type { OnProgress } from '@/services/import/pacing'
+import type { OnProgress } from '@/services/pacing'
 
 export interface LongWork<T> {
   /** The last outcome, which stays in view while the next is worked out. */

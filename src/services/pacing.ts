@@ -4,11 +4,11 @@ export type OnProgress = (share: number) => void
 const TURN_MS = 40
 
 /** Gives a function for long work to await often. Now and then it lets the screen have a turn. */
-export function pacer(onProgress: OnProgress): (share: number) => Promise<void> {
+export function pacer(onProgress?: OnProgress): (share: number) => Promise<void> {
   let since = Date.now()
   return async share => {
     if (Date.now() - since < TURN_MS) return
-    onProgress(share)
+    onProgress?.(share)
     await new Promise(resolve => setTimeout(resolve))
     since = Date.now()
   }
