@@ -22,6 +22,8 @@ export interface GloveButtonProps {
   role?: 'button' | 'radio' | 'checkbox'
   /** Shown by fill and by a tick, never by colour alone. */
   checked?: boolean
+  /** Stands for no answer, so it stays pale when checked. */
+  blank?: boolean
   /** The screen's main action. */
   filled?: boolean
   /** Marks last time's answer. */
@@ -50,7 +52,7 @@ const Face = memo(function Face(props: GloveButtonProps): ReactElement {
   const { label, name, role = 'button', checked, caption, share = 1, disabled, listed } = props
   const box = checked ? 'checkbox-marked' : 'checkbox-blank-outline'
   const icon = listed ? box : props.icon
-  const dark = checked || props.filled
+  const dark = (checked && !props.blank) || props.filled
   const color = dark ? colors.white : disabled ? colors.muted : colors.ink
   const [deaf, deafen] = useBounceGuard()
   const row = useGloveWidth()
@@ -80,6 +82,7 @@ const Face = memo(function Face(props: GloveButtonProps): ReactElement {
         share ? { flex: share, minWidth } : styles.square,
         listed && styles.listed,
         deaf && styles.deaf,
+        checked && props.blank && styles.blank,
         props.invalid && styles.invalid,
         disabled && styles.disabled,
         dark && styles.dark,
@@ -140,6 +143,7 @@ const styles = StyleSheet.create({
   listed: { flexDirection: 'row', paddingLeft: glove.border, gap: glove.border },
   beside: { flex: 1, textAlign: 'left' },
   deaf: { pointerEvents: 'none' },
+  blank: { borderColor: colors.outline, backgroundColor: colors.border },
   invalid: { borderColor: tones.bad.text, backgroundColor: tones.bad.ground },
   disabled: { borderColor: colors.outline, borderStyle: 'dashed' },
   dark: { borderColor: colors.primaryDeep, backgroundColor: colors.primaryDeep },

@@ -11,7 +11,7 @@ const HEADING_HEIGHT = 22
 
 type GloveOption<T> = { value: T } & Pick<
   GloveButtonProps,
-  'label' | 'name' | 'caption' | 'previous' | 'size' | 'lines'
+  'label' | 'name' | 'caption' | 'previous' | 'size' | 'lines' | 'blank'
 >
 
 export interface GloveChoiceProps<T> {

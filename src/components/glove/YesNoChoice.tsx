@@ -19,7 +19,7 @@ export function YesNoChoice({ label, value, onChange }: YesNoChoiceProps): React
       options={[
         { value: true, label: t('common.yes') },
         { value: false, label: t('common.no') },
-        { value: undefined, label: t('common.notChecked'), size: 15, lines: 2 },
+        { value: undefined, label: t('common.notChecked'), size: 15, lines: 2, blank: true },
       ]}
     />
   )

@@ -14,6 +14,7 @@ export function NotCheckedButton({ value, onChange }: NotCheckedButtonProps): Re
     <GloveRow>
       <GloveButton
         role="checkbox"
+        blank
         size={16}
         label={t('common.notChecked')}
         checked={value === null}
