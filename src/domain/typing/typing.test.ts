@@ -35,7 +35,11 @@ test.each(['1,250', '1.250'])('%j is a doubt, unless the number must be whole', 
 })
 
 test('a harvest of “1,200” lb is questioned, although 1,200 is more than a hive gives', () => {
-  const typed = { ...typedHarvest(undefined, 'imperial', '2025-06-10'), confirmed: [] }
+  const typed = {
+    ...typedHarvest(undefined, 'imperial', '2025-06-10'),
+    hiveIds: ['hive-1'],
+    confirmed: [],
+  }
   const { error } = harvestFormSchema('imperial', []).safeParse({ ...typed, weightKg: '1,200' })
   expect(error.issues).toMatchObject([{ path: ['weightKg'], params: { key: 'ambiguousNumber' } }])
 })
