@@ -6,6 +6,7 @@ import path from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, gzip } from 'node:zlib'
 import { build as bundle } from 'esbuild'
+import { tuneEntryScript } from './entryScript'
 import { EXPO_CLI, EXPO_ENVIRONMENT } from './expo'
 import { addServiceWorker } from './serviceWorker'
 import { addFonts } from './webFonts'
@@ -48,6 +49,9 @@ async function buildWeb(): Promise<void> {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: EXPO_ENVIRONMENT,
   })
+  filesUnder(WEB)
+    .filter(file => /entry-\w+\.js$/.test(file))
+    .forEach(tuneEntryScript)
   await addFonts(WEB)
   await addServiceWorker(WEB)
   const compressible = filesUnder(WEB).filter(file => /\.(html|js|css|ico|wasm)$/.test(file))
