@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { chosen, type QuickAnswers } from '@/domain/quickLog/answers'
-import { useFormats } from './useFormats'
 import { useWorkText } from './useWorkText'
+import { useWording } from './useWording'
 
 export const COUNT_NAMES = {
   broodFrames: 'inspection.step.broodFrames',
@@ -18,8 +17,7 @@ interface WordedAnswer {
 
 /** Words for each fact among some answers, the notes aside. */
 export function useAnswerWords(): (answers: QuickAnswers) => WordedAnswer[] {
-  const { t } = useTranslation()
-  const formats = useFormats()
+  const { t, formats } = useWording()
   const workText = useWorkText()
   const pair = (name: string, value: string): string => t('common.pair', { name, value })
   const figure = (name: string, value?: number | null): string | false =>

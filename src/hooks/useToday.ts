@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { dayOf, daysBetween } from '@/domain/time/days'
 import { useClockStore } from '@/stores/clockStore'
-import { useFormats } from './useFormats'
+import { useWording } from './useWording'
 
 const OLDEST_IN_DAYS = 60
 
@@ -12,8 +11,7 @@ export function useToday(): string {
 
 /** Words for how long ago an instant was, in calendar days. An old one is given as its date. */
 export function useAge(): (instant: string) => string {
-  const { t } = useTranslation()
-  const formats = useFormats()
+  const { t, formats } = useWording()
   const today = useToday()
   return instant => {
     const days = daysBetween(dayOf(instant), today)

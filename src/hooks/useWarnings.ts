@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next'
 import { useShallow } from 'zustand/react/shallow'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { warningsOf, type Outlook } from '@/domain/warnings/warnings'
 import { warningText, type WarningText } from '@/lib/warningText'
 import { placesOf } from '@/services/logbook/places'
-import { useFormats } from './useFormats'
 import { useHiveIndex, useLogbook } from './useLogbook'
 import { useSettings } from './useSettings'
 import { useSummaries } from './useSummaries'
 import { useToday } from './useToday'
+import { useWording } from './useWording'
 
 /** For screens that judge many hives. It changes with every save, so rows use `useWarnings`. */
 export function useOutlook(): Outlook {
@@ -22,8 +21,7 @@ export function useOutlook(): Outlook {
 
 /** One hive's early warnings, in words. */
 export function useWarnings(hive: HiveRecord): WarningText[] {
-  const { t } = useTranslation()
-  const formats = useFormats()
+  const { t, formats } = useWording()
   const settings = useSettings()
   const today = useToday()
   return useLogbook(

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { workText, type WorkText } from '@/lib/workText'
-import { useFormats } from './useFormats'
+import { useWording } from './useWording'
 
 export function useWorkText(): WorkText {
-  return workText({ t: useTranslation().t, formats: useFormats() })
+  return workText(useWording())
 }

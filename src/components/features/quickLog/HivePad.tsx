@@ -41,12 +41,14 @@ const PANELS = {
 interface HivePadProps {
   hive: HiveRecord
   onSaved?: (save: QuickSave | 'unchanged') => void
+  /** The screen is closing on its own save, so the questions are not worth drawing again. */
+  leaving?: boolean
   /** Buttons to the left of Save. */
   children?: ReactNode
 }
 
 /** One hive's questions. It stays mounted from hive to hive, which is what makes a round fast. */
-export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement {
+export function HivePad({ hive, onSaved, leaving, children }: HivePadProps): ReactElement | null {
   const { t } = useTranslation()
   const { quickLog } = useSession()
   const readSpeech = useSpeechReader(hive.id)
@@ -88,6 +90,7 @@ export function HivePad({ hive, onSaved, children }: HivePadProps): ReactElement
     const OpenPanel = PANELS[panel]
     return <OpenPanel hive={hive} panel={panel} show={show} save={save} onSaved={onSaved} />
   }
+  if (leaving) return null
   if (oldDraft)
     return (
       <OldDraftPanel hive={hive} draft={oldDraft}>

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { GloveButton, GloveRow } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { prepareQuickLog } from '@/hooks/useQuickLogAhead'
 import { goToQuickLog } from '@/hooks/useQuickLogScreen'
+import { useSession } from '@/hooks/useSession'
 
 interface OpenQuickLogButtonProps {
   hive: HiveRecord
@@ -13,6 +15,7 @@ interface OpenQuickLogButtonProps {
 
 export function OpenQuickLogButton({ hive, compact }: OpenQuickLogButtonProps): ReactElement {
   const { t } = useTranslation()
+  const { quickLog } = useSession()
   return (
     <GloveRow style={compact && styles.compact}>
       <GloveButton
@@ -21,6 +24,7 @@ export function OpenQuickLogButton({ hive, compact }: OpenQuickLogButtonProps): 
         icon={compact ? 'lightning-bolt' : undefined}
         label={t('quickLog.title')}
         name={t('quickLog.open', { hive: hive.data.name })}
+        onPressIn={() => prepareQuickLog(quickLog, hive.id)}
         onPress={() => goToQuickLog({ hiveId: hive.id })}
       />
     </GloveRow>

@@ -5,6 +5,7 @@ import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { goToQuickLog, useQuickLogScreen } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
+import { afterPaint } from '@/lib/afterPaint'
 import { goBack } from '@/lib/navigation'
 import { notify } from '@/stores/noticeStore'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
@@ -41,12 +42,10 @@ export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
     if (save === 'unchanged') return close()
     const undo = { label: t('common.undo'), run: () => void undoAndReopen(save) }
     // The confirmation is painted here first, so that it does not wait for the screen behind.
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        notify({ receipt: save, text: hive.data.name, action: undo })
-        close()
-      }),
-    )
+    afterPaint(() => {
+      notify({ receipt: save, text: hive.data.name, action: undo })
+      close()
+    })
   }
 
   return (
@@ -58,7 +57,7 @@ export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
         onClose={close}
         onUndo={leaving ? undefined : save => void undoSave(quickLog, save)}
       />
-      <HivePad hive={hive} onSaved={leave} />
+      <HivePad hive={hive} leaving={leaving} onSaved={leave} />
     </QuickLogFrame>
   )
 }

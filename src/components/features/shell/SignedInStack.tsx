@@ -8,10 +8,11 @@ import { useSession } from '@/hooks/useSession'
 import { goBack } from '@/lib/navigation'
 import { Onboarding } from '../onboarding/Onboarding'
 import { BackgroundWork } from './BackgroundWork'
+import { Coverable, COVERING } from './Coverable'
 import { ErrorBoundary } from './ErrorBoundary'
 
 // A stray swipe of a glove must not close Quick Log, and no slide should delay it.
-const GLOVED = { animation: 'none', gestureEnabled: false } as const
+const GLOVED = { animation: 'none', gestureEnabled: false, ...COVERING } as const
 
 export function SignedInStack(): ReactElement {
   const { t } = useTranslation()
@@ -25,9 +26,11 @@ export function SignedInStack(): ReactElement {
       <Stack
         screenOptions={{ headerShown: false }}
         screenLayout={({ children, route }) => (
-          <ErrorBoundary onBack={route.name === '(tabs)' ? undefined : goBack}>
-            {standIn || children}
-          </ErrorBoundary>
+          <Coverable>
+            <ErrorBoundary onBack={route.name === '(tabs)' ? undefined : goBack}>
+              {standIn || children}
+            </ErrorBoundary>
+          </Coverable>
         )}
       >
         <Stack.Screen name="(tabs)" />
