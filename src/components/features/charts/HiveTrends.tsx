@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Choice, EmptyState } from '@/components/ui'
+import { Choice, NothingYet } from '@/components/ui'
 import { trendPeriods, trendsOf } from '@/domain/inspection/trends'
 import type { AnyRecord } from '@/domain/records/record'
 import type { Hemisphere } from '@/domain/time/seasons'
@@ -36,7 +36,7 @@ export function HiveTrends({ history, hemisphere }: HiveTrendsProps): ReactEleme
           ))}
         </>
       ) : (
-        <EmptyState icon="chart-line" title={t('age.never')} text={t('hive.noHistoryText')} />
+        <NothingYet icon="chart-line" title={t('age.never')} text={t('hive.noHistoryText')} />
       )}
     </ProGate>
   )

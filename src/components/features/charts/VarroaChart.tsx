@@ -9,18 +9,24 @@ import type { MiteReading } from '@/domain/inspection/board'
 import { MITE_ALERT_PER_100 } from '@/domain/inspection/score'
 import { miteScale } from '@/domain/inspection/trends'
 import { useFormats } from '@/hooks/useFormats'
-import { useHiveIndex } from '@/hooks/useLogbook'
+import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
+import { knowsEveryHive } from '@/services/logbook/logbookState'
 
 const BARS_LIMIT = 8
 const TRACK = { height: 20, bar: 10 }
 
 /** `readings` come highest first. */
-export function VarroaChart({ readings }: { readings: readonly MiteReading[] }): ReactElement {
+export function VarroaChart({
+  readings,
+}: {
+  readings: readonly MiteReading[]
+}): ReactElement | null {
   const { t } = useTranslation()
   const formats = useFormats()
   const age = useAge()
   const { apiaryById } = useHiveIndex()
+  if (!useLogbook(knowsEveryHive) && readings.length === 0) return null
   const shown = readings.slice(0, BARS_LIMIT)
   const scale = miteScale(shown.map(({ per100 }) => per100))
   const across = (per100: number): string => `${(per100 * 100) / scale}%`
