@@ -10,7 +10,7 @@ const ICONS =
 /** A browser fetches a part when it first draws one of its letters. Others use the system's font. */
 export const UNICODE_RANGES = {
   latin:
-    'U+20-17F, U+218-21B, U+2BC, U+2DA, U+2009-203A, U+20A0-20BF, U+2116, U+2122, U+2190-2193, ' +
+    'U+20-17F, U+218-21B, U+2BC, U+2DA, U+2009-201E, U+2022, U+2026, U+202F, U+20AC, U+20B4, U+20BA, U+2116, U+2122, U+2190-2193, ' +
     'U+2212, U+2248, U+2264-2265, U+2605-2606, U+2713, U+2717',
   greek: 'U+374-3CE',
   cyrillic: 'U+400-45F, U+490-491',

@@ -38,7 +38,7 @@ export function EntrancePage({ entrance }: { entrance: Entrance }): ReactElement
         <View style={styles.column}>
           <View style={styles.brand}>
             <Image
-              source={require('../../../../assets/icon.png')}
+              source={require('../../../../public/icon-512.png')}
               accessibilityLabel=""
               style={styles.mark}
             />
