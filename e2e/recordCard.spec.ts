@@ -188,6 +188,7 @@ test('a hive that two offline devices moved ends where the later date took it', 
   page,
   keeper,
   secondDevice,
+  timezoneId,
 }) => {
   await page.clock.setSystemTime(Date.now())
   const { apiary, records } = anApiaryWithHives(1)
@@ -215,8 +216,10 @@ test('a hive that two offline devices moved ends where the later date took it', 
   await goOnline(page)
   await expect.poll(() => account.pull('action')).toHaveLength(1)
   await goOnline(other)
+  const localDay = ({ data }) =>
+    new Date(data.at).toLocaleDateString('sv', { timeZone: timezoneId })
   await expect
-    .poll(async () => (await account.pull('action')).map(({ data }) => data.at.slice(0, 10)).sort())
+    .poll(async () => (await account.pull('action')).map(localDay).sort())
     .toEqual(['2025-08-01', '2025-08-10'])
   await expect.poll(async () => (await account.pull('hive'))[0].data.apiaryId).toBe(heath.id)
 })
