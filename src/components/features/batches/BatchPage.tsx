@@ -1,6 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ActivityIndicator } from 'react-native-paper'
 import {
   ActionRow,
   Button,
@@ -62,6 +63,7 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
         </ActionRow>
       }
     >
+      {reading.status === 'loading' && <ActivityIndicator aria-label={t('common.loading')} />}
       <PartitionStatus partition={reading}>
         <PageList
           items={contents?.harvests ?? []}

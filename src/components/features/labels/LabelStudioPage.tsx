@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { soleHoneyType, type NumberedBatch } from '@/domain/harvests/batches'
@@ -20,8 +20,13 @@ export function LabelStudioPage({ batch }: { batch: NumberedBatch }): ReactEleme
   const [held, setHeld] = useState(contents)
   if (!held && contents) setHeld(contents)
   const harvests = (contents ?? held)?.harvests
+  // A deferred drawing is done in slices, and this form is long.
+  const mayDraw = useDeferredValue(partition.status === 'ready' && !!harvests, false)
   if (partition.status !== 'ready' || !harvests) {
     return <MissingPage title={t('label.studio')} partition={harvests ? partition : reading} />
+  }
+  if (!mayDraw) {
+    return <MissingPage title={t('label.studio')} partition={{ ...reading, status: 'loading' }} />
   }
 
   const labels = liveOfType(partition.records, 'label').sort((a, b) =>

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { GloveChoice, RatingChoice } from '@/components/glove'
 import type { QuickProblem } from '@/domain/quickLog/answers'
 import { queenAnswerField } from '@/domain/records/inspection'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useQuickLog } from '@/hooks/useQuickLog'
+import { useCurrentLanguage } from '@/hooks/useWording'
 
 export function AnswerRows({ hiveId }: { hiveId: string }): ReactElement {
-  const { t } = useTranslation()
+  const { t } = useCurrentLanguage()
   const { answers, give } = useQuickAnswers(hiveId)
   const latest = useHiveSummary(hiveId)?.latest
   const problems = useQuickLog(state => state.problems)

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, Text, View } from 'react-native'
 import { create } from 'zustand'
 import { GloveButton, GloveRow, GloveText, useGloveWidth } from '@/components/glove'
@@ -8,6 +7,7 @@ import { colors, fonts, glove, radii, space, tones } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useAnswerWords } from '@/hooks/useAnswerWords'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { useCurrentLanguage } from '@/hooks/useWording'
 import { briefLayout, CHEVRON_SIZE } from './briefLayout'
 import { useBrief } from './useBrief'
 
@@ -42,7 +42,7 @@ export function HiveBrief({
   hive: HiveRecord
   onOpen: () => void
 }): ReactElement {
-  const { t } = useTranslation()
+  const { t } = useCurrentLanguage()
   const { visited, warnings, colony, note, ticks } = useBrief(hive)
   const { answers } = useQuickAnswers(hive.id)
   const wordsFor = useAnswerWords()

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo } from 'react-native'
 import { GloveRow } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
@@ -7,6 +6,7 @@ import { QUESTIONS } from '@/domain/quickLog/answers'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useQuickLog, useSpeechReader } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
+import { useCurrentLanguage } from '@/hooks/useWording'
 import { haptics } from '@/services/device/haptics'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
 import { saveDraft } from '@/stores/quickLog/saveActions'
@@ -49,7 +49,7 @@ interface HivePadProps {
 
 /** One hive's questions. It stays mounted from hive to hive, which is what makes a round fast. */
 export function HivePad({ hive, onSaved, leaving, children }: HivePadProps): ReactElement | null {
-  const { t } = useTranslation()
+  const { t } = useCurrentLanguage()
   const { quickLog } = useSession()
   const readSpeech = useSpeechReader(hive.id)
   const [open, setOpen] = useState<{ hiveId: string; panel: Panel } | null>(null)

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next'
 import type { GloveButtonProps } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { isTicked, tickOf } from '@/domain/quickLog/ticks'
@@ -13,6 +12,7 @@ import { useAge, useToday } from '@/hooks/useToday'
 import { useTreatmentNote } from '@/hooks/useTreatmentNote'
 import { useWarnings } from '@/hooks/useWarnings'
 import { useWorkText } from '@/hooks/useWorkText'
+import { useCurrentLanguage } from '@/hooks/useWording'
 
 interface Brief {
   /** When the hive was last inspected, or that today's inspection is showing. */
@@ -30,7 +30,7 @@ const TICK = { role: 'checkbox', listed: true, size: 15, lines: 3 } as const
 
 /** What to know before opening a hive, from its summary alone. */
 export function useBrief(hive: HiveRecord): Brief {
-  const { t } = useTranslation()
+  const { t } = useCurrentLanguage()
   const age = useAge()
   const today = useToday()
   const workText = useWorkText()
