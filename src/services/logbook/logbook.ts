@@ -99,8 +99,11 @@ export class Logbook {
     return logbook
   }
 
-  /** Resolves with the op's number once the records would survive a kill. */
-  commit(records: readonly AnyRecord[]): Promise<number> {
+  /**
+   * Resolves with the op's number once the records would survive a kill. Applying them waits for
+   * `confirmed`, which must not reject, so that reading a history never delays the confirmation.
+   */
+  commit(records: readonly AnyRecord[], confirmed?: Promise<unknown>): Promise<number> {
     const { outbox } = this.parts
     return this.commitLane(async () => {
       if (this.readOnly) throw new ReadOnlyError()
@@ -108,7 +111,7 @@ export class Logbook {
       try {
         for (const chunk of toChunks(records)) ops.push(await outbox.add(chunk))
       } finally {
-        if (ops.length > 0) this.applySoon(ops)
+        if (ops.length > 0) this.applySoon(ops, confirmed)
       }
       return ops.at(-1)?.number ?? 0
     })
@@ -159,9 +162,12 @@ export class Logbook {
     }
   }
 
-  private applySoon(ops: readonly Op[]): void {
+  private applySoon(ops: readonly Op[], confirmed?: Promise<unknown>): void {
     const numbers = ops.map(({ number }) => number)
-    void this.applier.serially(() => this.applier.apply(numbers, ops))
+    void this.applier.serially(async () => {
+      await confirmed
+      await this.applier.apply(numbers, ops)
+    })
     this.state.setState({ waiting: this.parts.outbox.distinctCounts() })
   }
 }

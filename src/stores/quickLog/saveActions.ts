@@ -76,11 +76,12 @@ async function commit(
   draft: Draft,
   visit: Visit,
   story: Story,
+  confirmed?: Promise<unknown>,
 ): Promise<QuickSave | null> {
   const { hiveId } = visit
   const records = visitRecords(visit, story)
   if (records.length === 0) return null
-  const op = await quickLog.logbook.commit(records)
+  const op = await quickLog.logbook.commit(records, confirmed)
   const replaced = replacedBy(records, story)
   const apiaryId = apiaryOf(quickLog, hiveId)
   return { op, records, replaced, draft, hiveId, apiaryId, savedAt: Date.now() }
@@ -127,7 +128,7 @@ export function saveDraft(
   { keepBlanks = quickLog.state.getState().mayLeaveBlanks } = {},
 ): Promise<QuickSave | 'unchanged' | null> {
   const { state, logbook } = quickLog
-  return saving(quickLog, async () => {
+  const confirmed: Promise<QuickSave | 'unchanged' | null> = saving(quickLog, async () => {
     const [photo] = await Promise.allSettled([quickLog.photoWork])
     if (photo.status === 'rejected') return null
     const draft = todaysDraft(quickLog, hiveId)
@@ -138,7 +139,7 @@ export function saveDraft(
       state.setState({ problems, mayLeaveBlanks: faults.length === 0 })
       return null
     }
-    const save = holdsAnswers(draft) ? await commit(quickLog, draft, visit, story) : null
+    const save = holdsAnswers(draft) ? await commit(quickLog, draft, visit, story, confirmed) : null
     const place = save ?? { hiveId, apiaryId: apiaryOf(quickLog, hiveId) }
     const next = afterSave(state.getState(), place, logbook.state.getState().summaries)
     // Raised with the change, so that both are drawn in one pass.
@@ -146,6 +147,7 @@ export function saveDraft(
     void quickLog.change({ ...next, ...(save && { lastSave: save }), ...NO_TROUBLE })
     return save ?? 'unchanged'
   })
+  return confirmed
 }
 
 /** Saves it under its own date, blanks and all. The hive stays on screen for today's visit. */
