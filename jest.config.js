@@ -17,7 +17,8 @@ const onPhone = platform => ({
 
 // A .test.ts file runs in Node. A .test.tsx file runs as an iPhone and as an Android phone.
 module.exports = {
-  testTimeout: 120_000,
+  // With a cold cache, a screen test also waits for React Native to be compiled.
+  testTimeout: 600_000,
   projects: [
     {
       ...shared,

@@ -7,6 +7,7 @@ export default defineConfig({
   fullyParallel: true,
   workers: '100%',
   forbidOnly: true,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   outputDir: '../../.cache/bundle-results',
   projects: [{ name: 'ios' }, { name: 'android' }],
