@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { Text, type TextProps } from 'react-native'
+import { StyleSheet, Text, type TextProps } from 'react-native'
 import { colors, typeScale } from '@/constants/theme'
 
 interface AppTextProps extends TextProps {
@@ -8,6 +8,15 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color, style, ...props }: AppTextProps): ReactElement {
-  const ink = color ?? (variant === 'caption' ? colors.muted : colors.ink)
-  return <Text style={[typeScale[variant], { color: ink }, style]} {...props} />
+  return <Text style={[styles[variant], !!color && { color }, style]} {...props} />
 }
+
+// Registered once, because a browser works out a plain style object anew for every text.
+const styles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(typeScale).map(([variant, type]) => [
+      variant,
+      { ...type, color: variant === 'caption' ? colors.muted : colors.ink },
+    ]),
+  ),
+)
