@@ -122,7 +122,7 @@ async function zippedSheets(files: Unzipped, own: OwnWords): Promise<Sheet[]> {
   }))
 }
 
-async function loadOwnWords(): Promise<OwnWords> {
+export async function loadOwnWords(): Promise<OwnWords> {
   const texts = await Promise.all((Object.keys(LANGUAGES) as Language[]).map(loadTexts))
   return ownWordsOf(texts as unknown as ReportTexts[])
 }

@@ -1,12 +1,13 @@
-import { useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Banner, Button, EmptyState, Page, PageScroll } from '@/components/ui'
 import { FILE_BYTES_LIMIT, RejectedFile, requireSize, ROW_LIMIT } from '@/domain/import/limits'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useFormats } from '@/hooks/useFormats'
 import { useLogbook } from '@/hooks/useLogbook'
+import { logged } from '@/services/diagnostics/errorLog'
 import { pickFile, type PickedFile } from '@/services/device/pickFile'
-import { openFile, type Download, type Spreadsheet } from '@/services/import/openFile'
+import { loadOwnWords, openFile, type Download, type Spreadsheet } from '@/services/import/openFile'
 import { dismissNotice } from '@/stores/noticeStore'
 import { IncompleteNotice } from '../sync/IncompleteNotice'
 import { DownloadPreview } from './DownloadPreview'
@@ -26,6 +27,8 @@ export function ImportPage(): ReactElement {
   // Until all records are here, there is no telling what a file would add.
   const isComplete = useLogbook(state => state.isComplete)
   const [opened, setOpened] = useState<Opened | RejectedFile | null>(null)
+  // Every language is fetched while the keeper is still looking for the file.
+  useEffect(() => void loadOwnWords().catch(logged('loading the languages', undefined)), [])
 
   async function open(file: PickedFile | null, encoding = ''): Promise<void> {
     if (!file) return
