@@ -55,7 +55,8 @@ export async function push(
     async transaction => {
       const { db } = transaction
       await requireKnownHead(db, userId, request.seen)
-      const newest = await findRecords(db, userId, keys)
+      const found = await findRecords(db, userId, keys)
+      const newest = new Map(found)
       const room = isFull ? roomToDelete(wellFormed, newest) : Infinity
       const clocks = await FastClockGuard.open(db, userId, wellFormed, request.sentAt)
       const unknownKeys = keys.filter(key => !newest.has(key))
@@ -91,7 +92,7 @@ export async function push(
         else waiting.push(tombstone)
       }
       await keepVersions(transaction, waiting)
-      await numberBatches(transaction, await transaction.write(accepted))
+      await numberBatches(transaction, await transaction.write(accepted, found))
       if (transaction.addedBytes > room) throw storageFull()
       const stored = await findRecords(db, userId, [...clamped.values()])
       return verdicts.map((verdict, index) => {

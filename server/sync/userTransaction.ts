@@ -14,8 +14,11 @@ export interface UserTransaction {
   db: Database
   /** Whatever stores or removes something of the user's counts it here, for the storage limit. */
   addedBytes: number
-  /** Merges each with the stored version, keeps those that gave way, and gives what changed. */
-  write(records: readonly AnyRecord[]): Promise<AnyRecord[]>
+  /**
+   * Merges each with the stored version, keeps those that gave way, and gives what changed.
+   * `found` spares a query, where the caller has just read the stored versions of them all.
+   */
+  write(records: readonly AnyRecord[], found?: ReadonlyMap<string, AnyRecord>): Promise<AnyRecord[]>
 }
 
 /** Settings and apiaries, then hives, then each hive's history in one run, then the rest. */
@@ -87,8 +90,8 @@ export function withUserTransaction<T>(
 
     let stamp = stampOfHead(user.head)
     let changed = false
-    const write: UserTransaction['write'] = async records => {
-      const stored = await findRecords(db, userId, records.map(recordKey))
+    const write: UserTransaction['write'] = async (records, found) => {
+      const stored = found ?? (await findRecords(db, userId, records.map(recordKey)))
       const { winners, losers } = settle(records, stored)
       await keepVersions(transaction, losers)
       if (winners.length === 0) return winners
