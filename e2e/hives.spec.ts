@@ -35,6 +35,8 @@ test('a hive is moved with its history, marked dead, renamed, reactivated and de
   await button(page, 'Edit hive').click()
   await field(page, 'Hive name').fill('Old swarm')
   await button(page, 'Save').click()
+  await expect(heading(page, 'Old swarm')).toBeVisible()
+  await expect(page).not.toHaveURL(/edit/)
   await expect.poll(stored).toMatchObject({ name: 'Old swarm', status: 'dead', apiaryId: heath.id })
 
   await page.goto('/')
