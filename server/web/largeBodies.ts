@@ -4,8 +4,8 @@ import { HttpError } from '../errors'
 export const SMALL_BODY_BYTES = 64 * 1024
 
 // In units of the largest body allowed. No account can take up all the room with stalled requests.
-const ROOM_FOR_ALL = 4
-const ROOM_FOR_ONE_ACCOUNT = 2
+const ROOM_FOR_ALL = 2
+const ROOM_FOR_ONE_ACCOUNT = 1
 const RETRY_SECONDS = 5
 
 /**
