@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { headingOf, type NumberedBatch } from '@/domain/harvests/batches'
 import { useFormats } from './useFormats'
 import { useOverview } from './useSummaries'
+import { useTranslation } from './useTranslation'
 
 export function useBatchTitle(): (number: string | undefined) => string {
   const { t } = useTranslation()

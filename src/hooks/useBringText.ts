@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { toBring } from '@/domain/quickLog/bring'
 import { useSummaries } from './useSummaries'
+import { useTranslation } from './useTranslation'
 
 /** "3 supers, feed for 5". Empty if these hives have no standing job. */
 export function useBringText(hiveIds: readonly string[]): string {

@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
-import { useTranslation } from 'react-i18next'
 import { isPrivateAddress, provenanceUrl } from '@/domain/harvests/provenance'
 import type { BatchNumber } from '@/domain/records/harvests'
 import { fetchPublicAddress, keptPublicAddress, serverAddress } from '@/services/api/publicAddress'
 import { useSession } from './useSession'
+import { useTranslation } from './useTranslation'
 
 interface BuyersLink {
   /** What a jar's QR code holds. Null while the batch has no number, and in the demo. */

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { knowsEveryHive } from '@/services/logbook/logbookState'
 import { useLogbook } from './useLogbook'
 import { useAge } from './useToday'
+import { useTranslation } from './useTranslation'
 
 /** "3 days ago" or "Not inspected yet". Empty while an inspection may still come to light. */
 export function useInspectionAge(inspectedAt: string | null | undefined): string {

@@ -1,11 +1,11 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { PDF_ROW_LIMIT, type ReportRequest } from '@/domain/reports/request'
 import type { PreparedReport } from '@/services/reports/prepareReport'
 import { logError, logged } from '@/services/diagnostics/errorLog'
 import { useFormats } from './useFormats'
 import { useSession } from './useSession'
 import { useSettings } from './useSettings'
+import { useTranslation } from './useTranslation'
 
 type Stage =
   | { name: 'idle' }

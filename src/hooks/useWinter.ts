@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next'
 import { checklistOf, checklistsByApiary, type Checklist } from '@/domain/winter/checklist'
 import { winterCountdown, type WinterCountdown } from '@/domain/winter/countdown'
 import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useSettings } from './useSettings'
 import { useTypePartition, type PartitionView } from './usePartition'
 import { useToday } from './useToday'
+import { useTranslation } from './useTranslation'
 
 export interface ApiaryWinter extends WinterCountdown, Checklist {
   apiaryId: string

@@ -1,6 +1,5 @@
 import './pluralRules'
 import { createInstance } from 'i18next'
-import { initReactI18next } from 'react-i18next'
 import english from '@/locales/en.json'
 import { pickLanguage, tagOf } from '@/locales/languages'
 import { loadVocabulary } from '@/locales/speech'
@@ -16,7 +15,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance()
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   resources: { en: { translation: english } },

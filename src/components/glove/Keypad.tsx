@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import type { Key } from '@/domain/quickLog/keypad'
+import { useTranslation } from '@/hooks/useTranslation'
 import { GloveButton } from './GloveButton'
 import { GloveRow } from './GloveRow'
 

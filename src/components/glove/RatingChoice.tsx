@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 import { GloveChoice, type GloveChoiceProps } from './GloveChoice'
 
 interface RatingChoiceProps extends Omit<GloveChoiceProps<number>, 'label' | 'options'> {
@@ -9,7 +9,7 @@ interface RatingChoiceProps extends Omit<GloveChoiceProps<number>, 'label' | 'op
 }
 
 export function RatingChoice({ scale, previous, ...choice }: RatingChoiceProps): ReactElement {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const ends: Record<number, string> = { 1: t(`rating.${scale}.low`), 5: t(`rating.${scale}.high`) }
   const options = [1, 2, 3, 4, 5].map(value => ({
     value,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/hooks/useTranslation'
 import { GloveChoice } from './GloveChoice'
 
 interface YesNoChoiceProps {

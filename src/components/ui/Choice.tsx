@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { colors } from '@/constants/theme'
+import { useTranslation } from '@/hooks/useTranslation'
 import { AppText } from './AppText'
 import { Chip } from './Chip'
 import { FieldFrame, type FieldNote } from './FieldFrame'

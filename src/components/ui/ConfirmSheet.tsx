@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useAttempt } from '@/hooks/useAttempt'
+import { useTranslation } from '@/hooks/useTranslation'
 import { AppText } from './AppText'
 import { Banner } from './Banner'
 import { Button } from './Button'

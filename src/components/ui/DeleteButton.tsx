@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/hooks/useTranslation'
 import { Button } from './Button'
 import { ConfirmSheet } from './ConfirmSheet'
 import { RoundButton } from './RoundButton'

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useEffect, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { Reading } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
 import { Page } from './Page'

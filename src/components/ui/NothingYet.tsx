@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useLogbook } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 import { EmptyState } from './EmptyState'
 
 /** An empty list of records. While some are still to be downloaded or read, it says that instead. */

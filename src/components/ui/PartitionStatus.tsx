@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Reading } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
 

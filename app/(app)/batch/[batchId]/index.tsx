@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { RouteBatch } from '@/components/features/batches/RouteBatch'
 import { BatchPage } from '@/components/features/batches/BatchPage'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export default function BatchDetail(): ReactElement {
   const { t } = useTranslation()

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { RouteBatch } from '@/components/features/batches/RouteBatch'
 import { JarsPage } from '@/components/features/batches/JarsPage'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export default function BatchJars(): ReactElement {
   const { t } = useTranslation()

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { RouteBatch } from '@/components/features/batches/RouteBatch'
 import { LabelStudioPage } from '@/components/features/labels/LabelStudioPage'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export default function BatchLabel(): ReactElement {
   const { t } = useTranslation()

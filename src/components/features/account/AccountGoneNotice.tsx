@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useSessionStore } from '@/stores/sessionStore'
 import { EraseSheet } from './EraseSheet'
 import { SendToNewAccountButton } from './SendToNewAccountButton'

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { chooseCalendarSync } from '@/background/reminders/followReminders'
 import { ConfirmSheet } from '@/components/ui'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { eraseAndSignOut } from '@/stores/sessionStore'
 import { UnsyncedWarning } from './UnsyncedWarning'
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, DeleteButton } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import { findLeftoverAccount } from '@/stores/leftoverAccounts'
 import { eraseRecordsOf } from '@/stores/sessionStore'
 import { SendToNewAccountButton } from './SendToNewAccountButton'

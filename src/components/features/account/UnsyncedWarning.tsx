@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useUnsynced } from '@/hooks/useUnsynced'
 
 /** Names what only this device holds, before it is erased. */

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { NotesEntry, TextEntry } from '@/components/forms'
 import { Banner, Button } from '@/components/ui'
 import {
@@ -9,6 +8,7 @@ import {
   type ApiaryValues,
   type Position,
 } from '@/domain/apiaries/apiaryForm'
+import { useTranslation } from '@/hooks/useTranslation'
 import { findCurrentLocation } from '@/services/device/location'
 import { PinPicker } from './PinPicker'
 

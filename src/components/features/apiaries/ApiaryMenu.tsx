@@ -1,9 +1,9 @@
 import { router, type Href } from 'expo-router'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MenuRow, RoundButton, Sheet } from '@/components/ui'
 import { activeHives, type ApiaryRecord } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 import { PrintTagsSheet } from '../scan/PrintTagsSheet'
 
 export function ApiaryMenu({ apiary }: { apiary: ApiaryRecord }): ReactElement {

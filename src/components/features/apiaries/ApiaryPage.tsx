@@ -1,6 +1,5 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import {
   AppText,
@@ -17,6 +16,7 @@ import { hivesForListing, isActive, type ApiaryRecord } from '@/domain/hives/hiv
 import { excerptAround } from '@/domain/search/notes'
 import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
+import { useTranslation } from '@/hooks/useTranslation'
 import { HiveRow } from '../hives/HiveRow'
 import { CapMeter } from '../plans/CapMeter'
 import { StartRoundButton } from '../quickLog/StartRoundButton'

@@ -1,10 +1,10 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Card, Icon } from '@/components/ui'
 import { colors, space } from '@/constants/theme'
 import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useVisitTexts } from './useVisitTexts'
 
 export function NextVisit({ apiary }: { apiary: ApiaryRecord }): ReactElement {

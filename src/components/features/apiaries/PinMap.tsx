@@ -1,9 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import MapView, { Marker, type LatLng } from 'react-native-maps'
 import { radii } from '@/constants/theme'
 import type { Position } from '@/domain/apiaries/apiaryForm'
+import { useTranslation } from '@/hooks/useTranslation'
 
 // About a kilometre across.
 const CLOSE = { latitudeDelta: 0.01, longitudeDelta: 0.01 }

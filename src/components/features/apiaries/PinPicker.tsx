@@ -1,8 +1,8 @@
 import Constants from 'expo-constants'
 import { lazy, Suspense, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { AppText, Button } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { PinMapProps } from './PinMap'
 
 const PinMap = lazy(async () => ({ default: (await import('./PinMap')).PinMap }))

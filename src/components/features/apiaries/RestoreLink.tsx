@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Button } from '@/components/ui'
 import { restorableRecords } from '@/domain/hives/restorable'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function RestoreLink(): ReactElement | null {
   const { t } = useTranslation()

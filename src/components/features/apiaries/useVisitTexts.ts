@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next'
 import { lastVisitTo } from '@/domain/apiaries/dayPlan'
 import { activeHives } from '@/domain/hives/hiveIndex'
 import { useBringText } from '@/hooks/useBringText'
 import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { useSummaries } from '@/hooks/useSummaries'
 import { useAge } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { knowsEveryHive } from '@/services/logbook/logbookState'
 
 /** Each is empty if there is nothing to say. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Choice } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import { speak } from '@/lib/i18n'
 import { LANGUAGES, pickLanguage } from '@/locales/languages'
 import { keepSignInLanguage } from '@/services/storage/signInLanguage'
@@ -12,13 +12,13 @@ function pick(locale: string): void {
 
 /** A new account and the demo go on in the language chosen here. */
 export function LanguagePicker(): ReactElement {
-  const { t, i18n } = useTranslation()
+  const { t, language } = useTranslation()
   return (
     <Choice<string>
       chip={{ icon: 'web' }}
       label={t('preferences.language')}
       options={Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }))}
-      value={pickLanguage([i18n.language])}
+      value={pickLanguage([language])}
       onChange={pick}
     />
   )

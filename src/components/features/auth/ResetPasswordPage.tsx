@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FormScroll, TextEntry, useSchemaForm } from '@/components/forms'
 import { AppText, Banner, Button, Page } from '@/components/ui'
 import { API_URL } from '@/constants/config'
 import { emailField, passwordResetSchema, type CodeDelivery } from '@/domain/account/account'
 import { useAttempt } from '@/hooks/useAttempt'
+import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { requestResetCode } from '@/services/api/auth'
 import { createHttp } from '@/services/api/http'
@@ -14,7 +14,7 @@ import { EmailEntry, PasswordEntry } from './credentialEntries'
 
 /** Also shown inside a session whose token was revoked, so that logging never has to stop. */
 export function ResetPasswordPage(): ReactElement {
-  const { t, i18n } = useTranslation()
+  const { t, language } = useTranslation()
   const email = useSessionStore(({ account }) => account?.user.email)
   const carried = useLocalSearchParams<{ email?: string }>()
   const [sent, setSent] = useState<CodeDelivery | null>(null)
@@ -31,7 +31,7 @@ export function ResetPasswordPage(): ReactElement {
       setSent(null)
       if (!(await trigger('email'))) return
       const typed = emailField.parse(getValues('email'))
-      setSent(await requestResetCode(createHttp(API_URL), typed, i18n.language))
+      setSent(await requestResetCode(createHttp(API_URL), typed, language))
     })
   const submit = (): Promise<void> =>
     resetting.attempt(

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button, ConfirmSheet } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useUnsynced } from '@/hooks/useUnsynced'
 import { signOut } from '@/stores/sessionStore'
 import { EraseSheet } from '../account/EraseSheet'

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { TextInput } from 'react-native-paper'
 import { TextEntry, type EntryProps } from '@/components/forms'
 import { Icon } from '@/components/ui'
 import { colors } from '@/constants/theme'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function EmailEntry<Typed extends FieldValues, Values>(
   props: Omit<EntryProps<Typed, Values>, 'label'>,

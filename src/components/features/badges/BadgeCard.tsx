@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Card, Icon, Pill, Row, type IconName } from '@/components/ui'
 import { colors, space } from '@/constants/theme'
 import type { BadgeCode, BadgeStanding } from '@/domain/badges/badges'
 import { dayOf } from '@/domain/time/days'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const ICONS: Record<BadgeCode, IconName> = {
   firstInspection: 'clipboard-check-outline',

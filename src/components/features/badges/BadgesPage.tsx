@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Page, PageScroll, PartitionStatus } from '@/components/ui'
 import { badgeStandings } from '@/domain/badges/badges'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useTypePartition } from '@/hooks/usePartition'
 import { useSession } from '@/hooks/useSession'
 import { useSummaries } from '@/hooks/useSummaries'
+import { useTranslation } from '@/hooks/useTranslation'
 import { mergedBadges, ownBadges } from '@/services/writes/badgeWrites'
 import { BadgeCard } from './BadgeCard'
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { useWatch, type FieldValues } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, type EntryProps } from '@/components/forms'
 import { Button } from '@/components/ui'
 import { isListed, type NumberedBatch } from '@/domain/harvests/batches'
 import { useBatchHeading } from '@/hooks/useBatchNames'
 import { useSummaries } from '@/hooks/useSummaries'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const SHOWN_AT_FIRST = 30
 

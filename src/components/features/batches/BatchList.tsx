@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { LinkRow, PageList, Pill, Row } from '@/components/ui'
 import { warnedBatchIds, type NumberedBatch } from '@/domain/harvests/batches'
 import { useBatchContents } from '@/hooks/useBatches'
 import { useBatchHeading, useBatchTitle } from '@/hooks/useBatchNames'
 import { useSummaries } from '@/hooks/useSummaries'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface BatchListProps {
   batches: readonly NumberedBatch[]

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui'
 import type { BatchWarning, NumberedBatch } from '@/domain/harvests/batches'
 import { withdrawalKey } from '@/domain/harvests/warnings'
 import { useBatchContents } from '@/hooks/useBatches'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const HIVES_NAMED = 5
 

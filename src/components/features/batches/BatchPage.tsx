@@ -1,6 +1,5 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ActivityIndicator } from 'react-native-paper'
 import {
   ActionRow,
@@ -19,6 +18,7 @@ import { useBatchTitle } from '@/hooks/useBatchNames'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
+import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord } from '@/services/writes/recordWrites'
 import { HarvestRow } from '../harvests/HarvestRow'

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import QrCode from 'react-native-qrcode-svg'
+import { useTranslation } from '@/hooks/useTranslation'
 
 // Four modules of the 33 that a usual address needs.
 const QUIET_SHARE = 4 / 33

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { jarsFormSchema } from '@/domain/harvests/harvestForm'
 import type { RecordOf } from '@/domain/records/record'
 import { useSave } from '@/hooks/useSave'
+import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { editedRecord } from '@/services/writes/recordWrites'
 

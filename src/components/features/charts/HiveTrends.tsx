@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Choice, NothingYet } from '@/components/ui'
 import { trendPeriods, trendsOf } from '@/domain/inspection/trends'
 import type { AnyRecord } from '@/domain/records/record'
 import type { Hemisphere } from '@/domain/time/seasons'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ProGate } from '../plans/ProGate'
 import { TrendChart } from './TrendChart'
 

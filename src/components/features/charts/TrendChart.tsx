@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, G, Line, Polyline, Rect, Text } from 'react-native-svg'
 import { AppText, Card, Row } from '@/components/ui'
@@ -7,6 +6,7 @@ import { colors, fonts, space, tones } from '@/constants/theme'
 import { dayOf } from '@/domain/time/days'
 import type { Trend } from '@/domain/inspection/trends'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const HEIGHT = 110
 const AXIS_WIDTH = 34

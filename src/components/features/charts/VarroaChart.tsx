@@ -1,6 +1,5 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import Svg, { Line, Rect } from 'react-native-svg'
 import { AppText, Card, Pressable, Row } from '@/components/ui'
@@ -11,6 +10,7 @@ import { miteScale } from '@/domain/inspection/trends'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { knowsEveryHive } from '@/services/logbook/logbookState'
 
 const BARS_LIMIT = 8

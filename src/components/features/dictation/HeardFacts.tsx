@@ -1,5 +1,4 @@
 import { memo, useRef, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { GloveButton, GloveText } from '@/components/glove'
 import { glove, space, tones } from '@/constants/theme'
@@ -7,6 +6,7 @@ import { notesOverflow, type QuickAnswers } from '@/domain/quickLog/answers'
 import { NOTES_LIMIT } from '@/domain/records/fields'
 import { useAnswerWords } from '@/hooks/useAnswerWords'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { useTranslation } from '@/hooks/useTranslation'
 import { raiseShield } from '@/stores/shieldStore'
 
 interface FactListProps {

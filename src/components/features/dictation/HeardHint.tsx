@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { GloveText } from '@/components/glove'
 import { QUESTIONS, unanswered } from '@/domain/quickLog/answers'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { useTranslation } from '@/hooks/useTranslation'
 
 /** Names the questions that are still open, since "save hive" does not stop for them. */
 export function HeardHint({ hiveId }: { hiveId: string }): ReactElement | null {

@@ -1,10 +1,10 @@
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 import { wasRejected } from '@/stores/quickLog/spokenCommands'
 
 /** The banner's words for the last spoken command. A save has the usual confirmation. */
 export function useCommandNotice(): { text: string; rejected: boolean } | null {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const outcome = useQuickLog(state => (state.mayLeaveBlanks ? null : state.lastCommand))
   if (!outcome || outcome.kind === 'saved') return null
   const text = t(`dictation.${outcome.kind}`, { hive: outcome.hiveName })

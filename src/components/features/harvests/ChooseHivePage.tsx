@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Choice, Page } from '@/components/ui'
 import { hivesOfBatch } from '@/domain/harvests/batches'
 import { activeHives, isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSummaries } from '@/hooks/useSummaries'
+import { useTranslation } from '@/hooks/useTranslation'
 import { HiveSearch } from '../hives/HiveSearch'
 
 /** With `?batchId=`, the hives that its apiaries have yet to give to it come first. */

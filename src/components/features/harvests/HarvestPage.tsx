@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
 import { useBatches } from '@/hooks/useBatches'
 import { usePartitions } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { hivePartition } from '@/services/logbook/partitionNames'
 import { HarvestForm, type HarvestedHives } from './HarvestForm'
 

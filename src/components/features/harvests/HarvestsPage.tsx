@@ -1,6 +1,5 @@
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import {
   Button,
   Card,
@@ -17,6 +16,7 @@ import { useBatches } from '@/hooks/useBatches'
 import { useFormats } from '@/hooks/useFormats'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSummaries } from '@/hooks/useSummaries'
+import { useTranslation } from '@/hooks/useTranslation'
 import { BatchList } from '../batches/BatchList'
 import { ProGate } from '../plans/ProGate'
 import { YieldList } from './YieldList'

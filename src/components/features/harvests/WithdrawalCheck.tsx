@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useController, useWatch, type Control } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { Revealable } from '@/components/forms'
 import { Banner, FieldMessage, OptionRow } from '@/components/ui'
 import {
@@ -14,6 +13,7 @@ import { groupsOf } from '@/domain/lists/grouping'
 import type { AnyRecord } from '@/domain/records/record'
 import { withdrawalEndsAt } from '@/domain/treatments/withdrawal'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface WithdrawalCheckProps {
   control: Control<HarvestTyped, unknown, HarvestValues>

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Card, Choice, Figure, PageList } from '@/components/ui'
 import { listYields, totalYields, type Grouping } from '@/domain/harvests/yields'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useSettings } from '@/hooks/useSettings'
 import { useSummaries } from '@/hooks/useSummaries'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function YieldList({ by, header }: { by: Grouping; header: ReactNode }): ReactElement {
   const { t } = useTranslation()

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button, SectionTitle } from '@/components/ui'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { useTranslation } from '@/hooks/useTranslation'
 import { RankedHive } from './RankedHive'
 
 const SHOWN_AT_FIRST = 3

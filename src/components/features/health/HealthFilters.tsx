@@ -1,12 +1,12 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ChipRow, Choice } from '@/components/ui'
 import { space } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { CONCERNS } from '@/domain/search/concerns'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 import { concernName } from '@/lib/concernText'
 import { apiaryOptions } from '../apiaries/apiaryOptions'
 

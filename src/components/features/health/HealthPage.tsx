@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, Button, EmptyState, Page, PageList, SectionTitle } from '@/components/ui'
 import { healthBoard } from '@/domain/inspection/board'
 import { MITE_ALERT_PER_100 } from '@/domain/inspection/score'
 import { sortByName } from '@/domain/lists/naturalOrder'
 import { activeHives, findLiveApiary } from '@/domain/hives/hiveIndex'
 import { hivesByConcern } from '@/domain/search/concerns'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useOutlook } from '@/hooks/useWarnings'
 import { VarroaChart } from '../charts/VarroaChart'
 import { SwarmAlerts } from '../reminders/SwarmAlerts'
@@ -21,7 +21,10 @@ function NoHives({ filtered }: { filtered: boolean }): ReactElement {
   const { t } = useTranslation()
   return filtered ? (
     <EmptyState icon="filter-outline" title={t('health.noMatch')}>
-      <Button label={t('health.clear')} onPress={() => router.setParams({ apiary: '', flag: '' })} />
+      <Button
+        label={t('health.clear')}
+        onPress={() => router.setParams({ apiary: '', flag: '' })}
+      />
     </EmptyState>
   ) : (
     <EmptyState icon="heart-pulse" title={t('health.none')} text={t('health.noneText')}>

@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Icon, Pressable, type IconName } from '@/components/ui'
 import { colors, fonts, radii, space } from '@/constants/theme'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { usePlanGate } from '@/hooks/usePlanGate'
+import { useTranslation } from '@/hooks/useTranslation'
 
 function tile(icon: IconName, label: string, onPress: () => void): ReactElement {
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import type { Control, FieldPath } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { TextEntry } from '@/components/forms'
 import type { HiveTyped } from '@/domain/hives/hiveForm'
+import { useTranslation } from '@/hooks/useTranslation'
 
 /** The optional fields of the add form and the edit form alike. */
 export function HiveDetailEntries<Typed extends Pick<HiveTyped, 'type' | 'queenYear'>, Values>({

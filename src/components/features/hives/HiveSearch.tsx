@@ -1,11 +1,11 @@
 import { useDeferredValue, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { LinkRow, NothingYet, PageList, Pill, Row, OutlinedInput } from '@/components/ui'
 import { space } from '@/constants/theme'
 import { searchHives } from '@/domain/hives/hiveSearch'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 
 type OnChoose = (hive: HiveRecord) => void
 

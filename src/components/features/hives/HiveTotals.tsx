@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText, Card, Figure } from '@/components/ui'
 import { space } from '@/constants/theme'
@@ -10,6 +9,7 @@ import { seasonFeed } from '@/domain/work/feed'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useWorkText } from '@/hooks/useWorkText'
 
 interface HiveTotalsProps {

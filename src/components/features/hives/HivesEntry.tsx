@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { Revealable, type EntryProps } from '@/components/forms'
 import { Button, FieldMessage, OptionRow, Sheet } from '@/components/ui'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
+import { useTranslation } from '@/hooks/useTranslation'
 
 /** A field that holds the ids of some of `hives`. */
 export function HivesEntry<Typed extends FieldValues, Values>({

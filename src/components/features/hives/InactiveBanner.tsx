@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
 import { wouldClash } from '@/domain/hives/hiveForm'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
+import { useTranslation } from '@/hooks/useTranslation'
 import { editedHive } from '@/services/writes/hiveWrites'
 import { notify, notifyFailure } from '@/stores/noticeStore'
 

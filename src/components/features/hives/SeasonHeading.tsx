@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Icon } from '@/components/ui'
 import { colors, fonts, radii, space } from '@/constants/theme'
+import { useTranslation } from '@/hooks/useTranslation'
 import { columns } from './TimelineLine'
 
 const HEADS = [

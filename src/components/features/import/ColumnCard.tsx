@@ -1,9 +1,9 @@
 import { memo, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, LinkRow, Pill, Row } from '@/components/ui'
 import { isAmong } from '@/domain/import/fields'
 import { meaningReader } from '@/domain/import/findings'
 import { codesOf } from '@/domain/import/meanings'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ColumnChoices, type ColumnProps } from './ColumnChoices'
 import { fieldText, meaningText } from './columnText'
 

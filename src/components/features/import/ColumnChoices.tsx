@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Card, Choice, OptionRow } from '@/components/ui'
 import type { Column, Scale } from '@/domain/import/columns'
 import { FIELDS, isAmong, RATING_FIELDS } from '@/domain/import/fields'
@@ -7,6 +6,7 @@ import { meaningReader } from '@/domain/import/findings'
 import { codesOf, KEEP, valueKey } from '@/domain/import/meanings'
 import type { OwnWords } from '@/domain/import/words/ownWords'
 import { compareNames } from '@/domain/lists/naturalOrder'
+import { useTranslation } from '@/hooks/useTranslation'
 import { fieldText, meaningText } from './columnText'
 import { Lines } from './Lines'
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Button, Page, PageScroll } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 
 /** The readers and their words are loaded only once this screen is opened. */
 export function LazyImportPage(): ReactElement {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface LinesProps<T> {
   items: readonly T[]

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ProgressBar } from 'react-native-paper'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function Progress({ share }: { share: number }): ReactElement {
   const { t } = useTranslation()

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Choice, OutlinedInput } from '@/components/ui'
 import { unitSymbol } from '@/domain/display/units'
 import type { Column } from '@/domain/import/columns'
@@ -8,6 +7,7 @@ import { APIARY_NAME_LIMIT } from '@/domain/import/visits'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface QuestionsProps {
   doubts: Doubts

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Choice } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { Spreadsheet } from '@/services/import/openFile'
 import { PreviewPage, type Source } from './PreviewPage'
 import { SheetPreview } from './SheetPreview'

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 /** "Inspections: 1,250". */
 export function useCounted(): (name: string, count: number) => string {

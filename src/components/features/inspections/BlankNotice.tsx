@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui'
 import { unanswered } from '@/domain/inspection/form'
 import { firstStepAsking, type Step } from '@/domain/inspection/steps'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { InspectionEntryProps } from './inspectionForm'
 
 /** Says why Save came to this step, until the step is answered. */

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/ui'
 import { radii, space, tones } from '@/constants/theme'
 import type { Step } from '@/domain/inspection/steps'
 import { worryAt } from '@/domain/inspection/worries'
 import type { Units } from '@/domain/records/settings'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { InspectionEntryProps } from './inspectionForm'
 
 interface CheckNextProps extends InspectionEntryProps {

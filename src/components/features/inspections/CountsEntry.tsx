@@ -1,6 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { useController, useFormState, useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, TextInput, View } from 'react-native'
 import {
   fittingSize,
@@ -16,6 +15,7 @@ import { typedMitesPer100 } from '@/domain/inspection/visitFields'
 import { afterKey, type Key } from '@/domain/quickLog/keypad'
 import { readNumber, typedNumber } from '@/domain/typing/numbers'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import { raiseShield } from '@/stores/shieldStore'
 import type { InspectionEntryProps } from './inspectionForm'
 import { LastTime, type Earlier } from './LastTime'

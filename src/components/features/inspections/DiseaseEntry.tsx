@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { YesNoChoice } from '@/components/glove'
 import { Banner } from '@/components/ui'
 import {
@@ -9,6 +8,7 @@ import {
   UNNAMED_SIGN,
   withSignToggled,
 } from '@/domain/inspection/diseases'
+import { useTranslation } from '@/hooks/useTranslation'
 import { GlovePairs } from './GlovePairs'
 import type { InspectionEntryProps } from './inspectionForm'
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, Button, ConfirmSheet } from '@/components/ui'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { OpenDraft } from '@/stores/inspectionDraft'
 
 interface DraftNoticeProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { YesNoChoice } from '@/components/glove'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { InspectionEntryProps } from './inspectionForm'
 
 export function EggsEntry({ form }: InspectionEntryProps): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText, Card, Row } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import type { Inspection } from '@/domain/records/inspection'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import { inspectionFacts } from '@/lib/inspectionFacts'
 
 export function InspectionFacts({ data }: { data: Inspection }): ReactElement {

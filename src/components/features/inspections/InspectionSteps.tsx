@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions } from 'react-native'
+import { useTranslation } from '@/hooks/useTranslation'
 import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { AppText, Banner, Page, PageScroll, RoundButton, Row } from '@/components/ui'
 import { space } from '@/constants/theme'

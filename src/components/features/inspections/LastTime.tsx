@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Icon } from '@/components/ui'
 import { colors, space } from '@/constants/theme'
 import type { Inspection } from '@/domain/records/inspection'
 import { useFormats } from '@/hooks/useFormats'
 import { useAge } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { inspectionFacts } from '@/lib/inspectionFacts'
 
 /** The hive's inspections so far, newest first. */

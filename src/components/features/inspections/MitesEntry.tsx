@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { TextEntry } from '@/components/forms'
 import { formPart, type FormWith } from '@/components/forms/formPart'
 import { typedMitesPer100, type MitesTyped } from '@/domain/inspection/visitFields'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function MitesEntry({ form }: { form: FormWith<MitesTyped> }): ReactElement {
   const { control } = formPart(form)

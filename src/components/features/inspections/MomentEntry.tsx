@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { DayEntry, TextEntry } from '@/components/forms'
 import { formPart, type FormWith } from '@/components/forms/formPart'
 import type { MomentTyped } from '@/domain/inspection/visitFields'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function MomentEntry({ form }: { form: FormWith<MomentTyped> }): ReactElement {
   const { t } = useTranslation()

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ComponentType, ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useRouteHive } from '@/hooks/useRouteRecords'
 import { useHiveHistory } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export interface InspectionPageProps {
   hive: HiveRecord

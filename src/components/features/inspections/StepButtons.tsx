@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { GloveButton, GloveRow } from '@/components/glove'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface StepButtonsProps {
   /** Absent on the first step. */

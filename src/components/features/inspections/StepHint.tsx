@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
 import { AppText, Banner } from '@/components/ui'
 import { colors, space } from '@/constants/theme'
 import type { Step } from '@/domain/inspection/steps'
+import { useTranslation } from '@/hooks/useTranslation'
 import { DRAWING, DRAWINGS } from './drawings'
 
 const DRAWN_AT: Partial<Record<Step, (keyof typeof DRAWINGS)[]>> = {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Sheet } from '@/components/ui'
 import { isAnswered, STEPS, type Step } from '@/domain/inspection/steps'
+import { useTranslation } from '@/hooks/useTranslation'
 import { GlovePairs } from './GlovePairs'
 import type { InspectionEntryProps } from './inspectionForm'
 

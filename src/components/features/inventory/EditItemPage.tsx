@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
 import { useTypePartition } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ItemFormPage } from './ItemFormPage'
 
 export function EditItemPage({ itemId }: { itemId: string }): ReactElement {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button, NothingYet, Page, PageList, PartitionStatus } from '@/components/ui'
 import { stockForListing } from '@/domain/inventory/stock'
 import { useTypePartition } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ItemRow } from './ItemRow'
 
 export function InventoryPage(): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { DecimalEntry, FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { DeleteButton } from '@/components/ui'
 import { itemFormSchema, typedItem } from '@/domain/inventory/itemForm'
 import type { InventoryRecord } from '@/domain/inventory/stock'
 import { useSave } from '@/hooks/useSave'
+import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, LinkRow, Pill, Row } from '@/components/ui'
 import { isLow, type InventoryRecord } from '@/domain/inventory/stock'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import { SyncBadge } from '../sync/SyncBadge'
 
 export function ItemRow({ item }: { item: InventoryRecord }): ReactElement {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, DayEntry, DecimalEntry, TextEntry } from '@/components/forms'
 import { Button } from '@/components/ui'
 import { PAPER } from '@/domain/documents/printable'
@@ -9,6 +8,7 @@ import type { LabelFacts } from '@/domain/labels/facts'
 import { weightInOtherUnit, type LabelTyped, type LabelValues } from '@/domain/labels/labelForm'
 import { labelSchema } from '@/domain/records/harvests'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const { template, market, sheet, weightUnit } = labelSchema.shape
 

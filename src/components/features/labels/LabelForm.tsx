@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { FormPage, useEditForm } from '@/components/forms'
 import { Banner, Button, ConfirmSheet, Page } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
@@ -18,6 +17,7 @@ import type { RecordOf } from '@/domain/records/record'
 import { useBuyersLink } from '@/hooks/useBuyersLink'
 import { usePlan } from '@/hooks/usePlan'
 import { useSave } from '@/hooks/useSave'
+import { useTranslation } from '@/hooks/useTranslation'
 import { sharePdf } from '@/services/device/documents'
 import { editedRecord, sharedRecord } from '@/services/writes/recordWrites'
 import { notify } from '@/stores/noticeStore'
@@ -43,12 +43,12 @@ export function LabelForm({
   facts,
   lastHarvestOn,
 }: LabelFormProps): ReactElement {
-  const { t, i18n } = useTranslation()
+  const { t, language } = useTranslation()
   const save = useSave()
   const hasPro = usePlan() === 'pro'
   const { url, caution } = useBuyersLink(issued)
   const [asking, setAsking] = useState<LabelValues | null>(null)
-  const languageOf = ({ market }: LabelDraft): string => (market === 'us' ? 'en' : i18n.language)
+  const languageOf = ({ market }: LabelDraft): string => (market === 'us' ? 'en' : language)
 
   function layoutOf(label: LabelDraft): LabelLayout {
     const lng = languageOf(label)

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Rect, Text } from 'react-native-svg'
 import { colors, radii, space } from '@/constants/theme'
 import { LABEL_CLEARANCE_MM } from '@/domain/documents/sheets'
 import { LABEL_INK, type LabelLayout, type TextLine } from '@/domain/labels/layout'
 import { fontFamilyOf } from '@/domain/labels/lettering'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useKeyboardHeight } from '@/lib/keyboard'
 import { BuyersCode } from '../batches/BuyersCode'
 

@@ -1,5 +1,4 @@
 import { useDeferredValue, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { soleHoneyType, type NumberedBatch } from '@/domain/harvests/batches'
 import { labelFacts } from '@/domain/labels/facts'
@@ -8,6 +7,7 @@ import { liveOfType } from '@/domain/records/record'
 import { useBatchContents } from '@/hooks/useBatches'
 import { useSettings } from '@/hooks/useSettings'
 import { useTypePartition } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { inUnitedStates } from '@/services/device/region'
 import { LabelForm } from './LabelForm'
 

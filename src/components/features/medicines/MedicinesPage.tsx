@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button, NothingYet, Page, PageList, PartitionStatus } from '@/components/ui'
 import { purchasesNewestFirst } from '@/domain/treatments/purchaseForm'
 import { useTypePartition } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { PurchaseRow } from './PurchaseRow'
 
 export function MedicinesPage(): ReactElement {

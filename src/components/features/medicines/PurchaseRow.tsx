@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { LinkRow, Pill, Row } from '@/components/ui'
 import type { RecordOf } from '@/domain/records/record'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import { SyncBadge } from '../sync/SyncBadge'
 
 export function PurchaseRow({ record }: { record: RecordOf<'medicinePurchase'> }): ReactElement {

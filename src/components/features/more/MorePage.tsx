@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { LinkRow, Page, PageScroll } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const LINKS = [
   { name: 'harvests', icon: 'water-outline' },

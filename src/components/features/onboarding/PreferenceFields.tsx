@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Choice } from '@/components/ui'
 import { settingsSchema, type Settings } from '@/domain/records/settings'
+import { useTranslation } from '@/hooks/useTranslation'
 import { speak } from '@/lib/i18n'
 import { LANGUAGES } from '@/locales/languages'
 

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image'
 import { lazy, Suspense, useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { AppText, RoundButton } from '@/components/ui'
 import { colors, sizes, space } from '@/constants/theme'
 import type { PhotoRecord } from '@/domain/attachments/photos'
 import { usePhotoFile } from '@/hooks/usePhotoUri'
+import { useTranslation } from '@/hooks/useTranslation'
 import { logged } from '@/services/diagnostics/errorLog'
 import type { ZoomablePhotoProps } from './ZoomablePhoto'
 

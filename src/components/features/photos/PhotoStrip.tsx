@@ -1,13 +1,13 @@
 import { Image } from 'expo-image'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Icon, Pressable, Row } from '@/components/ui'
 import { colors, radii } from '@/constants/theme'
 import { analysisOf, photosOf, type PhotoRecord } from '@/domain/attachments/photos'
 import type { AnyRecord } from '@/domain/records/record'
 import { usePhotoFile } from '@/hooks/usePhotoUri'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const THUMBNAIL_SIDE = 72
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui'
 import { countInUse, PLANS } from '@/domain/billing/plans'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlan } from '@/hooks/usePlan'
+import { useTranslation } from '@/hooks/useTranslation'
 
 /** Over the cap, as after Pro has lapsed, a hive that stops being active cannot come back. */
 export function ArchiveWarning(): ReactElement | null {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Pill, Row } from '@/components/ui'
 import { colors, radii, space } from '@/constants/theme'
 import { isNearCap, PLANS, type Cap } from '@/domain/billing/plans'
 import { useFormats } from '@/hooks/useFormats'
 import { useCapUsed, usePlan } from '@/hooks/usePlan'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function Meter({ cap }: { cap: Cap }): ReactElement {
   const { t } = useTranslation()

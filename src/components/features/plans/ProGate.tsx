@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Button, Card, EmptyState } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import { PLANS, type PaidFeature } from '@/domain/billing/plans'
 import { usePlan } from '@/hooks/usePlan'
+import { useTranslation } from '@/hooks/useTranslation'
 import { openUpgrade } from '@/stores/planStore'
 
 interface ProGateProps {

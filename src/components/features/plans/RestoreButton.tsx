@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
 import type { Plan } from '@/domain/billing/plans'
 import { useAttempt } from '@/hooks/useAttempt'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { Billing } from '@/services/billing/billing'
 import { syncNow } from '@/stores/syncStore'
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Banner, Button } from '@/components/ui'
 import type { ProductId } from '@/domain/billing/wire'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useBilling } from '@/hooks/useBilling'
+import { useTranslation } from '@/hooks/useTranslation'
 import { syncNow } from '@/stores/syncStore'
 import { RestoreButton } from './RestoreButton'
 

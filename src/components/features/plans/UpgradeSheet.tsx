@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Linking, StyleSheet } from 'react-native'
 import { AppText, Banner, Button, Icon, Row, Sheet } from '@/components/ui'
 import { LEGAL_LINKS } from '@/constants/legalLinks'
 import { colors } from '@/constants/theme'
 import { PAID_FEATURES, PLANS } from '@/domain/billing/plans'
+import { useTranslation } from '@/hooks/useTranslation'
 import { closeUpgrade, type UpgradeReason } from '@/stores/planStore'
 import { Offers } from './Offers'
 

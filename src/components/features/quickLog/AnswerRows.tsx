@@ -5,10 +5,10 @@ import { queenAnswerField } from '@/domain/records/inspection'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function AnswerRows({ hiveId }: { hiveId: string }): ReactElement {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const { answers, give } = useQuickAnswers(hiveId)
   const latest = useHiveSummary(hiveId)?.latest
   const problems = useQuickLog(state => state.problems)

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import {
   GloveButton,
@@ -21,6 +20,7 @@ import { useFormats } from '@/hooks/useFormats'
 import { useHiveHistory } from '@/hooks/usePartition'
 import { usePhotoFile } from '@/hooks/usePhotoUri'
 import { useAge } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useWorkText } from '@/hooks/useWorkText'
 import type { PanelProps } from './panels'
 import { PanelTitle } from './PanelTitle'

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { fittingSize, GloveText, useGloveWidth } from '@/components/glove'
 import { radii, space, tones } from '@/constants/theme'
 import { useBringText } from '@/hooks/useBringText'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const MOST_LINES = 4
 

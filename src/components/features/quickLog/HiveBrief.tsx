@@ -7,7 +7,7 @@ import { colors, fonts, glove, radii, space, tones } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useAnswerWords } from '@/hooks/useAnswerWords'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 import { briefLayout, CHEVRON_SIZE } from './briefLayout'
 import { useBrief } from './useBrief'
 
@@ -42,7 +42,7 @@ export function HiveBrief({
   hive: HiveRecord
   onOpen: () => void
 }): ReactElement {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const { visited, warnings, colony, note, ticks } = useBrief(hive)
   const { answers } = useQuickAnswers(hive.id)
   const wordsFor = useAnswerWords()

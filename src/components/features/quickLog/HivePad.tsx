@@ -6,7 +6,7 @@ import { QUESTIONS } from '@/domain/quickLog/answers'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useQuickLog, useSpeechReader } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 import { haptics } from '@/services/device/haptics'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
 import { saveDraft } from '@/stores/quickLog/saveActions'
@@ -49,7 +49,7 @@ interface HivePadProps {
 
 /** One hive's questions. It stays mounted from hive to hive, which is what makes a round fast. */
 export function HivePad({ hive, onSaved, leaving, children }: HivePadProps): ReactElement | null {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const { quickLog } = useSession()
   const readSpeech = useSpeechReader(hive.id)
   const [open, setOpen] = useState<{ hiveId: string; panel: Panel } | null>(null)

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { GloveButton, GloveRow, GloveText } from '@/components/glove'
 import { DictationInput } from '@/components/ui'
@@ -8,6 +7,7 @@ import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { jobSchema } from '@/domain/records/work'
 import { cleanNotes } from '@/domain/typing/notes'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { useTranslation } from '@/hooks/useTranslation'
 import { PanelTitle } from './PanelTitle'
 
 const LIMIT = jobSchema.shape.text.maxLength ?? Infinity

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import {
   GloveButton,
   GloveChoice,
@@ -10,6 +9,7 @@ import {
 import { chosen } from '@/domain/quickLog/answers'
 import { JOB_KINDS } from '@/domain/records/work'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useWorkText } from '@/hooks/useWorkText'
 import { raiseShield } from '@/stores/shieldStore'
 import { JobTextPanel } from './JobTextPanel'

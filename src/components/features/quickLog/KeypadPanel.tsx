@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { GloveButton, GloveChoice, GloveRow, GloveText, Keypad } from '@/components/glove'
 import { tones } from '@/constants/theme'
@@ -10,6 +9,7 @@ import { DEFAULT_SAMPLE_BEES, inspectionSchema } from '@/domain/records/inspecti
 import { COUNT_NAMES } from '@/hooks/useAnswerWords'
 import { useFormats } from '@/hooks/useFormats'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { Count, PanelProps } from './panels'
 import { PanelTitle } from './PanelTitle'
 

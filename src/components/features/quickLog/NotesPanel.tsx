@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useTranslation } from '@/hooks/useTranslation'
 import { KeyboardAvoidingView } from '@/lib/keyboard'
 import { GloveButton, GloveRow } from '@/components/glove'
 import { DictationInput } from '@/components/ui'

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { GloveButton, GloveRow } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { prepareQuickLog } from '@/hooks/useQuickLogAhead'
 import { goToQuickLog } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface OpenQuickLogButtonProps {
   hive: HiveRecord

@@ -4,7 +4,7 @@ import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { goToQuickLog, useQuickLogScreen } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 import { afterPaint } from '@/lib/afterPaint'
 import { goBack } from '@/lib/navigation'
 import { notify } from '@/stores/noticeStore'
@@ -17,7 +17,7 @@ import { StatusRow } from './StatusRow'
 
 /** Quick Log for one hive. Saving goes back to where it was opened, with Undo on offer there. */
 export function QuickLogPage({ hive }: { hive: HiveRecord }): ReactElement {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const { quickLog } = useSession()
   const navigation = useNavigation()
   useQuickLogScreen('hiveId', hive.id)

@@ -7,7 +7,7 @@ import { useHiveIndex } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useQuickLogScreen } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { useClockStore } from '@/stores/clockStore'
 import type { QuickSave } from '@/stores/quickLog/quickLogState'
@@ -23,7 +23,7 @@ import { StartRoundButton } from './StartRoundButton'
 import { StatusRow } from './StatusRow'
 
 export function RoundPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const { quickLog } = useSession()
   const hiveIndex = useHiveIndex()
   // A screen left open since the last visit must not pass over the hives that were logged then.

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { GloveButton, GloveRow } from '@/components/glove'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { goToQuickLog } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { resumableRound } from '@/stores/quickLog/resumableRound'
 import { enterRound } from '@/stores/quickLog/roundActions'
 

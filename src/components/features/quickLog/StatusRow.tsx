@@ -5,7 +5,7 @@ import { colors, glove, radii, space, tones } from '@/constants/theme'
 import type { Gone } from '@/domain/quickLog/round'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { syncStateOfSave } from '@/services/logbook/logbookState'
 import { offeredUndo, type QuickSave } from '@/stores/quickLog/quickLogState'
@@ -24,7 +24,7 @@ interface StatusRowProps {
 
 /** The confirmation has this row to itself, so it covers no control and moves none. */
 export function StatusRow({ title, gone, leaving, onClose, onUndo }: StatusRowProps): ReactElement {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const failure = useQuickLog(state => state.failure)
   const save = useQuickLog(state => (leaving ? state.lastSave : offeredUndo(state)))
   const pointing = useQuickLog(state => state.mayLeaveBlanks)

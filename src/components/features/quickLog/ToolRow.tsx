@@ -5,7 +5,7 @@ import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
-import { useCurrentLanguage } from '@/hooks/useWording'
+import { useTranslation } from '@/hooks/useTranslation'
 import { addPhoto, startAnother } from '@/stores/quickLog/draftActions'
 import { openRound } from '@/stores/quickLog/quickLogState'
 import type { PanelProps } from './panels'
@@ -13,7 +13,7 @@ import type { PanelProps } from './panels'
 const TOOLS = 5
 
 export function ToolRow({ hive, show }: Pick<PanelProps, 'hive' | 'show'>): ReactElement {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const { quickLog } = useSession()
   const { answers, give, entry } = useQuickAnswers(hive.id)
   const latest = useHiveSummary(hive.id)?.latest

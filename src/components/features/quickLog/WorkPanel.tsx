@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import {
   GloveButton,
   GloveChoice,
@@ -11,6 +10,7 @@ import { chosen, type WorkDetails } from '@/domain/quickLog/answers'
 import { FEEDS, type ActionKind } from '@/domain/records/work'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useWorkText } from '@/hooks/useWorkText'
 import type { PanelProps } from './panels'
 import { PanelTitle } from './PanelTitle'

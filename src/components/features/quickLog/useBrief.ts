@@ -9,10 +9,10 @@ import { useInspectionAge } from '@/hooks/useInspectionAge'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useQuickAnswers } from '@/hooks/useQuickAnswers'
 import { useAge, useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useTreatmentNote } from '@/hooks/useTreatmentNote'
 import { useWarnings } from '@/hooks/useWarnings'
 import { useWorkText } from '@/hooks/useWorkText'
-import { useCurrentLanguage } from '@/hooks/useWording'
 
 interface Brief {
   /** When the hive was last inspected, or that today's inspection is showing. */
@@ -30,7 +30,7 @@ const TICK = { role: 'checkbox', listed: true, size: 15, lines: 3 } as const
 
 /** What to know before opening a hive, from its summary alone. */
 export function useBrief(hive: HiveRecord): Brief {
-  const { t } = useCurrentLanguage()
+  const { t } = useTranslation()
   const age = useAge()
   const today = useToday()
   const workText = useWorkText()

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, OptionRow } from '@/components/ui'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useReminderAccess } from '@/hooks/useReminderAccess'
 import { useSession } from '@/hooks/useSession'
 import { chooseCalendarSync } from '@/background/reminders/followReminders'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function CalendarToggle(): ReactElement | null {
   const { t } = useTranslation()

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Linking } from 'react-native'
 import { AppText, Banner, Button } from '@/components/ui'
 import { useReminderAccess } from '@/hooks/useReminderAccess'
 import { useSession } from '@/hooks/useSession'
 import { askForNotifications } from '@/background/reminders/followReminders'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function NotificationAccess(): ReactElement | null {
   const { t } = useTranslation()

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { LinkRow, Pill, Row } from '@/components/ui'
 import type { Group } from '@/domain/lists/grouping'
 import { destinationOf, hivesOf, type Reminder } from '@/domain/reminders/reminders'
 import { useFormats } from '@/hooks/useFormats'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { placeText, reminderTitle } from '@/lib/reminderText'
 import { openDestination } from './openDestination'
 

@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button, SectionTitle } from '@/components/ui'
 import { rowKey, toRows, type Reminder } from '@/domain/reminders/reminders'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ReminderRow } from './ReminderRow'
 
 const MOST_ROWS = 3

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Card } from '@/components/ui'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { CalendarOffer } from './CalendarOffer'
 import { NotificationAccess } from './NotificationAccess'
 

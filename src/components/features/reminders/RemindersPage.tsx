@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { NothingYet, Page, PageList } from '@/components/ui'
 import { listedReminders, rowKey, toRows } from '@/domain/reminders/reminders'
 import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { NotificationAccess } from './NotificationAccess'
 import { ReminderRow } from './ReminderRow'
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AppText, Button, Sheet } from '@/components/ui'
 import type { Gap } from '@/domain/reports/register'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const EXAMPLES = 3
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { ChoiceEntry } from '@/components/forms'
 import { findLiveApiary, findLiveHive } from '@/domain/hives/hiveIndex'
 import type { Restorable } from '@/domain/hives/restorable'
 import { sortByName } from '@/domain/lists/naturalOrder'
 import type { ReportRequest } from '@/domain/reports/request'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface ScopeFieldsProps {
   form: UseFormReturn<ReportRequest, unknown, ReportRequest>

@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Card, Figure } from '@/components/ui'
 import { totalsByCurrency, type SaleRecord } from '@/domain/sales/periods'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function PeriodCard({
   title,

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import {
   ChoiceEntry,
   DayEntry,
@@ -16,6 +15,7 @@ import { saleFormSchema, typedSale } from '@/domain/sales/saleForm'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord, editedRecord, newRecord } from '@/services/writes/recordWrites'
 import { BatchEntry } from '../batches/BatchEntry'

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { salesNewestFirst } from '@/domain/sales/periods'
 import { useBatches } from '@/hooks/useBatches'
 import { useTypePartition } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { deviceCurrency } from '@/services/device/region'
 import { SaleForm } from './SaleForm'
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { LinkRow, Row } from '@/components/ui'
 import type { SaleRecord } from '@/domain/sales/periods'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import { SyncBadge } from '../sync/SyncBadge'
 
 export function SaleRow({ record }: { record: SaleRecord }): ReactElement {

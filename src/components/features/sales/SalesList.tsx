@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Choice, PageList } from '@/components/ui'
 import { byPeriod, type Period, type SaleRecord } from '@/domain/sales/periods'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import { PeriodCard } from './PeriodCard'
 import { SaleRow } from './SaleRow'
 

@@ -1,10 +1,10 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button, NothingYet, Page, PageScroll, PartitionStatus } from '@/components/ui'
 import { salesNewestFirst } from '@/domain/sales/periods'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useTypePartition } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ProGate } from '../plans/ProGate'
 import { SalesList } from './SalesList'
 

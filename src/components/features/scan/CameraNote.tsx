@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Linking, Platform } from 'react-native'
 import { Banner, Button } from '@/components/ui'
 import type { CameraTrouble } from '@/hooks/useTagCamera'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface CameraNoteProps {
   trouble: CameraTrouble

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { TextEntry, useSchemaForm } from '@/components/forms'
 import { Button } from '@/components/ui'
 import { codeFormSchema, type TagMiss } from '@/domain/tags/findTag'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function CodeForm({ onCode }: { onCode: (code: string) => TagMiss | null }): ReactElement {
   const { t } = useTranslation()

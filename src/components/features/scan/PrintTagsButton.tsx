@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui'
 import type { ApiaryRecord, HiveRecord } from '@/domain/hives/hiveIndex'
+import { useTranslation } from '@/hooks/useTranslation'
 import { PrintTagsSheet } from './PrintTagsSheet'
 
 interface PrintTagsButtonProps {

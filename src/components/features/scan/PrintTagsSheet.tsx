@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Banner, Button, Options, Sheet } from '@/components/ui'
 import { sortByName } from '@/domain/lists/naturalOrder'
 import { tagSheets, type TagSheet } from '@/domain/tags/tagSheets'
 import type { ApiaryRecord, HiveRecord } from '@/domain/hives/hiveIndex'
 import { useAttempt } from '@/hooks/useAttempt'
 import { useSettings } from '@/hooks/useSettings'
+import { useTranslation } from '@/hooks/useTranslation'
 import { sharePdf } from '@/services/device/documents'
 
 interface PrintTagsSheetProps {
@@ -15,7 +15,7 @@ interface PrintTagsSheetProps {
 }
 
 export function PrintTagsSheet({ apiary, hives, onClose }: PrintTagsSheetProps): ReactElement {
-  const { t, i18n } = useTranslation()
+  const { t, language } = useTranslation()
   const { units } = useSettings()
   const [sheet, setSheet] = useState<TagSheet>(units === 'imperial' ? '5163' : 'L7165')
   const { attempt, busy, failure } = useAttempt()
@@ -23,9 +23,7 @@ export function PrintTagsSheet({ apiary, hives, onClose }: PrintTagsSheetProps):
   async function print(): Promise<void> {
     const apiaryName = apiary.data.name
     const title = t('tags.fileName', { apiary: apiaryName })
-    await sharePdf(
-      tagSheets(sheet, sortByName(hives), { apiaryName, title, language: i18n.language }),
-    )
+    await sharePdf(tagSheets(sheet, sortByName(hives), { apiaryName, title, language }))
     onClose()
   }
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
 import { roundUnderWay } from '@/domain/quickLog/round'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useClockStore } from '@/stores/clockStore'
 import { finishRound } from '@/stores/quickLog/roundActions'
 

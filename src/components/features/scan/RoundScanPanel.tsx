@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { GloveButton, GloveRow, GloveText } from '@/components/glove'
 import { colors, tones } from '@/constants/theme'
@@ -7,6 +6,7 @@ import { findTag, type TagMiss } from '@/domain/tags/findTag'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { goToQuickLog } from '@/hooks/useQuickLogScreen'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import { TagCamera } from './TagCamera'
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { Pill } from '@/components/ui'
 import { useQuickLog } from '@/hooks/useQuickLog'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { draftedHives } from '@/stores/draftedHives'
 import { holdsAnswers } from '@/stores/quickLog/quickLogState'
 

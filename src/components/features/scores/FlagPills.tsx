@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Pill } from '@/components/ui'
 import type { Flag } from '@/domain/inspection/flags'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const LOOKS = {
   queenless: { tone: 'bad', icon: 'crown-outline' },

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/ui'
 import { fonts, radii, space, tones } from '@/constants/theme'
 import { scoreBand } from '@/domain/inspection/score'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const BAND_TONES = { good: tones.good, fair: tones.warning, poor: tones.bad }
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Banner, Row, Sheet } from '@/components/ui'
 import { colors, radii, space, tones } from '@/constants/theme'
@@ -7,6 +6,7 @@ import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { scoreParts } from '@/domain/inspection/score'
 import type { Inspection } from '@/domain/records/inspection'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useWarnings } from '@/hooks/useWarnings'
 
 const PART_NAMES = {

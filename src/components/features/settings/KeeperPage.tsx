@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FormPage, TextEntry, useEditForm } from '@/components/forms'
 import { AppText } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import { settingsSchema, type Settings } from '@/domain/records/settings'
 import { useSave } from '@/hooks/useSave'
 import { useRevisedSettings, useSettings } from '@/hooks/useSettings'
+import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 
 const keeperSchema = settingsSchema.pick({ keeperName: true, keeperAddress: true })

@@ -1,12 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactElement, ReactNode } from 'react'
-import { I18nextProvider } from 'react-i18next'
 import { GestureRoot } from '@/lib/gestureRoot'
 import { KeyboardProvider } from '@/lib/keyboard'
 import { ThemeProvider } from 'react-native-paper'
 import { paperTheme } from '@/constants/paperTheme'
-import { i18n } from '@/lib/i18n'
 import { queryClient } from '@/lib/queryClient'
 import { ErrorBoundary } from './ErrorBoundary'
 import { TapShield } from './TapShield'
@@ -14,17 +12,15 @@ import { TapShield } from './TapShield'
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureRoot>
-      <I18nextProvider i18n={i18n}>
-        <QueryClientProvider client={queryClient}>
-          <KeyboardProvider>
-            <ThemeProvider theme={paperTheme}>
-              <StatusBar style="dark" />
-              <ErrorBoundary>{children}</ErrorBoundary>
-              <TapShield />
-            </ThemeProvider>
-          </KeyboardProvider>
-        </QueryClientProvider>
-      </I18nextProvider>
+      <QueryClientProvider client={queryClient}>
+        <KeyboardProvider>
+          <ThemeProvider theme={paperTheme}>
+            <StatusBar style="dark" />
+            <ErrorBoundary>{children}</ErrorBoundary>
+            <TapShield />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </QueryClientProvider>
     </GestureRoot>
   )
 }

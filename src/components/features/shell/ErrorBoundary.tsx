@@ -1,6 +1,6 @@
 import { Component, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import { logError } from '@/services/diagnostics/errorLog'
 import { ShareErrorLogButton } from '../sync/ShareErrorLogButton'
 import { TroublePage } from './TroublePage'

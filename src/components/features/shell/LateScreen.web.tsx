@@ -1,7 +1,7 @@
 import { useRoute } from 'expo-router'
 import { createElement, useEffect, type ComponentType, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button, EmptyState, Page } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import { loadLateScreens, useLateScreens } from './lateScreens.web'
 
 /** In the web build, metro.config.js gives the router this for each screen that is loaded late. */

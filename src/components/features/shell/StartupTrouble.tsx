@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import { resumeSession } from '@/stores/sessionStore'
 import { ShareErrorLogButton } from '../sync/ShareErrorLogButton'
 import { TroublePage } from './TroublePage'

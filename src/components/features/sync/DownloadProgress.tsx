@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ProgressBar } from 'react-native-paper'
 import { Banner } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { Download } from '@/services/logbook/download'
 
 export function DownloadProgress({ received, total }: Download): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui'
 import { useLogbook } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 import { DownloadProgress } from './DownloadProgress'
 
 /** For a screen whose lists or scores would mislead while records or summaries are still to come. */

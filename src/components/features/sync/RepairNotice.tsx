@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { notifyFailure } from '@/stores/noticeStore'
 
 /** How a repair ended. A loss is told at once, while the keeper still remembers the visit. */

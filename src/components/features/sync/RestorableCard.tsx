@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Button, Card } from '@/components/ui'
 import { hivesRestoredWith, type Restorable } from '@/domain/hives/restorable'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
+import { useTranslation } from '@/hooks/useTranslation'
 import { restoredRecord } from '@/services/writes/recordWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 

@@ -1,8 +1,8 @@
 import Constants from 'expo-constants'
 import { useState, type ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { Banner, Button } from '@/components/ui'
+import { useTranslation } from '@/hooks/useTranslation'
 import { shareFile } from '@/services/device/documents'
 import { errorLogText, logged } from '@/services/diagnostics/errorLog'
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon, Pill, Row } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import { useLogbook } from '@/hooks/useLogbook'
 import { useSession } from '@/hooks/useSession'
+import { useTranslation } from '@/hooks/useTranslation'
 import { syncStateOf, syncStateOfHive, type StoredRecord } from '@/services/logbook/logbookState'
 import { hivePartition } from '@/services/logbook/partitionNames'
 

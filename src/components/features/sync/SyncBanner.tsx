@@ -1,8 +1,8 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner, Button } from '@/components/ui'
 import { useLogbook } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 import { SyncNotices } from './SyncNotices'
 
 /** Speaks up only during a first download, or when syncing needs the keeper. */

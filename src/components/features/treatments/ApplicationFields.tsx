@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react'
 import { useFieldArray } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { DayEntry, TextEntry } from '@/components/forms'
 import { Button } from '@/components/ui'
 import { MOST_APPLICATIONS } from '@/domain/records/treatments'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { TreatmentFormProps } from './treatmentFormProps'
 
 export function ApplicationFields({ form }: TreatmentFormProps): ReactElement {

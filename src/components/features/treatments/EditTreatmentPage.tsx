@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
 import { packsById } from '@/domain/treatments/packs'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useHiveHistory, useTypePartition } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { EditTreatmentForm } from './EditTreatmentForm'
 
 interface EditTreatmentPageProps {

@@ -1,6 +1,5 @@
 import type { Href } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FormPage, useSchemaForm } from '@/components/forms'
 import { AppText } from '@/components/ui'
 import {
@@ -10,6 +9,7 @@ import {
 } from '@/domain/treatments/treatmentForm'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useTreatHives } from '@/hooks/useTreatHives'
 import { goBack } from '@/lib/navigation'
 import { HivesEntry } from '../hives/HivesEntry'

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { TextEntry, type EntryProps } from '@/components/forms'
 import { Button } from '@/components/ui'
 import { suggestProducts } from '@/domain/treatments/products'
+import { useTranslation } from '@/hooks/useTranslation'
 
 /** A medicine's name, with the known products that begin as it does. */
 export function ProductEntry<Typed extends FieldValues, Values>(

@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { TextEntry } from '@/components/forms'
 import { findProduct } from '@/domain/treatments/products'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ProductEntry } from './ProductEntry'
 import { AS_TYPED, type TreatmentFormProps } from './treatmentFormProps'
 

@@ -1,7 +1,6 @@
 import { router, useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { TextEntry } from '@/components/forms'
 import { Button, Choice, FieldMessage, OutlinedInput, PartitionStatus } from '@/components/ui'
@@ -10,6 +9,7 @@ import { isSameProduct } from '@/domain/treatments/products'
 import { purchasesNewestFirst } from '@/domain/treatments/purchaseForm'
 import { useFormats } from '@/hooks/useFormats'
 import { useTypePartition } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { AS_TYPED, type TreatmentFormProps } from './treatmentFormProps'
 
 /** The pack and its batch number, which is typed here only if no pack gives it. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { NothingYet, Page } from '@/components/ui'
 import { sortByName } from '@/domain/lists/naturalOrder'
 import { activeHives } from '@/domain/hives/hiveIndex'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { useTranslation } from '@/hooks/useTranslation'
 import { NewTreatmentPage } from './NewTreatmentPage'
 
 export function TreatApiaryPage({ apiaryId }: { apiaryId: string }): ReactElement {

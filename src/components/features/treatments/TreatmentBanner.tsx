@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Banner } from '@/components/ui'
 import { phaseOn } from '@/domain/treatments/summary'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { CalendarOffer } from '../reminders/CalendarOffer'
 
 export function TreatmentBanner({ hiveId }: { hiveId: string }): ReactElement | null {

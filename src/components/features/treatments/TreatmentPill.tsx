@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Pill } from '@/components/ui'
 import { standingPhase } from '@/domain/treatments/summary'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export function TreatmentPill({ hiveId }: { hiveId: string }): ReactElement | null {
   const { t } = useTranslation()

@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Pill, Row } from '@/components/ui'
 import type { RecordOf } from '@/domain/records/record'
 import { phaseOn } from '@/domain/treatments/summary'
 import { useFormats } from '@/hooks/useFormats'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { treatmentDetails } from '@/lib/timelineText'
 import { TimelineLine } from '../hives/TimelineLine'
 

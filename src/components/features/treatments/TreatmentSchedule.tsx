@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { treatmentReminders } from '@/domain/reminders/reminders'
 import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ReminderSection } from '../reminders/ReminderSection'
 
 export function TreatmentSchedule({ apiaryId }: { apiaryId?: string }): ReactElement {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { weatherOf } from '@/domain/attachments/weather'
 import type { AnyRecord, RecordOf } from '@/domain/records/record'
 import { SAMPLE_SOURCE } from '@/domain/weather/forecast'
 import { usePlace } from '@/hooks/usePlace'
+import { useTranslation } from '@/hooks/useTranslation'
 import { WeatherLine } from './WeatherLine'
 
 interface InspectionWeatherProps {

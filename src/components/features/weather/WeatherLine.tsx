@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Icon, type IconName } from '@/components/ui'
 import { colors, space } from '@/constants/theme'
 import type { Weather } from '@/domain/records/attachments'
 import { skyOf, type Sky } from '@/domain/weather/sky'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 export const SKY_ICONS: Record<Sky, IconName> = {
   clear: 'weather-sunny',

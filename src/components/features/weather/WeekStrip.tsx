@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText, Icon } from '@/components/ui'
 import { colors, radii, space, tones } from '@/constants/theme'
 import { fromMetric, unitSymbol } from '@/domain/display/units'
 import type { NectarDay } from '@/domain/weather/nectar'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 
 const UNKNOWN = '—'
 // Seven columns must fit a small phone.

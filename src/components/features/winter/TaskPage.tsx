@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import type { ApiaryRecord } from '@/domain/hives/hiveIndex'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useWinter } from '@/hooks/useWinter'
 import { TaskFormPage } from './TaskFormPage'
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card, OptionRow, RoundButton } from '@/components/ui'
 import { space } from '@/constants/theme'
 import type { WinterTask } from '@/domain/winter/checklist'
+import { useTranslation } from '@/hooks/useTranslation'
 
 interface TaskRowProps {
   task: WinterTask

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText, Pill, Row } from '@/components/ui'
 import { useFormats } from '@/hooks/useFormats'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { ApiaryWinter } from '@/hooks/useWinter'
 
 export function WinterStanding({ winter }: { winter: ApiaryWinter }): ReactElement {

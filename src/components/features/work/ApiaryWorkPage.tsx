@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { EmptyState, MissingPage, Page } from '@/components/ui'
 import { activeHives } from '@/domain/hives/hiveIndex'
 import { sortByName } from '@/domain/lists/naturalOrder'
 import { useHiveIndex } from '@/hooks/useLogbook'
 import { usePartitions } from '@/hooks/usePartition'
+import { useTranslation } from '@/hooks/useTranslation'
 import { hivePartition } from '@/services/logbook/partitionNames'
 import { WorkForm } from './WorkForm'
 

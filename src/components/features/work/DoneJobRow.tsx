@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { JobRecord } from '@/domain/work/jobs'
+import { useTranslation } from '@/hooks/useTranslation'
 import { useWorkText } from '@/hooks/useWorkText'
 import { TimelineLine } from '../hives/TimelineLine'
 

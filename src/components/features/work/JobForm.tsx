@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { askForNotifications } from '@/background/reminders/followReminders'
 import {
   CheckEntry,
@@ -19,6 +18,7 @@ import { useHiveSummary } from '@/hooks/useLogbook'
 import { useSave } from '@/hooks/useSave'
 import { useSession } from '@/hooks/useSession'
 import { useToday } from '@/hooks/useToday'
+import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { deletedRecord } from '@/services/writes/recordWrites'
 import { editedJob, newJob } from '@/services/writes/workWrites'

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissingPage } from '@/components/ui'
 import { liveOfType } from '@/domain/records/record'
 import { useHiveHistory } from '@/hooks/usePartition'
 import { useRouteHive } from '@/hooks/useRouteRecords'
+import { useTranslation } from '@/hooks/useTranslation'
 import { JobForm } from './JobForm'
 
 /** Edits the job that the address names, or else adds one. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { Revealable } from '@/components/forms'
 import { Choice, FieldMessage, Options } from '@/components/ui'
 import { ACTION_KINDS } from '@/domain/records/work'
 import { APIARY_KINDS } from '@/domain/work/kinds'
+import { useTranslation } from '@/hooks/useTranslation'
 import type { WorkFieldsProps } from './workFields'
 
 /** The whole list until one is chosen, which saves a tap; then one line, to make room. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { ChoiceEntry, TextEntry } from '@/components/forms'
 import { Choice } from '@/components/ui'
 import { hivesForListing } from '@/domain/hives/hiveIndex'
 import { canAddHive, DETAILS } from '@/domain/work/kinds'
 import { NEW_HIVE } from '@/domain/work/workForm'
+import { useTranslation } from '@/hooks/useTranslation'
 import { apiaryOptions } from '../apiaries/apiaryOptions'
 import type { WorkFieldsProps } from './workFields'
 
