@@ -1,13 +1,11 @@
 import { useFocusEffect } from 'expo-router'
 import { startTransition, useCallback, useState } from 'react'
 import { notesWith, searchWords } from '@/domain/search/notes'
-import { indexNotes, searchNotes, type FoundNotes } from '@/services/search/searchNotes'
+import { searchNotes, type FoundNotes } from '@/services/search/searchNotes'
 import { useLogbook } from './useLogbook'
 import { useSession } from './useSession'
 
 const FEWEST_LETTERS = 2
-/** Lets the screen open before any history is read. */
-const INDEX_AFTER_MS = 300
 const SEARCHING: FoundNotes = { notes: [], status: 'searching' }
 
 /** Null while too little is typed. It searches again on coming back, as a note may have changed. */
@@ -22,8 +20,8 @@ export function useNoteSearch(typed: string, limit: number): FoundNotes | null {
 
   useFocusEffect(
     useCallback(() => {
+      if (!query) return undefined
       const stop = new AbortController()
-      const index = (): Promise<void> => indexNotes(logbook, stop.signal)
       function show({ notes, status }: FoundNotes): void {
         startTransition(() =>
           setAnswer(shown => {
@@ -34,13 +32,8 @@ export function useNoteSearch(typed: string, limit: number): FoundNotes | null {
           }),
         )
       }
-      const words = query.split(' ')
-      if (query) void searchNotes(logbook, { words, limit }, stop.signal, show).then(index)
-      const timer = query ? undefined : setTimeout(index, INDEX_AFTER_MS)
-      return () => {
-        clearTimeout(timer)
-        stop.abort()
-      }
+      void searchNotes(logbook, { words: query.split(' '), limit }, stop.signal, show)
+      return () => stop.abort()
     }, [logbook, query, question, limit]),
   )
   if (!query) return null

@@ -12,7 +12,7 @@ import { PageFiles } from './pageFiles'
 import { Rejections } from './rejections'
 import { CORE_PARTITION, isPartition } from './partitionNames'
 import { Partitions } from './partitions'
-import { Summaries } from './summaries'
+import { Summaries, type NotesListener } from './summaries'
 import { repairPlan } from './repair'
 import { Replica } from './replica'
 
@@ -160,6 +160,13 @@ export class Logbook {
       partitions.countWatchers(names, -1)
       void this.settled()
     }
+  }
+
+  /** Hands over each history whose notes have changed, until the returned function is called. */
+  onNotesChange(listener: NotesListener): () => void {
+    const { notesListeners } = this.parts.summaries
+    notesListeners.add(listener)
+    return () => notesListeners.delete(listener)
   }
 
   private applySoon(ops: readonly Op[], confirmed?: Promise<unknown>): void {

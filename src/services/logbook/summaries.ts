@@ -12,11 +12,15 @@ interface SummaryEntry {
   summary: HiveSummary
 }
 
+export type NotesListener = (hiveId: string, history: readonly StoredRecord[]) => void
+
 const NAME = 'sum'
 const keyOf = (entry: SummaryEntry): string => entry.hiveId
 
 /** Each hive's summary, kept beside its history so that start-up and lists never read that. */
 export class Summaries {
+  readonly notesListeners = new Set<NotesListener>()
+
   private constructor(
     readonly pages: Pages<SummaryEntry>,
     private readonly state: StoreApi<LogbookState>,
@@ -41,7 +45,12 @@ export class Summaries {
       }))
       .filter(entry => JSON.stringify(entry) !== JSON.stringify(this.pages.get(entry.hiveId)))
     changed.forEach(entry => this.pages.put(entry))
+    const before = this.state.getState().summaries
     this.publish(changed)
+    for (const { hiveId, summary } of changed) {
+      if (summary.noteStamp === (before.get(hiveId)?.noteStamp ?? '')) continue
+      this.notesListeners.forEach(listener => listener(hiveId, histories.get(hiveId) ?? []))
+    }
   }
 
   private publish(entries: readonly SummaryEntry[]): void {

@@ -3,7 +3,8 @@ import { aJob, anAction, anApiaryWithHives, anInspection, daysAgo } from '@test/
 import { excerptAround, searchWords } from '@/domain/search/notes'
 import { Logbook } from '../logbook/logbook'
 import { deletedRecord, editedRecord } from '../writes/recordWrites'
-import { indexNotes, searchNotes } from './searchNotes'
+import { indexNotes } from './indexNotes'
+import { searchNotes } from './searchNotes'
 
 const { signal } = new AbortController()
 
@@ -64,7 +65,7 @@ const oneEach = hives =>
 
 test('after a restart only the hives that match are read, and a correction is followed', async () => {
   const phone = await phoneWith(60, oneEach)
-  await indexNotes(phone.logbook, signal)
+  await indexNotes(phone.logbook, () => false)
   const logbook = await phone.start()
   await logbook.settled()
   phone.read.length = 0
@@ -89,11 +90,24 @@ test('a common word stops at the newest, and says that there are more only if th
 
 test('a damaged index loses no result, and an unreadable hive is not passed over in silence', async () => {
   const phone = await phoneWith(20, oneEach)
-  await indexNotes(phone.logbook, signal)
+  await indexNotes(phone.logbook, () => false)
   for (const key of phone.values.keys()) if (key.includes('note-words')) phone.values.set(key, '{')
   expect(await search(await phone.start(), '#19.')).toEqual(['done', 'Calm #19.'])
   phone.unreadable = phone.hives[19].id
   expect(await search(phone.logbook, '#19.')).toEqual(['failed'])
+})
+
+test('a hive with too many words to index is searched, and is not read again to index it', async () => {
+  const wordsFrom = start => Array.from({ length: 500 }, (_, n) => `w${start + n}`).join(' ')
+  const phone = await phoneWith(1, ([hive]) =>
+    [1, 2, 3, 4, 5].map(n => anInspection(hive, { notes: wordsFrom(n * 1000) })),
+  )
+  await indexNotes(phone.logbook, () => false)
+  const logbook = await phone.start()
+  phone.read.length = 0
+  await indexNotes(logbook, () => false)
+  expect(phone.read).toEqual([])
+  expect(await search(logbook, 'w5499')).toEqual(['done', wordsFrom(5000)])
 })
 
 test('a search that was overtaken tells nothing more', async () => {

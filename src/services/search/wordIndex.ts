@@ -5,11 +5,12 @@ import { logged } from '../diagnostics/errorLog'
 import { readJson, writeJson, type KeyValue } from '../storage/keyValue'
 
 const FILES = 64
-/** Keeps a file small enough for Android to read back. A hive with more is read at every search. */
+/** Keeps a file small enough for Android to read back. */
 const LONGEST_ENTRY = 12_000
 
-const fileShape = z.record(z.string(), z.object({ stamp: z.string(), words: z.string() }))
-type IndexFile = z.infer<typeof fileShape>
+const entryShape = z.object({ stamp: z.string(), words: z.string().nullable() })
+const fileShape = z.record(z.string(), entryShape)
+type Entry = z.infer<typeof entryShape>
 
 const fileOf = (hiveId: string): number => parseInt(idHash(hiveId), 36) % FILES
 const keyOf = (file: number): string => `note-words:${file}`
@@ -19,25 +20,20 @@ const keyOf = (file: number): string => `note-words:${file}`
  * It is a cache: an entry counts only while its stamp is the one in the hive's summary.
  */
 export class WordIndex {
-  private readonly entries = new Map<string, IndexFile[string]>()
+  private readonly entries = new Map<string, Entry>()
   private readonly changed = new Set<number>()
+  private loading: Promise<unknown> | undefined
 
-  private constructor(private readonly storage: KeyValue) {}
+  constructor(private readonly storage: KeyValue) {}
 
-  static async open(storage: KeyValue): Promise<WordIndex> {
-    const index = new WordIndex(storage)
-    const reads = Array.from({ length: FILES }, async (_, file) => {
-      const stored = await readJson(storage, keyOf(file), fileShape).catch(
-        logged('reading the search index'),
-      )
-      for (const [hiveId, entry] of Object.entries(stored ?? {})) index.entries.set(hiveId, entry)
-    })
-    await Promise.all(reads)
-    return index
+  /** Adds the stored entries to those learnt since the start. Never rejects. */
+  async load(): Promise<void> {
+    this.loading ??= Promise.all(Array.from({ length: FILES }, (_, file) => this.loadFile(file)))
+    await this.loading
   }
 
-  /** Undefined if the hive's history must be read to tell. */
-  wordsOf(hiveId: string, stamp: string | undefined): string | undefined {
+  /** Undefined if they are not known, and null if they are too many to keep. */
+  wordsOf(hiveId: string, stamp: string | undefined): string | null | undefined {
     if (stamp === '') return ''
     const entry = this.entries.get(hiveId)
     return entry?.stamp === stamp ? entry?.words : undefined
@@ -47,22 +43,35 @@ export class WordIndex {
     const stamp = stampOf(notes)
     if (this.entries.get(hiveId)?.stamp === stamp) return
     const words = searchWords(notes.map(({ text }) => text).join(' ')).join(' ')
-    if (words.length > LONGEST_ENTRY) return
-    this.entries.set(hiveId, { stamp, words })
+    this.entries.set(hiveId, { stamp, words: words.length > LONGEST_ENTRY ? null : words })
     this.changed.add(fileOf(hiveId))
   }
 
   /** Never rejects: what is not stored is learnt again. */
-  async save(): Promise<void> {
+  async save(shouldYield: () => boolean): Promise<void> {
+    await this.load()
     if (this.changed.size === 0) return
-    const files = new Map<number, IndexFile>([...this.changed].map(file => [file, {}]))
+    const files = new Map<number, Record<string, Entry>>([...this.changed].map(file => [file, {}]))
     this.changed.clear()
     for (const [hiveId, entry] of this.entries) {
       const file = files.get(fileOf(hiveId))
       if (file) file[hiveId] = entry
     }
     for (const [file, entries] of files) {
-      await writeJson(this.storage, keyOf(file), entries).catch(logged('storing the search index'))
+      if (shouldYield()) this.changed.add(file)
+      else
+        await writeJson(this.storage, keyOf(file), entries).catch(
+          logged('storing the search index'),
+        )
+    }
+  }
+
+  private async loadFile(file: number): Promise<void> {
+    const stored = await readJson(this.storage, keyOf(file), fileShape).catch(
+      logged('reading the search index'),
+    )
+    for (const [hiveId, entry] of Object.entries(stored ?? {})) {
+      if (!this.entries.has(hiveId)) this.entries.set(hiveId, entry)
     }
   }
 }

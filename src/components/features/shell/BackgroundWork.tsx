@@ -5,6 +5,7 @@ import { notifier } from '@/services/device/notifier'
 import { startAttachmentWork } from '@/background/attachmentWork'
 import { keepEarnedBadges } from '@/background/badgeKeeper'
 import { followPurchases } from '@/background/followPurchases'
+import { keepNotesIndexed } from '@/background/keepNotesIndexed'
 import { followReminders } from '@/background/reminders/followReminders'
 import { settleMoves } from '@/background/settleMoves'
 import { UpgradeHost } from '../plans/UpgradeHost'
@@ -18,6 +19,7 @@ export function BackgroundWork(): ReactElement {
   useEffect(() => startAttachmentWork(session), [session])
   useEffect(() => keepEarnedBadges(session), [session])
   useEffect(() => settleMoves(session), [session])
+  useEffect(() => keepNotesIndexed(session), [session])
   useEffect(() => followPurchases(session), [session])
   useEffect(() => followReminders({ logbook, quickLog }), [logbook, quickLog])
   useEffect(
