@@ -10,6 +10,7 @@ import { toIcs } from './ics'
 import {
   destinationOf,
   dueReminders,
+  listedReminders,
   isSwarmAlert,
   standingSwarmAlerts,
   treatmentReminders,
@@ -167,6 +168,13 @@ describe('treatment and winter reminders', () => {
       ({ topic }) => topic === 'winter',
     )
     expect(steps(winter)).toEqual(['2024-10-02 winter', '2024-10-25 winter'])
+  })
+
+  test.each([
+    ['2024-09-01', '2024-10-02 winter'],
+    ['2024-10-10', '2024-10-25 winter'],
+  ])('on %s the list plans only the next winter notice', (today, next) => {
+    expect(steps(listedReminders(treated(), today))).toEqual([next])
   })
 })
 

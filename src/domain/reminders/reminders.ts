@@ -161,10 +161,15 @@ export function dueReminders(overview: Overview, today: string): Reminder[] {
   ].filter(({ day }) => day <= today)
 }
 
+/** Each apiary's next, since its notices all read alike. */
+function nextWinterReminders(overview: Overview, from: string): Reminder[] {
+  return groupsOf(winterReminders(overview, from), ({ apiary }) => apiary.id).map(([next]) => next)
+}
+
 /** What is due, then what is planned. A swarm alert is listed only when it stands. */
 export function listedReminders(overview: Overview, today: string): Reminder[] {
   const from = addDays(today, 1)
-  const planned = [treatmentReminders, jobReminders, winterReminders].flatMap(list =>
+  const planned = [treatmentReminders, jobReminders, nextWinterReminders].flatMap(list =>
     list(overview, from),
   )
   return [...dueReminders(overview, today), ...planned.sort(byDay)]
