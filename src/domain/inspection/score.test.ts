@@ -1,4 +1,4 @@
-import { healthScore, mitesPer100 } from './score'
+import { healthScore, mitesPer100, scoreDirection } from './score'
 
 const scoreOf = (queenStatus, broodPattern, strength, temperament, per100) =>
   healthScore({
@@ -33,4 +33,15 @@ test('a mite count of 0 earns its 25 points, and a blank one is left out', () =>
 
 test('a sample is 300 bees unless it says otherwise', () => {
   expect(mitesPer100({ miteCount: 9 })).toBe(3)
+})
+
+test.each([
+  [51, false, 'up'],
+  [50, false, 'neutral'],
+  [49, false, 'down'],
+  [51, true, null],
+  [50, true, null],
+  [49, true, 'down'],
+])('from 50 to %s, weakening %s, the direction is %s', (to, isWeakening, direction) => {
+  expect(scoreDirection(50, to, isWeakening)).toBe(direction)
 })

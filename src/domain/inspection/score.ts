@@ -51,8 +51,8 @@ export function scoreParts(inspection: Scored): ScorePart[] {
   ]
 }
 
-/** 0–100. Parts that were not recorded are left out and the rest rescaled; null if none was. */
-export function healthScore(inspection: Scored): number | null {
+/** The sums of the parts that were recorded. */
+export function scorePoints(inspection: Scored): { earned: number; possible: number } {
   let earned = 0
   let possible = 0
   for (const { weight, share } of scoreParts(inspection)) {
@@ -60,7 +60,24 @@ export function healthScore(inspection: Scored): number | null {
     earned += weight * share
     possible += weight
   }
+  return { earned, possible }
+}
+
+/** 0–100. Parts that were not recorded are left out and the rest rescaled; null if none was. */
+export function healthScore(inspection: Scored): number | null {
+  const { earned, possible } = scorePoints(inspection)
   return possible > 0 ? Math.round((earned * 100) / possible) : null
+}
+
+/** Null where it would reassure about a colony that is weakening: other parts can lift a score. */
+export function scoreDirection(
+  from: number,
+  to: number,
+  isWeakening: boolean,
+): 'up' | 'down' | 'neutral' | null {
+  if (to < from) return 'down'
+  if (isWeakening) return null
+  return to > from ? 'up' : 'neutral'
 }
 
 export type ScoreBand = 'good' | 'fair' | 'poor'

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText, Icon, Pill, Pressable, Row } from '@/components/ui'
 import { colors, space, tones } from '@/constants/theme'
 import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
-import { healthScore } from '@/domain/inspection/score'
+import { healthScore, scoreDirection } from '@/domain/inspection/score'
 import type { VisitRecord } from '@/domain/inspection/summary'
 import { liveOfType } from '@/domain/records/record'
 import { dayOf } from '@/domain/time/days'
@@ -11,6 +11,7 @@ import { ofPresentColony } from '@/domain/work/colony'
 import { useInspectionAge } from '@/hooks/useInspectionAge'
 import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
 import { useTranslation } from '@/hooks/useTranslation'
+import { useWarnings } from '@/hooks/useWarnings'
 import { listed } from '@/lib/timelineText'
 import { cardStyles } from '../hives/cardStyles'
 import { TreatmentPill } from '../treatments/TreatmentPill'
@@ -22,9 +23,18 @@ import { WarningPills } from './WarningPills'
 
 const DIRECTION_COLOURS = { up: tones.good.text, down: tones.bad.text, neutral: colors.muted }
 
-function Direction({ from, to }: { from: number; to: number }): ReactElement {
+function Direction(props: { hive: HiveRecord; from: number; to: number }): ReactElement {
+  const { hive, from, to } = props
   const { t } = useTranslation()
-  const direction = to > from ? 'up' : to < from ? 'down' : 'neutral'
+  const isWeakening = useWarnings(hive).some(({ kind }) => kind === 'weakening')
+  const direction = scoreDirection(from, to, isWeakening)
+  if (!direction) {
+    return (
+      <AppText variant="caption">
+        {t('common.pair', { name: t('inspection.lastTime'), value: from })}
+      </AppText>
+    )
+  }
   const color = DIRECTION_COLOURS[direction]
   return (
     <View style={styles.direction}>
@@ -72,7 +82,9 @@ export function ScoreHead({ hive, visits }: ScoreHeadProps): ReactElement {
           <View style={styles.words}>
             <AppText variant="title">{t('score.title')}</AppText>
             <View style={styles.since}>
-              {latest && previous != null && <Direction from={previous} to={latest.score} />}
+              {latest && previous != null && (
+                <Direction hive={hive} from={previous} to={latest.score} />
+              )}
               {!isOfLastVisit && <AppText variant="caption">{age}</AppText>}
             </View>
             <AppText variant="caption">{listed([apiary?.data.name, hive.data.type])}</AppText>

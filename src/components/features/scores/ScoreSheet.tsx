@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText, Banner, Row, Sheet } from '@/components/ui'
 import { colors, radii, space, tones } from '@/constants/theme'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
-import { scoreParts } from '@/domain/inspection/score'
+import { healthScore, scoreParts, scorePoints } from '@/domain/inspection/score'
 import type { Inspection } from '@/domain/records/inspection'
 import { useFormats } from '@/hooks/useFormats'
 import { useTranslation } from '@/hooks/useTranslation'
@@ -22,6 +22,21 @@ interface ScoreSheetProps {
   /** The inspection that the score comes from. */
   scored?: Inspection
   onClose: () => void
+}
+
+/** Shows how parts that add up to less than 100 make the score. */
+function Total({ scored }: { scored: Inspection }): ReactElement {
+  const { t } = useTranslation()
+  const formats = useFormats()
+  const { earned, possible } = scorePoints(scored)
+  return (
+    <Row spread>
+      <AppText variant="title">{t('score.title')}</AppText>
+      <AppText variant="title">
+        {`${formats.number(earned)} / ${possible} → ${healthScore(scored)}`}
+      </AppText>
+    </Row>
+  )
 }
 
 export function ScoreSheet({ hive, scored, onClose }: ScoreSheetProps): ReactElement {
@@ -45,6 +60,7 @@ export function ScoreSheet({ hive, scored, onClose }: ScoreSheetProps): ReactEle
           </View>
         </View>
       ))}
+      {scored && <Total scored={scored} />}
       {warnings.map(({ kind, reason }) => (
         <Banner key={kind} tone="warning" text={t(`warning.name.${kind}`)}>
           <AppText variant="caption" color={tones.warning.text}>
