@@ -20,6 +20,7 @@ import {
   shown,
 } from './support/app'
 import { expect, test } from './support/fixtures'
+import { wordsIn } from './support/languages'
 
 const NOTES = `Gate code 1234.\n${'Park by the barn and walk up the track. '.repeat(12)}Mind the bull.`
 
@@ -50,6 +51,15 @@ function fortyApiaries() {
         aJob(hive, { ...noted, kind: 'super_added', dueOn: n ? null : dayOf(Date.now()) }),
       ),
   ]
+}
+
+async function leaveRoundHalfway(page) {
+  await button(page, 'Start round').click()
+  await answer(page, 'Yes', 4, 3)
+  await button(page, 'Save').click()
+  await shown(page, '2 of 2').waitFor()
+  await page.goBack()
+  await button(page, 'Back').click()
 }
 
 test('a cold start names the apiary to visit and what to bring, each thing a tap away', async ({
@@ -90,17 +100,25 @@ test('with nothing due Today is one line, until a round is left halfway', async 
     shown(page, 'Nothing is due today').or(shown(page, 'Prepare for winter')),
   ).toBeVisible()
   await row(page, 'Orchard').click()
-  await button(page, 'Start round').click()
-  await answer(page, 'Yes', 4, 3)
-  await button(page, 'Save').click()
-  await shown(page, '2 of 2').waitFor()
-  await page.goBack()
-  await button(page, 'Back').click()
+  await leaveRoundHalfway(page)
   await expect(shown(page, 'Orchard: 1 of 2 logged')).toBeVisible()
   await expect(row(page, 'Orchard')).toContainText('Last visit: Today')
   await screenshot(page, 'today-resume')
   await button(page, 'Resume round').click()
   await expect(shown(page, '2 of 2')).toBeVisible()
+})
+
+test('an apiary whose round is under way is not also the one to visit next', async ({
+  page,
+  keeper,
+}) => {
+  const { hives, records } = anApiaryWithHives(2)
+  await keeper([...records, aJob(hives[1], { kind: 'fed', createdAt: daysAgo(6) })])
+  await row(page, 'Visit next: Orchard').click()
+  await leaveRoundHalfway(page)
+  await expect(button(page, 'Resume round')).toBeVisible()
+  await expect(shown(page, 'Visit next')).toHaveCount(0)
+  await expect(shown(page, 'Bring: feed for 1')).toBeInViewport()
 })
 
 test('Health filters by apiary and flag, and the magnifier finds a note', async ({
@@ -119,6 +137,7 @@ test('Health filters by apiary and flag, and the magnifier finds a note', async 
   await page.getByRole('tab', { name: 'Apiaries' }).click()
   await button(page, 'Find a hive').click()
   await field(page, 'Search hives and apiaries').fill('hornets')
+  await expect(page.getByPlaceholder('Hive, apiary or note')).toHaveValue('hornets')
   await expect(shown(page, 'No hive or note found')).toBeVisible()
   await field(page, 'Search hives and apiaries').fill("GUEPES l'entree")
   await expect(shown(page, 'Notes found: 1')).toBeVisible()
@@ -139,4 +158,15 @@ test('the language chosen at sign-in outlasts a restart, and carries into the de
   await page.getByRole('button', { name: /Demo/ }).click()
   await expect(shown(page, /^Nächster Besuch/)).toBeVisible()
   await expect(shown(page, /^Mitbringen/).first()).toBeInViewport()
+})
+
+test('the demo’s weather is one line on a small phone, in Greek too', async ({ page }) => {
+  const t = wordsIn('el')
+  await page.goto('/')
+  await choose(page, 'Language', 'Ελληνικά')
+  await button(page, t('demo.open')).click()
+  await shown(page, t('today.next', { name: '' })).click()
+  await page.evaluate(() => document.fonts.ready)
+  for (const text of [/°C · /, t('weather.sampleShort')])
+    await expect.poll(async () => (await shown(page, text).boundingBox()).height).toBeLessThan(24)
 })

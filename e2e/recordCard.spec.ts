@@ -114,7 +114,7 @@ test('warnings give their figures, and the card charts each season and prints', 
   await troubled.click()
   await button(page, 'About the score').click()
   await expect(page.getByRole('dialog')).toContainText(
-    /Queen10 \/ 25.*Strength5 \/ 20.*from 5 to 2 since 6 Jun 2026/,
+    /Queen10 \/ 25.*Strength5 \/ 20.*22.5 \/ 55 → 41.*from 5 to 2 since 6 Jun 2026/,
   )
   await screenshot(page, 'card-score')
   await button(page, 'Close').click()
@@ -146,6 +146,19 @@ test('warnings give their figures, and the card charts each season and prints', 
   await row(page, 'Orchard').click()
   await expect(row(page, 'Hive 2')).toContainText('14 Dec 2016')
   await screenshot(page, 'card-rows')
+})
+
+test('a weakening colony’s higher score is not called up, under a centred title', async ({
+  page,
+  keeper,
+}) => {
+  const { hive, records } = aSlippingHive()
+  await keeper([...records, anInspection(hive, { at: at(1), strength: 2 })])
+  await page.goto(`/hive/${hive.id}`)
+  await expect(shown(page, 'Last time: 41')).toBeVisible()
+  await expect(shown(page, 'Up from')).toHaveCount(0)
+  const { x, width } = await heading(page, 'Hive 1').boundingBox()
+  expect(x + width / 2).toBeCloseTo(page.viewportSize().width / 2, 0)
 })
 
 test('a full inspection takes numbers by keypad, in any order, beside last time’s', async ({

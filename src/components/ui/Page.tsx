@@ -20,6 +20,8 @@ export interface PageProps {
   onBack?: () => void
   /** A `RoundButton` at the header's right. */
   action?: ReactNode
+  /** Another, to its left. */
+  secondAction?: ReactNode
   /** Stays at the bottom. */
   footer?: ReactNode
   white?: boolean
@@ -34,7 +36,8 @@ function FocusedNotice(): ReactElement | null {
 
 /** The frame of every screen. Its child is a `PageScroll` or a `PageList`. */
 export function Page(props: PageProps): ReactElement {
-  const { title, kind = 'stack', parent, onBack, action, footer, white, children } = props
+  const { title, kind = 'stack', parent, onBack, footer, white, children } = props
+  const { action, secondAction } = props
   const { t } = useTranslation()
   const { top, bottom } = useSafeAreaInsets()
   const stacked = kind === 'stack'
@@ -50,6 +53,7 @@ export function Page(props: PageProps): ReactElement {
               onPress={onBack ?? (() => goBack(parent))}
             />
           )}
+          {stacked && secondAction ? <View style={styles.counterweight} /> : null}
           <AppText
             role="heading"
             variant={stacked ? 'title' : 'pageTitle'}
@@ -58,7 +62,10 @@ export function Page(props: PageProps): ReactElement {
           >
             {title}
           </AppText>
-          <View style={styles.action}>{action}</View>
+          <View style={styles.action}>
+            {secondAction}
+            {action}
+          </View>
         </View>
         <View style={styles.body}>{children}</View>
         <FocusedNotice />
@@ -79,7 +86,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  // Centres the title, and gives way before a long one wraps.
+  counterweight: { width: sizes.touch + space.sm, marginRight: -space.md, flexShrink: 1e6 },
   centred: { textAlign: 'center' },
   action: { minWidth: sizes.touch, minHeight: sizes.touch, flexDirection: 'row', gap: space.sm },
   body: { flex: 1 },

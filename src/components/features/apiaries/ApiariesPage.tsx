@@ -27,24 +27,22 @@ export function ApiariesPage(): ReactElement {
     <Page
       kind="tab"
       title={t('tabs.apiaries')}
-      action={
-        <>
-          {hasHives && (
-            <RoundButton
-              icon="magnify"
-              label={t('hiveChoice.find')}
-              onPress={() => router.push('/find-hive')}
-            />
-          )}
+      secondAction={
+        hasHives && (
           <RoundButton
-            icon="bell-outline"
-            count={dueCount}
-            label={
-              dueCount > 0 ? t('reminders.dueCount', { count: dueCount }) : t('reminders.title')
-            }
-            onPress={() => router.push('/reminders')}
+            icon="magnify"
+            label={t('hiveChoice.find')}
+            onPress={() => router.push('/find-hive')}
           />
-        </>
+        )
+      }
+      action={
+        <RoundButton
+          icon="bell-outline"
+          count={dueCount}
+          label={dueCount > 0 ? t('reminders.dueCount', { count: dueCount }) : t('reminders.title')}
+          onPress={() => router.push('/reminders')}
+        />
       }
     >
       <PageList

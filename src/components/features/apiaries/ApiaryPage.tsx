@@ -58,14 +58,12 @@ export function ApiaryPage({ apiary }: { apiary: ApiaryRecord }): ReactElement {
   return (
     <Page
       title={data.name}
-      action={
-        <>
-          {(hives.length > 0 || !isComplete) && (
-            <RoundButton icon="plus" label={t('hive.add')} onPress={addHive} />
-          )}
-          <ApiaryMenu apiary={apiary} />
-        </>
+      secondAction={
+        (hives.length > 0 || !isComplete) && (
+          <RoundButton icon="plus" label={t('hive.add')} onPress={addHive} />
+        )
       }
+      action={<ApiaryMenu apiary={apiary} />}
       footer={hives.some(isActive) && <ApiaryActions apiaryId={id} />}
     >
       <PageList

@@ -24,10 +24,12 @@ export function TodayCard({ plan }: { plan: DayPlan }): ReactElement | null {
       </Card>
     )
   }
+  // The keeper is there already.
+  const next = plan.next?.id === round?.apiaryId ? undefined : plan.next
   return (
     <Card title={t('age.today')} style={styles.card}>
       {round && <ResumeRound round={round} />}
-      {isComplete && plan.next && <NextVisit apiary={plan.next} />}
+      {isComplete && next && <NextVisit apiary={next} />}
       {isComplete && <TodayLines plan={plan} />}
     </Card>
   )

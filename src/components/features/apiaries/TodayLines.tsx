@@ -32,7 +32,7 @@ function DueLine({ row }: { row: Group<Reminder> }): ReactElement {
       icon={job ? 'clipboard-check-outline' : 'bell-ring-outline'}
       tone="warning"
       title={reminderTitle(row[0], { t, formats })}
-      detail={isLate ? `${place} · ${formats.day(day)}` : place}
+      detail={isLate ? `${place} · ${formats.day(day).replaceAll(' ', '\u00A0')}` : place}
       onPress={() => openDestination(destinationOf(row))}
     />
   )

@@ -72,15 +72,13 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
     <Page
       title={hive.data.name}
       parent={`/apiary/${hive.data.apiaryId}`}
+      secondAction={<DeleteHiveButton hive={hive} />}
       action={
-        <>
-          <DeleteHiveButton hive={hive} />
-          <RoundButton
-            icon="pencil-outline"
-            label={t('hiveDetail.edit')}
-            onPress={() => router.push(`/hive/${hive.id}/edit`)}
-          />
-        </>
+        <RoundButton
+          icon="pencil-outline"
+          label={t('hiveDetail.edit')}
+          onPress={() => router.push(`/hive/${hive.id}/edit`)}
+        />
       }
       footer={isActive(hive) && <InspectButtons hive={hive} />}
     >

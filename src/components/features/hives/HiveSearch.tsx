@@ -9,22 +9,30 @@ import { useTranslation } from '@/hooks/useTranslation'
 
 type OnChoose = (hive: HiveRecord) => void
 
+interface SearchFieldProps {
+  /** Shown in place of the label, where the page's title does its job. */
+  placeholder?: string
+  children: (typed: string) => ReactElement
+}
+
 /** Its results follow what is typed, and never hold up a keystroke. */
-export function SearchField(props: { children: (typed: string) => ReactElement }): ReactElement {
+export function SearchField({ placeholder, children }: SearchFieldProps): ReactElement {
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')
   const settled = useDeferredValue(typed)
   return (
     <>
       <OutlinedInput
-        label={t('hiveChoice.search')}
+        label={placeholder ? '' : t('hiveChoice.search')}
+        aria-label={t('hiveChoice.search')}
+        placeholder={placeholder}
         value={typed}
         onChangeText={setTyped}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.search}
       />
-      {props.children(settled)}
+      {children(settled)}
     </>
   )
 }

@@ -12,6 +12,7 @@ interface TimelineLineProps {
   onPress: () => void
   /** Beside the date: a title, or an inspection's columns. */
   head: string | ReactElement
+  /** After a title, on its line if there is room. */
   details?: string
   notes?: string | null
   children?: ReactNode
@@ -34,8 +35,14 @@ export function TimelineLine(props: TimelineLineProps): ReactElement {
           {formats.dayOfYear(day)}
         </AppText>
         <View style={styles.body}>
-          {typeof head === 'string' ? <AppText style={styles.title}>{head}</AppText> : head}
-          {details ? <AppText variant="caption">{details}</AppText> : null}
+          {typeof head === 'string' ? (
+            <View style={styles.words}>
+              <AppText style={styles.title}>{head}</AppText>
+              {details ? <AppText variant="caption">{details}</AppText> : null}
+            </View>
+          ) : (
+            head
+          )}
           {notes ? (
             <AppText variant="caption" color={colors.ink} numberOfLines={4}>
               {notes}
@@ -73,6 +80,7 @@ export const columns = StyleSheet.create({
 const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.fill },
   body: { flex: 1, gap: space.xs },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   title: { fontFamily: fonts.medium, lineHeight: 24 },
   attached: { marginLeft: space.md + DAY_WIDTH, marginRight: space.md, paddingBottom: space.sm },
 })

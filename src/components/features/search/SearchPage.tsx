@@ -91,7 +91,9 @@ export function SearchPage(): ReactElement {
   const { t } = useTranslation()
   return (
     <Page title={t('search.title')}>
-      <SearchField>{typed => <Results typed={typed} />}</SearchField>
+      <SearchField placeholder={t('search.placeholder')}>
+        {typed => <Results typed={typed} />}
+      </SearchField>
     </Page>
   )
 }

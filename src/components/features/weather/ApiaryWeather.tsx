@@ -23,7 +23,7 @@ function Credit({ source, short }: { source: string | null; short?: boolean }): 
   return (
     <View style={short ? styles.aside : styles.below}>
       {source === SAMPLE_SOURCE ? (
-        <Pill tone="warning" label={t('weather.sample')} />
+        <Pill tone="warning" label={t(short ? 'weather.sampleShort' : 'weather.sample')} />
       ) : (
         <Link href={CREDIT_URL} target="_blank" rel="noopener" style={styles.link}>
           {short ? source : t('weather.credit', { source })}

@@ -16,8 +16,8 @@ function DayColumn({ day }: { day: NectarDay }): ReactElement {
   const { units, number, weekday } = useFormats()
   const figure = (quantity: 'temperature' | 'speed', value: number | null): string =>
     value === null ? UNKNOWN : number(fromMetric(quantity, value, units), 0)
-  const temperature = `${figure('temperature', day.tempC)}°`
-  const rain = `${day.precipitationChance ?? UNKNOWN}%`
+  const temperature = day.tempC === null ? UNKNOWN : `${figure('temperature', day.tempC)}°`
+  const rain = day.precipitationChance === null ? UNKNOWN : `${day.precipitationChance}%`
   const wind = figure('speed', day.windKph)
   const words = [
     weekday(day.date),
