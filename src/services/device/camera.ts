@@ -3,8 +3,9 @@ import * as ImagePicker from 'expo-image-picker'
 import type { PhotoFiles } from '../storage/photoFiles'
 import { newId } from './random'
 
+export { choosePhotos } from './photoLibrary'
+
 const LONGEST_SIDE = 2048
-const PICKED_AT_ONCE = 10
 
 export interface KeptPhoto {
   id: string
@@ -20,15 +21,6 @@ const firstShot = (result: ImagePicker.ImagePickerResult): Shot => result.assets
 export async function takePhoto(): Promise<Shot> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync()
   return granted ? firstShot(await ImagePicker.launchCameraAsync()) : 'denied'
-}
-
-/** The system's picker needs no permission. Empty if the keeper cancels. */
-export async function choosePhotos(): Promise<Shot[]> {
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
-    allowsMultipleSelection: true,
-    selectionLimit: PICKED_AT_ONCE,
-  })
-  return assets ?? []
 }
 
 /**
