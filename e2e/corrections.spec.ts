@@ -41,7 +41,7 @@ test('a pack keeps a typed batch number that it lacks, and goes when the product
 test('a pack’s corrected name shows on its hive', async ({ page, keeper }) => {
   const { hives, records } = anApiaryWithHives(1)
   const pack = aPack('Apivra', 'L-77')
-  await keeper([
+  const account = await keeper([
     ...records,
     pack,
     aSpringTreatment(hives[0], { product: 'Apivra', purchaseId: pack.id }),
@@ -53,6 +53,14 @@ test('a pack’s corrected name shows on its hive', async ({ page, keeper }) => 
   await button(page, 'Add purchase').waitFor()
   await page.goto(`/hive/${hives[0].id}`)
   await expect(row(page, 'Apivar')).toBeVisible()
+
+  // From a device that had not heard of the correction.
+  const late = aSpringTreatment(hives[0], { product: 'Apivra', purchaseId: pack.id })
+  await account.push([late])
+  await page.goto(`/hive/${hives[0].id}/treatment/${late.id}`)
+  await expect(field(page, 'Product')).toHaveValue('Apivar')
+  await button(page, 'Save').click()
+  await expect(row(page, 'Apivar')).toHaveCount(2)
 })
 
 test('a longer withdrawal reaches hives that were moved or deleted, and their reports', async ({
@@ -123,10 +131,10 @@ test('one unreadable file among chosen photos does not drop the rest', async ({ 
   const jpeg = await sharp({ create }).jpeg().toBuffer()
   const chooser = page.waitForEvent('filechooser')
   await button(page, 'Choose photos').click()
-  const files = [jpeg, Buffer.from('cut short'), jpeg]
-  await (
-    await chooser
-  ).setFiles(files.map((buffer, n) => ({ name: `${n}.jpg`, mimeType: 'image/jpeg', buffer })))
-  await expect(shown(page, 'could not be read or kept: 1 of 3')).toBeVisible()
+  const photo = { name: 'comb.jpg', mimeType: 'image/jpeg', buffer: jpeg }
+  const broken = { ...photo, buffer: Buffer.from('cut short') }
+  const text = { ...broken, name: 'notes.txt', mimeType: 'text/plain' }
+  await (await chooser).setFiles([photo, broken, text, photo])
+  await expect(shown(page, 'could not be read or kept: 2 of 4')).toBeVisible()
   await expect(page.getByRole('button', { name: /^Remove photo/ })).toHaveCount(2)
 })

@@ -11,6 +11,7 @@ import { Logbook } from '@/services/logbook/logbook'
 import { placesOf } from '@/services/logbook/places'
 import { collectRecords } from '@/services/reports/collectRecords'
 import { createMemoryStorage } from '@/services/storage/memoryStorage'
+import { editedPurchase } from '@/services/writes/purchaseWrites'
 import { deletedRecord, editedRecord } from '@/services/writes/recordWrites'
 import { newAction } from '@/services/writes/workWrites'
 
@@ -59,6 +60,19 @@ test.each([
   const { logbook, report } = await aSeason(stored)
   await logbook.save([editedRecord(pack, { batchOfProduct: 'L-99' })])
   expect((await report('register')).rows).toMatchObject([{ productBatch: 'L-99' }])
+})
+
+test('a pack’s corrected name reaches the register for a treatment that syncs in later', async () => {
+  const { logbook, report } = await aSeason()
+  await logbook.save(await editedPurchase(logbook, pack, { product: 'Apiguard' }, String))
+  const late = (product, day) =>
+    aSpringTreatment(hive, { product, purchaseId: pack.id, startAt: `2025-05-0${day}` })
+  await logbook.save([late('Apivar', 1), late('MAQS', 2)])
+  expect((await report('register')).rows).toMatchObject([
+    { product: 'Apiguard' },
+    { product: 'Apiguard', activeIngredient: 'treatment.ingredient.thymol' },
+    { product: 'MAQS' },
+  ])
 })
 
 test('a deleted pack leaves the reports, but for its batch number', async () => {

@@ -3,6 +3,8 @@ import { dayField, idField, nameField, notesField, textField } from './fields'
 
 export const MOST_APPLICATIONS = 30
 
+export const MOST_FORMER_PRODUCTS = 10
+
 export const applicationSchema = z.object({ at: dayField, quantity: textField(120) })
 
 export const treatmentSchema = z.object({
@@ -41,6 +43,8 @@ export const medicinePurchaseSchema = z.object({
   supplierAddress: textField(300),
   receipt: textField(120),
   disposal: z.object({ at: dayField, quantity: textField(120), how: textField(300) }).nullish(),
+  /** Its names before they were corrected, which a treatment from another device may still bear. */
+  formerProducts: z.array(nameField(80)).max(MOST_FORMER_PRODUCTS).nullish(),
 })
 
 export const treatmentSchemas = {

@@ -17,7 +17,7 @@ function usesIn(records: readonly AnyRecord[], context: ReportContext): Use[] {
     .filter(({ data }) => data.startAt <= context.to && data.endAt >= context.from)
     .filter(({ data }) => inScope(context, data, data.startAt))
     .map(record => {
-      const use = withPack(record, packs)
+      const use = withPack(record, packs, it => context.words(`treatment.ingredient.${it}`))
       const batchOfProduct = use.batchOfProduct || (use.purchase?.batchOfProduct ?? '')
       return { ...use, ...placeOf(context, use, use.startAt), batchOfProduct }
     })

@@ -5,6 +5,8 @@ import { findProduct, isSameProduct, type Product } from './products'
 
 export type Packs = ReadonlyMap<string, RecordOf<'medicinePurchase'>>
 
+export type IngredientWords = (ingredient: Product['ingredient']) => string
+
 /** Includes deleted ones. */
 export function packsById(records: readonly AnyRecord[]): Packs {
   return new Map(allOfType(records, 'medicinePurchase').map(pack => [pack.id, pack]))
@@ -17,10 +19,11 @@ export function packsById(records: readonly AnyRecord[]): Packs {
 export function withPack(
   record: RecordOf<'treatment'>,
   packs: Packs,
+  wordsFor: IngredientWords,
 ): Treatment & { purchase?: MedicinePurchase } {
-  const { data } = record
-  const pack = packs.get(data.purchaseId ?? '')
-  if (!pack) return data
+  const pack = packs.get(record.data.purchaseId ?? '')
+  if (!pack) return record.data
+  const data = { ...record.data, ...followingProduct(record.data, pack.data, wordsFor) }
   const ofPack = pack.data.batchOfProduct
   const writtenAt = (one: AnyRecord): number =>
     Date.parse(fieldStamp(one, 'batchOfProduct').updatedAt)
@@ -32,16 +35,15 @@ export function withPack(
     : { ...data, purchase: pack.data, batchOfProduct: own }
 }
 
-/** What a treatment takes from the corrected name of its pack; null if it is not of that pack. */
+/** What a treatment takes from the corrected name of its pack; null if it has nothing to take. */
 export function followingProduct(
   treatment: Treatment,
-  pack: RecordOf<'medicinePurchase'>,
-  product: string,
-  wordsFor: (ingredient: Product['ingredient']) => string,
+  { product, formerProducts }: MedicinePurchase,
+  wordsFor: IngredientWords,
 ): Partial<Treatment> | null {
   // The first release kept the link when another product was typed.
-  if (treatment.purchaseId !== pack.id || !isSameProduct(treatment.product, pack.data.product))
-    return null
+  const isOfPack = formerProducts?.some(former => isSameProduct(former, treatment.product))
+  if (!isOfPack || treatment.product === product) return null
   const [before, after] = [treatment.product, product].map(name => findProduct(name)?.ingredient)
   const stillHolds = before ? before === after : treatment.activeIngredient !== ''
   return after && !stillHolds ? { product, activeIngredient: wordsFor(after) } : { product }

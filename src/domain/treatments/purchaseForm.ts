@@ -6,6 +6,7 @@ import { problem, typedDay } from '../typing/formFields'
 const disposalSchema = medicinePurchaseSchema.shape.disposal.unwrap().unwrap()
 
 const purchaseSchema = medicinePurchaseSchema
+  .omit({ formerProducts: true })
   .extend({ at: typedDay, disposal: disposalSchema.extend({ at: typedDay }).nullable() })
   .refine(({ at, disposal }) => !disposal || disposal.at >= at, {
     ...problem('beforePurchase'),

@@ -45,5 +45,5 @@ test('deleting a pack leaves a batch number that was typed over its own', () => 
   const pack = aPack({ product: 'Apivar', batchOfProduct: 'L-77' })
   const typed = aSpringTreatment(hives[0], { purchaseId: pack.id, batchOfProduct: 'L-78' })
   const treatment = { ...typed, updatedAt: daysAgo(5) }
-  expect(withPack(treatment, packsById([deletedRecord(pack)])).batchOfProduct).toBe('L-78')
+  expect(withPack(treatment, packsById([deletedRecord(pack)]), String).batchOfProduct).toBe('L-78')
 })

@@ -1,7 +1,6 @@
 import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
-import type { MedicinePurchase } from '@/domain/records/treatments'
-import { followingProduct } from '@/domain/treatments/packs'
-import type { Product } from '@/domain/treatments/products'
+import { MOST_FORMER_PRODUCTS, type MedicinePurchase } from '@/domain/records/treatments'
+import { followingProduct, type IngredientWords } from '@/domain/treatments/packs'
 import type { Logbook } from '../logbook/logbook'
 import { readHistories } from '../logbook/readHistories'
 import { editedRecord } from './recordWrites'
@@ -11,15 +10,19 @@ export async function editedPurchase(
   logbook: Logbook,
   pack: RecordOf<'medicinePurchase'>,
   changes: Partial<MedicinePurchase>,
-  wordsFor: (ingredient: Product['ingredient']) => string,
+  wordsFor: IngredientWords,
 ): Promise<AnyRecord[]> {
-  const { product } = changes
-  if (!product) return [editedRecord(pack, changes)]
+  if (!changes.product) return [editedRecord(pack, changes)]
+  const names = [...(pack.data.formerProducts ?? []), pack.data.product]
+  const formerProducts = names.slice(-MOST_FORMER_PRODUCTS)
+  const renamed = editedRecord(pack, { ...changes, formerProducts })
   const treatments = liveOfType(await readHistories(logbook, ['treatment']), 'treatment')
   const corrected = treatments.flatMap(treatment => {
-    const followed = followingProduct(treatment.data, pack, product, wordsFor)
+    const followed =
+      treatment.data.purchaseId === pack.id &&
+      followingProduct(treatment.data, renamed.data, wordsFor)
     return followed ? [editedRecord(treatment, followed)] : []
   })
   // The pack goes last: a large save is written in parts, and a retry must find the same change.
-  return [...corrected, editedRecord(pack, changes)]
+  return [...corrected, renamed]
 }

@@ -29,7 +29,8 @@ export function EditTreatmentForm({ hive, record, packs }: EditTreatmentFormProp
   const { t } = useTranslation()
   const save = useSave()
   const today = useToday()
-  const stored = typedTreatment([hive.id], today, withPack(record, packs))
+  const current = withPack(record, packs, it => t(`treatment.ingredient.${it}`))
+  const stored = typedTreatment([hive.id], today, current)
   const { form, changesIn } = useEditForm(treatmentFormSchema, stored)
   const siblings = useSiblingTreatments(record.data)
   const differing = siblings.filter(({ data }) => courseDifferences(data, record.data).length > 0)
@@ -45,8 +46,10 @@ export function EditTreatmentForm({ hive, record, packs }: EditTreatmentFormProp
       : (ticked.align ? differing : []).map(other =>
           editedRecord(other, sharedFields(treatment, courseDifferences(other.data, record.data))),
         )
+    // The hive's summary reads no pack, so a name that came from one is written too.
+    const { product, activeIngredient } = current
     // This one goes last: a large save is written in parts, and a retry must find the same changes.
-    await save([...others, editedRecord(record, changes)])
+    await save([...others, editedRecord(record, { product, activeIngredient, ...changes })])
     goBack(parent)
   }
 
