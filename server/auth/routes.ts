@@ -11,6 +11,7 @@ import {
 } from '@/domain/account/account'
 import type { Routes } from '../context'
 import { HttpError } from '../errors'
+import { pickLanguage } from '@/locales/languages'
 import { keeperLanguage, languageOf } from '../language'
 import { entitlementOf } from '../plans/entitlement'
 import { countAttempt, limitByAddress } from './attempts'
@@ -69,7 +70,10 @@ export const authRoutes: Routes = async (app, { db, config, environment }) => {
       const userId = await findUserId(db, body.email)
       if (userId) {
         await countAttempt(db, userId, 'mail')
-        const { texts } = await languageOf(request, await keeperLanguage(db, userId))
+        const chosen = body.language
+          ? pickLanguage([body.language])
+          : await keeperLanguage(db, userId)
+        const { texts } = await languageOf(request, chosen)
         await issueResetCode(db, userId, code =>
           sendCode(body.email, code, texts).catch((err: unknown) => {
             log.error({ err }, 'the reset code could not be mailed')

@@ -8,7 +8,7 @@ import { useSessionStore } from '@/stores/sessionStore'
 const never = (): (() => void) => () => {}
 
 /**
- * Speaks the keeper's language, else the last spoken, else the one picked on Sign-in, else the
+ * Speaks the keeper's language, else the last spoken, else the one last picked here, else the
  * device's. True once one has loaded.
  */
 export function useLanguage(): boolean {

@@ -24,7 +24,11 @@ export const passwordChangeSchema = z.object({
 })
 export const accountDeletionSchema = z.object({ password: passwordField })
 export const accountStatusSchema = z.object({ exists: z.boolean(), wasDeleted: z.boolean() })
-export const codeRequestSchema = z.object({ email: emailField })
+export const codeRequestSchema = z.object({
+  email: emailField,
+  /** Set if the keeper chose it on this device. It outranks the account's, which may be older. */
+  language: z.string().max(35).optional(),
+})
 export const passwordResetSchema = z.object({
   email: emailField,
   code: resetCodeField,

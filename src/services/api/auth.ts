@@ -6,6 +6,7 @@ import {
   type PasswordReset,
   type SignedIn,
 } from '@/domain/account/account'
+import { deviceDefaults } from '../device/locale'
 import { request, type Http } from './http'
 
 export type Entrance = 'sign-in' | 'sign-up'
@@ -22,7 +23,7 @@ export function requestResetCode(
   return request(http, codeDeliverySchema, {
     method: 'POST',
     url: '/auth/reset-code',
-    data: { email },
+    data: { email, ...(language !== deviceDefaults.locale && { language }) },
     headers: { 'Accept-Language': language },
   })
 }

@@ -4,7 +4,7 @@ import { readJson, writeJson } from './keyValue'
 
 const KEY = 'language'
 
-/** The language picked on Sign-in. It belongs to the device: an account has its own. */
+/** The language last picked on this device, for Sign-in. An account has its own. */
 export function readSignInLanguage(): Promise<string | null> {
   return readJson<string>(deviceStorage, KEY).catch(logged('reading the language', null))
 }

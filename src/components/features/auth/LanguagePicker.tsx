@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react'
 import { Choice } from '@/components/ui'
 import { useTranslation } from '@/hooks/useTranslation'
-import { speak } from '@/lib/i18n'
+import { chooseLanguage } from '@/lib/chooseLanguage'
 import { LANGUAGES, pickLanguage } from '@/locales/languages'
-import { keepSignInLanguage } from '@/services/storage/signInLanguage'
-
-function pick(locale: string): void {
-  void keepSignInLanguage(locale)
-  void speak(locale)
-}
 
 /** A new account and the demo go on in the language chosen here. */
 export function LanguagePicker(): ReactElement {
@@ -19,7 +13,7 @@ export function LanguagePicker(): ReactElement {
       label={t('preferences.language')}
       options={Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }))}
       value={pickLanguage([language])}
-      onChange={pick}
+      onChange={chooseLanguage}
     />
   )
 }

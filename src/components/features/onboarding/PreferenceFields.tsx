@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { Choice } from '@/components/ui'
 import { settingsSchema, type Settings } from '@/domain/records/settings'
 import { useTranslation } from '@/hooks/useTranslation'
-import { speak } from '@/lib/i18n'
+import { chooseLanguage } from '@/lib/chooseLanguage'
 import { LANGUAGES } from '@/locales/languages'
 
 interface PreferenceFieldsProps {
@@ -19,7 +19,7 @@ export function PreferenceFields({ settings, onChange }: PreferenceFieldsProps):
         options={Object.entries(LANGUAGES).map(([value, label]) => ({ value, label }))}
         value={settings.locale}
         onChange={locale => {
-          void speak(locale)
+          chooseLanguage(locale)
           onChange({ locale })
         }}
       />
