@@ -208,6 +208,14 @@ withProviders(
     await row(page, 'Hive 1').click()
     await expect(shown(page, /^Rain, \d+ °F, wind 5 mph/)).toBeVisible({ timeout: 40_000 })
     await screenshot(page, 'hive-weather')
+
+    await page.context().setOffline(true)
+    await page.clock.setSystemTime(daysAgo(-6))
+    await page.goto(`/apiary/${apiary.id}`)
+    await page.getByRole('button', { name: /^Seven-day forecast.*6 days ago/ }).click()
+    await expect(shown(page, 'The forecast is too old to judge')).toBeVisible()
+    await expect(shown(page, 'Good nectar days')).toHaveCount(0)
+    await screenshot(page, 'apiary-weather-old')
   },
 )
 

@@ -78,6 +78,7 @@ test('deleting an apiary moves its hives, or takes them with it', async ({ page,
   await fromMenu(page, 'Edit apiary')
   await button(page, 'Delete apiary').click()
   await expect(button(page, 'Archive hives instead')).toBeVisible()
+  await expect(page.getByRole('dialog')).toContainText('To restore it, tap')
   await button(page, 'Delete').click()
   await expect(shown(page, 'No apiaries yet')).toBeVisible()
   await expect.poll(() => account.pull('apiary')).toEqual([])
