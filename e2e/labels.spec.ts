@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs'
 import sharp from 'sharp'
 import { aBatch, aHarvest, aLabel } from '@test/support/honey'
-import { aSettings, anApiaryWithHives } from '@test/support/records'
+import { aSettings, anApiaryWithHives, record } from '@test/support/records'
 import { button, choose, field, goOffline, row, screenshot, shown } from './support/app'
 import { pdfPageImages, pdfText, printFrom, readQr } from './support/documents'
 import { expect, test } from './support/fixtures'
@@ -23,6 +23,25 @@ async function figureHeight(label) {
   )
   const bottom = inked.lastIndexOf(true)
   return ((bottom - inked.lastIndexOf(false, bottom)) * 25.4) / DPI
+}
+
+/** The values on the buyers' page after the month, once the server holds such a label. */
+async function publishedWith(page, account, label) {
+  await expect.poll(() => account.pull('label')).toMatchObject([{ data: label }])
+  const [{ data }] = await account.pull('batchNumber')
+  const html = await (await page.request.get(`/honey/${data.publicToken}/`)).text()
+  const values = [...html.matchAll(/<dd>(.*?)<\/dd>/g)].map(it => it[1])
+  expect(values[0]).toBe('2025-001')
+  return values.slice(3)
+}
+
+async function correctKeeper(page, name) {
+  const studio = page.url()
+  await page.goto('/settings/keeper')
+  await fill(page, { 'Keeper’s name': name })
+  await button(page, 'Save').click()
+  await expect(shown(page, 'Synced')).toBeVisible()
+  await page.goto(studio)
 }
 
 async function openStudio(page, server, extra = _batch => []) {
@@ -68,11 +87,14 @@ test('check 12: the label shows the batch number, and its QR code opens the buye
     expect(text).toContain(line)
   expect(pdfPageImages(pdf, 20)).toHaveLength(1)
 
+  await screenshot(page, 'label-printed')
+  await button(page, 'Yes, printed').click()
   const url = await readQr(await firstLabel(pdf))
   expect(url).toContain(`${server.url}/honey/`)
   await page.setViewportSize({ width: 640, height: 1100 })
   await expect.poll(async () => readQr(await preview(page).screenshot())).toBe(url)
 
+  await expect.poll(async () => (await page.request.get(url)).text()).toContain('Oxfordshire')
   const buyer = await browser.newPage({ javaScriptEnabled: false })
   await buyer.goto(url)
   for (const fact of ['2025-001', 'Wildflower', 'June 2025', 'Ann & <Bees>', 'Oxfordshire'])
@@ -103,19 +125,50 @@ test('a cancelled print publishes nothing, and a printed label follows correctio
   await expect(page.getByRole('dialog')).toContainText('Leave without saving?')
   await button(page, 'Cancel').click()
   expect(await account.pull('label')).toEqual([])
-  await button(page, 'Print labels').click()
-  await printFrom(page, button(page, 'Print anyway'))
+  async function print() {
+    await button(page, 'Print labels').click()
+    await printFrom(page, button(page, 'Print anyway'))
+  }
+  await print()
+  await button(page, 'Not printed').click()
+  await expect(field(page, 'Product name')).toHaveValue('June gold')
+  expect(await publishedWith(page, account, { productName: 'June gold' })).toEqual([])
 
-  const studio = page.url()
-  await page.goto('/settings/keeper')
-  await fill(page, { 'Keeper’s name': 'Ann Bright' })
-  await button(page, 'Save').click()
-  await expect(shown(page, 'Synced')).toBeVisible()
-  await page.goto(studio)
+  // The app is closed before the answer.
+  await print()
+  await page.reload()
+  await expect(field(page, 'Product name')).toHaveValue('June gold')
+  await screenshot(page, 'label-unpublished')
+  await button(page, 'Update the buyers’ page').click()
+  await expect(shown(page, 'does not match this label')).toBeHidden()
+  await correctKeeper(page, 'Ann Bright')
   await expect(preview(page)).toContainText(/June gold.*Ann Bright/)
-  const [{ data }] = await account.pull('batchNumber')
-  const buyers = await page.request.get(`/honey/${data.publicToken}/`)
-  expect(await buyers.text()).toContain('<dd>Ann Bright</dd>')
+  const printed = ['Ann Bright', 'UK']
+  expect(await publishedWith(page, account, { published: { country: 'UK' } })).toEqual(printed)
+
+  await fill(page, { 'Net weight': '250' })
+  await print()
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+  await fill(page, { Region: 'Kent' })
+  await print()
+  await expect(page.getByRole('dialog')).toContainText('Ann Bright · Kent · UK')
+  await button(page, 'Not printed').click()
+  expect(await publishedWith(page, account, { region: 'Kent' })).toEqual(printed)
+})
+
+test('a label of the first release follows corrections with no reprint', async ({
+  page,
+  server,
+}) => {
+  const copies = { producerName: 'Ann & <Bees>', producerAddress: '4 Mill Lane, Wantage' }
+  const account = await openStudio(page, server, batch => [aLabel(batch, copies)])
+  const [harvest] = await account.pull('harvest')
+  await account.push([
+    record('harvest', { ...harvest.data, honeyType: 'Lime' }, { id: harvest.id }),
+  ])
+  await correctKeeper(page, 'Ann Bright')
+  await expect(preview(page)).toContainText(/Lime honey.*Ann Bright/)
+  expect((await publishedWith(page, account, { producerName: null }))[0]).toBe('Ann Bright')
 })
 
 test.describe('with a public address', () => {
@@ -154,6 +207,10 @@ test.describe('with a public address', () => {
       await choose(page, 'Template', template)
       await print(template)
     }
+
+    await expect(shown(page, 'bottom 30% of a label')).toBeHidden()
+    await fill(page, { 'Net weight': '500' })
+    await expect(shown(page, 'bottom 30% of a label')).toBeVisible()
 
     await fill(page, { 'Producer’s address': 'The Old Rectory, Church Lane, '.repeat(7) })
     await button(page, 'Print labels').click()

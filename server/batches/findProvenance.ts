@@ -1,4 +1,5 @@
 import { honeyTypesOf } from '@/domain/harvests/batches'
+import { shownToBuyers } from '@/domain/labels/published'
 import { liveOfType } from '@/domain/records/record'
 import { SETTINGS_ID } from '@/domain/records/settings'
 import type { Database } from '../database/tables'
@@ -12,8 +13,8 @@ export interface Provenance {
   /** `YYYY-MM`, oldest first. */
   months: string[]
   producer?: string
-  region?: string
-  country?: string
+  region: string
+  country: string
 }
 
 export async function findProvenance(db: Database, token: string): Promise<Provenance | null> {
@@ -43,15 +44,15 @@ export async function findProvenance(db: Database, token: string): Promise<Prove
   const own = [...(await findRecords(db, user_id, keys)).values()]
   if (harvests.length === 0 && liveOfType(own, 'batch').length === 0) return null
 
-  const label = liveOfType(own, 'label')[0]?.data
+  const { producerName, region, country } = shownToBuyers(liveOfType(own, 'label')[0]?.data)
   const keeperName = liveOfType(own, 'settings')[0]?.data.keeperName ?? undefined
   return {
     number,
     honeyTypes: honeyTypesOf(harvests),
     months: [...new Set(harvests.map(({ data }) => data.at.slice(0, 7)))].sort(),
-    // The keeper's name is public only once it is on a label.
-    producer: label && (label.producerName ?? keeperName),
-    region: label?.region,
-    country: label?.country,
+    // The keeper's name is public only once it is on a printed label.
+    producer: producerName ?? keeperName,
+    region,
+    country,
   }
 }

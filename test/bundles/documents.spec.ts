@@ -1,3 +1,4 @@
+import { aBatch, aHarvest, aLabel } from '@test/support/honey'
 import { anApiaryWithHives, anInspection } from '@test/support/records'
 import { workbook } from '@test/support/workbook'
 import { expect, test } from './fixtures'
@@ -15,6 +16,32 @@ test('tags print at true size, whatever the apiary is called', async ({ phone, k
       { name: 'Hive tags, Hill -top- - 50- a-b {Ö} 蜂.pdf', mimeType: 'application/pdf' },
     ])
   expect(JSON.parse(phone.shared[0].text)).toMatchObject({ width: 595, height: 842, textZoom: 100 })
+})
+
+test('labels go to the share sheet, and reach buyers only once they were printed', async ({
+  phone,
+  keeper,
+  server,
+}) => {
+  const { hives, records } = anApiaryWithHives(1)
+  const batch = aBatch()
+  const account = await keeper([...records, batch, aHarvest(hives[0], batch), aLabel(batch)])
+  const [{ data }] = await account.pull('batchNumber')
+  const buyersPage = async () => (await fetch(`${server.url}/honey/${data.publicToken}`)).text()
+  phone.open(`/batch/${batch.id}/label`)
+  await phone.type('Region', 'Kent')
+  async function print(answer) {
+    await phone.tap('Print labels')
+    await phone.tap('Print anyway')
+    await phone.tap(answer)
+  }
+
+  await print('Not printed')
+  expect(phone.shared).toMatchObject([{ name: 'Labels 2025-001.pdf' }])
+  await onServer(account, 'label').toMatchObject([{ data: { region: 'Kent' } }])
+  expect(await buyersPage()).toContain('Oxfordshire')
+  await print('Yes, printed')
+  await expect.poll(buyersPage).toContain('Kent')
 })
 
 test('a CSV report goes to the share sheet, also a second time', async ({ phone, keeper }) => {

@@ -21,17 +21,20 @@ export function saysHoney(honeyType: string, honey: string): boolean {
 }
 
 /** `honeyType` is blank for a blend. */
-export function labelFacts(honeyType: string, settings: Settings, words: HoneyWords): LabelFacts {
-  const named = saysHoney(honeyType, words.honey) ? honeyType : words.honeyOfType(honeyType)
+export function productNameOf(honeyType: string, words: HoneyWords): string {
+  if (!honeyType) return words.honey
+  return saysHoney(honeyType, words.honey) ? honeyType : words.honeyOfType(honeyType)
+}
+
+export function keeperFacts(settings: Settings): Omit<LabelFacts, 'productName'> {
   return {
-    productName: honeyType ? named : words.honey,
     producerName: settings.keeperName ?? '',
     producerAddress: settings.keeperAddress?.replace(/,?\s*\n\s*/g, ', ') ?? '',
   }
 }
 
 /** A field that says no more than its fact is stored as null, and so follows later corrections. */
-export function withoutFacts(label: Label, facts: LabelFacts): Label {
+export function withoutFacts(label: Label, facts: Partial<LabelFacts>): Label {
   const worded = (field: keyof LabelFacts): string | null =>
     label[field] === facts[field] ? null : label[field]
   return {
@@ -40,4 +43,14 @@ export function withoutFacts(label: Label, facts: LabelFacts): Label {
     producerName: worded('producerName'),
     producerAddress: worded('producerAddress'),
   }
+}
+
+/** The first release copied the honey's name into a label, and left its type on the batch. */
+export function withoutCopiedName(
+  label: Label,
+  typeOnBatch: string | null | undefined,
+  words: HoneyWords,
+): Label {
+  if (label.published || typeof typeOnBatch !== 'string') return label
+  return withoutFacts(label, { productName: productNameOf(typeOnBatch, words) })
 }

@@ -13,7 +13,7 @@ const always = (): boolean => true
 
 const { shape } = labelSchema
 
-const fields = labelSchema.extend({
+const fields = labelSchema.omit({ published: true }).extend({
   productName: shape.productName.unwrap(),
   producerName: shape.producerName.unwrap(),
   producerAddress: shape.producerAddress.unwrap(),

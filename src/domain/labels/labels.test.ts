@@ -1,13 +1,18 @@
 import { labelData } from '@test/support/honey'
 import { SHEETS } from '../documents/sheets'
 import { labelSchema } from '../records/harvests'
-import { labelFacts, saysHoney, withoutFacts } from './facts'
+import { keeperFacts, productNameOf, saysHoney, withoutCopiedName, withoutFacts } from './facts'
 import { labelFormSchema, typedLabel, weightInOtherUnit } from './labelForm'
 import { layOutLabel } from './layout'
 import { widthOf } from './lettering'
 import { labelText } from './wording'
 
 const words = { bestBefore: date => `Best before: ${date}`, origin: name => `Origin: ${name}` }
+const honeyWords = { honey: 'Honey', honeyOfType: type => `${type} honey` }
+const factsOf = (type, keeper) => ({
+  productName: productNameOf(type, honeyWords),
+  ...keeperFacts(keeper),
+})
 const textOf = data => labelText(labelData(data) as never, '2025-001', words)
 const layoutOf = data => layOutLabel(labelData(data) as never, textOf(data))
 
@@ -54,14 +59,9 @@ test.each([
 })
 
 test('corrected facts reach this label and the next, unless the keeper worded the field', () => {
-  const honeyWords = { honey: 'Honey', honeyOfType: type => `${type} honey` }
-  const before = labelFacts('Lime', { keeperName: 'Ann', keeperAddress: '4 Mil Lane' }, honeyWords)
+  const before = factsOf('Lime', { keeperName: 'Ann', keeperAddress: '4 Mil Lane' })
   const stored = withoutFacts(labelData({ ...before, producerName: 'Ann’s Bees' }), before)
-  const facts = labelFacts(
-    'Acacia',
-    { keeperName: 'Anne', keeperAddress: '4 Mill\nLane' },
-    honeyWords,
-  )
+  const facts = factsOf('Acacia', { keeperName: 'Anne', keeperAddress: '4 Mill\nLane' })
   const expected = {
     productName: 'Acacia honey',
     producerName: 'Ann’s Bees',
@@ -70,6 +70,30 @@ test('corrected facts reach this label and the next, unless the keeper worded th
   expect(labelSchema.parse(stored)).toEqual(stored)
   expect(typedLabel({ own: stored, facts })).toMatchObject(expected)
   expect(typedLabel({ last: stored, facts })).toMatchObject(expected)
+})
+
+test.each([
+  [{ productName: 'Lime honey' }, null],
+  [{ productName: 'June gold' }, 'June gold'],
+  [{ productName: 'Lime honey', published: labelData() }, 'Lime honey'],
+])('on a batch that the first release called Lime, %j is worded %j', (data, worded) => {
+  expect(withoutCopiedName(labelData(data), 'Lime', honeyWords).productName).toBe(worded)
+})
+
+test.each([
+  [12, '5163', true],
+  [16, '5163', true],
+  [24, '5163', true],
+  [32, '5163', true],
+  [17.6, '5163', true],
+  [48, 'L7165', true],
+  [48, '5163', false],
+  [17.6, 'L7163', false],
+])('%s oz on %s stand where 21 CFR 101.7(f) puts them: %s', (netWeight, sheet, isInPlace) => {
+  for (const template of labelSchema.shape.template.options) {
+    const layout = layoutOf({ market: 'us', weightUnit: 'oz', netWeight, sheet, template })
+    expect([template, layout.weightIsInPlace]).toEqual([template, isInPlace])
+  }
 })
 
 const designs = labelSchema.shape.template.options.flatMap(template =>

@@ -11,10 +11,14 @@ const BROWN = '#7A4A0B'
 
 /** An 18 mm code with its quiet zone. */
 const QR_SIDE = 23
+/** The least that a long address leaves. */
+const QUIET_ZONE = 1.7
 // In ems, a little under the least that Helvetica, Arial, Liberation Sans and Roboto give, because
 // a printer's dots can shave a figure and the sizes are legal minimums.
 const X_HEIGHT = 0.51
 const FIGURE_HEIGHT = 0.67
+/** The most that those fonts give a bold capital N, in height and in width. */
+const CAPITAL = 0.73
 const ASCENT = 0.8
 const DESCENT = 0.22
 const DETAIL_SIZE = 1.2 / X_HEIGHT
@@ -51,6 +55,8 @@ export interface LabelLayout {
   lines: TextLine[]
   qr: { x: number; y: number; side: number }
   fits: boolean
+  /** False if a weight that has a set place is too large for it. */
+  weightIsInPlace: boolean
 }
 
 const TEMPLATES = {
@@ -126,6 +132,21 @@ function ornaments(template: Design['template'], label: Area, heading: Area): Bo
   }[template]
 }
 
+/** 21 CFR 101.7(f): in the bottom 30%, with a capital's height free above and two Ns beside. */
+function isInSetPlace(
+  weightLines: readonly TextLine[],
+  { height, qr }: Pick<LabelLayout, 'height' | 'qr'>,
+): boolean {
+  return weightLines.every(line => {
+    const capital = CAPITAL * line.size
+    const top = line.y - capital
+    const right = line.x + widthOf(line.text, line) / (line.anchor === 'middle' ? 2 : 1)
+    const isLow = LABEL_CLEARANCE_MM + top >= 0.7 * (height + 2 * LABEL_CLEARANCE_MM)
+    const isUnderCode = top - capital >= qr.y + qr.side - QUIET_ZONE
+    return isLow && (isUnderCode || right + 2 * capital <= qr.x + QUIET_ZONE)
+  })
+}
+
 /** The name heads the label. Under it come the small print, then the weight, beside the code. */
 function arrange(
   { template, sheet }: Design,
@@ -141,7 +162,7 @@ function arrange(
   const column = whole - QR_SIDE
   const nameWidth = plan.nameOnTop ? whole : column
   const weightWidth = plan.weightAtFoot ? whole : column
-  const { phrases, figureMm, clearMm } = text.weight
+  const { phrases, figureMm, clearMm, hasSetPlace } = text.weight
 
   const name = paragraph({ size: plan.nameSize, bold: true, serif }, lettering =>
     wrap(text.name, lettering, nameWidth),
@@ -189,6 +210,7 @@ function arrange(
   }
   set(weight, weightTop, weightWidth)
 
+  const qr = { x: width - frame - QR_SIDE, y: (codeTop + codeBottom - QR_SIDE) / 2, side: QR_SIDE }
   const isTightest = plan.nameSize === TIGHTEST.nameSize
   const nameIsWhole =
     name.texts.length <= 2 &&
@@ -198,7 +220,9 @@ function arrange(
     height,
     boxes: ornaments(template, { x: 0, y: 0, width, height }, heading),
     lines,
-    qr: { x: width - frame - QR_SIDE, y: (codeTop + codeBottom - QR_SIDE) / 2, side: QR_SIDE },
+    qr,
+    weightIsInPlace:
+      !hasSetPlace || isInSetPlace(lines.slice(-weight.texts.length), { height, qr }),
     fits:
       heading.height >= name.height + plan.nameSize * (isTightest ? 0.2 : 0.45) &&
       codeTop + QR_SIDE <= codeBottom + 0.01 &&
@@ -212,11 +236,13 @@ function arrange(
 /** Text grows where there is room. It never goes under the legal size: it fails to fit instead. */
 export function layOutLabel(design: Design, text: LabelText): LabelLayout {
   const mostWeightLines = text.weight.phrases.length
+  let fitting: LabelLayout | undefined
   for (let weightLines = 1; weightLines <= mostWeightLines; weightLines++) {
     for (const plan of ARRANGEMENTS) {
       const layout = arrange(design, text, plan, weightLines)
-      if (layout.fits) return layout
+      if (layout.fits && layout.weightIsInPlace) return layout
+      if (layout.fits) fitting ??= layout
     }
   }
-  return arrange(design, text, TIGHTEST, mostWeightLines)
+  return fitting ?? arrange(design, text, TIGHTEST, mostWeightLines)
 }

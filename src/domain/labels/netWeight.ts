@@ -13,6 +13,8 @@ export interface WeightStatement {
   figureMm: number
   /** How far other text must stay above it. */
   clearMm: number
+  /** Set where the law also says where on the label it stands. */
+  hasSetPlace?: boolean
 }
 
 /** Whole grams, or ounces to a tenth. */
@@ -50,7 +52,7 @@ function usPhrases(ounces: number, grams: number): string[] {
 function usStatement(ounces: number, grams: number): WeightStatement {
   // The size goes by the jar's front panel, which passes 25 square inches at a quart, or 3 lb.
   const figureMm = INCH_MM * (ounces < 3 * OUNCES_PER_POUND ? 1 / 8 : 3 / 16)
-  return { phrases: usPhrases(ounces, grams), figureMm, clearMm: figureMm }
+  return { phrases: usPhrases(ounces, grams), figureMm, clearMm: figureMm, hasSetPlace: true }
 }
 
 export function weightStatement(market: Label['market'], weight: Weight): WeightStatement {

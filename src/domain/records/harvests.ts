@@ -38,6 +38,8 @@ export const batchSchema = z.object({
   at: dayField.nullish(),
   /** Where the first release stored confirmed warnings. They are read, and never written. */
   warnings: z.array(warningSchema.extend({ harvestId: idField })).nullish(),
+  /** The first release's copy of the type, from which it named the label. Never written. */
+  honeyType: textField(60).nullish(),
 })
 
 /** Written by the server, under its batch's id. */
@@ -64,6 +66,14 @@ export const labelSchema = z.object({
   producerAddress: nameField(300).nullable(),
   country: textField(80),
   region: textField(80),
+  /** What the keeper has let buyers see, which a reprint may be ahead of. Read `shownToBuyers`. */
+  published: z
+    .object({
+      producerName: textField(120).nullable(),
+      region: textField(80),
+      country: textField(80),
+    })
+    .nullish(),
 })
 
 /** Money is in minor units of `currency`. A cost alone has quantity 0. */

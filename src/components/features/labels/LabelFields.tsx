@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { ChoiceEntry, DayEntry, DecimalEntry, TextEntry } from '@/components/forms'
-import { Button } from '@/components/ui'
+import { Banner, Button } from '@/components/ui'
 import { PAPER } from '@/domain/documents/printable'
 import { SHEETS } from '@/domain/documents/sheets'
 import type { LabelFacts } from '@/domain/labels/facts'
@@ -62,7 +62,11 @@ function WeightEntries({ form }: Pick<LabelFieldsProps, 'form'>): ReactElement {
   )
 }
 
-export function LabelFields({ form, facts }: LabelFieldsProps): ReactElement {
+export function LabelFields({
+  form,
+  facts,
+  warnsOfWeight,
+}: LabelFieldsProps & { warnsOfWeight: boolean }): ReactElement {
   const { t } = useTranslation()
   const { control } = form
   const formats = useFormats()
@@ -94,6 +98,7 @@ export function LabelFields({ form, facts }: LabelFieldsProps): ReactElement {
       <ChoiceEntry control={control} name="sheet" label={t('label.sheet')} options={sheets} />
       <FactEntry form={form} facts={facts} name="productName" />
       <WeightEntries form={form} />
+      {warnsOfWeight && <Banner tone="warning" text={t('label.weightOutOfPlace')} />}
       <DayEntry control={control} name="bestBefore" label={t('label.bestBefore')} />
       <FactEntry form={form} facts={facts} name="producerName" />
       <FactEntry form={form} facts={facts} name="producerAddress" />

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form'
 import { FormPage, useEditForm } from '@/components/forms'
 import { Banner, Button, ConfirmSheet, Page } from '@/components/ui'
 import type { NumberedBatch } from '@/domain/harvests/batches'
-import { withoutFacts, type LabelFacts } from '@/domain/labels/facts'
+import type { LabelFacts } from '@/domain/labels/facts'
 import {
   draftOf,
   labelFormSchema,
@@ -12,6 +12,7 @@ import {
 } from '@/domain/labels/labelForm'
 import { labelSheets } from '@/domain/labels/labelSheets'
 import { layOutLabel, type LabelLayout } from '@/domain/labels/layout'
+import { awaitsPublishing } from '@/domain/labels/published'
 import { labelText, type LabelDraft } from '@/domain/labels/wording'
 import type { RecordOf } from '@/domain/records/record'
 import { useBuyersLink } from '@/hooks/useBuyersLink'
@@ -19,7 +20,7 @@ import { usePlan } from '@/hooks/usePlan'
 import { useSave } from '@/hooks/useSave'
 import { useTranslation } from '@/hooks/useTranslation'
 import { sharePdf } from '@/services/device/documents'
-import { editedRecord, sharedRecord } from '@/services/writes/recordWrites'
+import { savedLabel } from '@/services/writes/labelWrites'
 import { notify } from '@/stores/noticeStore'
 import { openUpgrade } from '@/stores/planStore'
 import { logError } from '@/services/diagnostics/errorLog'
@@ -27,6 +28,7 @@ import { BatchNotices } from '../batches/BatchNotices'
 import { ProGate } from '../plans/ProGate'
 import { LabelFields } from './LabelFields'
 import { LabelPreview } from './LabelPreview'
+import { PublishPrompt } from './PublishPrompt'
 
 interface LabelFormProps {
   batch: NumberedBatch
@@ -48,6 +50,7 @@ export function LabelForm({
   const hasPro = usePlan() === 'pro'
   const { url, caution } = useBuyersLink(issued)
   const [asking, setAsking] = useState<LabelValues | null>(null)
+  const [mayBePrinted, setMayBePrinted] = useState(false)
   const languageOf = ({ market }: LabelDraft): string => (market === 'us' ? 'en' : language)
 
   function layoutOf(label: LabelDraft): LabelLayout {
@@ -65,28 +68,22 @@ export function LabelForm({
   )
   const layout = layoutOf(draftOf({ ...start, ...useWatch({ control: form.control }) }))
 
-  async function print(label: LabelValues): Promise<void> {
+  async function print(values: LabelValues): Promise<void> {
+    const { copies: _copies, ...typed } = values
+    const touched = Object.keys(changesIn(values))
+    const label = savedLabel(typed, { batchId: record.id, stored, facts, touched })
+    await save([label])
+    form.reset(form.getValues())
     if (!url) return
     const title = t('label.fileName', { number: issued?.number })
-    const run = { ...label, layout: layoutOf(label), url, title, language: languageOf(label) }
-    await sharePdf(labelSheets(run)).catch((error: unknown) => {
+    const run = { ...values, layout: layoutOf(values), url, title, language: languageOf(values) }
+    try {
+      await sharePdf(labelSheets(run))
+      setMayBePrinted(awaitsPublishing(label.data, facts.producerName))
+    } catch (error) {
       logError('printing labels', error)
       notify({ failed: true, text: t('label.printFailed') })
-    })
-  }
-
-  /** Saving puts the producer and region on the buyers' page. */
-  async function publish(values: LabelValues): Promise<void> {
-    const { copies: _copies, ...printed } = values
-    // Compared with the record and not the form, so that a stored copy of a fact is dropped.
-    const label = withoutFacts(printed, facts)
-    const changes = changesIn(values)
-    const chosen = Object.fromEntries(Object.entries(label).filter(([name]) => name in changes))
-    await save([
-      stored ? editedRecord(stored, label) : sharedRecord('label', record.id, label, chosen),
-    ])
-    form.reset(form.getValues())
-    await print(values)
+    }
   }
 
   function allows(values: LabelValues): boolean {
@@ -108,20 +105,32 @@ export function LabelForm({
       {...page}
       form={form}
       allows={allows}
-      onSubmit={publish}
+      onSubmit={print}
       header={<LabelPreview layout={layout} url={url} />}
       submitLabel={url ? t('label.print') : undefined}
     >
       <BatchNotices batch={{ record, issued }} />
       {!layout.fits && <Banner tone="bad" text={t('invalid.labelOverflow')} />}
+      {url && stored && (
+        <PublishPrompt
+          label={stored}
+          keeperName={facts.producerName}
+          isAsking={mayBePrinted && !asking}
+          onAnswer={() => setMayBePrinted(false)}
+        />
+      )}
       {!url && caution && <Banner tone="info" text={caution} />}
-      <LabelFields form={form} facts={facts} />
+      <LabelFields
+        form={form}
+        facts={facts}
+        warnsOfWeight={layout.fits && !layout.weightIsInPlace}
+      />
       {asking && caution && (
         <ConfirmSheet
           title={t('label.printAnywayTitle')}
           text={caution}
           confirmLabel={t('label.printAnyway')}
-          onConfirm={() => publish(asking)}
+          onConfirm={() => print(asking)}
           onClose={() => setAsking(null)}
         />
       )}

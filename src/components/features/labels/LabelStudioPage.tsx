@@ -1,7 +1,7 @@
 import { useDeferredValue, useState, type ReactElement } from 'react'
 import { MissingPage } from '@/components/ui'
 import { soleHoneyType, type NumberedBatch } from '@/domain/harvests/batches'
-import { labelFacts } from '@/domain/labels/facts'
+import { keeperFacts, productNameOf, withoutCopiedName } from '@/domain/labels/facts'
 import { typedLabel } from '@/domain/labels/labelForm'
 import { liveOfType } from '@/domain/records/record'
 import { useBatchContents } from '@/hooks/useBatches'
@@ -33,15 +33,18 @@ export function LabelStudioPage({ batch }: { batch: NumberedBatch }): ReactEleme
     a.updatedAt < b.updatedAt ? 1 : -1,
   )
   const stored = labels.find(({ id }) => id === batch.record.id)
-  const facts = labelFacts(soleHoneyType(harvests) ?? '', settings, {
+  const words = {
     honey: t('label.honey'),
-    honeyOfType: type => t('label.honeyOfType', { type }),
-  })
+    honeyOfType: (type: string) => t('label.honeyOfType', { type }),
+  }
+  const productName = productNameOf(soleHoneyType(harvests) ?? '', words)
+  const facts = { productName, ...keeperFacts(settings) }
+  const own = stored && withoutCopiedName(stored.data, batch.record.data.honeyType, words)
   return (
     <LabelForm
       batch={batch}
       stored={stored}
-      start={typedLabel({ own: stored?.data, last: labels[0]?.data, facts, inUnitedStates })}
+      start={typedLabel({ own, last: labels[0]?.data, facts, inUnitedStates })}
       facts={facts}
       lastHarvestOn={harvests
         .map(({ data }) => data.at)

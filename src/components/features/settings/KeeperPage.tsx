@@ -4,15 +4,19 @@ import { AppText } from '@/components/ui'
 import { colors } from '@/constants/theme'
 import { settingsSchema, type Settings } from '@/domain/records/settings'
 import { useSave } from '@/hooks/useSave'
+import { useSession } from '@/hooks/useSession'
 import { useRevisedSettings, useSettings } from '@/hooks/useSettings'
 import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
+import { labelsWithoutCopies } from '@/services/writes/labelWrites'
 
 const keeperSchema = settingsSchema.pick({ keeperName: true, keeperAddress: true })
 
 export function KeeperPage(): ReactElement {
   const { t } = useTranslation()
-  const { keeperName, keeperAddress } = useSettings()
+  const { logbook } = useSession()
+  const settings = useSettings()
+  const { keeperName, keeperAddress } = settings
   const revised = useRevisedSettings()
   const save = useSave()
   const { form, changesIn } = useEditForm(keeperSchema, {
@@ -21,7 +25,7 @@ export function KeeperPage(): ReactElement {
   })
 
   async function submit(values: Partial<Settings>): Promise<void> {
-    await save([revised(changesIn(values))])
+    await save([...(await labelsWithoutCopies(logbook, settings)), revised(changesIn(values))])
     goBack('/settings')
   }
 
