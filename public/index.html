@@ -45,19 +45,11 @@
           }
         }
       }
-      /* The router takes a covered screen's size away, and its list would then measure every row
-         as 0 high and draw them all. A phone keeps such a screen laid out, and so does this. */
+      /* The router gives no size to a screen that is built ahead of its tap. With one, it is laid
+         out while the finger is still down. Coverable keeps it from sight. */
       #root [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
-      }
-      /* Set on the screen itself, this left it hidden in Chromium if its list changed on return. */
-      #root [aria-hidden='true'][style*='display: none'] > * {
-        content-visibility: hidden;
-      }
-      /* Or the keyboard would reach the tabs that lie behind the one shown. */
-      #root [style*='z-index: -1'] > [aria-hidden='true'] {
-        visibility: hidden;
+        z-index: -1;
       }
     </style>
   </head>

@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { useIsFocused } from 'expo-router'
-import { memo, type ReactElement, type ReactNode } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { space } from '@/constants/theme'
 
@@ -18,35 +17,24 @@ interface PageListProps<T> {
 const DRAW_DISTANCE = 250
 const KEEP_AT_TOP = { disabled: true }
 
-/** Each drawing of a list measures every row, which would delay the screen that covers it. */
-const StillWhileCovered = memo(
-  function StillWhileCovered({ children }: { isCovered: boolean; children: ReactNode }): ReactNode {
-    return children
-  },
-  (_, { isCovered }) => isCovered,
-)
-
 export function PageList<T>(props: PageListProps<T>): ReactElement {
   const { items, keyOf, renderItem, header, footer, empty } = props
-  const isCovered = !useIsFocused()
   return (
-    <StillWhileCovered isCovered={isCovered}>
-      <FlashList
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
-        ListHeaderComponent={
-          header ? <View style={[styles.row, styles.header]}>{header}</View> : null
-        }
-        ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
-        ListEmptyComponent={empty}
-        // Otherwise a new first row would appear above the top, out of sight.
-        maintainVisibleContentPosition={KEEP_AT_TOP}
-        drawDistance={DRAW_DISTANCE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.body}
-      />
-    </StillWhileCovered>
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      ListHeaderComponent={
+        header ? <View style={[styles.row, styles.header]}>{header}</View> : null
+      }
+      ListFooterComponent={footer && <View style={styles.row}>{footer}</View>}
+      ListEmptyComponent={empty}
+      // Otherwise a new first row would appear above the top, out of sight.
+      maintainVisibleContentPosition={KEEP_AT_TOP}
+      drawDistance={DRAW_DISTANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.body}
+    />
   )
 }
 

@@ -1,7 +1,11 @@
 // One collator for all: on Hermes, localeCompare with options builds a new one for each call.
-const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' })
+let collator: Intl.Collator | undefined
 
-export const compareNames: (a: string, b: string) => number = collator.compare
+export function compareNames(a: string, b: string): number {
+  // Slow to make, and a start with one apiary has nothing to compare.
+  collator ??= new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' })
+  return collator.compare(a, b)
+}
 
 interface Named {
   id: string

@@ -1,5 +1,4 @@
-import { useIsFocused } from 'expo-router'
-import type { CSSProperties, ReactElement, ReactNode } from 'react'
+import { useState, type CSSProperties, type ReactElement, type ReactNode } from 'react'
 
 /** Otherwise the screen behind loses its layout, and its list is measured and drawn twice more. */
 export const COVERING = { presentation: 'transparentModal' }
@@ -13,7 +12,17 @@ const SHOWN: CSSProperties = {
 }
 const COVERED: CSSProperties = { ...SHOWN, contentVisibility: 'hidden' }
 
+/** Measuring lays out a screen that is built ahead of its tap, which the browser would put off. */
+function layOut(frame: HTMLElement | null): void {
+  frame?.firstElementChild?.getBoundingClientRect()
+}
+
 /** Keeps a covered screen from sight and from the keyboard, without dropping its layout. */
-export function Coverable({ children }: { children: ReactNode }): ReactElement {
-  return <div style={useIsFocused() ? SHOWN : COVERED}>{children}</div>
+export function Coverable(props: { isCovered: boolean; children: ReactNode }): ReactElement {
+  const [isBuiltAhead] = useState(props.isCovered)
+  return (
+    <div ref={isBuiltAhead ? layOut : undefined} style={props.isCovered ? COVERED : SHOWN}>
+      {props.children}
+    </div>
+  )
 }

@@ -7,9 +7,10 @@ import { colors, fonts } from '@/constants/theme'
 import { useTranslation } from '@/hooks/useTranslation'
 import { haptics } from '@/services/device/haptics'
 import { loadQrReader } from '@/services/device/qrReader'
+import { afterPaint } from '@/lib/afterPaint'
 import { logged } from '@/services/diagnostics/errorLog'
-import { ErrorBoundary } from './ErrorBoundary'
 import { loadLateScreens } from './lateScreens'
+import { ScreenFrame } from './ScreenFrame'
 
 const BAR_HEIGHT = 60
 const PRELOAD_MS = 1000
@@ -25,7 +26,7 @@ function tab(title: string, icon: IconName): ComponentProps<typeof Tabs.Screen>[
 export function MainTabs(): ReactElement {
   const { t } = useTranslation()
   const { bottom } = useSafeAreaInsets()
-  useEffect(() => loadLateScreens(), [])
+  useEffect(() => afterPaint(loadLateScreens), [])
   useEffect(() => {
     // Scan then only has to ask for the camera. If this fails, Scan tries again and says so.
     const timer = setTimeout(
@@ -37,7 +38,7 @@ export function MainTabs(): ReactElement {
   return (
     <Tabs
       screenListeners={{ tabPress: haptics.tap }}
-      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

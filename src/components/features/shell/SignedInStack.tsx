@@ -8,11 +8,11 @@ import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { Onboarding } from '../onboarding/Onboarding'
 import { BackgroundWork } from './BackgroundWork'
-import { Coverable, COVERING } from './Coverable'
-import { ErrorBoundary } from './ErrorBoundary'
+import { COVERING } from './Coverable'
+import { ScreenFrame } from './ScreenFrame'
 
 // A stray swipe of a glove must not close Quick Log, and no slide should delay it.
-const GLOVED = { animation: 'none', gestureEnabled: false, ...COVERING } as const
+const GLOVED = { animation: 'none', gestureEnabled: false } as const
 
 export function SignedInStack(): ReactElement {
   const { t } = useTranslation()
@@ -24,13 +24,11 @@ export function SignedInStack(): ReactElement {
   return (
     <>
       <Stack
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...COVERING }}
         screenLayout={({ children, route }) => (
-          <Coverable>
-            <ErrorBoundary onBack={route.name === '(tabs)' ? undefined : goBack}>
-              {standIn || children}
-            </ErrorBoundary>
-          </Coverable>
+          <ScreenFrame onBack={route.name === '(tabs)' ? undefined : goBack}>
+            {standIn || children}
+          </ScreenFrame>
         )}
       >
         <Stack.Screen name="(tabs)" />
