@@ -20,7 +20,7 @@ const UNUSED = [
   // The router asks for all of react-native-web. Importing one of these by name still works.
   [
     /\/react-native-web\/dist\/(index|vendor\/react-native\/Animated\/Animated)\.js$/,
-    /(List|\/Touchable\w*|\/Button|CheckBox|Picker|ProgressBar|Switch|PanResponder)$/,
+    /(List|\/Touchable\w*|\/Button|CheckBox|Picker|ProgressBar|Switch|PanResponder|TextInput|Modal)$/,
   ],
   // Paper's list of all icons. Give Paper an <Icon>; for a name it draws a box and warns.
   [/\/react-native-paper\//, /vector-icons/],

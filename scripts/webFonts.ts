@@ -76,6 +76,7 @@ export async function addFonts(web: string): Promise<void> {
   const page = readFileSync(`${web}/index.html`, 'utf8')
   writeFileSync(
     `${web}/index.html`,
-    page.replace('</head>', `${links}<style>${rules}</style></head>`),
+    // After the scripts, which are then asked for first.
+    page.replace('</body>', `${links}<style>${rules}</style></body>`),
   )
 }

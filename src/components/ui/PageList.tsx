@@ -15,6 +15,8 @@ interface PageListProps<T> {
 
 // A phone's default. A browser's is twice this, which slows every list's opening.
 const DRAW_DISTANCE = 250
+// Each batch of rows costs a layout, and the default batch is two.
+const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 }
 const KEEP_AT_TOP = { disabled: true }
 
 export function PageList<T>(props: PageListProps<T>): ReactElement {
@@ -32,6 +34,7 @@ export function PageList<T>(props: PageListProps<T>): ReactElement {
       // Otherwise a new first row would appear above the top, out of sight.
       maintainVisibleContentPosition={KEEP_AT_TOP}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={A_SCREENFUL_AT_ONCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}
     />
