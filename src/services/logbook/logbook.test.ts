@@ -129,3 +129,49 @@ test('unreadable summaries are made again, and no old page of them comes back', 
   const { summaries } = (await Logbook.open(createMemoryStorage(values))).state.getState()
   expect(summaries.get(hives[0].id).inspectionCount).toBe(VISITS_A_SEASON + 1)
 })
+
+describe('a save to many hives', () => {
+  const countsIn = ({ summaries }) => [
+    ...new Set([...summaries.values()].map(({ inspectionCount }) => inspectionCount)),
+  ]
+  const writesOf = hives => [
+    editedRecord(hives[0], { name: 'Renamed' }),
+    ...hives.map(hive => anInspection(hive)),
+  ]
+
+  test('is written a few hives at a time, and shown all at once', async () => {
+    const { values, hives } = await storedSeasons(1, 50)
+    const storage = createMemoryStorage(values)
+    const logbook = await Logbook.open(storage)
+    const before = logbook.state.getState()
+    const { set } = storage
+    const writes = []
+    storage.set = entries => {
+      const { partitions, summaries } = logbook.state.getState()
+      const shown = [partitions.core !== before.partitions.core, summaries !== before.summaries]
+      const histories = entries.filter(([key]) => key.startsWith('hive/')).length
+      if (histories > 0) writes.push([histories, ...shown])
+      return set(entries)
+    }
+    await logbook.save(writesOf(hives))
+    expect(writes).toEqual([
+      [19, false, false],
+      [20, false, false],
+      [11, true, true],
+    ])
+  })
+
+  test('shows whole while an early history cannot be written, and is stored whole later', async () => {
+    const { values, hives } = await storedSeasons(1, 50)
+    const fails = (access, key) => access === 'write' && key.includes(hives[3].id)
+    const logbook = await Logbook.open(faultyStorage(values, fails))
+    await logbook.save(writesOf(hives))
+    expect(logbook.state.getState().stuck).toBe(51)
+    expect(countsIn(logbook.state.getState())).toEqual([VISITS_A_SEASON + 1])
+
+    const reopened = await Logbook.open(createMemoryStorage(values))
+    expect(countsIn(reopened.state.getState())).toEqual([VISITS_A_SEASON + 1])
+    const histories = await reopened.read(hives.map(({ id }) => hivePartition(id)))
+    expect(histories).toHaveLength(50 * (VISITS_A_SEASON + 1))
+  })
+})

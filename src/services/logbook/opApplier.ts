@@ -11,7 +11,7 @@ import { hiveOfPartition, partitionOf } from './partitionNames'
 import type { Partition, Partitions } from './partitions'
 import type { Summaries } from './summaries'
 
-const HIVES_PER_REBUILD_STEP = 20
+const HIVES_PER_STEP = 20
 
 export interface Parts {
   state: StoreApi<LogbookState>
@@ -21,6 +21,15 @@ export interface Parts {
   partitions: Partitions
   summaries: Summaries
   rejections: Rejections
+}
+
+function historiesIn(partitions: readonly Partition[]): Map<string, StoredRecord[]> {
+  return new Map(
+    partitions.flatMap(partition => {
+      const hiveId = hiveOfPartition(partition.name)
+      return hiveId ? [[hiveId, partition.values()] as const] : []
+    }),
+  )
 }
 
 /** Puts committed and pulled records in their partitions. All work on partitions goes through `serially`. */
@@ -87,20 +96,29 @@ export class OpApplier {
   }
 
   async store(records: readonly StoredRecord[], fromServer: boolean): Promise<void> {
-    const touched = await this.parts.partitions.merge(records)
+    const { touched, changed } = await this.parts.partitions.merge(records)
     this.parts.rejections.settle(records, fromServer)
-    await this.flush(touched)
+    await this.flush(touched, changed)
   }
 
-  /** Only the partitions at hand, so that one which cannot be written holds up no other. */
-  flush(touched: readonly Partition[]): Promise<void> {
-    const { files, summaries, rejections } = this.parts
-    const histories = touched.flatMap(partition => {
-      const hiveId = hiveOfPartition(partition.name)
-      return hiveId ? [[hiveId, partition.values()] as const] : []
-    })
-    summaries.update(new Map(histories))
-    return files.save([...touched, summaries.pages, rejections.pages])
+  /**
+   * Saves only the partitions at hand, so that one which cannot be written holds up no other.
+   * Screens are shown the `changed` ones and all the new summaries together.
+   */
+  async flush(touched: readonly Partition[], changed: readonly Partition[] = []): Promise<void> {
+    const { files, partitions, summaries, rejections } = this.parts
+    try {
+      for (let done = 0; done < touched.length; done += HIVES_PER_STEP) {
+        const step = touched.slice(done, done + HIVES_PER_STEP)
+        summaries.update(historiesIn(step))
+        // The screen has a turn during each write. One that fails is tried again with the last.
+        if (done + step.length < touched.length) await files.save(step).catch(() => {})
+      }
+    } finally {
+      partitions.show(changed)
+      summaries.showUpdated()
+    }
+    await files.save([...touched, summaries.pages, rejections.pages])
   }
 
   /** In small steps, so that the app stays usable. A step that fails is tried at the next start. */
@@ -114,7 +132,7 @@ export class OpApplier {
     if (stale.length === 0) return
     state.setState({ isSummarizing: true })
     while (stale.length > 0) {
-      const step = stale.splice(0, HIVES_PER_REBUILD_STEP)
+      const step = stale.splice(0, HIVES_PER_STEP)
       await this.serially(async () => this.flush(await partitions.openReadable(step))).catch(
         logged('rebuilding summaries'),
       )

@@ -42,7 +42,12 @@ export class Partitions {
 
   /** Opens all or none, so that a failure leaves no read still running. */
   async open(names: readonly string[]): Promise<Partition[]> {
-    const loads = names.map(name => this.held.get(name) ?? this.files.load(name, keyOfWhole))
+    const inTurn = pLimit(READS_AT_ONCE)
+    const load = (name: string): Promise<Partition> => this.files.load(name, keyOfWhole)
+    const loads = names.map(
+      name =>
+        this.held.get(name) ?? (names.length > READS_AT_ONCE ? inTurn(load, name) : load(name)),
+    )
     await Promise.allSettled(loads)
     const partitions = await Promise.all(loads)
     partitions.forEach(partition => this.held.set(partition.name, partition))
@@ -58,9 +63,11 @@ export class Partitions {
     return (await Promise.all(opening)).flat()
   }
 
-  /** Merges each record with the version in its partition. Gives the partitions touched. */
-  async merge(records: readonly StoredRecord[]): Promise<Partition[]> {
-    const partitions = await this.open([...new Set(records.map(partitionOf))])
+  /** Merges each record with the version in its partition. What has changed is yet to be shown. */
+  async merge(
+    records: readonly StoredRecord[],
+  ): Promise<{ touched: Partition[]; changed: Partition[] }> {
+    const touched = await this.open([...new Set(records.map(partitionOf))])
     const changed = new Set<Partition>()
     for (const record of records) {
       const partition = this.held.get(partitionOf(record))
@@ -70,8 +77,7 @@ export class Partitions {
       partition.put(merged)
       changed.add(partition)
     }
-    this.show([...changed])
-    return partitions
+    return { touched, changed: [...changed] }
   }
 
   countWatchers(names: readonly string[], change: 1 | -1): void {

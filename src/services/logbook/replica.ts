@@ -69,8 +69,7 @@ export class Replica {
         // A merge would keep the fast clock's stamps. A server that lost data is sent ours first.
         else if (!op || !meta.value.resend.includes(partition.name)) partition.put(verdict.record)
       }
-      partitions.show([...corrected])
-      await applier.flush([...corrected])
+      await applier.flush([...corrected], [...corrected])
       await meta.write({})
       const numbers = ops.map(({ number }) => number)
       numbers.filter(op => !meta.isApplied(op)).forEach(op => applier.delivered.add(op))

@@ -20,6 +20,7 @@ const keyOf = (entry: SummaryEntry): string => entry.hiveId
 /** Each hive's summary, kept beside its history so that start-up and lists never read that. */
 export class Summaries {
   readonly notesListeners = new Set<NotesListener>()
+  private readonly updated: { entry: SummaryEntry; history: readonly StoredRecord[] }[] = []
 
   private constructor(
     readonly pages: Pages<SummaryEntry>,
@@ -35,21 +36,28 @@ export class Summaries {
     return summaries
   }
 
+  /** Makes these hives' summaries again. Screens see them after the next `showUpdated`. */
   update(histories: ReadonlyMap<string, readonly StoredRecord[]>): void {
-    const changed = [...histories]
-      .map(([hiveId, history]) => ({
+    for (const [hiveId, history] of histories) {
+      const entry = {
         hiveId,
         version: SUMMARY_VERSION,
         op: history.reduce((newest, { op = 0 }) => Math.max(newest, op), 0),
         summary: summarizeHive(history),
-      }))
-      .filter(entry => JSON.stringify(entry) !== JSON.stringify(this.pages.get(entry.hiveId)))
-    changed.forEach(entry => this.pages.put(entry))
+      }
+      if (JSON.stringify(entry) === JSON.stringify(this.pages.get(hiveId))) continue
+      this.pages.put(entry)
+      this.updated.push({ entry, history })
+    }
+  }
+
+  showUpdated(): void {
+    const updated = this.updated.splice(0)
     const before = this.state.getState().summaries
-    this.publish(changed)
-    for (const { hiveId, summary } of changed) {
-      if (summary.noteStamp === (before.get(hiveId)?.noteStamp ?? '')) continue
-      this.notesListeners.forEach(listener => listener(hiveId, histories.get(hiveId) ?? []))
+    this.publish(updated.map(({ entry }) => entry))
+    for (const { entry, history } of updated) {
+      if (entry.summary.noteStamp === (before.get(entry.hiveId)?.noteStamp ?? '')) continue
+      this.notesListeners.forEach(listener => listener(entry.hiveId, history))
     }
   }
 
