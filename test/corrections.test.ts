@@ -1,6 +1,7 @@
 import Papa from 'papaparse'
 import { aHarvest, aSpringTreatment } from '@test/support/honey'
 import { aHive, anAction, anApiary, anInspection, daysAgo, record } from '@test/support/records'
+import { finished } from '@/domain/lists/steps'
 import { formatsFor } from '@/domain/display/formats'
 import { patchRecord } from '@/domain/records/merge'
 import { toCsv } from '@/domain/reports/csv'
@@ -46,9 +47,9 @@ async function aSeason(batchOfProduct = '') {
     const request = { kind, from: '2025-01-01', to: '2025-12-31', ...scope }
     const context = { ...request, ...places(), units: 'metric', words: String }
     const read = await collectRecords(logbook, request, () => {})
-    const csv = toCsv(REPORTS[kind].table(read, context), String)
+    const csv = toCsv(finished(REPORTS[kind].table(read, context)), String)
     const rows = Papa.parse(csv, { header: true, skipEmptyLines: true }).data
-    return { csv, rows, gaps: registerGaps(read, context, formatsFor('en', 'metric')) }
+    return { csv, rows, gaps: finished(registerGaps(read, context, formatsFor('en', 'metric'))) }
   }
   return { logbook, places, report }
 }

@@ -6,14 +6,14 @@ import { entitlementOf } from '../plans/entitlement'
 
 const FORMAT_VERSION = 1
 
-/** The rows' bodies as the inside of a JSON array, a page at a time. */
+/** The rows' bodies as the inside of a JSON array, a page to a line, for `entriesIn`. */
 async function* listed<Row extends { body: string }>(
   pageAfter: (last: Row | undefined) => Promise<Row[]>,
 ): AsyncGenerator<string> {
-  let separator = ''
+  let separator = '\n'
   for await (const rows of pagesOf(pageAfter)) {
     yield separator + rows.map(({ body }) => body).join(',')
-    separator = ','
+    separator = ',\n'
   }
 }
 
@@ -61,7 +61,7 @@ export async function* accountData(db: Database, userId: string): AsyncGenerator
   }
   yield `${JSON.stringify(heading).slice(0, -1)},"records":[`
   yield* records(db, userId)
-  yield '],"olderVersions":['
+  yield '\n],"olderVersions":['
   yield* olderVersions(db, userId)
   yield ']}'
 }

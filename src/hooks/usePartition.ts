@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import type { RecordType } from '@/domain/records/registry'
 import type { StoredRecord } from '@/services/logbook/logbookState'
@@ -22,18 +22,15 @@ export interface PartitionView extends Reading {
 
 const NONE: Records = []
 
-const namesIn = (joined: string): string[] => joined.split(' ').filter(Boolean)
-
 /** `contents` has each partition's records, in order, and is empty until ready. */
 export function usePartitions(names: readonly string[]): Reading & { contents: Records[] } {
   const { logbook } = useSession()
   const [attempt, setAttempt] = useState(0)
   // As text, so that an equal list does not restart the watch.
   const joined = names.join(' ')
-  useEffect(() => logbook.watch(namesIn(joined)), [logbook, joined, attempt])
-  const shown = useLogbook(
-    useShallow(({ partitions }) => namesIn(joined).map(name => partitions[name])),
-  )
+  const watched = useMemo(() => joined.split(' ').filter(Boolean), [joined])
+  useEffect(() => logbook.watch(watched), [logbook, watched, attempt])
+  const shown = useLogbook(useShallow(({ partitions }) => watched.map(name => partitions[name])))
   const contents = shown.filter(partition => typeof partition === 'object')
   const retry = (): void => setAttempt(attempt + 1)
   if (contents.length === shown.length) return { status: 'ready', contents, retry }

@@ -1,6 +1,8 @@
+import { mapInSteps } from '@/domain/lists/steps'
 import type { TreatmentValues } from '@/domain/treatments/treatmentForm'
 import { apiaryNote } from '@/domain/work/place'
 import { placesOf } from '@/services/logbook/places'
+import { paced } from '@/services/pacing'
 import { newRecord } from '@/services/writes/recordWrites'
 import { askForNotifications } from '@/background/reminders/followReminders'
 import { useSave } from './useSave'
@@ -15,7 +17,7 @@ export function useTreatHives(): (values: TreatmentValues) => Promise<void> {
   return async ({ hiveIds, ...treatment }) => {
     const places = placesOf(logbook.state.getState())
     const groupId = hiveIds.length > 1 ? idFor('group') : undefined
-    const records = hiveIds.map(hiveId => {
+    const steps = mapInSteps(hiveIds, hiveId => {
       const hiveName = places.hiveIndex.hiveById.get(hiveId)?.data.name
       const apiary = apiaryNote(places, hiveId, treatment.startAt)
       return newRecord(
@@ -24,7 +26,7 @@ export function useTreatHives(): (values: TreatmentValues) => Promise<void> {
         { id: idFor(hiveId) },
       )
     })
-    await save(records)
+    await save(await paced(steps))
     // The moment at which a reminder is plainly of use.
     void askForNotifications(logbook)
   }

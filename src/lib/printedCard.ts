@@ -3,6 +3,7 @@ import { isActive, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { standingFlags } from '@/domain/inspection/flags'
 import { healthScore, mitesPer100 } from '@/domain/inspection/score'
 import type { TimelineEntry } from '@/domain/inspection/timeline'
+import type { Steps } from '@/domain/lists/steps'
 import type { Inspection } from '@/domain/records/inspection'
 import { toPrintable } from '@/domain/reports/files'
 import { PDF_ROW_LIMIT } from '@/domain/reports/request'
@@ -87,13 +88,13 @@ function remarks({ record }: TimelineEntry, card: Card): string {
   }
 }
 
-function visitsTable(card: Card): Table {
+function* visitsTable(card: Card): Steps<Table> {
   const { t, formats, timeline } = card
   const finding = (key: string, read: (data: Inspection) => Cell): Column<TimelineEntry> => ({
     key,
     value: ({ record }) => (record.type === 'inspection' ? read(record.data) : null),
   })
-  const { columns, rows } = tabulate<TimelineEntry>(
+  const { columns, rows } = yield* tabulate<TimelineEntry>(
     [
       { key: t('common.date'), value: ({ day }) => day, dated: true },
       finding(t('reports.column.score'), healthScore),
@@ -117,20 +118,20 @@ function visitsTable(card: Card): Table {
 }
 
 /** A hive's record card, oldest visit first, with room to write the next ones in by hand. */
-export function printedCard(card: Card): Printable {
+export function* printedCard(card: Card): Steps<Printable> {
   const { hive, timeline, isSample, t, formats } = card
   const title = [isSample && t('reports.sample'), t('hiveCard.title'), hive.data.name]
     .filter(Boolean)
     .join(' – ')
   const leftOut = timeline.length - PDF_ROW_LIMIT
-  const page = toPrintable({
+  const page = yield* toPrintable({
     title,
     language: formats.locale,
     intro: [
       ...standingLines(card),
       leftOut > 0 ? t('common.pair', { name: t('hiveCard.leftOut'), value: leftOut }) : '',
     ].filter(Boolean),
-    sections: [{ title, table: visitsTable(card) }],
+    sections: [{ title, table: yield* visitsTable(card) }],
     header: name => name,
     formats,
   })

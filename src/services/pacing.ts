@@ -1,31 +1,33 @@
+import type { Steps } from '@/domain/lists/steps'
+
 /** Hears how far long work is, from 0 to 1. It may throw, to stop that work. */
 export type OnProgress = (share: number) => void
 
 const TURN_MS = 40
 
-/** Gives a function for long work to await often. Now and then it lets the screen have a turn. */
-export function pacer(onProgress?: OnProgress): (share: number) => Promise<void> {
-  let since = Date.now()
-  return async share => {
-    if (Date.now() - since < TURN_MS) return
-    onProgress?.(share)
-    await new Promise(resolve => setTimeout(resolve))
-    since = Date.now()
+// One clock for all, or each stage of a job would add a slice of its own to the pause.
+let lastTurnAt = 0
+
+// The device's clock may be set back.
+const isTurnDue = (): boolean => Math.abs(Date.now() - lastTurnAt) >= TURN_MS
+
+/** For long work to await often. Now and then it lets the screen have a turn. */
+export async function pace(onProgress?: OnProgress, share = 0): Promise<void> {
+  if (!isTurnDue()) return
+  onProgress?.(share)
+  await new Promise(resolve => setTimeout(resolve))
+  lastTurnAt = Date.now()
+}
+
+/** Runs all the steps, and gives what they return. */
+export async function paced<T>(steps: Steps<T>, onProgress?: OnProgress): Promise<T> {
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value
+    if (isTurnDue()) await pace(onProgress, step.value)
   }
 }
 
-const ITEMS_PER_STEP = 200
-
-export async function pacedMap<T, R>(
-  items: readonly T[],
-  map: (item: T) => R,
-  onProgress: OnProgress,
-): Promise<R[]> {
-  const pace = pacer(onProgress)
-  const results: R[] = []
-  for (let done = 0; done < items.length; done += ITEMS_PER_STEP) {
-    results.push(...items.slice(done, done + ITEMS_PER_STEP).map(item => map(item)))
-    await pace(done / items.length)
-  }
-  return results
+/** For a stage that takes the whole work from one share to another. */
+export function between(from: number, to: number, onProgress?: OnProgress): OnProgress {
+  return share => onProgress?.(from + share * (to - from))
 }

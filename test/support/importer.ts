@@ -1,4 +1,3 @@
-import { suggestColumns } from '@/domain/import/columns'
 import { doubtsOf, isSettled, readingOf } from '@/domain/import/doubts'
 import { liveOfType } from '@/domain/records/record'
 import { dayOf } from '@/domain/time/days'
@@ -8,6 +7,7 @@ import { planSheet } from '@/services/import/planSheet'
 import { runImport, undoImport } from '@/services/import/runImport'
 import { Logbook } from '@/services/logbook/logbook'
 import { createMemoryStorage } from '@/services/storage/memoryStorage'
+import { finished } from '@/domain/lists/steps'
 
 const quiet = () => {}
 
@@ -28,10 +28,10 @@ export async function anImporter(records = [], storage = createMemoryStorage()) 
     const opened = await openFile(typeof file === 'string' ? new TextEncoder().encode(file) : file)
     if (opened.entries) return planDownload(stores, opened, plan, quiet)
     const { own, options, suggested } = opened
-    const { table } = options[sheet ?? suggested]
-    const columns = suggestColumns(table, own).map(one => ({ ...one, ...changes[one.header] }))
+    const { table, columns: offered } = options[sheet ?? suggested]
+    const columns = offered.map(one => ({ ...one, ...changes[one.header] }))
     const today = dayOf(Date.now())
-    const doubts = doubtsOf(table, columns, today)
+    const doubts = finished(doubtsOf(table, columns, today))
     const replies = { apiary: { name: 'Orchard' }, ...given }
     const request = { table, own, plan, columns, ...readingOf(doubts, replies, today) }
     const asks = !isSettled(doubts, replies)

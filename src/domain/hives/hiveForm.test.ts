@@ -1,6 +1,6 @@
 import { aHive, anApiary } from '@test/support/records'
 import { rejectionReason } from '../records/validate'
-import { freeHiveName } from './hiveNames'
+import { nameGiver } from './hiveNames'
 import { hiveEditSchema, typedHive } from './hiveForm'
 import { indexHives } from './hiveIndex'
 
@@ -19,9 +19,9 @@ test('a hive cannot be moved or reactivated into a name that is in use', () => {
 })
 
 test('a name that is taken gets a number, within the limit', () => {
-  expect(freeHiveName('Hive 1', ['Hive 2'])).toBe('Hive 1')
-  expect(freeHiveName('Hive 1', ['hive 1', 'Hive 1 (2)'])).toBe('Hive 1 (3)')
-  expect(freeHiveName('x'.repeat(40), ['x'.repeat(40)])).toBe(`${'x'.repeat(36)} (2)`)
+  expect(nameGiver(['Hive 2'])('Hive 1')).toBe('Hive 1')
+  expect(nameGiver(['hive 1', 'Hive 1 (2)'])('Hive 1')).toBe('Hive 1 (3)')
+  expect(nameGiver(['x'.repeat(40)])('x'.repeat(40))).toBe(`${'x'.repeat(36)} (2)`)
 })
 
 test('a queen of 2099 is rejected when typed, and still valid where she is stored', () => {

@@ -24,13 +24,16 @@ export function numberedNames(typed: string, count: number, taken: readonly stri
   return names
 }
 
-/** The name, or "Name (2)" and so on where it is taken. */
-export function freeHiveName(name: string, taken: readonly string[]): string {
+/** Gives each name, or "Name (2)" and so on where it is taken. What it gives is then taken too. */
+export function nameGiver(taken: readonly string[]): (name: string) => string {
   const used = new Set(taken.map(foldName))
-  let free = name
-  for (let number = 2; used.has(foldName(free)); number++) {
-    const suffix = ` (${number})`
-    free = name.slice(0, HIVE_NAME_LIMIT - suffix.length).trimEnd() + suffix
+  return name => {
+    let free = name
+    for (let number = 2; used.has(foldName(free)); number++) {
+      const suffix = ` (${number})`
+      free = name.slice(0, HIVE_NAME_LIMIT - suffix.length).trimEnd() + suffix
+    }
+    used.add(foldName(free))
+    return free
   }
-  return free
 }

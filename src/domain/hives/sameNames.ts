@@ -1,7 +1,7 @@
 import { groupsOf } from '../lists/grouping'
 import { lastChangedAt } from '../records/merge'
 import type { RecordOf } from '../records/record'
-import { foldName, freeHiveName } from './hiveNames'
+import { foldName, nameGiver } from './hiveNames'
 
 type HiveRecord = RecordOf<'hive'>
 
@@ -16,13 +16,12 @@ export function toldApart(hives: HiveRecord[]): HiveRecord[] {
   const clashes = groupsOf(active, ({ data }) => foldName(data.name)).filter(it => it.length > 1)
   if (clashes.length === 0) return hives
 
-  const taken = active.map(({ data }) => data.name)
+  const freeName = nameGiver(active.map(({ data }) => data.name))
   const renamed = new Map<HiveRecord, HiveRecord>()
   for (const clash of clashes) {
     const [, ...later] = clash.sort((a, b) => claimedAt(a) - claimedAt(b) || (a.id < b.id ? -1 : 1))
     for (const hive of later) {
-      const name = freeHiveName(hive.data.name, taken)
-      taken.push(name)
+      const name = freeName(hive.data.name)
       renamed.set(hive, { ...hive, data: { ...hive.data, name }, storedData: hive.data })
     }
   }

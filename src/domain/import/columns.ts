@@ -1,3 +1,4 @@
+import { eachInSteps, type Steps } from '../lists/steps'
 import type { Units } from '../records/settings'
 import { figureIn, isBlank } from './cells'
 import { dateIn, timeIn } from './dates'
@@ -44,10 +45,10 @@ const RANGE = /\b([01])\s?(?:[-–_]|\.\.|to|bis|à|a)\s?(10|[3-9])\b/
 /** With this many of the report's headers, the score among them, a file is the app's own. */
 const OWN_HEADERS = 15
 
-function survey({ rows }: Table, index: number): Pick<Column, 'values' | 'repeats'> {
+function* survey({ rows }: Table, index: number): Steps<Pick<Column, 'values' | 'repeats'>> {
   const counts = new Map<string, number>()
   let [filled, reach] = [0, 0]
-  rows.forEach(({ cells }, line) => {
+  yield* eachInSteps(rows, ({ cells }, line) => {
     const cell = cells[index]?.trim()
     if (!cell) return
     filled++
@@ -158,10 +159,12 @@ function ownField(header: string, table: Table, own: OwnWords): Field {
   return field === 'score' ? 'ignored' : partial ? 'other' : field
 }
 
-export function suggestColumns(table: Table, own: OwnWords): Column[] {
-  const columns = table.headers.map((header, index): Column => {
-    const { values, repeats } = survey(table, index)
-    return {
+export function* suggestColumns(table: Table, own: OwnWords): Steps<Column[]> {
+  const columns: Column[] = []
+  for (const [index, header] of table.headers.entries()) {
+    yield index / table.headers.length
+    const { values, repeats } = yield* survey(table, index)
+    columns.push({
       index,
       header,
       values,
@@ -170,8 +173,8 @@ export function suggestColumns(table: Table, own: OwnWords): Column[] {
       units: unitsNamedIn(header),
       repeats,
       meanings: new Map(),
-    }
-  })
+    })
+  }
   const chosen = isOwnReport(table, own) ? null : chooseFields(columns, own)
   return columns.map(column => ({
     ...column,

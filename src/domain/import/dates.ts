@@ -1,4 +1,5 @@
 import { remembered } from './cells'
+import { mapInSteps, type Steps } from '../lists/steps'
 import { fold } from '../typing/fold'
 
 const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const
@@ -138,8 +139,8 @@ export interface DateDoubts {
 const LEAP_YEAR = 2000
 
 /** An order is ruled out if another reads every date that it does, and more. */
-export function dateDoubts(cells: readonly string[], today: string): DateDoubts {
-  const dates = [...new Set(cells)].flatMap(text => {
+export function* dateDoubts(texts: readonly string[], today: string): Steps<DateDoubts> {
+  const read = yield* mapInSteps(texts, text => {
     const date = /^\d{4}/.test(text) ? null : dateIn(text)
     if (!date) return []
     const days = DATE_ORDERS.map(order => dayIn(date, order, LEAP_YEAR))
@@ -147,6 +148,7 @@ export function dateDoubts(cells: readonly string[], today: string): DateDoubts 
       ? { text, date, days: days.map(d => (d && d <= today ? d : null)) }
       : []
   })
+  const dates = read.flat()
   const open = dates.filter(({ date }) => !date.order)
   const variety = (index: number): number =>
     new Set(open.map(({ date }) => date.figures[index])).size

@@ -1,10 +1,11 @@
+import { eachInSteps, type Steps } from '../lists/steps'
 import { figureIn, isBlank } from './cells'
 import type { Column } from './columns'
 import { dateDoubts, type DateDoubts } from './dates'
 import { isAmong } from './fields'
 import { unitsNamedIn } from './headers'
 import type { Placing } from './homes'
-import type { Table } from './table'
+import type { Row, Table } from './table'
 import { dateTextReader, type Reading } from './visits'
 
 /** What a file leaves open, and the keeper must be asked. */
@@ -25,16 +26,26 @@ function lacksUnit({ field, header, values }: Column): boolean {
   return isAmong(['stores', 'weight'], field) && !unitsNamedIn(header) && values.some(figureIn)
 }
 
-export function doubtsOf({ rows }: Table, columns: readonly Column[], today: string): Doubts {
-  const dates = rows.map(dateTextReader(columns))
-  const dated = rows.filter((_, index) => /\d/.test(dates[index] ?? ''))
+export function* doubtsOf(
+  { rows }: Table,
+  columns: readonly Column[],
+  today: string,
+): Steps<Doubts> {
+  const dateTextOf = dateTextReader(columns)
   const apiary = columns.find(({ field }) => field === 'apiary')
+  const namesNoApiary = ({ cells, heading }: Row): boolean =>
+    apiary ? !apiary.repeats && isBlank(cells[apiary.index] ?? '') : !heading.apiary
+  const dates = new Set<string>()
+  let lacksApiary = false
+  yield* eachInSteps(rows, row => {
+    const date = dateTextOf(row)
+    dates.add(date)
+    lacksApiary ||= /\d/.test(date) && namesNoApiary(row)
+  })
   return {
-    ...dateDoubts(dates, today),
+    ...(yield* dateDoubts([...dates], today)),
     weights: columns.filter(lacksUnit),
-    apiary: dated.some(({ cells, heading }) =>
-      apiary ? !apiary.repeats && isBlank(cells[apiary.index] ?? '') : !heading.apiary,
-    ),
+    apiary: lacksApiary,
     hive:
       !columns.some(({ field }) => field === 'hive') && rows.some(({ heading }) => !heading.hive),
   }

@@ -6,7 +6,8 @@ import {
   type HiveIndex,
   type HiveRecord,
 } from '../hives/hiveIndex'
-import { groupedBy, groupsOf } from '../lists/grouping'
+import { groupedBy, groupedInSteps, groupsOf } from '../lists/grouping'
+import { mapInSteps, type Steps } from '../lists/steps'
 import { apiaryIdOf, type Places } from '../work/place'
 import { nameKey, remembered } from './cells'
 import { importedId } from './fingerprint'
@@ -42,7 +43,11 @@ function apiaryNamed(hiveIndex: HiveIndex, name: string): Home {
 }
 
 /** Sorts visits into hives, by their names and their apiaries' names. */
-export function findHomes(visits: readonly Visit[], places: Places, placing: Placing): HiveHome[] {
+export function* findHomes(
+  visits: readonly Visit[],
+  places: Places,
+  placing: Placing,
+): Steps<HiveHome[]> {
   const { hiveIndex } = places
   const keyOf = remembered(nameKey)
   const named = remembered(name => apiaryNamed(hiveIndex, name))
@@ -51,30 +56,32 @@ export function findHomes(visits: readonly Visit[], places: Places, placing: Pla
   const apiaryOf = ({ apiary }: Visit): Home => (apiary ? named(apiary) : picked)
   const byName = groupedBy([...hiveIndex.hivesByApiary.values()].flat(), h => keyOf(h.data.name))
 
-  const homes = groupsOf(visits, visit => `${apiaryOf(visit).id} ${keyOf(visit.hive)}`).map(
-    group => {
-      const [{ hive: name, at }] = group
-      const apiary = apiaryOf(group[0])
-      const namesakes = byName.get(keyOf(name)) ?? []
-      const stoodThere = ({ id: hiveId }: HiveRecord): boolean =>
-        apiaryIdOf(places, { hiveId }, new Date(at).toISOString()) === apiary.id
-      const there = namesakes.filter(hive => hive.data.apiaryId === apiary.id || stoodThere(hive))
-      const id = importedId(
-        `${apiary.id} ${keyOf(name)}`,
-        known => hiveIndex.hiveById.has(known) && !findLiveHive(hiveIndex, known),
-      )
-      // One that an earlier import added is found by its id, even if it was renamed or moved.
-      const found = findLiveHive(hiveIndex, id) ?? there.find(isActive) ?? there[0]
-      const hasNamesake = !found && namesakes.length === 1
-      const hive = hasNamesake && placing.anywhere ? namesakes[0] : found
-      return { id: hive?.id ?? id, name, isNew: !hive, apiary, visits: group, hasNamesake }
-    },
+  const groups = yield* groupedInSteps(visits, one => `${apiaryOf(one).id} ${keyOf(one.hive)}`)
+  const homes = yield* mapInSteps([...groups.values()], group => {
+    const [{ hive: name, at }] = group
+    const apiary = apiaryOf(group[0])
+    const namesakes = byName.get(keyOf(name)) ?? []
+    const stoodThere = ({ id: hiveId }: HiveRecord): boolean =>
+      apiaryIdOf(places, { hiveId }, new Date(at).toISOString()) === apiary.id
+    const there = namesakes.filter(hive => hive.data.apiaryId === apiary.id || stoodThere(hive))
+    const id = importedId(
+      `${apiary.id} ${keyOf(name)}`,
+      known => hiveIndex.hiveById.has(known) && !findLiveHive(hiveIndex, known),
+    )
+    // One that an earlier import added is found by its id, even if it was renamed or moved.
+    const found = findLiveHive(hiveIndex, id) ?? there.find(isActive) ?? there[0]
+    const hasNamesake = !found && namesakes.length === 1
+    const hive = hasNamesake && placing.anywhere ? namesakes[0] : found
+    return { id: hive?.id ?? id, name, isNew: !hive, apiary, visits: group, hasNamesake }
+  })
+  return yield* mapInSteps(
+    groupsOf(homes, ({ id }) => id),
+    same => ({
+      ...same[0],
+      visits: same.flatMap(home => home.visits),
+      hasNamesake: same.some(home => home.hasNamesake),
+    }),
   )
-  return groupsOf(homes, ({ id }) => id).map(same => ({
-    ...same[0],
-    visits: same.flatMap(home => home.visits),
-    hasNamesake: same.some(home => home.hasNamesake),
-  }))
 }
 
 /** The ids of those new active hives, most wanted first, that the plan has no room for. */

@@ -1,3 +1,4 @@
+import { mapInSteps, type Steps } from '../lists/steps'
 import { guessField } from './headers'
 import type { Table } from './table'
 import { headerConcepts } from './words/headerWords'
@@ -31,7 +32,7 @@ function lookUp(field: Listed, list: Table, column: number, own: OwnWords): Map<
 }
 
 /** The tables that are not such lists, with names in place of the ids of hives and apiaries. */
-export function withNamesForIds(tables: readonly Table[], own: OwnWords): Table[] {
+export function* withNamesForIds(tables: readonly Table[], own: OwnWords): Steps<Table[]> {
   const [hives, apiaries] = [listOf('hive', tables, own), listOf('apiary', tables, own)]
   const others = tables.filter(table => table !== hives && table !== apiaries)
   if (!hives || others.length === 0) return [...tables]
@@ -39,15 +40,15 @@ export function withNamesForIds(tables: readonly Table[], own: OwnWords): Table[
   const homes = lookUp('hive', hives, referenceTo('apiary', hives, own), own)
   const apiaryNames =
     apiaries && lookUp('apiary', apiaries, columnOf(apiaries, 'name', 'apiary'), own)
+  const homeHeader = apiaryNames && hives.headers[referenceTo('apiary', hives, own)]
 
-  return others.map(table => {
+  function* withNames(table: Table): Steps<Table> {
     const hive = referenceTo('hive', table, own)
     if (hive < 0) return table
     const headers = [...table.headers]
     const given = referenceTo('apiary', table, own)
-    const homeHeader = apiaryNames && hives.headers[referenceTo('apiary', hives, own)]
     const apiary = given < 0 && homeHeader ? headers.push(homeHeader) - 1 : given
-    const rows = table.rows.map(row => {
+    const rows = yield* mapInSteps(table.rows, row => {
       const cells = headers.map((_, index) => row.cells[index] ?? '')
       const hiveId = cells[hive] ?? ''
       const apiaryId = cells[apiary] || (homes.get(hiveId) ?? '')
@@ -56,5 +57,8 @@ export function withNamesForIds(tables: readonly Table[], own: OwnWords): Table[
       return { ...row, cells }
     })
     return { headers, rows }
-  })
+  }
+  const named: Table[] = []
+  for (const table of others) named.push(yield* withNames(table))
+  return named
 }

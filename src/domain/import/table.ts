@@ -1,3 +1,4 @@
+import { eachInSteps, type Steps } from '../lists/steps'
 import { isBlank } from './cells'
 import { dateIn } from './dates'
 import { guessField } from './headers'
@@ -70,7 +71,7 @@ function headingOf(name: string, above: readonly string[][], own: OwnWords): Hea
   return heading
 }
 
-export function tableOf({ name, rows }: Sheet, own: OwnWords): Table {
+export function* tableOf({ name, rows }: Sheet, own: OwnWords): Steps<Table> {
   // In a header of two rows, "Date" may stand in the upper one alone.
   const top = rows.slice(0, ROWS_ABOVE_HEADER).map((cells, line) =>
     cells.map((cell, index) => {
@@ -85,10 +86,13 @@ export function tableOf({ name, rows }: Sheet, own: OwnWords): Table {
   const heading = headingOf(name, rows.slice(0, Math.max(0, first - 1)), own)
   const isHeaderAgain = (cells: string[]): boolean =>
     !headless && cells.every((cell, index) => cell === rows[line]?.[index])
-  const body = rows
-    .map((cells, index) => ({ number: index + 1, heading, cells }))
-    .filter(({ cells }, index) => index >= first && isFilled(cells) && !isHeaderAgain(cells))
-  const width = body.reduce((widest, { cells }) => Math.max(widest, cells.length), named.length)
+  const body: Row[] = []
+  let width = named.length
+  yield* eachInSteps(rows, (cells, index) => {
+    if (index < first || !isFilled(cells) || isHeaderAgain(cells)) return
+    body.push({ number: index + 1, heading, cells })
+    width = Math.max(width, cells.length)
+  })
   const headers = Array.from(
     { length: width },
     (_, index) => named[index]?.trim().replace(/\s+/g, ' ') || `(${columnLetters(index)})`,
@@ -97,11 +101,11 @@ export function tableOf({ name, rows }: Sheet, own: OwnWords): Table {
 }
 
 /** Several sheets as one, with their columns matched by header. */
-export function joinTables(tables: readonly Table[]): Table {
-  if (tables.length === 1 && tables[0]) return tables[0]
+export function* joinTables(tables: readonly Table[]): Steps<Table> {
   const headers: string[] = []
   const keys: string[] = []
-  const rows = tables.flatMap(table => {
+  const rows: Row[] = []
+  for (const table of tables) {
     const sources: number[] = []
     table.headers.forEach((header, source) => {
       const key = squash(header)
@@ -109,10 +113,9 @@ export function joinTables(tables: readonly Table[]): Table {
       if (known < 0) headers.push(header)
       sources[known < 0 ? keys.push(key) - 1 : known] = source
     })
-    return table.rows.map(row => ({
-      ...row,
-      cells: Array.from(sources, source => row.cells[source] ?? ''),
-    }))
-  })
+    yield* eachInSteps(table.rows, row =>
+      rows.push({ ...row, cells: Array.from(sources, source => row.cells[source] ?? '') }),
+    )
+  }
   return { headers, rows }
 }

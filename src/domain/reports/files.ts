@@ -1,6 +1,7 @@
 import { markup, type Markup } from '../documents/html'
 import { PAPER, type Printable } from '../documents/printable'
 import type { Formats } from '../display/formats'
+import { mapInSteps, type Steps } from '../lists/steps'
 import type { Cell, Table } from './table'
 
 export type Header = (columnKey: string) => string
@@ -43,7 +44,7 @@ function cell(text: string, figure?: boolean): Markup {
 // A dose or product name may share the cell, so only what can be a date counts.
 const DAY = /\b\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])\b/g
 
-export function toPrintable(pages: ReportPages): Printable {
+export function* toPrintable(pages: ReportPages): Steps<Printable> {
   const { title, language, intro, sections, header, formats } = pages
   function textOf(value: Cell, dated?: boolean): string {
     if (typeof value === 'number') return formats.number(value, 3)
@@ -51,30 +52,32 @@ export function toPrintable(pages: ReportPages): Printable {
       return dated ? value.replace(DAY, found => formats.shortDay(found)) : value
     return value ? formats.fixed(value.amount, value.digits) : ''
   }
-  function grid({ columns, rows: entries, totals = [] }: Table): Markup {
+  function* grid({ columns, rows: entries, totals = [] }: Table): Steps<Markup> {
     const printed = <T>(cells: T[]): T[] => cells.filter((_, index) => !columns[index]?.csvOnly)
     const rows = [...entries, ...totals]
     const figures = printed(columns.map((_, index) => rows.some(row => isFigure(row[index]))))
-    const texts = rows.map(row =>
+    const texts = yield* mapInSteps(rows, row =>
       printed(row.map((value, index) => textOf(value, columns[index]?.dated))),
     )
     const headers = printed(columns).map(({ key }, index) => {
       const narrow = texts.every(row => isShort(row[index] ?? ''))
       return markup`<th class="${narrow && 'narrow'} ${figures[index] && 'figure'}">${header(key)}</th>`
     })
-    const lines = texts.map((row, line) => {
+    const lines = yield* mapInSteps(texts, (row, line) => {
       const cells = row.map((text, index) => cell(text, figures[index]))
       return markup`<tr class="${line >= entries.length && 'total'}">${cells}</tr>`
     })
     return markup`<table><thead><tr>${headers}</tr></thead><tbody>${lines}</tbody></table>`
   }
   const [first, ...rest] = sections
+  const grids = [first && (yield* grid(first.table))]
+  for (const { title, table } of rest) grids.push(markup`<h2>${title}</h2>${yield* grid(table)}`)
   return {
     title,
     language,
     paper: { widthMm: PAPER.A4.heightMm, heightMm: PAPER.A4.widthMm },
     marginMm: 10,
     css: CSS,
-    body: markup`<h1>${first?.title}</h1>${intro.map(line => markup`<p>${line}</p>`)}${first && grid(first.table)}${rest.map(section => markup`<h2>${section.title}</h2>${grid(section.table)}`)}`,
+    body: markup`<h1>${first?.title}</h1>${intro.map(line => markup`<p>${line}</p>`)}${grids}`,
   }
 }

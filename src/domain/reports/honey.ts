@@ -1,4 +1,5 @@
 import { groupedBy } from '../lists/grouping'
+import { mapInSteps, type Steps } from '../lists/steps'
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { Harvest, Sale } from '../records/harvests'
 import { currencyDigits, saleTotals } from '../sales/money'
@@ -12,12 +13,15 @@ function batchNumbers(records: readonly AnyRecord[]): Map<string, string> {
   return new Map(liveOfType(records, 'batchNumber').map(({ id, data }) => [id, data.number]))
 }
 
-function datedIn<T extends { at: string }>(rows: T[], context: ReportContext): T[] {
+function datedIn<T extends { at: string }>(rows: T[], context: ReportContext): Steps<T[]> {
   const dated = rows.filter(({ at }) => inRange(context, at))
   return oldestFirst(dated, ({ at }) => at)
 }
 
-export function harvestsTable(records: readonly AnyRecord[], context: ReportContext): Table {
+export function* harvestsTable(
+  records: readonly AnyRecord[],
+  context: ReportContext,
+): Steps<Table> {
   const numbers = batchNumbers(records)
   const treatments = groupedBy(
     liveOfType(records, 'treatment').map(({ data }) => data),
@@ -31,16 +35,11 @@ export function harvestsTable(records: readonly AnyRecord[], context: ReportCont
       )
       .join('\n')
   const weight = (kg: number): number | null => rounded(fromMetric('weight', kg, context.units))
-  const harvests = datedIn(
-    liveOfType(records, 'harvest')
-      .filter(({ data }) => inScope(context, data, data.at))
-      .map(({ data }) => ({
-        ...data,
-        ...placeOf(context, data, data.at),
-      })),
-    context,
+  const placed = yield* mapInSteps(liveOfType(records, 'harvest'), ({ data }) =>
+    inScope(context, data, data.at) ? { ...data, ...placeOf(context, data, data.at) } : [],
   )
-  const table = tabulate<Harvest & Place>(
+  const harvests = yield* datedIn(placed.flat(), context)
+  const table = yield* tabulate<Harvest & Place>(
     [
       { key: 'date', value: harvest => harvest.at, dated: true },
       { key: 'apiary', value: harvest => harvest.apiary },
@@ -63,13 +62,13 @@ function amountOf(minorUnits: number, currency: string): Amount {
   return { amount: minorUnits / 10 ** digits, digits }
 }
 
-export function salesTable(records: readonly AnyRecord[], context: ReportContext): Table {
+export function* salesTable(records: readonly AnyRecord[], context: ReportContext): Steps<Table> {
   const numbers = batchNumbers(records)
-  const sales = datedIn(
+  const sales = yield* datedIn(
     liveOfType(records, 'sale').map(({ data }) => data),
     context,
   )
-  const table = tabulate<Sale>(
+  const table = yield* tabulate<Sale>(
     [
       { key: 'date', value: sale => sale.at, dated: true },
       { key: 'description', value: sale => sale.description },

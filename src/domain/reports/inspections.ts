@@ -1,6 +1,7 @@
 import { weatherOf } from '../attachments/weather'
 import { namedSigns } from '../inspection/diseases'
 import { healthScore, mitesPer100 } from '../inspection/score'
+import { mapInSteps, type Steps } from '../lists/steps'
 import { DEFAULT_SAMPLE_BEES, queenFinding } from '../records/inspection'
 import { allOfType, liveOfType, type AnyRecord } from '../records/record'
 import { fromMetric } from '../display/units'
@@ -9,21 +10,21 @@ import type { ReportContext } from './request'
 import { rounded } from './table'
 import { tabulateVisits, visitRows, WHEN_AND_WHERE, type VisitTable } from './visits'
 
-export function inspectionsTable(
+export function* inspectionsTable(
   records: readonly AnyRecord[],
   context: ReportContext,
-): VisitTable {
+): Steps<VisitTable> {
   const { words, units } = context
   const readings = new Map(allOfType(records, 'weather').map(reading => [reading.id, [reading]]))
-  const inspections = liveOfType(records, 'inspection').map(record => {
+  const inspections = yield* mapInSteps(liveOfType(records, 'inspection'), record => {
     const apiaryId = apiaryIdOf(context, record.data, record.data.at)
     const weather = weatherOf(record, readings.get(record.id) ?? [], apiaryId)
     return { ...record.data, weather: weather?.data }
   })
   const yesNo = (answer: boolean | null | undefined): string | null =>
     answer == null ? null : words(answer ? 'common.yes' : 'common.no')
-  const rows = visitRows(inspections, context)
-  return tabulateVisits<(typeof rows)[number]>(
+  const rows = yield* visitRows(inspections, context)
+  return yield* tabulateVisits<(typeof rows)[number]>(
     [
       ...WHEN_AND_WHERE,
       { key: 'score', value: healthScore },

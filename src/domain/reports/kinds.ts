@@ -1,3 +1,4 @@
+import type { Steps } from '../lists/steps'
 import type { AnyRecord } from '../records/record'
 import type { RecordType } from '../records/registry'
 import { harvestsTable, salesTable } from './honey'
@@ -12,7 +13,7 @@ interface ReportOf<T extends Table> {
   /** The types that it reads from hives' histories, and from partitions of their own. */
   ofHives: RecordType[]
   others: RecordType[]
-  table: (records: readonly AnyRecord[], context: ReportContext) => T
+  table: (records: readonly AnyRecord[], context: ReportContext) => Steps<T>
   /** A further section of its PDF. */
   appendix?: ReportKind
 }

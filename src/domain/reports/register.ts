@@ -1,6 +1,7 @@
 import { daysBetween } from '../time/days'
 import type { Formats } from '../display/formats'
-import { groupedBy } from '../lists/grouping'
+import { groupedInSteps } from '../lists/grouping'
+import { mapInSteps, type Steps } from '../lists/steps'
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { MedicinePurchase, Treatment } from '../records/treatments'
 import { packsById, withPack } from '../treatments/packs'
@@ -11,30 +12,34 @@ import { tabulate, type Table } from './table'
 type Use = Treatment & Place & { purchase?: MedicinePurchase }
 
 /** Every treatment that overlaps the range, whatever has become of its hive. */
-function usesIn(records: readonly AnyRecord[], context: ReportContext): Use[] {
+function* usesIn(records: readonly AnyRecord[], context: ReportContext): Steps<Use[]> {
   const packs = packsById(records)
-  const uses = liveOfType(records, 'treatment')
-    .filter(({ data }) => data.startAt <= context.to && data.endAt >= context.from)
-    .filter(({ data }) => inScope(context, data, data.startAt))
-    .map(record => {
-      const use = withPack(record, packs, it => context.words(`treatment.ingredient.${it}`))
-      const batchOfProduct = use.batchOfProduct || (use.purchase?.batchOfProduct ?? '')
-      return { ...use, ...placeOf(context, use, use.startAt), batchOfProduct }
-    })
-  return oldestFirst(uses, ({ startAt }) => startAt)
+  const uses = yield* mapInSteps(liveOfType(records, 'treatment'), record => {
+    const { data } = record
+    const overlaps = data.startAt <= context.to && data.endAt >= context.from
+    if (!overlaps || !inScope(context, data, data.startAt)) return []
+    const use = withPack(record, packs, it => context.words(`treatment.ingredient.${it}`))
+    const batchOfProduct = use.batchOfProduct || (use.purchase?.batchOfProduct ?? '')
+    return { ...use, ...placeOf(context, use, use.startAt), batchOfProduct }
+  })
+  return yield* oldestFirst(uses.flat(), ({ startAt }) => startAt)
 }
 
 function applicationsOf({ applications, startAt, dose }: Use): string {
   const first = applications?.some(({ at }) => at === startAt)
     ? []
     : [{ at: startAt, quantity: dose }]
-  return oldestFirst([...first, ...(applications ?? [])], ({ at }) => at)
+  return [...first, ...(applications ?? [])]
+    .sort((a, b) => daysBetween(b.at, a.at))
     .map(({ at, quantity }) => [at, quantity || dose].filter(Boolean).join(': '))
     .join('\n')
 }
 
-export function registerTable(records: readonly AnyRecord[], context: ReportContext): Table {
-  return tabulate<Use>(
+export function* registerTable(
+  records: readonly AnyRecord[],
+  context: ReportContext,
+): Steps<Table> {
+  return yield* tabulate<Use>(
     [
       { key: 'apiary', value: use => use.apiary },
       { key: 'hive', value: use => use.hive },
@@ -57,13 +62,17 @@ export function registerTable(records: readonly AnyRecord[], context: ReportCont
       { key: 'receipt', value: use => use.purchase?.receipt, csvOnly: true },
       { key: 'notes', value: use => use.notes, csvOnly: true },
     ],
-    usesIn(records, context),
+    yield* usesIn(records, context),
   )
 }
 
 /** The packs that the treatments came from, and for all apiaries any bought or disposed of then. */
-function purchasesIn(records: readonly AnyRecord[], context: ReportContext): MedicinePurchase[] {
-  const used = new Set(usesIn(records, context).map(({ purchaseId }) => purchaseId))
+function purchasesIn(
+  records: readonly AnyRecord[],
+  uses: readonly Use[],
+  context: ReportContext,
+): Steps<MedicinePurchase[]> {
+  const used = new Set(uses.map(({ purchaseId }) => purchaseId))
   const isForAll = !context.apiaryId && !context.hiveId
   const purchases = liveOfType(records, 'medicinePurchase').filter(({ id, data }) => {
     const dated = inRange(context, data.at) || inRange(context, data.disposal?.at ?? '')
@@ -75,8 +84,11 @@ function purchasesIn(records: readonly AnyRecord[], context: ReportContext): Med
   )
 }
 
-export function medicinesTable(records: readonly AnyRecord[], context: ReportContext): Table {
-  return tabulate<MedicinePurchase>(
+export function* medicinesTable(
+  records: readonly AnyRecord[],
+  context: ReportContext,
+): Steps<Table> {
+  return yield* tabulate<MedicinePurchase>(
     [
       { key: 'purchased', value: pack => pack.at, dated: true },
       { key: 'product', value: pack => pack.product },
@@ -89,7 +101,7 @@ export function medicinesTable(records: readonly AnyRecord[], context: ReportCon
       { key: 'disposedQuantity', value: pack => pack.disposal?.quantity },
       { key: 'disposedHow', value: pack => pack.disposal?.how },
     ],
-    purchasesIn(records, context),
+    yield* purchasesIn(records, yield* usesIn(records, context), context),
   )
 }
 
@@ -101,31 +113,32 @@ export interface Gap {
 }
 
 /** The fields that EU and UK medicine records ask for and that are blank. */
-export function registerGaps(
+export function* registerGaps(
   records: readonly AnyRecord[],
   context: ReportContext,
   { day }: Formats,
-): Gap[] {
-  const uses = usesIn(records, context)
-  const packs = purchasesIn(records, context)
-  const ofUses = (column: string, value: (use: Use) => unknown): Gap => ({
-    column,
-    records: Array.from(
-      groupedBy(
-        uses.filter(use => !value(use)),
-        use => `${day(use.startAt)} ${use.product}, ${use.apiary}`,
-      ),
+): Steps<Gap[]> {
+  const uses = yield* usesIn(records, context)
+  const packs = yield* purchasesIn(records, uses, context)
+  function* ofUses(column: string, value: (use: Use) => unknown): Steps<Gap> {
+    const groups = yield* groupedInSteps(
+      uses.filter(use => !value(use)),
+      use => `${day(use.startAt)} ${use.product}, ${use.apiary}`,
+    )
+    const named = Array.from(
+      groups,
       ([name, group]) => `${name} (${group.length > 1 ? `${group.length}×` : group[0].hive})`,
-    ),
-  })
+    )
+    return { column, records: named }
+  }
   const ofPacks = (column: string, field: keyof MedicinePurchase): Gap => ({
     column,
     records: packs.filter(pack => !pack[field]).map(pack => `${day(pack.at)} ${pack.product}`),
   })
   return [
-    ofUses('dose', use => use.dose),
-    ofUses('productBatch', use => use.batchOfProduct),
-    ofUses('purchase', use => use.purchase),
+    yield* ofUses('dose', use => use.dose),
+    yield* ofUses('productBatch', use => use.batchOfProduct),
+    yield* ofUses('purchase', use => use.purchase),
     ofPacks('quantity', 'quantity'),
     ofPacks('supplier', 'supplierName'),
     ofPacks('supplierAddress', 'supplierAddress'),

@@ -7,6 +7,7 @@ import {
   anApiaryWithHives,
   record,
 } from '@test/support/records'
+import { finished } from '@/domain/lists/steps'
 import { printableHtml } from '../documents/printable'
 import { formatsFor } from '../display/formats'
 import { indexHives } from '../hives/hiveIndex'
@@ -28,7 +29,7 @@ const context = {
   hiveIndex: indexHives([...core, heath]),
   summaries: new Map(),
 }
-const csvOf = (kind, records) => toCsv(REPORTS[kind].table(records, context), key => key)
+const csvOf = (kind, records) => toCsv(finished(REPORTS[kind].table(records, context)), key => key)
 const rowsOf = (kind, records) =>
   Papa.parse(csvOf(kind, records), { header: true, skipEmptyLines: true }).data
 
@@ -86,7 +87,7 @@ test('a pack bought before the range is listed with the treatments that used it,
     { productBatch: 'L77', supplier: 'Farm shop' },
   ])
   expect(rowsOf('medicines', records)).toMatchObject([{ purchased: '2025-09-01' }])
-  expect(registerGaps(records, context, formatsFor('en-US', 'metric'))).toEqual([
+  expect(finished(registerGaps(records, context, formatsFor('en-US', 'metric')))).toEqual([
     { column: 'supplierAddress', records: ['Sep 1, 2025 Apivar'] },
   ])
 })
@@ -106,16 +107,18 @@ test('notes stay text in a CSV and in a PDF', () => {
     { notes: `\u200B${notes[1]}`, miteCount: '' },
     { notes: `\u200B${notes[2]}` },
   ])
-  const sections = [{ title: '', table: REPORTS.inspections.table(records, context) }]
+  const sections = [{ title: '', table: finished(REPORTS.inspections.table(records, context)) }]
   const html = printableHtml(
-    toPrintable({
-      title: '',
-      language: 'en',
-      intro: [],
-      sections,
-      header: String,
-      formats: formatsFor('en', 'metric'),
-    }),
+    finished(
+      toPrintable({
+        title: '',
+        language: 'en',
+        intro: [],
+        sections,
+        header: String,
+        formats: formatsFor('en', 'metric'),
+      }),
+    ),
   )
   expect(html).toContain('&lt;img src=x&gt;')
 })
@@ -148,10 +151,12 @@ test('money is written in whole units of its currency, and a loss stays a number
 
 test('a PDF writes dates the keeper’s way, and money with all its decimals', () => {
   const sale = { at: '2026-06-02', qty: 3, unitPrice: 650, cost: 0, currency: 'EUR' }
-  const table = REPORTS.sales.table([record('sale', { ...sale, customer: '2026-01-31' })], context)
+  const table = finished(
+    REPORTS.sales.table([record('sale', { ...sale, customer: '2026-01-31' })], context),
+  )
   const formats = formatsFor('de', 'metric')
   const pages = { title: '', language: 'de', intro: [], header: String, formats }
-  const html = printableHtml(toPrintable({ ...pages, sections: [{ title: '', table }] }))
+  const html = printableHtml(finished(toPrintable({ ...pages, sections: [{ title: '', table }] })))
   const cells = [...html.matchAll(/<td[^>]*>([^<]+)/g)].map(([, text]) => text)
   expect(cells).toEqual([
     ...['02.06.2026', '2026-01-31', '3', 'EUR', '6,50', '19,50', '0,00', '19,50'],

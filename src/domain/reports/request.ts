@@ -1,6 +1,8 @@
 import { z } from 'zod'
 import { findLiveHive, type HiveRecord } from '../hives/hiveIndex'
+import { groupedInSteps } from '../lists/grouping'
 import { compareNames } from '../lists/naturalOrder'
+import type { Steps } from '../lists/steps'
 import { lastChangedAt } from '../records/merge'
 import type { Units } from '../records/settings'
 import { dayField } from '../records/fields'
@@ -75,13 +77,18 @@ export function placeOf(
 }
 
 /** Rows of one moment, such as a whole apiary treated in a day, follow their apiary's and hive's names. */
-export function oldestFirst<T extends object>(
+export function* oldestFirst<T extends object>(
   items: readonly T[],
   timeOf: (item: T) => string,
-): T[] {
+): Steps<T[]> {
   const placeName = ({ apiary, hive }: Partial<Place>): string => `${apiary} ${hive}`
-  return items
-    .map(item => ({ item, time: Date.parse(timeOf(item)) }))
-    .sort((a, b) => a.time - b.time || compareNames(placeName(a.item), placeName(b.item)))
-    .map(({ item }) => item)
+  const byTime = yield* groupedInSteps(items, item => String(Date.parse(timeOf(item))))
+  const moments = [...byTime].map(([time, group]) => ({ time: Number(time), group }))
+  const sorted: T[] = []
+  for (const { group } of moments.sort((a, b) => a.time - b.time)) {
+    const named = group.map(item => ({ item, name: placeName(item) }))
+    for (const { item } of named.sort((a, b) => compareNames(a.name, b.name))) sorted.push(item)
+    if (group.length > 1) yield sorted.length / items.length
+  }
+  return sorted
 }

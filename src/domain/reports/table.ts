@@ -1,3 +1,5 @@
+import { mapInSteps, type Steps } from '../lists/steps'
+
 /** Money, which is printed with all of its currency's decimals. */
 export interface Amount {
   amount: number
@@ -25,8 +27,8 @@ export interface Table {
   totals?: Cell[][]
 }
 
-export function tabulate<Row>(columns: Column<Row>[], rows: readonly Row[]): Table {
-  const cells = rows.map(row => columns.map(({ value }) => value(row)))
+export function* tabulate<Row>(columns: Column<Row>[], rows: readonly Row[]): Steps<Table> {
+  const cells = yield* mapInSteps(rows, row => columns.map(({ value }) => value(row)))
   const isEmpty = (index: number): boolean => cells.every(row => (row[index] ?? '') === '')
   return {
     columns: columns.map((column, index) =>

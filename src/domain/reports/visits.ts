@@ -1,3 +1,4 @@
+import { mapInSteps, within, type Steps } from '../lists/steps'
 import { localTimeOf } from '../time/days'
 import type { Placed } from '../work/place'
 import { inRange, inScope, oldestFirst, placeOf, type Place, type ReportContext } from './request'
@@ -6,16 +7,16 @@ import { tabulate, type Cell, type Column, type Table } from './table'
 type Located = Place & { local: string }
 
 /** What happened within the range, oldest first, with its place and local time. */
-export function visitRows<T extends Placed & { at: string }>(
+export function* visitRows<T extends Placed & { at: string }>(
   visits: readonly T[],
   context: ReportContext,
-): (T & Located)[] {
-  const rows = visits.flatMap(visit => {
+): Steps<(T & Located)[]> {
+  const rows = yield* mapInSteps(visits, visit => {
     const local = localTimeOf(visit.at)
     const listed = inRange(context, local.slice(0, 10)) && inScope(context, visit, visit.at)
     return listed ? [{ ...visit, ...placeOf(context, visit, visit.at), local }] : []
   })
-  return oldestFirst(rows, ({ at }) => at)
+  return yield* oldestFirst(rows.flat(), ({ at }) => at)
 }
 
 export const WHEN_AND_WHERE: Column<Located>[] = [
@@ -32,11 +33,11 @@ export interface VisitTable extends Table {
   moments: readonly Moment[]
 }
 
-export function tabulateVisits<Row extends Moment>(
+export function* tabulateVisits<Row extends Moment>(
   columns: Column<Row>[],
   rows: readonly Row[],
-): VisitTable {
-  return { ...tabulate(columns, rows), moments: rows }
+): Steps<VisitTable> {
+  return { ...(yield* tabulate(columns, rows)), moments: rows }
 }
 
 /** Joins the tables of different hives, so that their rows can be put in order a day at a time. */
@@ -57,11 +58,13 @@ export class VisitsByDay {
     })
   }
 
-  days(): string[] {
-    return [...this.byDay.keys()].sort()
-  }
-
-  rowsOn(day: string): Cell[][] {
-    return oldestFirst(this.byDay.get(day) ?? [], ({ at }) => at).map(({ cells }) => cells)
+  *rows(): Steps<Cell[][]> {
+    const rows: Cell[][] = []
+    const days = [...this.byDay.keys()].sort()
+    for (const [done, day] of days.entries()) {
+      const steps = oldestFirst(this.byDay.get(day) ?? [], ({ at }) => at)
+      for (const { cells } of yield* within(done / days.length, steps)) rows.push(cells)
+    }
+    return rows
   }
 }

@@ -1,6 +1,7 @@
 import { fromMetric, unitSymbol } from '../display/units'
 import { mitesPer100 } from '../inspection/score'
 import { groupedBy } from '../lists/grouping'
+import type { Steps } from '../lists/steps'
 import { liveOfType, type AnyRecord } from '../records/record'
 import { isJobKind, type Action } from '../records/work'
 import { dayOf } from '../time/days'
@@ -37,13 +38,16 @@ function entriesOf(records: readonly AnyRecord[], { words, units }: ReportContex
   return [...work, ...jobs]
 }
 
-export function workTable(records: readonly AnyRecord[], context: ReportContext): VisitTable {
+export function* workTable(
+  records: readonly AnyRecord[],
+  context: ReportContext,
+): Steps<VisitTable> {
   const { words, hiveIndex } = context
   const hive = (id?: string | null): string | undefined =>
     hiveIndex.hiveById.get(id ?? '')?.data.name
   const apiary = (id?: string | null): string | undefined =>
     hiveIndex.apiaryById.get(id ?? '')?.data.name
-  const rows = visitRows(entriesOf(records, context), context)
+  const rows = yield* visitRows(entriesOf(records, context), context)
   const columns: Column<(typeof rows)[number]>[] = [
     ...WHEN_AND_WHERE,
     { key: 'work.what', value: row => row.what },
@@ -65,7 +69,7 @@ export function workTable(records: readonly AnyRecord[], context: ReportContext)
     { key: 'job.done', value: row => row.doneAt && dayOf(row.doneAt), dated: true },
     { key: 'notes', value: row => row.notes },
   ]
-  return tabulateVisits(
+  return yield* tabulateVisits(
     columns.map(column => ({ ...column, sparse: true })),
     rows,
   )

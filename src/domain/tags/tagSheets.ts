@@ -2,6 +2,7 @@ import { markup, type Markup } from '../documents/html'
 import type { Printable } from '../documents/printable'
 import { qrMarkup } from '../documents/qr'
 import { onSheets, type SheetName } from '../documents/sheets'
+import { mapInSteps, type Steps } from '../lists/steps'
 import { printedTagCode } from './tagCode'
 import type { HiveRecord } from '../hives/hiveIndex'
 
@@ -32,11 +33,11 @@ function tagOf({ data: { name, qrCode } }: HiveRecord, apiaryName: string): Mark
     <div class="code">${printedTagCode(qrCode)}</div></div></div>`
 }
 
-export function tagSheets(
+export function* tagSheets(
   sheet: TagSheet,
   hives: readonly HiveRecord[],
   { apiaryName, ...document }: Pick<Printable, 'title' | 'language'> & { apiaryName: string },
-): Printable {
-  const tags = hives.map(hive => tagOf(hive, apiaryName))
+): Steps<Printable> {
+  const tags = yield* mapInSteps(hives, hive => tagOf(hive, apiaryName), 1)
   return onSheets(sheet, tags, { ...document, css: CSS })
 }

@@ -1,10 +1,9 @@
 import {
-  accountDataSchema,
   accountStatusSchema,
-  type AccountData,
   type AccountStatus,
   type PasswordChange,
 } from '@/domain/account/account'
+import { parseJson } from '../storage/keyValue'
 import { command, request, type Http } from './http'
 
 // Ten seasons of records are tens of megabytes.
@@ -14,11 +13,15 @@ export function changePassword(http: Http, data: PasswordChange): Promise<void> 
   return command(http, { method: 'POST', url: '/account/password', data })
 }
 
-export function fetchAccountData(http: Http): Promise<AccountData> {
-  return request(http, accountDataSchema, {
-    url: '/account/data',
+/** As JSON text, unparsed and unchecked. */
+export async function fetchAccountData(http: Http): Promise<string> {
+  const { data } = await http.get<string>('/account/data', {
     timeout: WHOLE_ACCOUNT_DEADLINE_MS,
+    responseType: 'text',
+    // A refusal must be parsed, for its code.
+    transformResponse: (text: string, _, status) => (status === 200 ? text : parseJson(text)),
   })
+  return data
 }
 
 export function eraseAccount(http: Http, password: string): Promise<void> {

@@ -14,6 +14,7 @@ import { createSyncApi } from '../api/sync'
 import { Uploader } from '../attachments/uploader'
 import { hiveIndexOf } from '../logbook/coreRecords'
 import { exchange } from '../sync/exchange'
+import { finished } from '@/domain/lists/steps'
 import { packDownload } from './packDownload'
 
 const [orchard, hill] = [anApiary(), anApiary({ name: 'Hill, "top"' })]
@@ -92,14 +93,14 @@ async function csvOf(device, language, units) {
       .replace(/{{(\w+)}}/, (_, name) => unitSymbol(quantities[name], units))
   const state = device.logbook.state.getState()
   const places = { hiveIndex: hiveIndexOf(state), summaries: state.summaries }
-  const table = inspectionsTable(await device.all(), {
+  const steps = inspectionsTable(await device.all(), {
     from: '2000-01-01',
     to: '2999-01-01',
     units,
     words,
     ...places,
   })
-  return toCsv(table, key => words(`reports.column.${key}`))
+  return toCsv(finished(steps), key => words(`reports.column.${key}`))
 }
 
 describe.each(Object.keys(LANGUAGES))('the inspections report in %s', language => {
@@ -141,6 +142,7 @@ describe('"Download my data"', () => {
     const lacking = await packDownload(
       createHttp(from.url, old.token),
       async zip => parts.push(zip),
+      () => {},
       1,
     )
     expect(lacking).toBe(1)

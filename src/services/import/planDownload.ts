@@ -2,8 +2,9 @@ import type { Plan } from '@/domain/billing/plans'
 import { activeHives, indexHives } from '@/domain/hives/hiveIndex'
 import { inNumberingOrder, isServerIssued, photoPath, recordIn } from '@/domain/import/download'
 import { pastTheCap } from '@/domain/import/homes'
-import { groupedBy } from '@/domain/lists/grouping'
+import { groupedInSteps } from '@/domain/lists/grouping'
 import { sortByName } from '@/domain/lists/naturalOrder'
+import { mapInSteps } from '@/domain/lists/steps'
 import { liveOfType, recordKey, type AnyRecord, type RecordOf } from '@/domain/records/record'
 import type { RecordType } from '@/domain/records/registry'
 import { hiveIndexOf, settingsRecordOf } from '../logbook/coreRecords'
@@ -13,7 +14,7 @@ import type { PhotoFiles } from '../storage/photoFiles'
 import { editedRecord, newRecord } from '../writes/recordWrites'
 import type { ImportPlan } from './importPlan'
 import type { Download } from './openFile'
-import { pacedMap, pacer, type OnProgress } from '../pacing'
+import { between, pace, paced, type OnProgress } from '../pacing'
 
 export interface DownloadPlan extends ImportPlan {
   /** The start of each entry that this app cannot read, which gives its type and id. */
@@ -28,9 +29,8 @@ async function lacking(
 ): Promise<AnyRecord[]> {
   const partitions = new Map([
     [CORE_PARTITION, [] as AnyRecord[]],
-    ...groupedBy(records, partitionOf),
+    ...(await paced(groupedInSteps(records, partitionOf))),
   ])
-  const pace = pacer(onProgress)
   const found: AnyRecord[][] = []
   for (const [name, wanted] of partitions) {
     const held = new Map((await logbook.read([name])).map(record => [recordKey(record), record]))
@@ -40,7 +40,7 @@ async function lacking(
       const { type, id, data } = record as RecordOf<RecordType>
       return after.deletedAt && !record.deletedAt ? newRecord(type, data, { id, after }) : []
     })
-    await pace(found.push(missing) / partitions.size)
+    await pace(onProgress, found.push(missing) / partitions.size)
   }
   return found.flat()
 }
@@ -60,10 +60,11 @@ export async function planDownload(
   plan: Plan,
   onProgress: OnProgress,
 ): Promise<DownloadPlan> {
-  const read = await pacedMap(entries, recordIn, share => onProgress(share / 2))
+  const read = await paced(mapInSteps(entries, recordIn), between(0, 0.5, onProgress))
   const file = read.filter(record => record !== null)
   const records = file.filter(record => !isServerIssued(record))
-  const missing = await lacking(logbook, records, share => onProgress(0.5 + share / 2))
+  const missing = await lacking(logbook, records, between(0.5, 1, onProgress))
+  await pace()
 
   const inFile = indexHives(records)
   const added = new Set(liveOfType(missing, 'hive').map(({ id }) => id))
@@ -83,6 +84,9 @@ export async function planDownload(
     const bytes = files[photoPath(id)]
     if (bytes && !(await photos.formPartOf(id))) photoFiles.set(id, bytes)
   }
+  await pace()
+  const inOrder = [...filledSettings(logbook, records), ...inNumberingOrder(missing, file)]
+  const writes = await paced(mapInSteps(inOrder, record => () => withinCap(record)))
   const liveCount = (some: AnyRecord[]): number => some.filter(({ deletedAt }) => !deletedAt).length
   return {
     // A later part of a large download adds only photo files.
@@ -96,9 +100,7 @@ export async function planDownload(
       const fresh = hives.filter(({ id }) => added.has(id))
       return fresh.map(({ id, data }) => ({ name: data.name, apiary, capped: capped.has(id) }))
     }),
-    writes: [...filledSettings(logbook, records), ...inNumberingOrder(missing, file)].map(
-      record => () => withinCap(record),
-    ),
+    writes,
     photoFiles,
   }
 }

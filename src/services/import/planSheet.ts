@@ -1,10 +1,11 @@
 import type { Plan } from '@/domain/billing/plans'
 import { isOwnReport } from '@/domain/import/columns'
-import { missingEntries, type Entry } from '@/domain/import/entries'
+import { missingEntries } from '@/domain/import/entries'
 import { findHomes, pastTheCap, type HiveHome, type Placing } from '@/domain/import/homes'
 import type { Table } from '@/domain/import/table'
 import { visitReader, type Reading, type UnreadRow, type Visit } from '@/domain/import/visits'
 import type { OwnWords } from '@/domain/import/words/ownWords'
+import { eachInSteps } from '@/domain/lists/steps'
 import type { Hive } from '@/domain/records/hive'
 import type { AnyRecord } from '@/domain/records/record'
 import { hiveIndexOf } from '../logbook/coreRecords'
@@ -13,7 +14,7 @@ import { hivePartition } from '../logbook/partitionNames'
 import { newApiary, newHives } from '../writes/hiveWrites'
 import { newRecord } from '../writes/recordWrites'
 import type { ImportPlan } from './importPlan'
-import { pacedMap, pacer, type OnProgress } from '../pacing'
+import { between, pace, paced, type OnProgress } from '../pacing'
 
 export interface SheetRequest extends Omit<Reading, 'now'>, Placing {
   table: Table
@@ -44,21 +45,33 @@ export async function planSheet(
 ): Promise<SheetPlan> {
   const { table, own, plan } = request
   const read = visitReader(table, { ...request, now: Date.now() }, own)
-  const rows = await pacedMap(table.rows, read, share => onProgress(share / 2))
-  const visits = rows.filter(row => 'at' in row)
+  const visits: Visit[] = []
+  const unread: UnreadRow[] = []
+  let span: SheetPlan['span']
+  const reading = eachInSteps(table.rows, row => {
+    const visit = read(row)
+    if ('cause' in visit) return unread.push(visit)
+    span = [Math.min(span?.[0] ?? Infinity, visit.at), Math.max(span?.[1] ?? -Infinity, visit.at)]
+    return visits.push(visit)
+  })
+  await paced(reading, between(0, 0.5, onProgress))
   const state = logbook.state.getState()
   const hiveIndex = hiveIndexOf(state)
-  const homes = findHomes(visits, { hiveIndex, summaries: state.summaries }, request)
+  const homes = await paced(findHomes(visits, { hiveIndex, summaries: state.summaries }, request))
 
   const isOwn = isOwnReport(table, own)
-  const pace = pacer(onProgress)
-  const missing: Entry[][] = []
+  const writes: ImportPlan['writes'] = []
+  const counts = { rows: 0, inspection: 0, action: 0, weather: 0 }
   for (const [done, home] of homes.entries()) {
     const history = home.isNew ? [] : await logbook.read([hivePartition(home.id)])
     for (const entries of missingEntries(home.visits, home.id, history, isOwn)) {
-      if (entries.length > 0) missing.push(entries)
+      if (entries.length > 0) counts.rows++
+      for (const { type, id, data } of entries) {
+        counts[type]++
+        writes.push(() => newRecord(type, data, { id }))
+      }
     }
-    await pace(0.5 + done / homes.length / 2)
+    await pace(onProgress, 0.5 + done / homes.length / 2)
   }
 
   // The hives that were visited last are those that stay active.
@@ -76,20 +89,14 @@ export async function planSheet(
   const apiaries = new Map(
     added.flatMap(({ apiary }) => (apiary.isNew ? [[apiary.id, apiary.name]] : [])),
   )
-  const entries = missing.flat()
-  const countOf = (wanted: string): number => entries.filter(({ type }) => type === wanted).length
-  const times = visits.map(({ at }) => at)
 
   return {
-    count: missing.length,
-    known: visits.length - missing.length,
-    inspections: countOf('inspection'),
-    actions: countOf('action'),
-    span:
-      times.length > 0
-        ? [times.reduce((a, b) => Math.min(a, b)), times.reduce((a, b) => Math.max(a, b))]
-        : undefined,
-    unread: rows.filter(row => 'cause' in row),
+    count: counts.rows,
+    known: visits.length - counts.rows,
+    inspections: counts.inspection,
+    actions: counts.action,
+    span,
+    unread,
     hasNamesakes: homes.some(({ hasNamesake }) => hasNamesake),
     newHives: added.map(({ id, name, apiary }) => ({
       name,
@@ -105,11 +112,7 @@ export async function planSheet(
         home => () =>
           hiveRecord(home, isDead(home) ? 'dead' : capped.has(home.id) ? 'archived' : 'active'),
       ),
-      ...entries.map(
-        ({ type, id, data }) =>
-          () =>
-            newRecord(type, data, { id }),
-      ),
+      ...writes,
     ],
   }
 }

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit'
+import { mapInSteps } from '@/domain/lists/steps'
 import { liveOfType, recordKey, type AnyRecord, type RecordOf } from '@/domain/records/record'
 import type { RecordType } from '@/domain/records/registry'
 import { forgetPhotoFile } from '../attachments/photoCache'
@@ -8,7 +9,7 @@ import type { PhotoFiles } from '../storage/photoFiles'
 import { deletedRecord } from '../writes/recordWrites'
 import type { ImportPlan } from './importPlan'
 import { forgetImport, importedKeys, noteImport, openJournal, type PastImport } from './journal'
-import { pacedMap, type OnProgress } from '../pacing'
+import { paced, type OnProgress } from '../pacing'
 
 interface Stores {
   logbook: Logbook
@@ -30,13 +31,7 @@ async function saveInSteps(
   for (let done = 0; done < writes.length; done += RECORDS_PER_SAVE) {
     onProgress(done / writes.length)
     const step = writes.slice(done, done + RECORDS_PER_SAVE)
-    await save(
-      await pacedMap(
-        step,
-        write => write(),
-        () => {},
-      ),
-    )
+    await save(await paced(mapInSteps(step, write => write())))
   }
 }
 

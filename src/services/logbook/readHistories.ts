@@ -9,7 +9,7 @@ const HIVES_PER_READ = 20
 export async function digestHistories<T>(
   logbook: Logbook,
   types: readonly string[],
-  digest: (records: AnyRecord[]) => T,
+  digest: (records: AnyRecord[]) => T | Promise<T>,
   onProgress?: (share: number) => void,
 ): Promise<T[]> {
   const names = types.length > 0 ? logbook.partitionNames().filter(hiveOfPartition) : []
@@ -17,7 +17,7 @@ export async function digestHistories<T>(
   for (let done = 0; done < names.length; done += HIVES_PER_READ) {
     onProgress?.(done / names.length)
     const records = await logbook.read(names.slice(done, done + HIVES_PER_READ))
-    parts.push(digest(records.filter(({ type }) => types.includes(type))))
+    parts.push(await digest(records.filter(({ type }) => types.includes(type))))
   }
   return parts
 }

@@ -1,19 +1,22 @@
 import type { Formats } from '@/domain/display/formats'
+import { joinedBytes } from '@/domain/documents/bytes'
+import type { Steps } from '@/domain/lists/steps'
 import type { Settings } from '@/domain/records/settings'
 import { toPrintable } from '@/domain/reports/files'
 import { REPORTS } from '@/domain/reports/kinds'
 import { registerGaps, type Gap } from '@/domain/reports/register'
 import type { ReportContext, ReportRequest } from '@/domain/reports/request'
+import type { Table } from '@/domain/reports/table'
 import { unitSymbol } from '@/domain/display/units'
 import { i18n } from '@/lib/i18n'
 import { sharePdf, shareFile } from '../device/documents'
 import type { Logbook } from '../logbook/logbook'
 import { placesOf } from '../logbook/places'
-import { pacer } from '../pacing'
+import { between, paced } from '../pacing'
 import { readTable } from './readTable'
 
 const TABLE_SHARE = 0.75
-const ROWS_PER_STEP = 200
+const ROWS_PER_PART = 200
 
 export interface PreparedReport {
   rowCount: number
@@ -56,8 +59,11 @@ export async function prepareReport(
     words,
     ...placesOf(logbook.state.getState()),
   }
-  const { table: main, records = [] } = await readTable(logbook, request, context, share =>
-    onProgress(share * TABLE_SHARE),
+  const { table: main, records = [] } = await readTable(
+    logbook,
+    request,
+    context,
+    between(0, TABLE_SHARE, onProgress),
   )
   const { appendix } = REPORTS[kind]
 
@@ -72,36 +78,35 @@ export async function prepareReport(
   const name = [logbook.readOnly && words('reports.sample'), titleOf(kind), scope, from, to]
     .filter(Boolean)
     .join(' ')
-  const pdf = (): Promise<void> =>
-    sharePdf(
-      toPrintable({
-        title: name,
-        language: i18n.language,
-        intro: [
-          ...(logbook.readOnly ? [words('reports.sample')] : []),
-          ...(scope ? [scope] : []),
-          `${formats.shortDay(from)} – ${formats.shortDay(to)}`,
-          ...(isRegister ? [line('keeper', keeperName), line('keeperAddress', keeperAddress)] : []),
-        ],
-        sections: [
-          { title: titleOf(kind), table: main },
-          ...(appendix
-            ? [{ title: titleOf(appendix), table: REPORTS[appendix].table(records, context) }]
-            : []),
-        ],
-        header,
-        formats,
-      }),
-    )
-  const { csvLines, toCsv } = await import('@/domain/reports/csv')
-  async function csv(): Promise<void> {
-    const pace = pacer(share => onProgress(TABLE_SHARE + share * (1 - TABLE_SHARE)))
-    const parts = [toCsv({ ...main, rows: [] }, header)]
-    for (let done = 0; done < main.rows.length; done += ROWS_PER_STEP) {
-      parts.push(csvLines(main.rows.slice(done, done + ROWS_PER_STEP)))
-      await pace(done / main.rows.length)
+  async function pdf(): Promise<void> {
+    const sections = [{ title: titleOf(kind), table: main }]
+    if (appendix) {
+      const table = await paced<Table>(REPORTS[appendix].table(records, context))
+      sections.push({ title: titleOf(appendix), table })
     }
-    return shareFile(`${name}.csv`, 'text/csv', parts.join(''))
+    const intro = [
+      ...(logbook.readOnly ? [words('reports.sample')] : []),
+      ...(scope ? [scope] : []),
+      `${formats.shortDay(from)} – ${formats.shortDay(to)}`,
+      ...(isRegister ? [line('keeper', keeperName), line('keeperAddress', keeperAddress)] : []),
+    ]
+    const pages = { title: name, language: i18n.language, intro, sections, header, formats }
+    return sharePdf(await paced(toPrintable(pages)))
+  }
+  const { csvLines, toCsv } = await import('@/domain/reports/csv')
+  // Bytes, since making them of the whole text at once would freeze the screen.
+  function* csvParts(): Steps<Uint8Array[]> {
+    const utf8 = new TextEncoder()
+    const parts = [utf8.encode(toCsv({ ...main, rows: [] }, header))]
+    for (let done = 0; done < main.rows.length; done += ROWS_PER_PART) {
+      parts.push(utf8.encode(csvLines(main.rows.slice(done, done + ROWS_PER_PART))))
+      yield done / main.rows.length
+    }
+    return parts
+  }
+  async function csv(): Promise<void> {
+    const parts = await paced(csvParts(), between(TABLE_SHARE, 1, onProgress))
+    return shareFile(`${name}.csv`, 'text/csv', await paced(joinedBytes(parts)))
   }
   const unnamed = Object.entries({ keeper: keeperName, keeperAddress })
     .filter(([, value]) => !value && format === 'pdf')
@@ -109,7 +114,7 @@ export async function prepareReport(
 
   return {
     rowCount: main.rows.length,
-    gaps: isRegister ? [...unnamed, ...registerGaps(records, context, formats)] : [],
+    gaps: isRegister ? [...unnamed, ...(await paced(registerGaps(records, context, formats)))] : [],
     share: format === 'pdf' ? pdf : csv,
   }
 }

@@ -1,4 +1,5 @@
 import { aHive, aJob, anAction, anApiary, anInspection, daysAgo } from '@test/support/records'
+import { finished } from '@/domain/lists/steps'
 import { REPORTS } from '@/domain/reports/kinds'
 import { Logbook } from '../logbook/logbook'
 import { placesOf } from '../logbook/places'
@@ -28,7 +29,7 @@ test.each(['inspections', 'work'])(
 
     const { table } = await readTable(logbook, request, context, share => shares.push(share))
 
-    const whole = REPORTS[kind].table(records, context)
+    const whole = finished(REPORTS[kind].table(records, context))
     expect(table.rows.length).toBeGreaterThanOrEqual(130)
     expect(table.rows).toEqual(whole.rows)
     expect(printed(table)).toEqual(printed(whole))

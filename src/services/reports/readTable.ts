@@ -5,7 +5,7 @@ import type { Table } from '@/domain/reports/table'
 import { VisitsByDay } from '@/domain/reports/visits'
 import type { Logbook } from '../logbook/logbook'
 import { digestHistories } from '../logbook/readHistories'
-import { pacer, type OnProgress } from '../pacing'
+import { between, paced, type OnProgress } from '../pacing'
 import { collectRecords } from './collectRecords'
 
 const READING_SHARE = 0.8
@@ -20,21 +20,15 @@ export async function readTable(
   const report = REPORTS[request.kind]
   if (!report.ofVisits || request.hiveId) {
     const records = await collectRecords(logbook, request, onProgress)
-    return { table: report.table(records, context), records }
+    return { table: await paced<Table>(report.table(records, context)), records }
   }
   const visits = new VisitsByDay()
   await digestHistories(
     logbook,
     report.ofHives,
-    records => visits.add(report.table(records, context)),
-    share => onProgress(share * READING_SHARE),
+    async records => visits.add(await paced(report.table(records, context))),
+    between(0, READING_SHARE, onProgress),
   )
-  const pace = pacer(share => onProgress(READING_SHARE + share * (1 - READING_SHARE)))
-  const rows: Table['rows'] = []
-  const days = visits.days()
-  for (const [done, day] of days.entries()) {
-    for (const row of visits.rowsOn(day)) rows.push(row)
-    await pace(done / days.length)
-  }
+  const rows = await paced(visits.rows(), between(READING_SHARE, 1, onProgress))
   return { table: { columns: visits.columns, rows } }
 }

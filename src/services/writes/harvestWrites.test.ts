@@ -4,6 +4,7 @@ import { contentsOf, headingOf, isListed, warnedBatchIds } from '@/domain/harves
 import { startOfNext } from '@/domain/harvests/harvestForm'
 import { indexHives } from '@/domain/hives/hiveIndex'
 import { summarizeHive } from '@/domain/hives/summary'
+import { finished } from '@/domain/lists/steps'
 import { editedHarvest, newHarvests } from './harvestWrites'
 import { deletedRecord } from './recordWrites'
 
@@ -29,7 +30,7 @@ function harvested(values, history = []) {
     batchId: batch.id,
   }
   const context = { places: placesWith(history), history }
-  return newHarvests({ ...usual, ...values }, context, () => crypto.randomUUID()).records
+  return finished(newHarvests({ ...usual, ...values }, context, () => crypto.randomUUID())).records
 }
 const edited = (harvest, changes, history = []) =>
   editedHarvest(harvest, changes, { places: placesWith(history), history })

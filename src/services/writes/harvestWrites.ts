@@ -1,8 +1,10 @@
 import type { HarvestValues } from '@/domain/harvests/harvestForm'
 import { warningsOf } from '@/domain/harvests/warnings'
+import { groupedBy } from '@/domain/lists/grouping'
+import { mapInSteps, type Steps } from '@/domain/lists/steps'
 import type { Harvest } from '@/domain/records/harvests'
 import { changedFields } from '@/domain/records/merge'
-import type { AnyRecord, RecordOf } from '@/domain/records/record'
+import { liveOfType, type AnyRecord, type RecordOf } from '@/domain/records/record'
 import { apiaryNote, type Places } from '@/domain/work/place'
 import { editedRecord, newRecord } from './recordWrites'
 
@@ -21,14 +23,15 @@ function withWarnings(id: string, data: Harvest, history: readonly AnyRecord[]):
 }
 
 /** One harvest for each hive, with an even share of the weight, and their batch if it is new. */
-export function newHarvests(
+export function* newHarvests(
   { hiveIds, confirmed: _confirmed, ...values }: HarvestValues,
   { places, history }: HarvestContext,
   idFor: (key: string) => string,
-): { batchId: string; records: AnyRecord[] } {
+): Steps<{ batchId: string; records: AnyRecord[] }> {
   const { at } = values
   const batchId = values.batchId || idFor('batch')
-  const harvests = hiveIds.map(hiveId => {
+  const treatments = groupedBy(liveOfType(history, 'treatment'), ({ data }) => data.hiveId)
+  const harvests = yield* mapInSteps(hiveIds, hiveId => {
     const id = idFor(`harvest/${hiveId}`)
     const data = {
       ...values,
@@ -39,7 +42,7 @@ export function newHarvests(
       weightKg: values.weightKg / hiveIds.length,
       ...(hiveIds.length > 1 && { sharedAmong: hiveIds.length }),
     }
-    return newRecord('harvest', withWarnings(id, data, history), { id })
+    return newRecord('harvest', withWarnings(id, data, treatments.get(hiveId) ?? []), { id })
   })
   const batch = values.batchId ? [] : [newRecord('batch', { jarsFilled: 0, at }, { id: batchId })]
   return { batchId, records: [...batch, ...harvests] }

@@ -1,5 +1,6 @@
 import { summarizeHive } from '@/domain/hives/summary'
 import { indexHives } from '@/domain/hives/hiveIndex'
+import { finished } from '@/domain/lists/steps'
 import { liveOfType } from '@/domain/records/record'
 import { apiaryNameOf, apiaryNote, knownApiaryId } from '@/domain/work/place'
 import { queenYearOf } from '@/domain/work/queen'
@@ -40,7 +41,7 @@ function aKeeper(hiveData = {}) {
     const { data, error } = fill(typed, action)
     if (error) throw error
     const edit = action && { action, changes: data.work, photos: [] }
-    return liveOfType(save(savedWork(data, story(), () => undefined, edit)), 'action')[0]
+    return liveOfType(save(finished(savedWork(data, story(), () => undefined, edit))), 'action')[0]
   }
   return {
     id,
@@ -159,10 +160,12 @@ describe('effects', () => {
     const moving = ['Hive 1', 'Hive 1 (2)'].map(name => aHive(orchard, { name }))
     const hiveIndex = indexHives([orchard, heath, aHive(heath), ...moving])
     const move = { kind: 'moved', at: noon('05-01'), toApiaryId: heath.id }
-    const records = newActions(
-      moving.map(({ id }) => id),
-      move,
-      { hiveIndex, history: [] },
+    const records = finished(
+      newActions(
+        moving.map(({ id }) => id),
+        move,
+        { hiveIndex, history: [] },
+      ),
     )
     expect(liveOfType(records, 'hive').map(({ data }) => data.name)).toEqual([
       'Hive 1 (2)',

@@ -1,7 +1,8 @@
 import { photosOf } from '@/domain/attachments/photos'
-import { freeHiveName } from '@/domain/hives/hiveNames'
-import { activeHives, isActive, type HiveIndex, type HiveRecord } from '@/domain/hives/hiveIndex'
+import { nameGiver } from '@/domain/hives/hiveNames'
+import { activeHives, type HiveIndex, type HiveRecord } from '@/domain/hives/hiveIndex'
 import { groupedBy } from '@/domain/lists/grouping'
+import { mapInSteps, type Steps } from '@/domain/lists/steps'
 import type { Hive } from '@/domain/records/hive'
 import { liveOfType, type AnyRecord } from '@/domain/records/record'
 import { isJobKind, type Action, type Job } from '@/domain/records/work'
@@ -17,25 +18,33 @@ type Identity = Parameters<typeof newRecord>[2]
 /** The action comes first, then the hives and other moves that it changes. */
 type ActionWrite = [ActionRecord, ...AnyRecord[]]
 
+type FreeName = (apiaryId: string, name: string) => string
+
+/** Follows the hives as they arrive, so that no two in an apiary are given one name. */
+function freeNames(hiveIndex: HiveIndex): FreeName {
+  const givers = new Map<string, (name: string) => string>()
+  return (apiaryId, name) => {
+    const give =
+      givers.get(apiaryId) ??
+      nameGiver(activeHives(hiveIndex, apiaryId).map(({ data }) => data.name))
+    givers.set(apiaryId, give)
+    return give(name)
+  }
+}
+
 /** Each hive that is to be active gets a name that is free in its apiary. */
 function editedHives(
   edits: ReadonlyMap<string, Partial<Hive>>,
   hiveIndex: HiveIndex,
+  freeName = freeNames(hiveIndex),
 ): HiveRecord[] {
-  const records: HiveRecord[] = []
-  for (const [hiveId, changes] of edits) {
+  return [...edits].flatMap(([hiveId, changes]) => {
     const hive = hiveIndex.hiveById.get(hiveId)
-    if (!hive) continue
+    if (!hive) return []
     const { name, status, apiaryId } = { ...hive.data, ...changes }
-    const arrived = records.filter(other => isActive(other) && other.data.apiaryId === apiaryId)
-    const neighbours = status === 'active' ? [...activeHives(hiveIndex, apiaryId), ...arrived] : []
-    const free = freeHiveName(
-      name,
-      neighbours.map(({ data }) => data.name),
-    )
-    records.push(editedRecord(hive, free === name ? changes : { ...changes, name: free }))
-  }
-  return records
+    const free = status === 'active' ? freeName(apiaryId, name) : name
+    return editedRecord(hive, free === name ? changes : { ...changes, name: free })
+  })
 }
 
 /** The hives that are not where their latest move took them, put there. */
@@ -44,10 +53,14 @@ export function hivesSettled(places: Places): HiveRecord[] {
 }
 
 /** The records that follow from a change, and what it settles of the action itself. */
-function consequences(change: ActionChange, story: Story): [Partial<Action>, AnyRecord[]] {
+function consequences(
+  change: ActionChange,
+  story: Story,
+  freeName?: FreeName,
+): [Partial<Action>, AnyRecord[]] {
   const { hives, moveStarts } = effectsOf(change, story)
   const ownId = change.after?.id ?? ''
-  const records: AnyRecord[] = editedHives(hives, story.hiveIndex)
+  const records: AnyRecord[] = editedHives(hives, story.hiveIndex, freeName)
   for (const move of liveOfType(story.history, 'action')) {
     const fromApiaryId = moveStarts.get(move.id)
     if (fromApiaryId && move.id !== ownId) records.push(editedRecord(move, { fromApiaryId }))
@@ -55,32 +68,32 @@ function consequences(change: ActionChange, story: Story): [Partial<Action>, Any
   return [moveStarts.has(ownId) ? { fromApiaryId: moveStarts.get(ownId) } : {}, records]
 }
 
-export function newAction(data: Action, story: Story, identity?: Identity): ActionWrite {
+export function newAction(
+  data: Action,
+  story: Story,
+  identity?: Identity,
+  freeName?: FreeName,
+): ActionWrite {
   const after = newRecord('action', data, identity)
-  const [settled, others] = consequences({ after }, story)
+  const [settled, others] = consequences({ after }, story, freeName)
   return [{ ...after, data: { ...after.data, ...settled } }, ...others]
 }
 
 /** The same action on each hive. `story.history` holds the histories of them all. */
-export function newActions(
+export function* newActions(
   hiveIds: readonly string[],
   work: Omit<Action, 'hiveId'>,
   story: Story,
   idFor?: (hiveId: string) => string,
-): AnyRecord[] {
+): Steps<AnyRecord[]> {
   const histories = groupedBy(liveOfType(story.history, 'action'), ({ data }) => data.hiveId)
-  // Follows the hives as they arrive, so that no two are given one name.
-  const hivesByApiary = new Map(story.hiveIndex.hivesByApiary)
-  const hiveIndex = { ...story.hiveIndex, hivesByApiary }
-  return hiveIds.flatMap(hiveId => {
-    const history = histories.get(hiveId) ?? []
-    const records = newAction({ ...work, hiveId }, { hiveIndex, history }, { id: idFor?.(hiveId) })
-    for (const hive of liveOfType(records, 'hive')) {
-      const { apiaryId } = hive.data
-      hivesByApiary.set(apiaryId, [...(hivesByApiary.get(apiaryId) ?? []), hive])
-    }
-    return records
+  const { hiveIndex } = story
+  const freeName = freeNames(hiveIndex)
+  const writes = yield* mapInSteps(hiveIds, hiveId => {
+    const own = { hiveIndex, history: histories.get(hiveId) ?? [] }
+    return newAction({ ...work, hiveId }, own, { id: idFor?.(hiveId) }, freeName)
   })
+  return writes.flat()
 }
 
 export function editedAction(

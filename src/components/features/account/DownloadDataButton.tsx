@@ -7,6 +7,7 @@ import { useTranslation } from '@/hooks/useTranslation'
 import { useUnsyncedCount } from '@/hooks/useUnsyncedCount'
 import { shareFile } from '@/services/device/documents'
 import { logged } from '@/services/diagnostics/errorLog'
+import { Progress } from '../import/Progress'
 
 interface Outcome {
   shared: boolean
@@ -21,16 +22,19 @@ export function DownloadDataButton(): ReactElement {
   const unsynced = useUnsyncedCount()
   const { attempt, busy, failure } = useAttempt()
   const [outcome, setOutcome] = useState<Outcome | null>(null)
+  const [progress, setProgress] = useState(0)
 
   async function download(): Promise<void> {
     setOutcome(null)
+    setProgress(0)
     const { packDownload } = await import('../import/loaded')
     let shared = true
-    const photosLeftOut = await packDownload(http, async (zip, part) => {
+    async function share(zip: Uint8Array, part: number): Promise<void> {
       const name = `beekeeping-log-${today}${part > 1 ? `-${part}` : ''}.zip`
       const sharing = shareFile(name, 'application/zip', zip).then(() => true)
       shared = (await sharing.catch(logged('sharing a download', false))) && shared
-    })
+    }
+    const photosLeftOut = await packDownload(http, share, setProgress)
     setOutcome({ shared, leftOut: unsynced, photosLeftOut })
   }
 
@@ -44,6 +48,7 @@ export function DownloadDataButton(): ReactElement {
         busy={busy}
         onPress={() => attempt(download)}
       />
+      {busy && <Progress share={progress} />}
       {problem && <Banner tone="bad" text={problem} />}
       {outcome?.shared && outcome.leftOut > 0 && (
         <Banner tone="warning" text={t('account.notInDownload', { count: outcome.leftOut })} />

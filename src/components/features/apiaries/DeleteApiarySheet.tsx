@@ -7,6 +7,7 @@ import { useSave } from '@/hooks/useSave'
 import { useTranslation } from '@/hooks/useTranslation'
 import { deletedApiary } from '@/services/writes/apiaryDeletion'
 import { editedRecord } from '@/services/writes/recordWrites'
+import { paced } from '@/services/pacing'
 import { newActions } from '@/services/writes/workWrites'
 import { notifyFailure } from '@/stores/noticeStore'
 import { ArchiveWarning } from '../plans/ArchiveWarning'
@@ -38,7 +39,7 @@ export function DeleteApiarySheet({ apiary, onClose }: DeleteApiarySheetProps): 
     const move = { kind: 'moved', at: new Date().toISOString(), toApiaryId: chosenId } as const
     const hiveIds = chosenId ? hives.map(({ id }) => id) : []
     // A move made now follows all others, so no history is needed.
-    const moved = newActions(hiveIds, move, { hiveIndex, history: [] })
+    const moved = await paced(newActions(hiveIds, move, { hiveIndex, history: [] }))
     await save([...moved, deletedApiary(hiveIndex, apiary)], t('hiveDetail.deleted', { name }))
     router.dismissTo('/')
   }

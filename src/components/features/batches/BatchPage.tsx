@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native-paper'
 import {
   ActionRow,
@@ -31,7 +31,10 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const { hiveById } = useHiveIndex()
   const { mayUsePro } = usePlanGate()
   const { record, issued } = batch
-  const { contents, ...reading } = useBatchContents(record)
+  const { contents: read, ...reading } = useBatchContents(record)
+  // Reading, drawing the facts and drawing the rows are each a pause of their own.
+  const contents = useDeferredValue(read)
+  const harvests = useDeferredValue(contents)?.harvests ?? []
 
   function addHarvest(): void {
     if (mayUsePro('harvests')) router.push(`/harvests/add?batchId=${record.id}`)
@@ -63,10 +66,12 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
         </ActionRow>
       }
     >
-      {reading.status === 'loading' && <ActivityIndicator aria-label={t('common.loading')} />}
+      {!contents && reading.status !== 'unreadable' && (
+        <ActivityIndicator aria-label={t('common.loading')} />
+      )}
       <PartitionStatus partition={reading}>
         <PageList
-          items={contents?.harvests ?? []}
+          items={harvests}
           keyOf={({ id }) => id}
           renderItem={harvest => (
             <HarvestRow record={harvest} hiveName={hiveById.get(harvest.data.hiveId)?.data.name} />
@@ -80,13 +85,15 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
             )
           }
           empty={
-            <NothingYet icon="water-off-outline" title={t('batch.empty')}>
-              <DeleteButton
-                title={t('batch.deleteTitle')}
-                text={t('batch.deleteText')}
-                onConfirm={remove}
-              />
-            </NothingYet>
+            contents?.harvests.length === 0 ? (
+              <NothingYet icon="water-off-outline" title={t('batch.empty')}>
+                <DeleteButton
+                  title={t('batch.deleteTitle')}
+                  text={t('batch.deleteText')}
+                  onConfirm={remove}
+                />
+              </NothingYet>
+            ) : undefined
           }
         />
       </PartitionStatus>

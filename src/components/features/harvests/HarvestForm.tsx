@@ -26,6 +26,7 @@ import { useOverview } from '@/hooks/useSummaries'
 import { useToday } from '@/hooks/useToday'
 import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
+import { paced } from '@/services/pacing'
 import { editedHarvest, newHarvests } from '@/services/writes/harvestWrites'
 import { deletedRecord } from '@/services/writes/recordWrites'
 import { BatchEntry } from '../batches/BatchEntry'
@@ -84,7 +85,7 @@ export function HarvestForm(props: HarvestFormProps): ReactElement {
 
   async function submit(values: HarvestValues): Promise<void> {
     if (harvest) return store(editedHarvest(harvest, changesIn(values), { places, history }))
-    const { batchId, records } = newHarvests(values, { places, history }, idFor)
+    const { batchId, records } = await paced(newHarvests(values, { places, history }, idFor))
     await save(records)
     if (batchId === joining) goBack(`/batch/${batchId}`)
     else router.replace(`/batch/${batchId}`)

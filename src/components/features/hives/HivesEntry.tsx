@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react'
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react'
 import { useController, type FieldValues } from 'react-hook-form'
 import { Revealable, type EntryProps } from '@/components/forms'
 import { Button, FieldMessage, OptionRow, Sheet } from '@/components/ui'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { useTranslation } from '@/hooks/useTranslation'
+import { HiveOptions } from './HiveOptions'
 
 /** A field that holds the ids of some of `hives`. */
 export function HivesEntry<Typed extends FieldValues, Values>({
@@ -16,8 +17,15 @@ export function HivesEntry<Typed extends FieldValues, Values>({
   const { field, fieldState } = useController({ control, name })
   const chosen = new Set<string>(field.value)
   const all = hives.every(({ id }) => chosen.has(id))
-  const toggle = (id: string): void =>
-    field.onChange(chosen.has(id) ? [...chosen].filter(other => other !== id) : [...chosen, id])
+  // The same function at every drawing, so that a tap draws only its own row.
+  const latest = useRef(field)
+  useEffect(() => {
+    latest.current = field
+  })
+  const toggle = useCallback((id: string) => {
+    const ids: string[] = latest.current.value
+    latest.current.onChange(ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id])
+  }, [])
   return (
     <Revealable field={field}>
       <Button
@@ -39,15 +47,7 @@ export function HivesEntry<Typed extends FieldValues, Values>({
             checked={all}
             onPress={() => field.onChange(all ? [] : hives.map(({ id }) => id))}
           />
-          {hives.map(({ id, data }) => (
-            <OptionRow
-              key={id}
-              role="checkbox"
-              label={data.name}
-              checked={chosen.has(id)}
-              onPress={() => toggle(id)}
-            />
-          ))}
+          <HiveOptions hives={hives} chosen={chosen} onToggle={toggle} />
         </Sheet>
       )}
     </Revealable>

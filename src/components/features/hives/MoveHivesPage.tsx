@@ -10,6 +10,7 @@ import { useStableIds } from '@/hooks/useStableIds'
 import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
 import { hivePartition } from '@/services/logbook/partitionNames'
+import { paced } from '@/services/pacing'
 import { newActions } from '@/services/writes/workWrites'
 import { apiaryOptions } from '../apiaries/apiaryOptions'
 import { MomentEntry } from '../inspections/MomentEntry'
@@ -35,7 +36,7 @@ export function MoveHivesPage({ apiaryId: fromId }: { apiaryId: string }): React
     const movedBefore = hiveIds.filter(id => summaries.get(id)?.itinerary.moves)
     const history = await logbook.read(movedBefore.map(hivePartition))
     const move = { kind: 'moved', at, toApiaryId: apiaryId } as const
-    await save(newActions(hiveIds, move, { hiveIndex, history }, idFor))
+    await save(await paced(newActions(hiveIds, move, { hiveIndex, history }, idFor)))
     goBack(parent)
   }
 

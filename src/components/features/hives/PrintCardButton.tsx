@@ -8,6 +8,7 @@ import { useSession } from '@/hooks/useSession'
 import { useTranslation } from '@/hooks/useTranslation'
 import { useOutlook } from '@/hooks/useWarnings'
 import { sharePdf } from '@/services/device/documents'
+import { paced } from '@/services/pacing'
 import { notify, notifyFailure } from '@/stores/noticeStore'
 
 const loadCard = (): Promise<typeof import('@/lib/printedCard')> => import('@/lib/printedCard')
@@ -29,7 +30,8 @@ export function PrintCardButton(card: PrintCardButtonProps): ReactElement {
     if (!isComplete || stuck > 0)
       return notify({ failed: true, text: t(isComplete ? 'sync.stuck' : 'sync.exportLater') })
     const { printedCard } = await loadCard()
-    await sharePdf(printedCard({ ...card, outlook, t, formats, isSample: logbook.readOnly }))
+    const steps = printedCard({ ...card, outlook, t, formats, isSample: logbook.readOnly })
+    await sharePdf(await paced(steps))
   }
 
   return (

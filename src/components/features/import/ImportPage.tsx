@@ -12,6 +12,7 @@ import { dismissNotice } from '@/stores/noticeStore'
 import { IncompleteNotice } from '../sync/IncompleteNotice'
 import { DownloadPreview } from './DownloadPreview'
 import { PastImports } from './PastImports'
+import { Progress } from './Progress'
 import { SpreadsheetPreview } from './SpreadsheetPreview'
 
 interface Opened {
@@ -27,6 +28,7 @@ export function ImportPage(): ReactElement {
   // Until all records are here, there is no telling what a file would add.
   const isComplete = useLogbook(state => state.isComplete)
   const [opened, setOpened] = useState<Opened | RejectedFile | null>(null)
+  const [progress, setProgress] = useState<number | null>(null)
   // Every language is fetched while the keeper is still looking for the file.
   useEffect(() => void loadOwnWords().catch(logged('loading the languages', undefined)), [])
 
@@ -35,7 +37,10 @@ export function ImportPage(): ReactElement {
     dismissNotice()
     try {
       requireSize(file.size, FILE_BYTES_LIMIT)
-      setOpened({ file, encoding, content: await openFile(await file.read(), encoding) })
+      const content = await openFile(await file.read(), encoding, setProgress).finally(() =>
+        setProgress(null),
+      )
+      setOpened({ file, encoding, content })
     } catch (error) {
       if (!(error instanceof RejectedFile)) throw error
       setOpened(error)
@@ -67,6 +72,7 @@ export function ImportPage(): ReactElement {
       footer={
         <>
           {problem && !busy && <Banner tone="bad" text={problem} />}
+          {progress !== null && <Progress share={progress} />}
           <Button
             icon="folder-open-outline"
             label={t('import.choose')}

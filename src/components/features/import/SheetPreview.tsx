@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import { OptionRow, SectionTitle } from '@/components/ui'
-import { suggestColumns, withColumn, type Column } from '@/domain/import/columns'
+import { withColumn, type Column } from '@/domain/import/columns'
 import { doubtsOf, isSettled, readingOf, type Replies } from '@/domain/import/doubts'
 import type { Table } from '@/domain/import/table'
 import type { OwnWords } from '@/domain/import/words/ownWords'
@@ -9,7 +9,7 @@ import { usePlan } from '@/hooks/usePlan'
 import { useSession } from '@/hooks/useSession'
 import { useToday } from '@/hooks/useToday'
 import { useTranslation } from '@/hooks/useTranslation'
-import type { OnProgress } from '@/services/pacing'
+import { paced, type OnProgress } from '@/services/pacing'
 import { planSheet } from '@/services/import/planSheet'
 import { ColumnCard } from './ColumnCard'
 import { NewHives } from './NewHives'
@@ -21,6 +21,7 @@ import { useLongWork } from './useLongWork'
 interface SheetPreviewProps {
   source: Source
   table: Table
+  suggested: Column[]
   own: OwnWords
   above: ReactNode
   children: ReactNode
@@ -29,6 +30,7 @@ interface SheetPreviewProps {
 export function SheetPreview({
   source,
   table,
+  suggested,
   own,
   above,
   children,
@@ -38,33 +40,35 @@ export function SheetPreview({
   const { apiaries } = useHiveIndex()
   const plan = usePlan()
   const today = useToday()
-  const [columns, setColumns] = useState(() => suggestColumns(table, own))
+  const [columns, setColumns] = useState(suggested)
   const [replies, setReplies] = useState((): Replies => {
     const [only] = apiaries
     if (apiaries.length > 1) return {}
     return { apiary: { id: only?.id, name: only?.data.name ?? t('reports.column.apiary') } }
   })
-  const doubts = useMemo(() => doubtsOf(table, columns, today), [table, columns, today])
+  const doubting = useMemo(() => paced(doubtsOf(table, columns, today)), [table, columns, today])
+  const { result: doubts } = useLongWork(useCallback(() => doubting, [doubting]))
   const planning = useLongWork(
     useCallback(
-      (onProgress: OnProgress) =>
+      async (onProgress: OnProgress) =>
         planSheet(
           logbook,
-          { table, own, plan, columns, ...readingOf(doubts, replies, today) },
+          { table, own, plan, columns, ...readingOf(await doubting, replies, today) },
           onProgress,
         ),
-      [logbook, table, own, plan, columns, today, doubts, replies],
+      [logbook, table, own, plan, columns, today, doubting, replies],
     ),
   )
   const { result } = planning
-  const settled = isSettled(doubts, replies)
+  // Nothing can be imported before the plan is made, and that waits for the doubts.
+  const settled = !doubts || isSettled(doubts, replies)
   const reply = (given: Replies): void => setReplies({ ...replies, ...given })
   const change = useCallback((column: Column) => setColumns(all => withColumn(all, column)), [])
 
   return (
     <PreviewPage source={source} unit="rows" planning={planning} waiting={!settled}>
       {above}
-      <Questions doubts={doubts} replies={replies} onReply={reply} onColumn={change} />
+      {doubts && <Questions doubts={doubts} replies={replies} onReply={reply} onColumn={change} />}
       {result && <SheetSummary plan={result} settled={settled} />}
       {result && <NewHives hives={result.newHives} />}
       {result?.hasNamesakes && (

@@ -52,6 +52,7 @@ export function SpreadsheetPreview({
       key={index}
       source={{ ...source, sheet: sheetChoice ? chosen.name : null }}
       table={chosen.table}
+      suggested={chosen.columns}
       own={own}
       above={sheetChoice}
     >

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { ProgressBar } from 'react-native-paper'
-import { View } from 'react-native'
 import { ChoiceEntry, DayEntry, FormScroll, useSchemaForm } from '@/components/forms'
 import { AppText, Banner, Button, Page } from '@/components/ui'
 import { addDays } from '@/domain/time/days'
@@ -9,6 +7,7 @@ import { reportRequestSchema } from '@/domain/reports/request'
 import { useReportExport } from '@/hooks/useReportExport'
 import { useToday } from '@/hooks/useToday'
 import { useTranslation } from '@/hooks/useTranslation'
+import { Progress } from '../import/Progress'
 import { GapsSheet } from './GapsSheet'
 import { ScopeFields } from './ScopeFields'
 
@@ -32,11 +31,7 @@ export function ReportsPage(): ReactElement {
   const footer = (
     <>
       {stage.name === 'stopped' && <Banner tone="bad" text={stage.reason} />}
-      {stage.name === 'working' && (
-        <View>
-          <ProgressBar aria-label={t('common.loading')} animatedValue={stage.progress} />
-        </View>
-      )}
+      {stage.name === 'working' && <Progress share={stage.progress} />}
       <Button
         label={t('reports.export')}
         busy={stage.name === 'working'}

@@ -7,6 +7,7 @@ import { useAttempt } from '@/hooks/useAttempt'
 import { useSettings } from '@/hooks/useSettings'
 import { useTranslation } from '@/hooks/useTranslation'
 import { sharePdf } from '@/services/device/documents'
+import { paced } from '@/services/pacing'
 
 interface PrintTagsSheetProps {
   apiary: ApiaryRecord
@@ -23,7 +24,8 @@ export function PrintTagsSheet({ apiary, hives, onClose }: PrintTagsSheetProps):
   async function print(): Promise<void> {
     const apiaryName = apiary.data.name
     const title = t('tags.fileName', { apiary: apiaryName })
-    await sharePdf(tagSheets(sheet, sortByName(hives), { apiaryName, title, language }))
+    const steps = tagSheets(sheet, sortByName(hives), { apiaryName, title, language })
+    await sharePdf(await paced(steps))
     onClose()
   }
 

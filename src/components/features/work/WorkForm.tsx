@@ -5,6 +5,7 @@ import { FormPage, NotesEntry, useEditForm } from '@/components/forms'
 import { AppText, DeleteButton } from '@/components/ui'
 import { photosOf } from '@/domain/attachments/photos'
 import { formPhotoOf } from '@/domain/inspection/visitFields'
+import { finished, type Steps } from '@/domain/lists/steps'
 import type { AnyRecord } from '@/domain/records/record'
 import type { ActionRecord } from '@/domain/work/actions'
 import { hivesGained } from '@/domain/work/effects'
@@ -22,6 +23,7 @@ import { useSettings } from '@/hooks/useSettings'
 import { useStableIds } from '@/hooks/useStableIds'
 import { useTranslation } from '@/hooks/useTranslation'
 import { goBack } from '@/lib/navigation'
+import { paced } from '@/services/pacing'
 import { savedWork } from '@/services/writes/workFormWrites'
 import { deletedAction } from '@/services/writes/workWrites'
 import { HivesEntry } from '../hives/HivesEntry'
@@ -60,7 +62,7 @@ export function WorkForm({ hives, history, action, parent }: WorkFormProps): Rea
   const kind = useWatch({ control, name: 'kind' })
   const keepPhotos = usePhotosUntilSaved(form, photos)
 
-  function recordsOf(values: WorkValues): AnyRecord[] {
+  function recordsOf(values: WorkValues): Steps<AnyRecord[]> {
     const edit = action && { action, photos, changes: changesIn(values, ({ work }) => work) }
     return savedWork(values, source, idFor, edit)
   }
@@ -70,7 +72,7 @@ export function WorkForm({ hives, history, action, parent }: WorkFormProps): Rea
   }
   async function submit(values: WorkValues): Promise<void> {
     keepPhotos()
-    await save(recordsOf(values))
+    await save(await paced(recordsOf(values)))
     goBack(parent)
   }
   async function remove(stored: ActionRecord): Promise<void> {
@@ -86,7 +88,7 @@ export function WorkForm({ hives, history, action, parent }: WorkFormProps): Rea
       title={t(action ? 'work.edit' : 'work.record')}
       parent={parent}
       form={form}
-      allows={values => hives.length > 1 || fitsPlan(recordsOf(values))}
+      allows={values => hives.length > 1 || fitsPlan(finished(recordsOf(values)))}
       onSubmit={submit}
     >
       {hives.length > 1 ? (
