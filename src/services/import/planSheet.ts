@@ -86,6 +86,7 @@ export async function planSheet(
     hiveIndex,
     plan,
   )
+  await pace()
   const apiaries = new Map(
     added.flatMap(({ apiary }) => (apiary.isNew ? [[apiary.id, apiary.name]] : [])),
   )

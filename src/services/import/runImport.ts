@@ -16,7 +16,7 @@ interface Stores {
   photos: PhotoFiles
 }
 
-const RECORDS_PER_SAVE = 2000
+const RECORDS_PER_SAVE = 1000
 /** These follow from other records, so they are no reason to keep a hive. */
 const DERIVED_TYPES = ['weather', 'analysis']
 
