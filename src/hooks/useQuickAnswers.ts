@@ -35,7 +35,7 @@ function useEntry(hiveId: string): Entry | null {
   const openDay = useClockStore(({ now }) => openEntryDay(summary, now))
   const day = useQuickLog(({ drafts }) => (drafts[hiveId] ? drafts[hiveId].addsTo : openDay))
   const [history] = usePartitions(day ? [hivePartition(hiveId)] : []).contents
-  return day ? entryOn(history ?? [], day) : null
+  return day ? entryOn(history ?? [], day, summary?.work.emptiedAt) : null
 }
 
 export function useQuickAnswers(hiveId: string): QuickAnswersView {

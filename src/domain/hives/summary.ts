@@ -5,13 +5,13 @@ import type { AnyRecord } from '../records/record'
 import { notesIn, stampOf } from '../search/notes'
 import { latestOf } from '../time/newestFirst'
 import { summarizeTreatments, type TreatmentSummary } from '../treatments/summary'
-import { summarizeWarnings, type WarningSummary } from '../warnings/signs'
+import { beesGiven, summarizeWarnings, type WarningSummary } from '../warnings/signs'
 import { ofPresentColony } from '../work/colony'
 import { itineraryOf, type Itinerary } from '../work/place'
 import { summarizeWork, type WorkSummary } from '../work/summary'
 
 /** Raise this when a summary's shape or rules change: devices then rebuild theirs. */
-export const SUMMARY_VERSION = 7
+export const SUMMARY_VERSION = 8
 
 /** All that lists need of a hive, so that they never read its history. Keep it small. */
 export interface HiveSummary extends InspectionSummary, WarningSummary {
@@ -28,13 +28,14 @@ export interface HiveSummary extends InspectionSummary, WarningSummary {
 
 export type HiveSummaries = ReadonlyMap<string, HiveSummary>
 
-/** Must depend on the records alone, not on today's date. */
-export function summarizeHive(history: readonly AnyRecord[]): HiveSummary {
-  const inspections = summarizeInspections(history)
-  const work = summarizeWork(history)
+/** Must depend on the records alone, not on today's date. `emptiedAt` is from `lastUnions`. */
+export function summarizeHive(history: readonly AnyRecord[], emptiedAt?: string): HiveSummary {
+  const inspections = summarizeInspections(history, emptiedAt)
+  const work = summarizeWork(history, emptiedAt)
   return {
     ...inspections,
-    ...summarizeWarnings(ofPresentColony(history), inspections),
+    ...summarizeWarnings(ofPresentColony(history, emptiedAt), inspections),
+    gaveBees: beesGiven(history),
     lastVisitAt: latestOf([inspections.inspectedAt, work.workedAt]) ?? null,
     noteStamp: stampOf(notesIn(history)),
     work,

@@ -49,9 +49,12 @@ function latestScored(inspections: readonly Inspection[]): InspectionSummary['la
   return null
 }
 
-export function summarizeInspections(history: readonly AnyRecord[]): InspectionSummary {
+export function summarizeInspections(
+  history: readonly AnyRecord[],
+  emptiedAt?: string,
+): InspectionSummary {
   const visits = visitsNewestFirst(history)
-  const colony = ofPresentColony(visits)
+  const colony = ofPresentColony(visits, emptiedAt)
   const allInspections = liveOfType(visits, 'inspection')
   const inspections = liveOfType(colony, 'inspection').map(({ data }) => data)
   const counted = colony.find(({ data }) => data.miteCount != null)?.data

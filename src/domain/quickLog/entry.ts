@@ -7,7 +7,7 @@ import type { ActionKind } from '../records/work'
 import { dayOf, daysBetween } from '../time/days'
 import { latestOf } from '../time/newestFirst'
 import { actionsNewestFirst, isVisit } from '../work/actions'
-import { ofPresentColony } from '../work/colony'
+import { isOfPastColony, ofPresentColony } from '../work/colony'
 import { standingJobs } from '../work/jobs'
 import { chosen, inEffect, type JobKey, type QuickAnswers } from './answers'
 import { isFromEarlierVisit } from './staleness'
@@ -28,18 +28,23 @@ const NOT_WORK: ActionKind[] = ['mite_count', 'note']
 const ANSWER_FOR: Partial<Record<QueenStatus, QueenAnswer>> = { seen: 'yes', not_seen: 'no' }
 
 /**
- * The day of the entry that an answer given now would add to. A move or a death ends an entry: the
- * next one is in another place, or of another colony.
+ * The day of the entry that an answer given now would add to. A move, a death or a union ends an
+ * entry: the next one is in another place, or of another colony.
  */
 export function openEntryDay(summary: HiveSummary | undefined, now: number): string | undefined {
-  const at = Date.parse(latestOf([summary?.lastVisitAt, summary?.work.jobNotedAt]) ?? '')
+  const last = latestOf([summary?.lastVisitAt, summary?.work.jobNotedAt])
+  const at = Date.parse(last ?? '')
   if (!summary || !at || isFromEarlierVisit(at, now) || dayOf(at) > dayOf(now)) return undefined
   const [movedAt = 0] = summary.itinerary.moves?.at(-1) ?? []
-  return at < movedAt || at <= Date.parse(summary.work.diedAt ?? '') ? undefined : dayOf(at)
+  return at < movedAt || isOfPastColony(last, summary.work) ? undefined : dayOf(at)
 }
 
-export function entryOn(wholeHistory: readonly AnyRecord[], day: string): Entry {
-  const history = ofPresentColony(wholeHistory)
+export function entryOn(
+  wholeHistory: readonly AnyRecord[],
+  day: string,
+  emptiedAt?: string,
+): Entry {
+  const history = ofPresentColony(wholeHistory, emptiedAt)
   const actions = actionsNewestFirst(history)
   const standing = new Set(
     standingJobs(

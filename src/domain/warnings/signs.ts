@@ -4,6 +4,7 @@ import { queenEvidence, type Inspection } from '../records/inspection'
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { Action } from '../records/work'
 import { dayOf, daysBetween } from '../time/days'
+import { newestFirst } from '../time/newestFirst'
 
 const STRENGTH_DROP = 2
 const STRENGTH_DAYS = 45
@@ -43,12 +44,12 @@ const losesBees = ({ kind }: Action): boolean => kind === 'split' || kind === 's
 
 /** The latest reading, and then those of so many days before it. */
 function recentReadings<T extends { at: string }>(
-  newestFirst: readonly T[],
+  latestFirst: readonly T[],
   read: (visit: T) => number | null | undefined,
   days: number,
 ): Reading[] {
   const readings: Reading[] = []
-  for (const visit of newestFirst) {
+  for (const visit of latestFirst) {
     const value = read(visit)
     if (value == null) continue
     const day = dayOf(visit.at)
@@ -129,11 +130,13 @@ export function summarizeWarnings(
     ...mitesRising(visits.map(({ data }) => data)),
     ...recountMites(history, inspected),
   ]
-  const given = actions
-    .filter(losesBees)
-    .flatMap(({ otherHiveId, at }) => (otherHiveId ? [[otherHiveId, dayOf(at)] as const] : []))
-  return {
-    ...(signs.length > 0 && { signs }),
-    ...(given.length > 0 && { gaveBees: Object.fromEntries(given.reverse()) }),
-  }
+  return signs.length > 0 ? { signs } : {}
+}
+
+/** Takes the whole history: the bees stay in their new hive when the colony that gave them ends. */
+export function beesGiven(history: readonly AnyRecord[]): WarningSummary['gaveBees'] {
+  const given = newestFirst(liveOfType(history, 'action').filter(({ data }) => losesBees(data)))
+    .reverse()
+    .flatMap(({ data }) => (data.otherHiveId ? [[data.otherHiveId, dayOf(data.at)] as const] : []))
+  return given.length > 0 ? Object.fromEntries(given) : undefined
 }

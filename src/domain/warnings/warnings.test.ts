@@ -97,6 +97,11 @@ describe.each([
       [`${kind} 29 days ago`, true, [...absent, did(29, kind)]],
     ]),
     ['made by a split 28 days ago', false, [...absent, splitInto(300), splitInto(28)]],
+    [
+      'made by a split of a colony that then died',
+      false,
+      [...absent, splitInto(28), did(9, 'died', { hiveId: parent.id })],
+    ],
     ['made by a split 29 days ago', true, [...absent, splitInto(29)]],
   ])
 

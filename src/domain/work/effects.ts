@@ -1,12 +1,17 @@
 import { findLiveHive, isActive, type HiveIndex, type HiveRecord } from '../hives/hiveIndex'
+import type { HiveSummaries } from '../hives/summary'
 import type { Hive } from '../records/hive'
+import { fieldStamp } from '../records/merge'
 import { liveOfType, type AnyRecord } from '../records/record'
 import type { Action } from '../records/work'
 import type { ActionRecord } from './actions'
+import { lastUnions } from './colony'
 import { movesOldestFirst, type Places } from './place'
 
 // Two devices can each record one death. No box is restocked and lost again as soon as this.
 const SAME_END_MS = 14 * 86_400_000
+/** The records of one save are stamped within this of each other. */
+const SAME_SAVE_MS = 5000
 
 /** One action before and after a write. A new one has no `before`, and a deleted one no `after`. */
 export interface ActionChange {
@@ -18,6 +23,8 @@ export interface Story {
   hiveIndex: HiveIndex
   /** The history of the action's hive, before the write. Only moves and deaths read it. */
   history: readonly AnyRecord[]
+  /** They tell of unions in other hives' histories, for when a death or a union is taken back. */
+  summaries?: HiveSummaries
 }
 
 interface Effects {
@@ -33,6 +40,21 @@ function ending(action: Action | undefined): { hiveId: string; status: Hive['sta
   return hiveId ? { hiveId, status: 'archived' } : null
 }
 
+/** What a hive is once this end of its colony is taken back. It may have been recorded twice. */
+function statusWithout(end: ActionRecord, hiveId: string, story: Story): Hive['status'] {
+  const isSameEnd = (at = ''): boolean => Date.parse(at) >= Date.parse(end.data.at) - SAME_END_MS
+  const statuses = liveOfType(story.history, 'action')
+    .filter(
+      ({ id, data }) => id !== end.id && ending(data)?.hiveId === hiveId && isSameEnd(data.at),
+    )
+    .map(({ data }) => ending(data)?.status)
+  if (statuses.includes('dead')) return 'dead'
+  const isUnitedElsewhere = [...(story.summaries ?? [])].some(
+    ([id, { work }]) => id !== end.data.hiveId && isSameEnd(work.unions?.[hiveId]?.at),
+  )
+  return statuses.length > 0 || isUnitedElsewhere ? 'archived' : 'active'
+}
+
 /** Only a change counts: correcting an old death must not kill the colony that now has its box. */
 function statusEffects({ before, after }: ActionChange, story: Story): Effects['hives'] {
   const hives: Effects['hives'] = new Map()
@@ -40,15 +62,10 @@ function statusEffects({ before, after }: ActionChange, story: Story): Effects['
   if (was?.hiveId === is?.hiveId && was?.status === is?.status) return hives
   const statusOf = (id: string): string | undefined => story.hiveIndex.hiveById.get(id)?.data.status
   if (before && was && statusOf(was.hiveId) === was.status) {
-    const endedAgain = liveOfType(story.history, 'action').some(
-      ({ id, data }) =>
-        id !== before.id &&
-        ending(data)?.hiveId === was.hiveId &&
-        Date.parse(data.at) >= Date.parse(before.data.at) - SAME_END_MS,
-    )
-    if (!endedAgain) hives.set(was.hiveId, { status: 'active' })
+    const status = statusWithout(before, was.hiveId, story)
+    if (status !== was.status) hives.set(was.hiveId, { status })
   }
-  if (is && (statusOf(is.hiveId) !== 'dead' || hives.has(is.hiveId))) {
+  if (is && (hives.get(is.hiveId)?.status ?? statusOf(is.hiveId)) !== 'dead') {
     hives.set(is.hiveId, { status: is.status })
   }
   return hives
@@ -99,6 +116,23 @@ export function misplacedHives({ hiveIndex, summaries }: Places): Effects['hives
     if (hiveIndex.apiaryById.get(apiaryId)?.deletedAt === null) hives.set(hiveId, { apiaryId })
   }
   return hives
+}
+
+/**
+ * The hives that a union archived, though their colony had died. A death outranks a union on one
+ * device, but of two devices the later write stands. A status that the keeper set by hand is kept.
+ */
+export function deadButArchived({ hiveIndex, summaries }: Places): string[] {
+  return [...lastUnions(summaries)].flatMap(([hiveId, union]) => {
+    const hive = findLiveHive(hiveIndex, hiveId)
+    const { inspectedAt, work } = summaries.get(hiveId) ?? {}
+    if (hive?.data.status !== 'archived' || !work?.diedAt) return []
+    const diedAt = Date.parse(work.diedAt)
+    const wasRestocked =
+      Date.parse(inspectedAt ?? '') > diedAt || diedAt < Date.parse(union.at) - SAME_END_MS
+    const archivedAt = Date.parse(fieldStamp(hive, 'status').updatedAt)
+    return !wasRestocked && Math.abs(archivedAt - union.writtenAt) <= SAME_SAVE_MS ? hiveId : []
+  })
 }
 
 /** How many more hives are active once these records are saved, to count against the plan's cap. */

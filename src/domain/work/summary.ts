@@ -2,18 +2,19 @@ import { liveOfType, type AnyRecord } from '../records/record'
 import type { Action } from '../records/work'
 import { latestOf } from '../time/newestFirst'
 import { actionsNewestFirst, isVisit } from './actions'
-import { lastDeathAt, ofPresentColony } from './colony'
+import { lastDeathAt, ofPresentColony, unionsIn, type ColonyEnds, type Union } from './colony'
 import { summarizeFeed, type FeedSummary } from './feed'
 import { standingJobs, type StandingJob } from './jobs'
 import { settlesQueenYear } from './queen'
 
 /** What does not apply is undefined, and so takes no room in storage. */
-export interface WorkSummary {
+export interface WorkSummary extends ColonyEnds {
   /** When work was last done, or a job ticked. A move or a death is no visit. */
   workedAt?: string
   /** When the newest standing job was noted, which may have been indoors. */
   jobNotedAt?: string
-  diedAt?: string
+  /** By the hive left empty, which can be this one. That hive's `emptiedAt` comes from here. */
+  unions?: Record<string, Union>
   /** Undefined until one is recorded as added or removed. */
   supers?: number
   /** Read it with `queenYearOf`. */
@@ -46,9 +47,9 @@ function lastWorked(history: readonly AnyRecord[], actions: readonly Action[]): 
 
 const unlessEmpty = <T>(list: T[]): T[] | undefined => (list.length > 0 ? list : undefined)
 
-export function summarizeWork(history: readonly AnyRecord[]): WorkSummary {
+export function summarizeWork(history: readonly AnyRecord[], emptiedAt?: string): WorkSummary {
   const actions = actionsNewestFirst(history).map(({ data }) => data)
-  const colony = ofPresentColony(history)
+  const colony = ofPresentColony(history, emptiedAt)
   const ownActions = colony === history ? actions : actionsNewestFirst(colony).map(it => it.data)
   const queen = ownActions.find(settlesQueenYear)
   const jobs = standingJobs(colony, actions)
@@ -57,6 +58,8 @@ export function summarizeWork(history: readonly AnyRecord[]): WorkSummary {
     workedAt: lastWorked(history, actions),
     jobNotedAt: latestOf(noted.map(({ data }) => data.createdAt)),
     diedAt: lastDeathAt(history),
+    emptiedAt,
+    unions: unionsIn(history),
     supers: supersOn(ownActions),
     queen: queen && { year: queen.queenYear ?? null },
     feed: summarizeFeed(actions),

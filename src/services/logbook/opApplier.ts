@@ -7,7 +7,7 @@ import type { Op, Outbox } from './outbox'
 import type { PageFiles } from './pageFiles'
 import { readOp } from './readOp'
 import type { Rejections } from './rejections'
-import { hiveOfPartition, partitionOf } from './partitionNames'
+import { hiveOfPartition, hivePartition, partitionOf } from './partitionNames'
 import type { Partition, Partitions } from './partitions'
 import type { Summaries } from './summaries'
 
@@ -116,6 +116,11 @@ export class OpApplier {
       }
     } finally {
       partitions.show(changed)
+      summaries.showUpdated()
+    }
+    const behind = summaries.behindUnions().map(hivePartition)
+    if (behind.length > 0) {
+      summaries.update(historiesIn(await partitions.openReadable(behind)))
       summaries.showUpdated()
     }
     await files.save([...touched, summaries.pages, rejections.pages])

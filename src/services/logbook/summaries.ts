@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla'
 import { SUMMARY_VERSION, summarizeHive, type HiveSummary } from '@/domain/hives/summary'
+import { lastUnions } from '@/domain/work/colony'
 import type { LogbookState, StoredRecord } from './logbookState'
 import type { PageFiles } from './pageFiles'
 import type { Pages } from './pages'
@@ -20,7 +21,7 @@ const keyOf = (entry: SummaryEntry): string => entry.hiveId
 /** Each hive's summary, kept beside its history so that start-up and lists never read that. */
 export class Summaries {
   readonly notesListeners = new Set<NotesListener>()
-  private readonly updated: { entry: SummaryEntry; history: readonly StoredRecord[] }[] = []
+  private readonly updated: SummaryEntry[] = []
 
   private constructor(
     readonly pages: Pages<SummaryEntry>,
@@ -38,27 +39,34 @@ export class Summaries {
 
   /** Makes these hives' summaries again. Screens see them after the next `showUpdated`. */
   update(histories: ReadonlyMap<string, readonly StoredRecord[]>): void {
+    const shown = this.state.getState().summaries
+    const unions = lastUnions(shown)
     for (const [hiveId, history] of histories) {
       const entry = {
         hiveId,
         version: SUMMARY_VERSION,
         op: history.reduce((newest, { op = 0 }) => Math.max(newest, op), 0),
-        summary: summarizeHive(history),
+        summary: summarizeHive(history, unions.get(hiveId)?.at),
       }
       if (JSON.stringify(entry) === JSON.stringify(this.pages.get(hiveId))) continue
       this.pages.put(entry)
-      this.updated.push({ entry, history })
+      this.updated.push(entry)
+      if (entry.summary.noteStamp === (shown.get(hiveId)?.noteStamp ?? '')) continue
+      this.notesListeners.forEach(listener => listener(hiveId, history))
     }
   }
 
   showUpdated(): void {
-    const updated = this.updated.splice(0)
-    const before = this.state.getState().summaries
-    this.publish(updated.map(({ entry }) => entry))
-    for (const { entry, history } of updated) {
-      if (entry.summary.noteStamp === (before.get(entry.hiveId)?.noteStamp ?? '')) continue
-      this.notesListeners.forEach(listener => listener(entry.hiveId, history))
-    }
+    this.publish(this.updated.splice(0))
+  }
+
+  /** The hives whose summary has yet to follow a union that was added, changed or deleted. */
+  behindUnions(): string[] {
+    const { summaries } = this.state.getState()
+    const unions = lastUnions(summaries)
+    const hiveIds: string[] = []
+    summaries.forEach(({ work }, id) => work.emptiedAt !== unions.get(id)?.at && hiveIds.push(id))
+    return hiveIds
   }
 
   private publish(entries: readonly SummaryEntry[]): void {

@@ -4,8 +4,9 @@ import type { Hive } from '@/domain/records/hive'
 import type { AnyRecord } from '@/domain/records/record'
 import { TAG_CODE_LENGTH, tagCodeFrom } from '@/domain/tags/tagCode'
 import type { ApiaryRecord, HiveRecord } from '@/domain/hives/hiveIndex'
+import type { HiveSummary } from '@/domain/hives/summary'
 import { actionsNewestFirst } from '@/domain/work/actions'
-import { ofPresentColony } from '@/domain/work/colony'
+import { isOfPastColony, ofPresentColony } from '@/domain/work/colony'
 import { settlesQueenYear } from '@/domain/work/queen'
 import { randomBytes } from '../device/random'
 import { editedRecord, newRecord } from './recordWrites'
@@ -36,15 +37,23 @@ export function editedHive(
   hive: HiveRecord,
   changes: Partial<Hive>,
   history: readonly AnyRecord[],
+  summary?: HiveSummary,
 ): AnyRecord[] {
+  const emptiedAt = summary?.work.emptiedAt
   const { queenYear, ...others } = changes
   const { apiaryId = hive.data.apiaryId, status } = changes
   const now = { hiveId: hive.id, at: new Date().toISOString() }
   const queen =
     queenYear !== undefined &&
-    actionsNewestFirst(ofPresentColony(history)).find(({ data }) => settlesQueenYear(data))
-  // The year typed for a colony that died is not that of the next one's queen.
-  const restocked = hive.data.status === 'dead' && status === 'active'
+    actionsNewestFirst(ofPresentColony(history, emptiedAt)).find(({ data }) =>
+      settlesQueenYear(data),
+    )
+  const isEmpty =
+    hive.data.status === 'dead' ||
+    (hive.data.status === 'archived' &&
+      isOfPastColony(summary?.lastVisitAt ?? emptiedAt, summary?.work))
+  // The year typed for the last colony is not that of the next one's queen.
+  const restocked = isEmpty && status === 'active'
   const records: AnyRecord[] = queen
     ? [editedRecord(hive, others), editedRecord(queen, { queenYear })]
     : [editedRecord(hive, restocked ? { queenYear: null, ...changes } : changes)]

@@ -7,7 +7,13 @@ import type { Hive } from '@/domain/records/hive'
 import { liveOfType, type AnyRecord } from '@/domain/records/record'
 import { isJobKind, type Action, type Job } from '@/domain/records/work'
 import type { ActionRecord } from '@/domain/work/actions'
-import { effectsOf, misplacedHives, type ActionChange, type Story } from '@/domain/work/effects'
+import {
+  deadButArchived,
+  effectsOf,
+  misplacedHives,
+  type ActionChange,
+  type Story,
+} from '@/domain/work/effects'
 import type { JobValues } from '@/domain/work/jobForm'
 import { notedAt, type JobRecord } from '@/domain/work/jobs'
 import type { Places } from '@/domain/work/place'
@@ -47,9 +53,11 @@ function editedHives(
   })
 }
 
-/** The hives that are not where their latest move took them, put there. */
+/** Corrects the hives that two devices have left in the wrong apiary or with the wrong status. */
 export function hivesSettled(places: Places): HiveRecord[] {
-  return editedHives(misplacedHives(places), places.hiveIndex)
+  const edits = misplacedHives(places)
+  for (const id of deadButArchived(places)) edits.set(id, { ...edits.get(id), status: 'dead' })
+  return editedHives(edits, places.hiveIndex)
 }
 
 /** The records that follow from a change, and what it settles of the action itself. */

@@ -53,14 +53,15 @@ async function prepare(
 ): Promise<[Visit, Story]> {
   const { addsTo, touchedAt } = draft
   const answers = withSpeech(draft.answers, readSpeech(draft.answers.notes ?? ''))
-  const { jobs = [] } = quickLog.logbook.state.getState().summaries.get(hiveId)?.work ?? {}
+  const { jobs = [], emptiedAt } =
+    quickLog.logbook.state.getState().summaries.get(hiveId)?.work ?? {}
   const renewed = renewedJobs(jobs, answers)
   const story = await storyOf(
     quickLog,
     hiveId,
     !!addsTo || renewed.length > 0 || needsHistory(answers),
   )
-  const entry = entryOn(addsTo ? story.history : [], addsTo ?? dayOf(touchedAt))
+  const entry = entryOn(addsTo ? story.history : [], addsTo ?? dayOf(touchedAt), emptiedAt)
   const at = new Date(touchedAt).toISOString()
   return [{ ...draft, hiveId, at, answers, entry, renewed }, story]
 }

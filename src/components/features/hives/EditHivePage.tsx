@@ -26,7 +26,8 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   const hiveIndex = useHiveIndex()
   const { mayAddHives } = usePlanGate()
   const { logbook } = useSession()
-  const queenYear = queenYearOf(hive.data, useHiveSummary(hive.id)?.work)
+  const summary = useHiveSummary(hive.id)
+  const queenYear = queenYearOf(hive.data, summary?.work)
   const { form, changesIn } = useEditForm(
     hiveEditSchema(hiveIndex, hive.id),
     typedHive({ ...hive.data, queenYear }),
@@ -39,7 +40,7 @@ export function EditHivePage({ hive }: { hive: HiveRecord }): ReactElement {
   async function submit(values: HiveValues): Promise<void> {
     const changes = changesIn(values)
     const history = 'queenYear' in changes ? await logbook.read([hivePartition(hive.id)]) : []
-    await save(editedHive(hive, changes, history))
+    await save(editedHive(hive, changes, history, summary))
     goBack(`/hive/${hive.id}`)
   }
 

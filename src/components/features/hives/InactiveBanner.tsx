@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { Banner, Button } from '@/components/ui'
 import { wouldClash } from '@/domain/hives/hiveForm'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
-import { useHiveIndex } from '@/hooks/useLogbook'
+import { useHiveIndex, useHiveSummary } from '@/hooks/useLogbook'
 import { usePlanGate } from '@/hooks/usePlanGate'
 import { useSave } from '@/hooks/useSave'
 import { useTranslation } from '@/hooks/useTranslation'
@@ -13,6 +13,7 @@ export function InactiveBanner({ hive }: { hive: HiveRecord }): ReactElement | n
   const { t } = useTranslation()
   const save = useSave()
   const hiveIndex = useHiveIndex()
+  const summary = useHiveSummary(hive.id)
   const { mayAddHives } = usePlanGate()
   const { status } = hive.data
   if (status === 'active') return null
@@ -21,7 +22,7 @@ export function InactiveBanner({ hive }: { hive: HiveRecord }): ReactElement | n
     const revival = { status: 'active' } as const
     if (wouldClash(hiveIndex, hive.id, { ...hive.data, ...revival }))
       notify({ failed: true, text: t('invalid.nameTaken') })
-    else if (mayAddHives(1)) save(editedHive(hive, revival, [])).catch(notifyFailure)
+    else if (mayAddHives(1)) save(editedHive(hive, revival, [], summary)).catch(notifyFailure)
   }
 
   return (

@@ -8,7 +8,7 @@ import type { VisitRecord } from '@/domain/inspection/summary'
 import { lastVisit } from '@/domain/inspection/timeline'
 import { queenFinding } from '@/domain/records/inspection'
 import { dayOf } from '@/domain/time/days'
-import { isBeforeDeath } from '@/domain/work/colony'
+import { isOfPastColony } from '@/domain/work/colony'
 import { useHiveSummary } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { useTranslation } from '@/hooks/useTranslation'
@@ -27,7 +27,7 @@ export function LastVisit({ hive, visits }: LastVisitProps): ReactElement | null
   const age = useAge()
   const text = useWorkText()
   const { inspectedAt, lastVisitAt, lastNote, work } = useHiveSummary(hive.id) ?? {}
-  if (isActive(hive) && isBeforeDeath(lastVisitAt, work)) return null
+  if (isActive(hive) && isOfPastColony(lastVisitAt, work)) return null
   const { inspection, actions } = lastVisit(visits)
   const first = inspection ?? actions[0]
   // Holds its place, so that the jobs do not move under a finger.

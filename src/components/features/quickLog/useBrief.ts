@@ -2,7 +2,7 @@ import type { GloveButtonProps } from '@/components/glove'
 import type { HiveRecord } from '@/domain/hives/hiveIndex'
 import { isTicked, tickOf } from '@/domain/quickLog/ticks'
 import { dayOf, daysBetween } from '@/domain/time/days'
-import { isBeforeDeath } from '@/domain/work/colony'
+import { isOfPastColony } from '@/domain/work/colony'
 import type { StandingJob } from '@/domain/work/jobs'
 import { queenYearOf } from '@/domain/work/queen'
 import { useInspectionAge } from '@/hooks/useInspectionAge'
@@ -39,7 +39,7 @@ export function useBrief(hive: HiveRecord): Brief {
   const { answers, saved, entry, give, takeBack } = useQuickAnswers(hive.id)
   const summary = useHiveSummary(hive.id)
   const { flags = [], work, lastNote } = summary ?? {}
-  const inspectedAt = isBeforeDeath(summary?.inspectedAt, work) ? null : summary?.inspectedAt
+  const inspectedAt = isOfPastColony(summary?.inspectedAt, work) ? null : summary?.inspectedAt
   const inspected = useInspectionAge(inspectedAt)
   const queenYear = queenYearOf(hive.data, work)
 
@@ -77,7 +77,7 @@ export function useBrief(hive: HiveRecord): Brief {
       ...(work?.supers ? [t('work.supersOn', { count: work.supers }).replace(' ', '\u00A0')] : []),
       ...(queenYear ? [workText.queen(queenYear)] : []),
     ],
-    note: lastNote && !isBeforeDeath(lastNote.at, work) ? noteWords(lastNote) : null,
+    note: lastNote && !isOfPastColony(lastNote.at, work) ? noteWords(lastNote) : null,
     ticks: [...(asksOfCells ? [swarmTick] : []), ...(work?.jobs ?? []).map(jobTick)],
   }
 }

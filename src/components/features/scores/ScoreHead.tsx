@@ -64,7 +64,8 @@ export function ScoreHead({ hive, visits }: ScoreHeadProps): ReactElement {
   const age = useInspectionAge(seenAt)
   // The card gives that visit's age already.
   const isOfLastVisit = seenAt && dayOf(seenAt) === dayOf(summary?.lastVisitAt ?? seenAt)
-  const [scored, before] = liveOfType(latest ? ofPresentColony(visits) : [], 'inspection').filter(
+  const colony = latest ? ofPresentColony(visits, summary?.work.emptiedAt) : []
+  const [scored, before] = liveOfType(colony, 'inspection').filter(
     ({ data }) => healthScore(data) !== null,
   )
   const previous = before && healthScore(before.data)

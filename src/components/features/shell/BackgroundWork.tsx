@@ -7,7 +7,7 @@ import { keepEarnedBadges } from '@/background/badgeKeeper'
 import { followPurchases } from '@/background/followPurchases'
 import { keepNotesIndexed } from '@/background/keepNotesIndexed'
 import { followReminders } from '@/background/reminders/followReminders'
-import { settleMoves } from '@/background/settleMoves'
+import { settleHives } from '@/background/settleHives'
 import { UpgradeHost } from '../plans/UpgradeHost'
 import { openDestination } from '../reminders/openDestination'
 
@@ -18,7 +18,7 @@ export function BackgroundWork(): ReactElement {
   useQuickLogRecovery()
   useEffect(() => startAttachmentWork(session), [session])
   useEffect(() => keepEarnedBadges(session), [session])
-  useEffect(() => settleMoves(session), [session])
+  useEffect(() => settleHives(session), [session])
   useEffect(() => keepNotesIndexed(session), [session])
   useEffect(() => followPurchases(session), [session])
   useEffect(() => followReminders({ logbook, quickLog }), [logbook, quickLog])

@@ -8,7 +8,7 @@ import { formPhotoOf } from '@/domain/inspection/visitFields'
 import { finished, type Steps } from '@/domain/lists/steps'
 import type { AnyRecord } from '@/domain/records/record'
 import type { ActionRecord } from '@/domain/work/actions'
-import { hivesGained } from '@/domain/work/effects'
+import { hivesGained, type Story } from '@/domain/work/effects'
 import {
   typedWork,
   workFormSchema,
@@ -62,9 +62,10 @@ export function WorkForm({ hives, history, action, parent }: WorkFormProps): Rea
   const kind = useWatch({ control, name: 'kind' })
   const keepPhotos = usePhotosUntilSaved(form, photos)
 
+  const story = (): Story => ({ ...source, summaries: logbook.state.getState().summaries })
   function recordsOf(values: WorkValues): Steps<AnyRecord[]> {
     const edit = action && { action, photos, changes: changesIn(values, ({ work }) => work) }
-    return savedWork(values, source, idFor, edit)
+    return savedWork(values, story(), idFor, edit)
   }
   function fitsPlan(records: readonly AnyRecord[]): boolean {
     const gained = hivesGained(hiveIndex, records)
@@ -76,7 +77,7 @@ export function WorkForm({ hives, history, action, parent }: WorkFormProps): Rea
     goBack(parent)
   }
   async function remove(stored: ActionRecord): Promise<void> {
-    const records = deletedAction(stored, source)
+    const records = deletedAction(stored, story())
     if (!fitsPlan(records)) return
     form.reset()
     await save(records, t('work.deleted'))

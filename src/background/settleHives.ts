@@ -3,8 +3,8 @@ import { hivesSettled } from '@/services/writes/workWrites'
 import type { Session } from '@/stores/sessionStore'
 import { whenIdleAfterSync } from './afterSync'
 
-/** Puts hives where their merged moves say that they are. Gives the way to stop. */
-export function settleMoves(session: Session): () => void {
+/** Gives hives the apiary and status that their merged records call for. Gives the way to stop. */
+export function settleHives(session: Session): () => void {
   return whenIdleAfterSync(session, async () => {
     await session.logbook.settled()
     const state = session.logbook.state.getState()
