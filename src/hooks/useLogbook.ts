@@ -1,18 +1,13 @@
-import { createContext, use } from 'react'
-import { useStore, type StoreApi } from 'zustand'
+import { useStore } from 'zustand'
 import type { HiveSummary } from '@/domain/hives/summary'
 import type { HiveIndex } from '@/domain/hives/hiveIndex'
 import { hiveIndexOf } from '@/services/logbook/coreRecords'
 import type { LogbookState } from '@/services/logbook/logbookState'
-import { useSession } from './useSession'
-
-/** The logbook's state as one screen follows it. */
-export const ScreenLogbookContext = createContext<StoreApi<LogbookState> | null>(null)
+import { useScreenStores } from './useScreenStores'
 
 /** `select` must give a primitive or something that the state already holds. */
 export function useLogbook<T>(select: (state: LogbookState) => T): T {
-  const { logbook } = useSession()
-  return useStore(use(ScreenLogbookContext) ?? logbook.state, select)
+  return useStore(useScreenStores().logbook, select)
 }
 
 export function useHiveIndex(): HiveIndex {

@@ -3,10 +3,11 @@ import type { QuickAnswers } from '@/domain/quickLog/answers'
 import { currentSpeech } from '@/lib/speech'
 import type { QuickLogState } from '@/stores/quickLog/quickLogState'
 import { nameOfHive } from '@/stores/quickLog/spokenCommands'
+import { useScreenStores } from './useScreenStores'
 import { useSession } from './useSession'
 
 export function useQuickLog<T>(select: (state: QuickLogState) => T): T {
-  return useStore(useSession().quickLog.state, select)
+  return useStore(useScreenStores().quickLog, select)
 }
 
 export function useSpeechReader(hiveId: string): (notes: string) => QuickAnswers {

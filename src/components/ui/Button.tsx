@@ -4,7 +4,7 @@ import { ActivityIndicator, TouchableRipple } from 'react-native-paper'
 import { colors, radii, sizes, space, tones } from '@/constants/theme'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
-import { LIGHT_AT_ONCE } from './Pressable'
+import { PRESS_TIMING } from './Pressable'
 
 const LOOKS = {
   primary: { ground: colors.primary, text: colors.white },
@@ -34,7 +34,7 @@ export function Button(props: ButtonProps): ReactElement {
       borderless
       disabled={disabled || busy}
       onPress={onPress}
-      {...LIGHT_AT_ONCE}
+      {...PRESS_TIMING}
       style={[styles.button, { backgroundColor: ground }, disabled && styles.disabled, style]}
     >
       <>

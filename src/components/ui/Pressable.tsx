@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react'
 import { Platform, Pressable as PlatformPressable, type PressableProps } from 'react-native'
 
-/** A browser would light a button 50 ms late, as a quick tap ends. */
-export const LIGHT_AT_ONCE = Platform.select({ web: { delayPressIn: 0 } })
+/**
+ * A browser would light a button 50 ms late, as a quick tap ends. It would also redraw it as the
+ * finger lifts, and the tap's own work would wait for that frame.
+ */
+export const PRESS_TIMING = Platform.select({ web: { delayPressIn: 0, delayPressOut: 130 } })
 
 export function Pressable(props: PressableProps): ReactElement {
-  return <PlatformPressable {...LIGHT_AT_ONCE} {...props} />
+  return <PlatformPressable {...PRESS_TIMING} {...props} />
 }

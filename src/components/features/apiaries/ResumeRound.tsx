@@ -10,15 +10,15 @@ import { useClockStore } from '@/stores/clockStore'
 import { resumableRound } from '@/stores/quickLog/resumableRound'
 import { StartRoundButton } from '../quickLog/StartRoundButton'
 
-/** The round that was left last. It sleeps through Quick Log, to cost a tap nothing. */
+/** The round that was left last. */
 export function useLeftRound(): Round | undefined {
   const hiveIndex = useHiveIndex()
-  const kept = useQuickLog(state => (state.screen ? null : state))
+  const kept = useQuickLog(state => state)
   return useClockStore(
     ({ now }) =>
-      Object.keys(kept?.rounds ?? {})
+      Object.keys(kept.rounds)
         .filter(apiaryId => findLiveApiary(hiveIndex, apiaryId))
-        .flatMap(apiaryId => (kept && resumableRound(kept, apiaryId, now)) ?? [])
+        .flatMap(apiaryId => resumableRound(kept, apiaryId, now) ?? [])
         .sort((a, b) => b.touchedAt - a.touchedAt)[0],
   )
 }

@@ -1,10 +1,22 @@
 import { useIsFocused } from 'expo-router'
-import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react'
-import { createStore } from 'zustand'
-import { ScreenLogbookContext } from '@/hooks/useLogbook'
+import { useLayoutEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react'
+import { createStore, type StoreApi } from 'zustand'
+import { ScreenStoresContext } from '@/hooks/useScreenStores'
 import { useSession } from '@/hooks/useSession'
 import { Coverable } from './Coverable'
 import { ErrorBoundary } from './ErrorBoundary'
+
+/** Always reads as `store` does, but tells of no change until it is no longer muted. */
+function useMuted<State>(store: StoreApi<State>, isMuted: boolean): StoreApi<State> {
+  const [heard] = useState(() => createStore(store.getState))
+  useLayoutEffect(() => {
+    if (isMuted) return
+    const passOn = (): void => heard.setState(store.getState(), true)
+    passOn()
+    return store.subscribe(passOn)
+  }, [isMuted, store, heard])
+  return useMemo(() => ({ ...store, subscribe: heard.subscribe }), [store, heard])
+}
 
 interface ScreenFrameProps {
   /** The way out after a crash, where there is another screen to go to. */
@@ -12,23 +24,18 @@ interface ScreenFrameProps {
   children: ReactNode
 }
 
-/** A covered screen hears of no change until it shows again, so it adds nothing to a save. */
+/** A covered screen is not redrawn until it shows again, so it adds nothing to a save. */
 export function ScreenFrame({ onBack, children }: ScreenFrameProps): ReactElement {
-  const { state } = useSession().logbook
+  const session = useSession()
   const isFocused = useIsFocused()
-  const [heard] = useState(() => createStore(state.getState))
-  const [view] = useState(() => ({ ...state, subscribe: heard.subscribe }))
-  useLayoutEffect(() => {
-    if (!isFocused) return
-    const passOn = (): void => heard.setState(state.getState(), true)
-    passOn()
-    return state.subscribe(passOn)
-  }, [isFocused, state, heard])
+  const logbook = useMuted(session.logbook.state, !isFocused)
+  const quickLog = useMuted(session.quickLog.state, !isFocused)
+  const stores = useMemo(() => ({ logbook, quickLog }), [logbook, quickLog])
   return (
     <Coverable isCovered={!isFocused}>
-      <ScreenLogbookContext value={view}>
+      <ScreenStoresContext value={stores}>
         <ErrorBoundary onBack={onBack}>{children}</ErrorBoundary>
-      </ScreenLogbookContext>
+      </ScreenStoresContext>
     </Coverable>
   )
 }
