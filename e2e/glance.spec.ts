@@ -170,3 +170,14 @@ test('the demo’s weather is one line on a small phone, in Greek too', async ({
   for (const text of [/°C · /, t('weather.sampleShort')])
     await expect.poll(async () => (await shown(page, text).boundingBox()).height).toBeLessThan(24)
 })
+
+test('the demo’s round ends with what to bring, and claims no sync', async ({ page }) => {
+  await page.goto('/')
+  await button(page, 'Explore the demo apiary').click()
+  await shown(page, 'Visit next').click()
+  await button(page, 'Start round').click()
+  await button(page, '1 of 5, Jump to a hive').click()
+  await button(page, 'End round').click()
+  await expect(shown(page, 'Bring next time')).toBeInViewport()
+  await expect(shown(page, 'Everything is synced')).toHaveCount(0)
+})

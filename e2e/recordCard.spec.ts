@@ -183,6 +183,7 @@ test('a full inspection takes numbers by keypad, in any order, beside last timeâ
   await expect(shown(page, 'look for deformed wings')).toBeInViewport({ ratio: 1 })
 
   await tap('Steps', 'Colony size')
+  await expect(shown(page, 'Last time (2 days ago): 2')).toBeInViewport()
   await field(page, 'Frames of bees').click()
   await expect(button(page, 'Half')).toBeInViewport({ ratio: 0.9 })
   await tap('Steps', 'Brood frames', '5', 'Half')

@@ -10,6 +10,9 @@ import { workText } from './workText'
 
 export const listed = (parts: readonly unknown[]): string => parts.filter(Boolean).join(' · ')
 
+/** Keeps a date or an age on one line. */
+export const unbroken = (text: string): string => text.replaceAll(' ', '\u00A0')
+
 /** An action as told from the side of `hiveId`: its own hive, or the other one that it names. */
 export function actionLine(
   action: Action,

@@ -12,7 +12,7 @@ import { useTranslation } from '@/hooks/useTranslation'
 import { useOutlook } from '@/hooks/useWarnings'
 import { concernName } from '@/lib/concernText'
 import { placeText, reminderTitle } from '@/lib/reminderText'
-import { listed } from '@/lib/timelineText'
+import { listed, unbroken } from '@/lib/timelineText'
 import { openDestination } from '../reminders/openDestination'
 import { TodayLine } from './TodayLine'
 
@@ -32,7 +32,7 @@ function DueLine({ row }: { row: Group<Reminder> }): ReactElement {
       icon={job ? 'clipboard-check-outline' : 'bell-ring-outline'}
       tone="warning"
       title={reminderTitle(row[0], { t, formats })}
-      detail={isLate ? `${place} · ${formats.day(day).replaceAll(' ', '\u00A0')}` : place}
+      detail={isLate ? `${place} · ${unbroken(formats.day(day))}` : place}
       onPress={() => openDestination(destinationOf(row))}
     />
   )

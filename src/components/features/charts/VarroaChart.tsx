@@ -11,6 +11,7 @@ import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex, useLogbook } from '@/hooks/useLogbook'
 import { useAge } from '@/hooks/useToday'
 import { useTranslation } from '@/hooks/useTranslation'
+import { listed, unbroken } from '@/lib/timelineText'
 import { knowsEveryHive } from '@/services/logbook/logbookState'
 
 const BARS_LIMIT = 8
@@ -40,7 +41,11 @@ export function VarroaChart({
         })}
       </AppText>
       {shown.map(({ hive: { id, data }, at, per100 }) => {
-        const label = [data.name, apiaryById.get(data.apiaryId)?.data.name, age(at)].join(' · ')
+        const label = listed([
+          data.name,
+          apiaryById.get(data.apiaryId)?.data.name,
+          unbroken(age(at)),
+        ])
         const value = formats.number(per100, 2)
         return (
           <Pressable

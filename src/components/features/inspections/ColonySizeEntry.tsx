@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form'
 import { RatingChoice } from '@/components/glove'
 import { CountsEntry, type Count } from './CountsEntry'
 import type { InspectionEntryProps } from './inspectionForm'
-import type { Earlier } from './LastTime'
+import { LastTime, type Earlier } from './LastTime'
 import { NotCheckedButton } from './NotCheckedButton'
 
 interface ColonySizeEntryProps extends InspectionEntryProps {
@@ -25,6 +25,7 @@ export function ColonySizeEntry({
       <RatingChoice scale="strength" previous={previous} value={value} onChange={onChange} />
       <CountsEntry key={value} form={form} counts={[frames]} earlier={earlier}>
         <NotCheckedButton value={value} onChange={onChange} />
+        <LastTime earlier={earlier} fields={['strength']} />
       </CountsEntry>
     </>
   )

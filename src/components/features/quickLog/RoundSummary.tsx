@@ -5,6 +5,7 @@ import { isUnwalked, type Round } from '@/domain/quickLog/round'
 import { needsAttention, warningsOf } from '@/domain/warnings/warnings'
 import { useLoggedHives } from '@/hooks/useLoggedHives'
 import { useQuickLog } from '@/hooks/useQuickLog'
+import { useSession } from '@/hooks/useSession'
 import { useTranslation } from '@/hooks/useTranslation'
 import { useUnsynced } from '@/hooks/useUnsynced'
 import { useOutlook } from '@/hooks/useWarnings'
@@ -35,6 +36,8 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
   const outlook = useOutlook()
   const { hiveById } = outlook.hiveIndex
   const { records, photos, isAllSynced } = useUnsynced()
+  // The demo's records are on no server.
+  const isDemo = useSession().logbook.readOnly
   const width = useGloveWidth()
   const logged = useLoggedHives(round)
   const drafts = useQuickLog(state => state.drafts)
@@ -85,7 +88,7 @@ export function RoundSummary({ round, onJump, onFinish }: RoundSummaryProps): Re
       />
       {records > 0 && <Tally text={t('round.waitingCount', { total: records })} />}
       {photos > 0 && <Tally text={t('sync.photosWaiting', { count: photos })} />}
-      {isAllSynced && <Tally text={t('round.allSynced')} />}
+      {isAllSynced && !isDemo && <Tally text={t('round.allSynced')} />}
       <PagedGrid
         items={hives}
         columns={columns}

@@ -7,6 +7,7 @@ import { excerptAround, isSought, type Note } from '@/domain/search/notes'
 import { dayOf } from '@/domain/time/days'
 import { useFormats } from '@/hooks/useFormats'
 import { useHiveIndex } from '@/hooks/useLogbook'
+import { listed, unbroken } from '@/lib/timelineText'
 
 const PATHS = { inspection: 'inspection', action: 'work', job: 'job' } as const
 
@@ -34,7 +35,7 @@ export function NoteMatch({ note, words }: { note: Note; words: readonly string[
           )}
       </AppText>
       <AppText variant="caption">
-        {[hive?.name, apiary?.name, formats.day(dayOf(note.time))].join(' · ')}
+        {listed([hive?.name, apiary?.name, unbroken(formats.day(dayOf(note.time)))])}
       </AppText>
     </Card>
   )
