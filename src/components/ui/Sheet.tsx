@@ -46,7 +46,8 @@ const styles = StyleSheet.create({
   sheet: {
     width: '100%',
     maxWidth: sizes.widestPage,
-    maxHeight: '88%',
+    // On a small phone this cuts a long list in mid-row, which shows that it scrolls.
+    maxHeight: '84%',
     alignSelf: 'center',
     padding: space.lg,
     gap: space.sm,
