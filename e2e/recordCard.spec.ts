@@ -161,6 +161,18 @@ test('a weakening colony’s higher score is not called up, under a centred titl
   expect(x + width / 2).toBeCloseTo(page.viewportSize().width / 2, 0)
 })
 
+test('the columns’ headings stay in view down a long season', async ({ page, keeper }) => {
+  const { hives, records } = anApiaryWithHives(1)
+  const visits = Array.from({ length: 30 }, (_, n) => anInspection(hives[0], { at: at(n * 5) }))
+  await keeper([...records, ...visits])
+  await page.goto(`/hive/${hives[0].id}`)
+  await heading(page, '2026').waitFor()
+  await page.mouse.move(180, 300)
+  await page.mouse.wheel(0, 1000)
+  await expect(shown(page, /^11 Apr$/)).toBeInViewport()
+  await expect(page.getByText('Temper', { exact: true }).last()).toBeInViewport({ ratio: 1 })
+})
+
 test('a full inspection takes numbers by keypad, in any order, beside last time’s', async ({
   page,
   keeper,

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { space } from '@/constants/theme'
+import { colors, space } from '@/constants/theme'
 
 interface PageListProps<T> {
   items: readonly T[]
@@ -11,6 +11,8 @@ interface PageListProps<T> {
   header?: ReactNode
   footer?: ReactElement
   empty?: ReactElement
+  /** A copy of the heading that a row opens with, to stay at the top until the next. */
+  pinnedOf?: (item: T) => ReactElement | undefined
 }
 
 // A phone's default. A browser's is twice this, which slows every list's opening.
@@ -20,12 +22,21 @@ const A_SCREENFUL_AT_ONCE = { initialDrawBatchSize: 12 }
 const KEEP_AT_TOP = { disabled: true }
 
 export function PageList<T>(props: PageListProps<T>): ReactElement {
-  const { items, keyOf, renderItem, header, footer, empty } = props
+  const { items, keyOf, renderItem, header, footer, empty, pinnedOf } = props
   return (
     <FlashList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      renderItem={({ item, target }) =>
+        target === 'StickyHeader' ? (
+          <View aria-hidden style={styles.pinned}>
+            {pinnedOf?.(item)}
+          </View>
+        ) : (
+          <View style={styles.row}>{renderItem(item)}</View>
+        )
+      }
+      stickyHeaderIndices={pinnedOf && items.flatMap((item, at) => (pinnedOf(item) ? at : []))}
       ListHeaderComponent={
         header ? <View style={[styles.row, styles.header]}>{header}</View> : null
       }
@@ -44,5 +55,6 @@ export function PageList<T>(props: PageListProps<T>): ReactElement {
 const styles = StyleSheet.create({
   body: { paddingVertical: space.sm },
   row: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  pinned: { paddingHorizontal: space.lg, backgroundColor: colors.page },
   header: { gap: space.sm },
 })

@@ -31,6 +31,7 @@ import { HiveCard } from './HiveCard'
 import { HiveTotals } from './HiveTotals'
 import { InactiveBanner } from './InactiveBanner'
 import { PrintCardButton } from './PrintCardButton'
+import { SeasonHeading } from './SeasonHeading'
 import { TimelineRow } from './TimelineRow'
 import { IfComplete } from '../sync/IfComplete'
 import { IncompleteNotice } from '../sync/IncompleteNotice'
@@ -86,6 +87,9 @@ export function HivePage({ hive }: { hive: HiveRecord }): ReactElement {
         items={charted ? [] : bySeason(timeline, hemisphere)}
         keyOf={({ record }) => recordKey(record)}
         renderItem={line => <TimelineRow line={line} hiveId={hive.id} history={history.records} />}
+        pinnedOf={({ opensSeason }) =>
+          opensSeason ? <SeasonHeading season={opensSeason} /> : undefined
+        }
         header={
           <>
             <IncompleteNotice />
