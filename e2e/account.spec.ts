@@ -7,6 +7,8 @@ import { answer, button, field, heading, row, screenshot, shown, signIn } from '
 import { expect, test } from './support/fixtures'
 import { storedValues } from './support/deviceStore'
 
+test.use({ settings: {} })
+
 const NEW_PASSWORD = 'fresh foundation'
 
 const secret = (page, name) => page.getByLabel(name, { exact: true }).filter({ visible: true })

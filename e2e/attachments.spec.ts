@@ -89,26 +89,30 @@ test('check 11: a photo saved offline is pending, and online its findings appear
   await expect(shown(other, 'The photo looks blurred')).toBeVisible()
 })
 
-test('a server restored from an older backup gets its photo file back', async ({
-  page,
-  server,
-}) => {
-  const account = await accountWithPhotos(server, 1)
-  const [{ id }] = await account.pull('photo')
-  await signIn(page, account)
-  await openHive(page)
-  await button(page, 'Photo 1 of 1').click()
-  await expect(photo(page)).toBeVisible()
-  await expect(shown(page, 'No blur, darkness or glare found.')).toBeVisible()
+test.describe(() => {
+  test.use({ settings: {} })
 
-  const database = new Sqlite(path.join(server.dataFolder, 'beekeeping-log.sqlite'))
-  database.exec(
-    'delete from pictures; delete from analyses; delete from records; delete from heads',
-  )
-  database.close()
-  await returnToApp(page)
-  const status = async () => (await download(server.url, account, id)).status
-  await expect.poll(status, { timeout: 60_000 }).toBe(200)
+  test('a server restored from an older backup gets its photo file back', async ({
+    page,
+    server,
+  }) => {
+    const account = await accountWithPhotos(server, 1)
+    const [{ id }] = await account.pull('photo')
+    await signIn(page, account)
+    await openHive(page)
+    await button(page, 'Photo 1 of 1').click()
+    await expect(photo(page)).toBeVisible()
+    await expect(shown(page, 'No blur, darkness or glare found.')).toBeVisible()
+
+    const database = new Sqlite(path.join(server.dataFolder, 'beekeeping-log.sqlite'))
+    database.exec(
+      'delete from pictures; delete from analyses; delete from records; delete from heads',
+    )
+    database.close()
+    await returnToApp(page)
+    const status = async () => (await download(server.url, account, id)).status
+    await expect.poll(status, { timeout: 60_000 }).toBe(200)
+  })
 })
 
 test.describe('on a touch screen', () => {

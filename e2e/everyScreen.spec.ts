@@ -17,7 +17,11 @@ async function visit(page, server, routes, records) {
     await page.getByRole('button').or(page.getByRole('tab')).first().waitFor()
     await screenshot(page, `screen${route.replace(/\W+/g, '-')}`)
     await expect.soft(page.getByText('Not found'), route).toHaveCount(0)
-    const { violations } = await new AxeBuilder({ page }).analyze()
+    // Legacy mode runs the same rules without a second page, which only other hosts' frames need.
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze()
     const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`)

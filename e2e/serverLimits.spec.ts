@@ -6,6 +6,8 @@ import { storedValues } from './support/deviceStore'
 import { expect, test } from './support/fixtures'
 import { answerWithPhoto } from './support/photo'
 
+test.use({ settings: {} })
+
 const sheet = page => page.getByRole('dialog')
 
 async function signOut(page) {

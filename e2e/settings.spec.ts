@@ -32,6 +32,7 @@ test('settings changed offline are kept and then synced', async ({ page, keeper 
   await screenshot(page, 'settings-keeper')
   await button(page, 'Save').click()
   await expect(row(page, 'Name and address')).toContainText('Ann Bright')
+  await expect(page).toHaveURL('/settings')
 
   await page.reload()
   await expect(button(page, 'Hemisphere: South')).toBeVisible()

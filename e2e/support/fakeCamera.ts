@@ -22,7 +22,7 @@ async function writeVideo(file, image) {
   renameSync(`${file}.next`, file)
 }
 
-/** Tests in a Chromium whose camera plays a file. */
+/** Tests in the whole Chromium, whose camera plays a file. */
 export const test = base.extend({
   videoFile: [
     async ({ browserName }, provide) => {

@@ -5,15 +5,25 @@ import { signIn } from './app'
 
 export { expect }
 
-export const test = base.extend({
-  /** The server's settings: `test.use({ settings: { NAME: 'value' } })`. */
-  settings: [{}, { option: true }],
+async function withServer(settings, provide) {
+  const server = await startBuiltServer(settings)
+  await provide(server)
+  await server.stop()
+}
 
-  server: async ({ settings }, provide) => {
-    const server = await startBuiltServer(settings)
-    await provide(server)
-    await server.stop()
-  },
+export const test = base.extend({
+  /**
+   * `test.use({ settings: { NAME: 'value' } })` gives each test a new server with these settings.
+   * A test that restarts the server or alters its database needs one too, and passes `{}`.
+   */
+  settings: [undefined, { option: true }],
+
+  // A start costs over a second, so a worker's other tests share one, each with its own account.
+  // eslint-disable-next-line no-empty-pattern -- Playwright needs the pattern
+  sharedServer: [({}, provide) => withServer({}, provide), { scope: 'worker' }],
+
+  server: ({ settings, sharedServer: { url } }, provide) =>
+    settings ? withServer(settings, provide) : provide({ url }),
 
   baseURL: ({ server }, provide) => provide(server.url),
 
