@@ -4,6 +4,9 @@ import { expect, test } from './support/fixtures'
 import { fullAccount } from './support/fullAccount'
 import { addressOf, routesIn } from './support/screens'
 
+// The service worker must call no other host either.
+test.use({ storesAppAtOnce: true })
+
 const PARTS = 4
 
 async function visit(page, server, routes, records) {

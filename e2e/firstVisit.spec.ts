@@ -28,6 +28,8 @@ const test = base.extend({
   baseURL: ({ gateway }, provide) => provide(gateway.url),
 })
 
+test.use({ storesAppAtOnce: true })
+
 test('the logo shows before the script arrives, and sign-in before the fonts', async ({ page }) => {
   const held = []
   await page.route(/entry-.*\.js$/, route => held.push(route))

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test'
+import { hasOfflineCopy } from './offlineCopy'
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true })
 export const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true })
@@ -25,9 +26,7 @@ export async function signIn(page, { email, password }) {
 
 /** Waits until the app itself is stored, then cuts the network. */
 export async function goOffline(page) {
-  await expect
-    .poll(() => page.evaluate(() => !!navigator.serviceWorker.controller), { timeout: 60_000 })
-    .toBe(true)
+  await expect.poll(() => hasOfflineCopy(page), { timeout: 60_000 }).toBe(true)
   await page.context().setOffline(true)
 }
 

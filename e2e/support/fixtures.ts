@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test'
 import { createAccount } from '@test/support/account'
 import { startBuiltServer } from '@test/support/builtServer'
 import { signIn } from './app'
+import { putOffOfflineCopy } from './offlineCopy'
 
 export { expect }
 
@@ -27,6 +28,14 @@ export const test = base.extend({
 
   baseURL: ({ server }, provide) => provide(server.url),
 
+  /** Whether the app stores its offline copy as it starts, or only in `goOffline`. */
+  storesAppAtOnce: [false, { option: true }],
+
+  context: async ({ context, storesAppAtOnce }, provide) => {
+    if (!storesAppAtOnce) await putOffOfflineCopy(context)
+    await provide(context)
+  },
+
   page: async ({ page }, provide) => {
     const crashes = []
     page.on('pageerror', error => crashes.push(error.stack))
@@ -45,6 +54,7 @@ export const test = base.extend({
   /** Gives a page in a browser profile of its own, signed in to the account. */
   secondDevice: async ({ browser, server }, provide) => {
     const context = await browser.newContext({ baseURL: server.url })
+    await putOffOfflineCopy(context)
     await provide(async account => {
       const page = await context.newPage()
       await signIn(page, account)
