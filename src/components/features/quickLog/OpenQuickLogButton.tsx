@@ -31,4 +31,4 @@ export function OpenQuickLogButton({ hive, compact }: OpenQuickLogButtonProps): 
   )
 }
 
-const styles = StyleSheet.create({ compact: { width: 92 } })
+const styles = StyleSheet.create({ compact: { width: 98 } })
