@@ -24,6 +24,8 @@ import { deletedRecord } from '@/services/writes/recordWrites'
 import { HarvestRow } from '../harvests/HarvestRow'
 import { BatchFacts } from './BatchFacts'
 
+const LONG_BATCH = 100
+
 export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const { t } = useTranslation()
   const save = useSave()
@@ -32,9 +34,12 @@ export function BatchPage({ batch }: { batch: NumberedBatch }): ReactElement {
   const { mayUsePro } = usePlanGate()
   const { record, issued } = batch
   const { contents: read, ...reading } = useBatchContents(record)
-  // Reading, drawing the facts and drawing the rows are each a pause of their own.
-  const contents = useDeferredValue(read)
-  const harvests = useDeferredValue(contents)?.harvests ?? []
+  // For a long batch, reading, drawing its facts and drawing its rows are each a pause of their own.
+  const isLong = (read?.harvests.length ?? 0) > LONG_BATCH
+  const withFacts = useDeferredValue(isLong ? read : null)
+  const withRows = useDeferredValue(withFacts)
+  const contents = isLong ? withFacts : read
+  const harvests = (isLong ? withRows : read)?.harvests ?? []
 
   function addHarvest(): void {
     if (mayUsePro('harvests')) router.push(`/harvests/add?batchId=${record.id}`)
