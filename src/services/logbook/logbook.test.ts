@@ -139,8 +139,8 @@ describe('a save to many hives', () => {
     ...hives.map(hive => anInspection(hive)),
   ]
 
-  test('is written a few hives at a time, and shown all at once', async () => {
-    const { values, hives } = await storedSeasons(1, 50)
+  test('is written in parts, and shown all at once', async () => {
+    const { values, hives } = await storedSeasons(1, 250)
     const storage = createMemoryStorage(values)
     const logbook = await Logbook.open(storage)
     const before = logbook.state.getState()
@@ -155,23 +155,23 @@ describe('a save to many hives', () => {
     }
     await logbook.save(writesOf(hives))
     expect(writes).toEqual([
-      [19, false, false],
-      [20, false, false],
+      [119, false, false],
+      [120, false, false],
       [11, true, true],
     ])
   })
 
   test('shows whole while an early history cannot be written, and is stored whole later', async () => {
-    const { values, hives } = await storedSeasons(1, 50)
+    const { values, hives } = await storedSeasons(1, 250)
     const fails = (access, key) => access === 'write' && key.includes(hives[3].id)
     const logbook = await Logbook.open(faultyStorage(values, fails))
     await logbook.save(writesOf(hives))
-    expect(logbook.state.getState().stuck).toBe(51)
+    expect(logbook.state.getState().stuck).toBe(251)
     expect(countsIn(logbook.state.getState())).toEqual([VISITS_A_SEASON + 1])
 
     const reopened = await Logbook.open(createMemoryStorage(values))
     expect(countsIn(reopened.state.getState())).toEqual([VISITS_A_SEASON + 1])
     const histories = await reopened.read(hives.map(({ id }) => hivePartition(id)))
-    expect(histories).toHaveLength(50 * (VISITS_A_SEASON + 1))
+    expect(histories).toHaveLength(250 * (VISITS_A_SEASON + 1))
   })
 })

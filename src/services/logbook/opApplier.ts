@@ -12,6 +12,8 @@ import type { Partition, Partitions } from './partitions'
 import type { Summaries } from './summaries'
 
 const HIVES_PER_STEP = 20
+// Each write waits for the disk, so there are fewer of them than steps.
+const HIVES_PER_WRITE = 6 * HIVES_PER_STEP
 
 export interface Parts {
   state: StoreApi<LogbookState>
@@ -109,10 +111,11 @@ export class OpApplier {
     const { files, partitions, summaries, rejections } = this.parts
     try {
       for (let done = 0; done < touched.length; done += HIVES_PER_STEP) {
-        const step = touched.slice(done, done + HIVES_PER_STEP)
-        summaries.update(historiesIn(step))
-        // The screen has a turn during each write. One that fails is tried again with the last.
-        if (done + step.length < touched.length) await files.save(step).catch(() => {})
+        // A write that fails is tried again with the last.
+        if (done > 0 && done % HIVES_PER_WRITE === 0) {
+          await files.save(touched.slice(done - HIVES_PER_WRITE, done)).catch(() => {})
+        } else if (done > 0) await files.giveTurn()
+        summaries.update(historiesIn(touched.slice(done, done + HIVES_PER_STEP)))
       }
     } finally {
       partitions.show(changed)

@@ -60,6 +60,11 @@ export class PageFiles {
     collections.forEach(pages => pages.markSaved())
   }
 
+  /** Lets the screen have a turn. Unlike a timer, a read is not held back in the background. */
+  async giveTurn(): Promise<void> {
+    await this.storage.get(['turn']).catch(() => {})
+  }
+
   private async mend<T>(name: string, keyOf: KeyOf<T>, page: StoredPage): Promise<StoredPage> {
     const [number, damaged] = page
     const key = `${name}/${number}`
