@@ -1,5 +1,5 @@
 import { openApp, tap } from '@test/support/phoneApp'
-import { screen } from 'expo-router/testing-library'
+import { fireEvent, screen } from 'expo-router/testing-library'
 import { pickFile } from '@/services/device/pickFile'
 import { hivePartition } from '@/services/logbook/partitionNames'
 import { anApiaryWithHives } from '@test/support/records'
@@ -30,7 +30,8 @@ test.each([
   const { records, hives } = anApiaryWithHives(1)
   const { logbook } = await openApp(records, '/import')
   await screen.findByText('Bring your records', {}, { timeout: 60_000 })
-  await tap('button', 'Choose a file')
+  // Not `tap`, which would wait for the reading while the timers that it needs stand still.
+  fireEvent.press(screen.getByRole('button', { name: 'Choose a file' }))
   await screen.findByText('Inspections: 1', {}, { timeout: 60_000 })
   await tap('button', 'Import 1 row')
   await screen.findByText('Import finished')
