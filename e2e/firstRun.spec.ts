@@ -16,7 +16,7 @@ test('check 1: a new account is empty, and then lists its one apiary', async ({
   page,
   secondDevice,
 }) => {
-  const account = { email: 'ann@example.org', password: 'smoke and frames' }
+  const account = { email: 'first-run@example.org', password: 'smoke and frames' }
   await page.goto('/')
   await button(page, 'Create an account').waitFor()
   await screenshot(page, 'sign-in')

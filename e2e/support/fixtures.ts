@@ -19,7 +19,7 @@ export const test = base.extend({
    */
   settings: [undefined, { option: true }],
 
-  // A start costs over a second, so a worker's other tests share one, each with its own account.
+  // A start costs over a second, so a worker's other tests share one. Each needs its own email.
   // eslint-disable-next-line no-empty-pattern -- Playwright needs the pattern
   sharedServer: [({}, provide) => withServer({}, provide), { scope: 'worker' }],
 
