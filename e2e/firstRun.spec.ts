@@ -21,7 +21,7 @@ test('check 1: a new account is empty, and then lists its one apiary', async ({
   await button(page, 'Create an account').waitFor()
   await screenshot(page, 'sign-in')
   await button(page, 'Create an account').click()
-  await field(page, 'Email').fill(' Ann@Example.org ')
+  await field(page, 'Email').fill(' First-Run@Example.org ')
   await field(page, 'Password').fill(account.password)
   await button(page, 'Create account').click()
   await button(page, 'Continue').waitFor()
