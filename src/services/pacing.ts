@@ -11,12 +11,19 @@ let lastTurnAt = 0
 // The device's clock may be set back.
 const isTurnDue = (): boolean => Math.abs(Date.now() - lastTurnAt) >= TURN_MS
 
-/** For long work to await often. Now and then it lets the screen have a turn. */
-export async function pace(onProgress?: OnProgress, share = 0): Promise<void> {
+/** Awaits `turn`, which lets the screen be drawn, if it has waited long enough for that. */
+export async function paceBy(turn: () => Promise<unknown>): Promise<void> {
   if (!isTurnDue()) return
-  onProgress?.(share)
-  await new Promise(resolve => setTimeout(resolve))
+  await turn()
   lastTurnAt = Date.now()
+}
+
+/** For long work to await often. Now and then it lets the screen have a turn. */
+export function pace(onProgress?: OnProgress, share = 0): Promise<void> {
+  return paceBy(() => {
+    onProgress?.(share)
+    return new Promise(resolve => setTimeout(resolve))
+  })
 }
 
 /** Runs all the steps, and gives what they return. */

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit'
 import type { StoreApi } from 'zustand/vanilla'
 import { logError, logged } from '../diagnostics/errorLog'
+import { paceBy } from '../pacing'
 import type { LogbookState, StoredRecord } from './logbookState'
 import type { MetaFile } from './meta'
 import type { Op, Outbox } from './outbox'
@@ -114,7 +115,7 @@ export class OpApplier {
         // A write that fails is tried again with the last.
         if (done > 0 && done % HIVES_PER_WRITE === 0) {
           await files.save(touched.slice(done - HIVES_PER_WRITE, done)).catch(() => {})
-        } else if (done > 0) await files.giveTurn()
+        } else if (done > 0) await paceBy(() => files.giveTurn())
         summaries.update(historiesIn(touched.slice(done, done + HIVES_PER_STEP)))
       }
     } finally {

@@ -10,7 +10,7 @@ import { looksLikeRecord } from './repair'
 import { logged } from '../diagnostics/errorLog'
 
 // Starting hundreds of reads in one go would freeze the screen.
-const READS_AT_ONCE = 20
+const READS_AT_ONCE = 60
 
 export type Partition = Pages<StoredRecord>
 
