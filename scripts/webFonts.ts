@@ -76,7 +76,7 @@ export async function addFonts(web: string): Promise<void> {
   const page = readFileSync(`${web}/index.html`, 'utf8')
   writeFileSync(
     `${web}/index.html`,
-    // After the scripts, which are then asked for first.
-    page.replace('</body>', `${links}<style>${rules}</style></body>`),
+    // The links follow the scripts, which are then asked for first.
+    page.replace('</head>', `<style>${rules}</style></head>`).replace('</body>', `${links}</body>`),
   )
 }

@@ -57,11 +57,12 @@ const Face = memo(function Face(props: GloveButtonProps): ReactElement {
   const [deaf, deafen] = useBounceGuard()
   const row = useGloveWidth()
   const minWidth = Math.min(glove.target, shareOf(row, MOST_ABREAST))
-  const inside = shareOf(row, props.abreast) - 2 * glove.border
+  const isSquare = !share && !props.abreast
+  const inside = (isSquare ? glove.target : shareOf(row, props.abreast)) - 2 * glove.border
   const width = inside - (listed ? ICON_SIZE + 2 * glove.border : props.inset ? 2 * MARK_SIZE : 0)
   const lines = props.lines ?? (icon ? 2 : 1)
   const fitted = (text: string, size: number, most: number): number =>
-    props.abreast ? fittingSize(text, size, { width, lines: most }) : size
+    props.abreast || isSquare ? fittingSize(text, size, { width, lines: most }) : size
 
   function press(): void {
     if (props.debounced || role === 'checkbox') deafen()
@@ -86,7 +87,7 @@ const Face = memo(function Face(props: GloveButtonProps): ReactElement {
         props.invalid && styles.invalid,
         disabled && styles.disabled,
         dark && styles.dark,
-        pressed && (dark ? styles.darkPressed : styles.pressed),
+        pressed && !disabled && (dark ? styles.darkPressed : styles.pressed),
         props.style,
       ]}
     >
