@@ -19,6 +19,8 @@ const onPhone = platform => ({
 module.exports = {
   // With a cold cache, a screen test also waits for React Native to be compiled.
   testTimeout: 600_000,
+  // Jest warns of a leak if a worker takes 500 ms to exit, as one that has grown to a gigabyte can.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...shared,
