@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { findLiveHive, type HiveRecord } from '../hives/hiveIndex'
-import { groupedInSteps } from '../lists/grouping'
+import { groupedBy, groupedInSteps } from '../lists/grouping'
 import { compareNames } from '../lists/naturalOrder'
 import type { Steps } from '../lists/steps'
 import { lastChangedAt } from '../records/merge'
@@ -81,14 +81,17 @@ export function* oldestFirst<T extends object>(
   items: readonly T[],
   timeOf: (item: T) => string,
 ): Steps<T[]> {
-  const placeName = ({ apiary, hive }: Partial<Place>): string => `${apiary} ${hive}`
+  const apiaryOf = ({ apiary = '' }: Partial<Place>): string => apiary
+  const hiveOf = ({ hive = '' }: Partial<Place>): string => hive
   const byTime = yield* groupedInSteps(items, item => String(Date.parse(timeOf(item))))
   const moments = [...byTime].map(([time, group]) => ({ time: Number(time), group }))
   const sorted: T[] = []
   for (const { group } of moments.sort((a, b) => a.time - b.time)) {
-    const named = group.map(item => ({ item, name: placeName(item) }))
-    for (const { item } of named.sort((a, b) => compareNames(a.name, b.name))) sorted.push(item)
-    if (group.length > 1) yield sorted.length / items.length
+    // An apiary at a time, since every hive may have been treated on one day.
+    for (const [, rows] of [...groupedBy(group, apiaryOf)].sort(([a], [b]) => compareNames(a, b))) {
+      for (const row of rows.sort((a, b) => compareNames(hiveOf(a), hiveOf(b)))) sorted.push(row)
+      if (group.length > 1) yield sorted.length / items.length
+    }
   }
   return sorted
 }

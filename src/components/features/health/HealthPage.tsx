@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { Banner, Button, EmptyState, Page, PageList, SectionTitle } from '@/components/ui'
 import { healthBoard } from '@/domain/inspection/board'
 import { MITE_ALERT_PER_100 } from '@/domain/inspection/score'
@@ -33,7 +33,7 @@ function NoHives({ filtered }: { filtered: boolean }): ReactElement {
   )
 }
 
-export function HealthPage(): ReactElement {
+function Board(): ReactElement {
   const { t } = useTranslation()
   const outlook = useOutlook()
   const { hiveIndex } = outlook
@@ -47,7 +47,7 @@ export function HealthPage(): ReactElement {
   const flagged = byFlag.get(flag)
   const hasFilters = !!chosen || hives.length > 0
   return (
-    <Page kind="tab" title={t('tabs.health')}>
+    <>
       {hasFilters && (
         <HealthFilters apiaryId={chosen?.id ?? ''} flag={flagged ? flag : ''} byFlag={byFlag} />
       )}
@@ -83,6 +83,17 @@ export function HealthPage(): ReactElement {
           </IfComplete>
         }
       />
+    </>
+  )
+}
+
+export function HealthPage(): ReactElement {
+  const { t } = useTranslation()
+  // The board judges every hive, which is too much to do within the tap.
+  const mayDraw = useDeferredValue(true, false)
+  return (
+    <Page kind="tab" title={t('tabs.health')}>
+      {mayDraw && <Board />}
     </Page>
   )
 }
